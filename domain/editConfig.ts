@@ -1,0 +1,121 @@
+// The wanted site after an edit. Both modes and the fake share these rules.
+import type { z } from 'zod';
+import { NETWORKS_MAX, RULES_MAX } from '@/constants/limits';
+import { ruleDraftSchema, type ClientRule, type RuleDraft } from '@/types/client';
+import type { ConfigEdit, GuestAccess, NetworkEdit, SiteConfig } from '@/types/config';
+import { SiteError } from '@/types/errors';
+import { networkDraftSchema, type NetworkDraft, type WirelessNetwork } from '@/types/network';
+import { siteDetailsSchema } from '@/types/site';
+import { quoted } from '@/utils/text';
+import { isSame } from '@/utils/isSame';
+import { NEW_NETWORK } from './networks';
+
+export interface EditContext {
+  siteId: string;
+  now: number;
+  newId: () => string;
+}
+
+/** Raises the first fault against its field. */
+export function validated<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new SiteError('field', issue?.message ?? 'Check this value.', issue?.path[0]?.toString());
+}
+
+export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditContext): SiteConfig {
+  const edited = applyEdit(config, edit, context);
+  if (edited.networks.length > NETWORKS_MAX)
+    throw new SiteError('refused', `A site holds at most ${NETWORKS_MAX} Wi-Fi networks. Delete one first.`);
+  if (edited.clientRules.length > RULES_MAX)
+    throw new SiteError('refused', `A site holds at most ${RULES_MAX} rules. Delete one first.`);
+  if (edited.allowedOnly && !edited.clientRules.some((rule) => rule.action === 'allow'))
+    throw new SiteError(
+      'refused',
+      'That would shut everyone out. Allow at least one device, or turn off “Only allowed devices”.',
+    );
+  const names = edited.networks.map((network) => network.ssid);
+  const repeated = names.find((name, index) => names.indexOf(name) !== index);
+  if (repeated !== undefined)
+    throw new SiteError('field', `There is already a network called ${quoted(repeated)}. Choose another name.`, 'ssid');
+  return edited;
+}
+
+function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): SiteConfig {
+  switch (edit.kind) {
+    case 'saveNetwork':
+      return saveNetwork(config, edit, context);
+    case 'deleteNetwork':
+      return { ...config, networks: config.networks.filter((network) => network.id !== edit.id) };
+    case 'setRule':
+      return {
+        ...config,
+        clientRules: toRules([...config.clientRules, validated(ruleDraftSchema, edit.rule)], context),
+      };
+    case 'deleteRule':
+      return { ...config, clientRules: config.clientRules.filter((rule) => rule.mac !== edit.mac) };
+    case 'setAllowedOnly':
+      return { ...config, allowedOnly: edit.allowedOnly };
+    case 'setGuest':
+      return saveNetwork(config, guestEdit(config, edit), context);
+    case 'setDetails':
+      return { ...config, details: validated(siteDetailsSchema, edit.details) };
+    case 'replace':
+      return {
+        details: edit.details ? validated(siteDetailsSchema, edit.details) : config.details,
+        // A network that keeps its name keeps its id, so that its clients stay connected.
+        networks: edit.networks.map((draft) =>
+          toNetwork(draft, config.networks.find(({ ssid }) => ssid === draft.ssid)?.id ?? context.newId(), context),
+        ),
+        clientRules: toRules(
+          edit.clientRules.map((rule) => validated(ruleDraftSchema, rule)),
+          context,
+        ),
+        allowedOnly: edit.allowedOnly,
+      };
+  }
+}
+
+/** One rule per address, the last one winning, in address order. */
+function toRules(drafts: RuleDraft[], { siteId }: EditContext): ClientRule[] {
+  const byMac = new Map(drafts.map(({ mac, action, note }) => [mac, { id: mac, siteId, mac, action, note }]));
+  return [...byMac.values()].sort((one, other) => (one.mac < other.mac ? -1 : 1));
+}
+
+function toNetwork(draft: NetworkDraft, id: string, { siteId }: EditContext): WirelessNetwork {
+  const { guestUntil, ...valid } = validated(networkDraftSchema, draft);
+  return {
+    ...valid,
+    id,
+    siteId,
+    passphrase: valid.security === 'open' ? '' : valid.passphrase,
+    ...(valid.isGuest && guestUntil ? { guestUntil } : {}),
+  };
+}
+
+function saveNetwork(config: SiteConfig, { draft, existing }: NetworkEdit, context: EditContext): SiteConfig {
+  const current = config.networks.find(({ id }) => id === existing?.id);
+  if (existing && !current)
+    throw new SiteError('refused', 'That network was deleted from another phone. Add it again if you need it.');
+
+  const fields = Object.keys({ ...draft, ...existing?.opened }) as (keyof NetworkDraft)[];
+  const changed = fields.filter((field) => !isSame(draft[field], existing?.opened[field]));
+  const merged = { ...draft, ...current, ...Object.fromEntries(changed.map((field) => [field, draft[field]])) };
+  const network = toNetwork(merged, current?.id ?? context.newId(), context);
+
+  const switchesOn = network.enabled && (changed.includes('enabled') || changed.includes('guestUntil'));
+  if (switchesOn && network.guestUntil && Date.parse(network.guestUntil) <= context.now)
+    throw new SiteError('field', 'That time has passed. Choose a later one.', 'guestUntil');
+  const networks = current
+    ? config.networks.map((other) => (other === current ? network : other))
+    : [...config.networks, network];
+  return { ...config, networks };
+}
+
+function guestEdit(config: SiteConfig, { enabled, until, create }: GuestAccess): NetworkEdit {
+  const access = { enabled, guestUntil: (enabled && until) || undefined };
+  const guest = config.networks.find((network) => network.isGuest);
+  if (guest) return { draft: { ...guest, ...access }, existing: { id: guest.id, opened: guest } };
+  return { draft: { ...NEW_NETWORK, ...create, ...access, isGuest: true } };
+}

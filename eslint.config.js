@@ -1,0 +1,95 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+// Each layer may import only those after it.
+const LAYERS = ['app', 'components', 'store', 'api', 'domain', 'types'];
+const SHARED = ['constants', 'utils'];
+const SHIPPED = [...LAYERS, ...SHARED, 'platform', 'modules'];
+const TOOLING = ['lab', 'preview', 'mocks', 'bench', 'scripts', 'tests', 'e2e'];
+const WITHOUT_REACT = ['api', 'domain', 'types', 'utils'];
+
+const folders = (names) => names.map((name) => `./${name}`);
+const sources = (names) => names.map((name) => `${name}/**/*.{ts,tsx}`);
+const forbid = (target, from) => ({ target: folders(target), from: folders(from) });
+
+const MISSING_IN_HERMES = [
+  ...['supportedValuesOf', 'DisplayNames', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'AbortSignal', property: 'timeout' },
+  { object: 'AbortSignal', property: 'any' },
+  { property: 'throwIfAborted' },
+  { property: 'toSorted' },
+].map((call) => ({ ...call, message: 'Node and Chromium have this, but the phone does not.' }));
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'ios', 'android', '.expo', '.venv*', 'test-results', 'playwright-report', 'expo-env.d.ts']),
+  expo,
+  {
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...LAYERS.slice(1).map((layer, index) => forbid([layer], LAYERS.slice(0, index + 1))),
+            forbid([...WITHOUT_REACT, 'constants'], ['platform', 'modules']),
+            forbid([...SHARED, 'platform', 'modules'], ['app', 'components', 'store']),
+            forbid(SHARED, ['api', 'domain']),
+            forbid(SHIPPED, TOOLING),
+            forbid(['lab'], [...SHIPPED, 'mocks', 'preview']),
+          ],
+        },
+      ],
+      // The type checker covers these, and they triple the time that linting takes.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['tests/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: sources(SHIPPED),
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', 'Buffer', 'crypto'],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Import lucide-react-native/icons/<name>.',
+            },
+            { name: '@expo/vector-icons', message: 'Import one family by its path.' },
+            { name: 'date-fns', message: 'Import date-fns/<function>.' },
+            { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web. Use a dialog.' },
+          ],
+          patterns: ['node:*'],
+        },
+      ],
+    },
+  },
+  {
+    files: sources(WITHOUT_REACT),
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [{ name: 'date-fns', message: 'Import date-fns/<function>.' }],
+          patterns: ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*', 'node:*'],
+        },
+      ],
+    },
+  },
+]);

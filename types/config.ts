@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { clientRuleSchema, type RuleDraft } from './client';
+import { wirelessNetworkSchema, type NetworkDraft } from './network';
+import { siteDetailsSchema, type SiteDetails } from './site';
+
+/** What the owner wants of a site, in either mode. */
+export const siteConfigSchema = z.object({
+  details: siteDetailsSchema,
+  networks: z.array(wirelessNetworkSchema),
+  clientRules: z.array(clientRuleSchema),
+  /** Only clients with an allow rule may join. Never applies to guests or extender links. */
+  allowedOnly: z.boolean(),
+});
+export type SiteConfig = z.infer<typeof siteConfigSchema>;
+
+export interface NetworkEdit {
+  draft: NetworkDraft;
+  /** Absent for a new network. Only fields that differ from `opened` are saved, which keeps another phone's edits. */
+  existing?: { id: string; opened: NetworkDraft };
+}
+
+export interface GuestAccess {
+  enabled: boolean;
+  /** Null for no time limit. */
+  until: string | null;
+  /** Needed only when the site has no guest network yet. */
+  create?: Pick<NetworkDraft, 'ssid' | 'security' | 'passphrase'>;
+}
+
+/** Edits that are a pure function of the site's configuration. */
+export type ConfigEdit =
+  | ({ kind: 'saveNetwork' } & NetworkEdit)
+  | { kind: 'deleteNetwork'; id: string }
+  | { kind: 'setRule'; rule: RuleDraft }
+  | { kind: 'deleteRule'; mac: string }
+  | { kind: 'setAllowedOnly'; allowedOnly: boolean }
+  | ({ kind: 'setGuest' } & GuestAccess)
+  | { kind: 'setDetails'; details: SiteDetails }
+  | {
+      kind: 'replace';
+      details?: SiteDetails;
+      networks: NetworkDraft[];
+      clientRules: RuleDraft[];
+      allowedOnly: boolean;
+    };
+
+export type SiteChange =
+  | ConfigEdit
+  | { kind: 'renameDevice'; deviceId: string; name: string }
+  | { kind: 'takeOver'; ssid: string }
+  /** Back to the settings before this phone's last change. */
+  | { kind: 'undo' }
+  /** The last push again, for devices that failed it. */
+  | { kind: 'retry'; deviceIds: string[] }
+  /** The site's settings again, for devices that are behind or have drifted. */
+  | { kind: 'repair'; deviceIds: string[] };

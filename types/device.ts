@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { DEVICE_NAME_MAX } from '@/constants/limits';
+import { requiredText, wordFrom } from './fields';
+import type { Band } from './network';
+
+export const deviceNameSchema = requiredText('a name for the device', DEVICE_NAME_MAX);
+export const deviceTypeSchema = wordFrom(['ap', 'extender', 'switch']);
+export type DeviceType = z.infer<typeof deviceTypeSchema>;
+
+/** Something that the owner must act on. Each kind has its own next step. */
+export const deviceProblemSchema = z.object({
+  kind: z.enum([
+    'adoption', // adoption or pairing stopped: retryAdoption
+    'certificate', // it answers with another certificate: adopt it again from Discover, or forget it
+    'signIn', // it refuses the site's password: signIn
+    'behind', // it missed a change: plan a repair
+    'drift', // our settings were edited elsewhere: plan a repair
+    'setupOpen', // its setup network is still on air: closeSetupNetworks
+  ]),
+  message: z.string(),
+});
+export type DeviceProblem = z.infer<typeof deviceProblemSchema>;
+
+export const deviceSchema = z.object({
+  id: z.string().min(1),
+  siteId: z.string(),
+  type: deviceTypeSchema,
+  model: z.string(),
+  serial: z.string(),
+  mac: z.string(),
+  ip: z.string(),
+  name: z.string(),
+  firmware: z.string(),
+  status: wordFrom(['discovered', 'adopting', 'online', 'offline', 'error']),
+  lastSeen: z.string().nullable(),
+  /** "stock" is OpenWrt without preparation; "stack" is a Cisco switch stack. */
+  family: z.enum(['prepared', 'stock', 'stack', 'dashboard']),
+  problem: deviceProblemSchema.optional(),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+/** A part is null or empty when the device does not report it. */
+export interface DeviceDetail {
+  uptimeSeconds: number | null;
+  cpuPercent: number | null;
+  memory: { usedBytes: number; totalBytes: number } | null;
+  ports: { name: string; up: boolean; speedMbps: number | null }[];
+  radios: { name: string; band: Band | null; channel: number | null; on: boolean; clients: number }[];
+  events: { time: string | null; message: string }[];
+}

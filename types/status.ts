@@ -1,0 +1,14 @@
+import type { UsageSample } from './usage';
+
+export interface SiteStatus {
+  /** Null before the first reply. */
+  clientCount: number | null;
+  /** Oldest first. */
+  samples: UsageSample[];
+  /** Set while no device (or the dashboard) answers. Edits are then disabled. */
+  offlineSince: string | null;
+  /** "signIn" returns the owner to login. "certificate" blocks with a warning. */
+  blocked: 'signIn' | 'certificate' | null;
+  /** When the figures were measured, where that can be long before the poll (dashboard mode). */
+  measuredAt: string | null;
+}
