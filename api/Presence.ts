@@ -1,0 +1,47 @@
+import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS } from '@/constants/timing';
+import type { Clock } from './ports';
+
+/** Offline after three missed polls: 30 s from the last reply, however long a request hangs. */
+export class Presence {
+  lastSeen: number | null;
+  offline: boolean;
+  private unanswered = 0;
+  private cancelTimer: (() => void) | null = null;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly onOffline: () => void,
+    saved?: { lastSeen: number | null; offline: boolean },
+  ) {
+    this.lastSeen = saved?.lastSeen ?? null;
+    this.offline = saved?.offline ?? false;
+  }
+
+  /** Call for every poll, even one that is skipped because the last still hangs. */
+  asked(): void {
+    this.unanswered += 1;
+    if (this.offline || this.cancelTimer) return;
+    // Time spent with the app closed is not a missed poll.
+    const silentFor = Math.min(this.clock.now() - (this.lastSeen ?? 0), POLL_INTERVAL_MS);
+    this.cancelTimer = this.clock.after(OFFLINE_AFTER_MS - silentFor, () => {
+      this.offline = this.unanswered > 1;
+      this.stop();
+      if (this.offline) this.onOffline();
+    });
+  }
+
+  /** True if it was offline until now. */
+  answered(): boolean {
+    const wasOffline = this.offline;
+    this.stop();
+    this.offline = false;
+    this.lastSeen = this.clock.now();
+    return wasOffline;
+  }
+
+  stop(): void {
+    this.cancelTimer?.();
+    this.cancelTimer = null;
+    this.unanswered = 0;
+  }
+}
