@@ -1,0 +1,40 @@
+import { SiteError } from '@/types/errors';
+import type { AdoptionProgress } from '@/types/discovery';
+import type { StackMember } from '@/types/stack';
+import type { SiteApi } from './SiteApi';
+
+const NO_ADOPTIONS: AdoptionProgress[] = [];
+const NO_MEMBERS: StackMember[] = [];
+
+/** A call that this site's abilities leave out. */
+export const unsupported = (message: string) => (): Promise<never> =>
+  Promise.reject(new SiteError('unsupported', message));
+
+type FindingCall = 'discover' | 'findByAddress' | 'unlock' | 'blink';
+type AdoptingCall = 'adopt' | 'addExtender' | 'joinExisting' | 'retryAdoption' | 'closeSetupNetworks';
+
+export function withoutAdoption(
+  message: string,
+): Pick<SiteApi, FindingCall | AdoptingCall | 'getAdoptions' | 'getOpenSetup'> {
+  const refuse = unsupported(message);
+  return {
+    discover: refuse,
+    findByAddress: refuse,
+    unlock: refuse,
+    blink: refuse,
+    adopt: refuse,
+    addExtender: refuse,
+    joinExisting: refuse,
+    retryAdoption: refuse,
+    closeSetupNetworks: refuse,
+    getAdoptions: () => NO_ADOPTIONS,
+    getOpenSetup: () => null,
+  };
+}
+
+export function withoutStacks(
+  message: string,
+): Pick<SiteApi, 'addStack' | 'getStack' | 'setStackMember' | 'getStackMembers'> {
+  const refuse = unsupported(message);
+  return { addStack: refuse, getStack: refuse, setStackMember: refuse, getStackMembers: () => NO_MEMBERS };
+}
