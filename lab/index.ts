@@ -1,0 +1,5 @@
+// Simulated equipment for tests, benchmarks and the preview. See docs/lab.md.
+export * from './clocks';
+export type * from './types/equipment';
+export type * from './types/wire';
+export type * from './types/world';
