@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useCameraDevice, useCameraPermission, VisionCamera } from 'react-native-vision-camera';
+import { type Barcode, CodeScanner, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
+import { SECOND } from '@/constants/timing';
+import type { CameraAccess, QrScannerProps } from './props';
+import { useForeground } from './useForeground';
+
+// A new array on each render would restart the camera.
+const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+const OUT_OF_VIEW_MS = 2 * SECOND;
+
+/** Shows the system's prompt once, and follows a later change in Settings. */
+export function useCameraAccess(): CameraAccess {
+  const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
+  const [asked, setAsked] = useState(!canRequestPermission);
+  const [hasCamera, setHasCamera] = useState<boolean | null>(null);
+
+  useEffect(() => {
+    const done = (): void => setAsked(true);
+    if (!asked) requestPermission().then(done, done);
+  }, [asked, requestPermission]);
+
+  // useCameraDevice cannot tell "still loading" from "none".
+  useEffect(() => {
+    VisionCamera.createDeviceFactory().then(
+      ({ cameraDevices }) => setHasCamera(cameraDevices.some(({ position }) => position === 'back')),
+      () => setHasCamera(false),
+    );
+  }, []);
+
+  if (hasCamera === false) return 'missing';
+  if (!asked || hasCamera === null) return 'asking';
+  return hasPermission ? 'ready' : 'denied';
+}
+
+/** Draw it only while `useCameraAccess` says 'ready'. */
+export function QrScanner({ onScan, onFail, style }: QrScannerProps): ReactElement | null {
+  const camera = useCameraDevice('back');
+  const foreground = useForeground();
+  const lastSeen = useRef(new Map<string, number>());
+
+  function report(codes: Barcode[]): void {
+    for (const { rawValue } of codes) {
+      if (!rawValue) continue;
+      const inView = Date.now() - (lastSeen.current.get(rawValue) ?? -Infinity) < OUT_OF_VIEW_MS;
+      lastSeen.current.set(rawValue, Date.now());
+      if (!inView) onScan(rawValue);
+    }
+  }
+
+  // CodeScanner throws while rendering until the list of cameras has loaded.
+  if (!camera) return null;
+  return (
+    <CodeScanner
+      style={style}
+      isActive={foreground}
+      barcodeFormats={FORMATS}
+      onBarcodeScanned={report}
+      onError={onFail}
+    />
+  );
+}

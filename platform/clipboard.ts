@@ -1,0 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
+
+/** False when the system refused. */
+export const copyText = (text: string): Promise<boolean> => setStringAsync(text);

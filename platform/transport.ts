@@ -1,0 +1,4 @@
+import { lanLink } from '@/modules/lan-link';
+import { createLanTransport } from './lanTransport';
+
+export const transport = createLanTransport(lanLink);
