@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { STACK_PRIORITY_MAX, STACK_UNITS_MAX } from '@/constants/limits';
-import { wordFrom } from './fields';
+import { ADMIN_PASSWORD_MAX, STACK_PRIORITY_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { requiredText, wordFrom } from './fields';
 
 const wholeNumber = (least: number, most: number): z.ZodNumber => {
   const help = `Use a whole number from ${least} to ${most}.`;
@@ -25,3 +25,11 @@ export interface SwitchStack {
   members: (StackMember & { serial: string; model: string; ready: boolean; pendingUnit: number | null })[];
   links: { fromUnit: number; toUnit: number; up: boolean }[];
 }
+
+const SIGN_IN_HELP = 'Use the sign-in of a switch user with privilege 15.';
+
+/** The switch made this sign-in, so the limits of the site's admin password do not apply. */
+export const stackSignInSchema = z.object({
+  username: requiredText('the switch’s username', 64).refine((name) => !name.includes(':'), SIGN_IN_HELP),
+  password: z.string().min(1, 'Enter the switch’s password.').max(ADMIN_PASSWORD_MAX, SIGN_IN_HELP),
+});

@@ -1,0 +1,54 @@
+// Takes secrets out of what devices report, by the name of the field and by value.
+
+const MASK = '[removed]';
+
+const SECRET_NAME =
+  /key|pass|secret|psk|token|credential|pincode|pairing|username|session|wps_pin|^r[01]kh$|^hostapd_(bss_)?options$/i;
+
+/** hostapd logs its whole configuration when a radio starts, and quotes a key that it refuses. Neither need be ours. */
+const SECRET_LINE = /data: driver=|invalid psk|(passphrase|password|psk|secret|token|key\d?)\\?["']?\s*[=:]/i;
+
+/** A shorter value under a secret's name is a setting, such as a rekeying interval. */
+const SHORTEST_KEY = 8;
+
+/** Longest first, so that a secret which contains another goes whole. */
+const spellingsOf = (secrets: string[]): string[] =>
+  [...new Set(secrets.flatMap((secret) => [secret, JSON.stringify(secret).slice(1, -1)]))]
+    .filter((spelling) => spelling !== '')
+    .sort((one, other) => other.length - one.length);
+
+const mask = (text: string, spellings: string[]): string =>
+  spellings.reduce((masked, spelling) => masked.replaceAll(spelling, MASK), text);
+
+const clean = (text: string, spellings: string[]): string =>
+  text
+    .split('\n')
+    .filter((line) => !SECRET_LINE.test(line))
+    .map((line) => mask(line, spellings))
+    .join('\n');
+
+/** For logs. Drops the lines that hold a key, so one line may come back empty. */
+export const redactText = (text: string, secrets: string[]): string => clean(text, spellingsOf(secrets));
+
+function keysIn(data: unknown, isSecret = false): string[] {
+  if (typeof data === 'string') return isSecret && data.length >= SHORTEST_KEY ? [data] : [];
+  if (typeof data !== 'object' || data === null) return [];
+  return Object.entries(data).flatMap(([name, value]) => keysIn(value, isSecret || SECRET_NAME.test(name)));
+}
+
+/** A copy of JSON data without secrets. A key that its fields give away, such as a hand-made network's, goes too. */
+export function redactData(data: unknown, secrets: string[]): unknown {
+  const spellings = spellingsOf([...secrets, ...keysIn(data)]);
+  const copy = (value: unknown): unknown => {
+    if (typeof value === 'string') return clean(value, spellings);
+    if (Array.isArray(value)) return value.map(copy);
+    if (typeof value !== 'object' || value === null) return value;
+    return Object.fromEntries(
+      Object.entries(value).map(([name, inner]) => [
+        mask(name, spellings),
+        SECRET_NAME.test(name) ? MASK : copy(inner),
+      ]),
+    );
+  };
+  return copy(data);
+}
