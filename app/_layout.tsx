@@ -1,0 +1,47 @@
+import { router, Stack, usePathname } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SiteGuard } from '@/components/SiteGuard';
+import { ToastHost } from '@/components/ToastHost';
+import { paperTheme } from '@/constants/paperTheme';
+import { colors } from '@/constants/theme';
+import { currentSite, resumeLastSite } from '@/store/openSite';
+
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function AppFrame(): ReactElement | null {
+  const [ready, setReady] = useState(false);
+  const pathname = usePathname();
+
+  const reveal = useEffectEvent(() => {
+    if (pathname === '/' && currentSite()) router.replace('/overview');
+    SplashScreen.hide();
+  });
+
+  useEffect(() => void resumeLastSite().then(() => setReady(true)), []);
+  useEffect(() => {
+    if (ready) reveal();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="dark" />
+        <Stack
+          screenOptions={{ headerShown: false, contentStyle: styles.page }}
+          screenLayout={({ route, children }) => <SiteGuard route={route.name}>{children}</SiteGuard>}
+        />
+        <ToastHost />
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import type { Device } from '@/types/device';
+import { StatusBadge, type BadgeLook } from './StatusBadge';
+
+export const DEVICE_STATUS_LOOKS: Record<Device['status'], BadgeLook> = {
+  discovered: { label: 'Discovered', tone: 'neutral' },
+  adopting: { label: 'Adopting', tone: 'info' },
+  online: { label: 'Online', tone: 'accent' },
+  offline: { label: 'Offline', tone: 'danger' },
+  error: { label: 'Error', tone: 'danger' },
+};
+
+export function DeviceBadge({ status }: Pick<Device, 'status'>): ReactElement {
+  return <StatusBadge {...DEVICE_STATUS_LOOKS[status]} />;
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconSquare, type Glyph } from './IconSquare';
+
+interface Props {
+  icon: Glyph;
+  label: string;
+  value: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+export function FigureTile({ icon, label, value, tone, onPress }: Props): ReactElement {
+  return (
+    <Card onPress={onPress} label={`${label}: ${value}`} style={styles.tile}>
+      <IconSquare icon={icon} tone={tone} />
+      <View>
+        <AppText variant="secondary">{label}</AppText>
+        <AppText variant="header">{value}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1 } });

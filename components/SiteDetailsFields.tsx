@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import type { SiteDetails } from '@/types/site';
+import { countryChoices, zoneChoices, zonesOf } from '@/utils/region';
+import { FormField } from './FormField';
+import { PickerField } from './PickerField';
+
+interface Props {
+  /** From `useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema) })`. */
+  form: UseFormReturn<SiteDetails>;
+  /** For a dashboard, which names its own sites. */
+  withoutName?: boolean;
+  tall?: boolean;
+}
+
+export function SiteDetailsFields({ form: { control }, withoutName, tall }: Props): ReactElement {
+  const { field: country, fieldState: countryState } = useController({ control, name: 'country' });
+  const { field: zone, fieldState: zoneState } = useController({ control, name: 'timeZone' });
+  const countries = useMemo(() => countryChoices(), []);
+  const zones = useMemo(() => zoneChoices(country.value, zone.value), [country.value, zone.value]);
+
+  function moveTo(code: string): void {
+    country.onChange(code);
+    const local = zonesOf(code);
+    // In a country with several zones, a guess would end guest access at the wrong hour.
+    if (!local.includes(zone.value)) zone.onChange(local.length === 1 ? local[0] : '');
+  }
+
+  return (
+    <>
+      {!withoutName && (
+        <FormField
+          control={control}
+          name="name"
+          label="Site name"
+          placeholder="Such as Corner Bakery"
+          autoCapitalize="words"
+          tall={tall}
+        />
+      )}
+      <PickerField
+        label="Country"
+        hint="Sets which Wi-Fi channels are legal."
+        options={countries}
+        value={country.value}
+        onChange={moveTo}
+        error={countryState.error?.message}
+      />
+      <PickerField
+        label="Time zone"
+        hint="Guest time limits and alerts follow this clock."
+        options={zones}
+        value={zone.value}
+        onChange={zone.onChange}
+        error={zoneState.error?.message}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+// The one open site: its SiteApi, a copy of what that last saw for screens to select from, and its polling.
+import { create } from 'zustand';
+import type { SiteApi } from '@/api/SiteApi';
+import { worstOpenSeverity } from '@/domain/alertGroups';
+import type { Site } from '@/types/site';
+import { connectTo, eraseSaved } from './drivers';
+import { pollInForeground } from './polling';
+import { listSite, loadSiteList, rememberOpen, unlistSite, useSiteList } from './siteList';
+
+const readSite = (api: SiteApi) => ({
+  api,
+  site: api.getSite(),
+  status: api.getLastStatus(),
+  devices: api.getDevices(),
+  clients: api.getClients(),
+  alerts: api.getAlerts(),
+  config: api.getConfig(),
+  networks: api.getWirelessNetworks(),
+  otherNetworks: api.getOtherNetworks(),
+  push: api.getPush(),
+  adoptions: api.getAdoptions(),
+  openSetup: api.getOpenSetup(),
+  stackMembers: api.getStackMembers(),
+});
+type OpenSite = ReturnType<typeof readSite>;
+
+const useStore = create<{ open: OpenSite | null }>(() => ({ open: null }));
+let stopWatching: (() => void) | undefined;
+
+export const currentSite = (): OpenSite | null => useStore.getState().open;
+
+/** For screens that also show while no site is open. `select` must return a stored value, not build a new one. */
+export const useSiteIfOpen = <Part>(select: (open: OpenSite | null) => Part): Part =>
+  useStore(({ open }) => select(open));
+
+/** For screens inside a site. `select` must return a stored value, not build a new one. */
+export const useOpenSite = <Part>(select: (open: OpenSite) => Part): Part =>
+  useSiteIfOpen((open) => {
+    if (!open) throw new Error('No site is open.');
+    return select(open);
+  });
+
+export const useSiteApi = (): SiteApi => useOpenSite((open) => open.api);
+
+export const useEditsDisabled = (): boolean =>
+  useOpenSite(({ status }) => status.offlineSince !== null || status.blocked !== null);
+
+/** Polls now. What goes wrong shows in the site's status. */
+export async function refreshSite(): Promise<void> {
+  await currentSite()
+    ?.api.getStatus()
+    .catch(() => undefined);
+}
+
+const summarise = ({ site, devices, alerts }: OpenSite): Promise<void> =>
+  listSite(site, { deviceCount: devices.length, worstSeverity: worstOpenSeverity(alerts) });
+
+function mirror(api: SiteApi): void {
+  const open = readSite(api);
+  useStore.setState({ open });
+  // A summary that fails to save is tried again at the next change.
+  summarise(open).catch(() => undefined);
+}
+
+/** Makes this the open site, adding it to the site list if it is new. */
+export async function enterSite(api: SiteApi): Promise<void> {
+  await summarise(readSite(api));
+  await rememberOpen(api.getSite().id);
+  const previous = currentSite()?.api;
+  if (previous === api) return;
+  stopWatching?.();
+  mirror(api);
+  const stopMirroring = api.onChange(() => mirror(api));
+  const stopPolling = pollInForeground(refreshSite);
+  stopWatching = () => {
+    stopMirroring();
+    stopPolling();
+  };
+  await previous?.close();
+}
+
+export async function openSite(site: Site): Promise<void> {
+  if (currentSite()?.site.id !== site.id) await enterSite(await connectTo(site));
+}
+
+/** Removes a site's data and secrets from this phone. Its equipment keeps running. */
+export async function removeSite(site: Site): Promise<void> {
+  const open = currentSite();
+  if (open?.site.id === site.id) {
+    await open.api.erase();
+    stopWatching?.();
+    await unlistSite(site.id).finally(() => useStore.setState({ open: null }));
+  } else {
+    await eraseSaved(site);
+    await unlistSite(site.id);
+  }
+}
+
+/** Loads the site list and opens the site that was open last. If that fails, tapping it in the list says why. */
+export async function resumeLastSite(): Promise<void> {
+  if (currentSite()) return;
+  await loadSiteList();
+  const { entries, lastOpenId } = useSiteList.getState();
+  const last = entries.find((entry) => entry.site.id === lastOpenId);
+  if (last) await openSite(last.site).catch(() => undefined);
+}
