@@ -1,9 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
+import { countryChoices, guessPlace, zoneChoices, zoneWithin } from '@/domain/places';
 import type { SiteDetails } from '@/types/site';
-import { countryChoices, zoneChoices, zonesOf } from '@/utils/region';
 import { FormField } from './FormField';
 import { PickerField } from './PickerField';
+
+/** A new site's first values, from the phone's clock. */
+export const guessSiteDetails = (): SiteDetails => ({
+  name: '',
+  ...guessPlace(Intl.DateTimeFormat().resolvedOptions()),
+});
 
 interface Props {
   /** From `useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema) })`. */
@@ -21,9 +27,7 @@ export function SiteDetailsFields({ form: { control }, withoutName, tall }: Prop
 
   function moveTo(code: string): void {
     country.onChange(code);
-    const local = zonesOf(code);
-    // In a country with several zones, a guess would end guest access at the wrong hour.
-    if (!local.includes(zone.value)) zone.onChange(local.length === 1 ? local[0] : '');
+    zone.onChange(zoneWithin(code, zone.value));
   }
 
   return (

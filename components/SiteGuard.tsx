@@ -9,7 +9,7 @@ import { goToSiteList } from './navigation';
 import { Screen } from './Screen';
 import { useTask } from './useTask';
 
-const NEEDS_NO_SITE = /^(index|setup|dashboard-login|import|\+not-found|_sitemap)(\/|$)/;
+const NEEDS_NO_SITE = /^(index|setup(?!\/finish)|dashboard-login|import|\+not-found|_sitemap)(\/|$)/;
 
 /** Wraps every route. Those that belong to a site are drawn only while one is open and lets the app in. */
 export function SiteGuard({ route, children }: { route: string; children: ReactNode }): ReactElement {

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { POLL_INTERVAL_MS } from '@/constants/timing';
+import { isForeground, onForegroundChange } from '@/platform/appState';
 
 /** Calls `poll` now, every 10 s while the app is in the foreground, and at once on return. Returns how to stop. */
 export function pollInForeground(poll: () => void): () => void {
@@ -10,17 +10,17 @@ export function pollInForeground(poll: () => void): () => void {
     timer = undefined;
   }
 
-  function follow(state: string): void {
-    if (state === 'background') return pause();
+  function follow(foreground: boolean): void {
+    if (!foreground) return pause();
     if (timer !== undefined) return;
     timer = setInterval(poll, POLL_INTERVAL_MS);
     poll();
   }
 
-  const listener = AppState.addEventListener('change', follow);
-  follow(AppState.currentState);
+  const stopFollowing = onForegroundChange(follow);
+  follow(isForeground());
   return () => {
-    listener.remove();
+    stopFollowing();
     pause();
   };
 }
