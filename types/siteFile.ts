@@ -1,0 +1,81 @@
+// The site file as it is read: the forms' own rules, and only the fields that an import uses.
+import { z } from 'zod';
+import { SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { ruleDraftSchema } from './client';
+import { deviceTypeSchema } from './device';
+import { networkDraftSchema, networkSettingsSchema } from './network';
+import { siteDetailsSchema, siteSchema } from './site';
+import { stackMemberSchema } from './stack';
+
+export const SITE_FILE_VERSION = 1;
+
+/** Lets a network pass the form's rules before its real passphrase is known. Never saved or sent. */
+export const STAND_IN_PASSPHRASE = 'not known yet';
+
+/** An object whose keys may be in any letter case, and where null means absent. */
+function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.infer<z.ZodObject<Shape>>> {
+  const names = new Map(Object.keys(shape).map((name) => [name.toLowerCase(), name]));
+  const respell = (value: unknown): unknown =>
+    typeof value !== 'object' || value === null || Array.isArray(value)
+      ? value
+      : Object.fromEntries(
+          Object.entries(value).flatMap(([key, inner]) => {
+            const name = names.get(key.toLowerCase());
+            return name && inner !== null ? [[name, inner]] : [];
+          }),
+        );
+  return z.preprocess(respell, z.object(shape, { error: 'This part is missing or damaged.' }));
+}
+
+const listOf = <Item>(item: z.ZodType<Item>): z.ZodArray<z.ZodType<Item>> =>
+  z.array(item, { error: 'This list is missing or damaged.' });
+
+/** 5, "5" and "5 GHz" are the same band. */
+const respellBands = (bands: unknown): unknown =>
+  Array.isArray(bands)
+    ? bands.map((band: unknown) =>
+        typeof band === 'string' || typeof band === 'number' ? `${band}`.replace(/\s|ghz/gi, '') : band,
+      )
+    : bands;
+
+const networkSchema = entry({
+  ...networkSettingsSchema.shape,
+  bands: z.preprocess(respellBands, networkSettingsSchema.shape.bands),
+  /** An export has none. One that was written in by hand is checked as in the form. */
+  passphrase: z.string({ error: 'Use text, or leave it out.' }).default(''),
+}).superRefine((network, context) => {
+  const faults = networkDraftSchema.safeParse({ ...network, passphrase: network.passphrase || STAND_IN_PASSPHRASE });
+  for (const { path, message } of faults.error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+});
+
+const rulesSchema = listOf(entry({ ...ruleDraftSchema.shape, note: ruleDraftSchema.shape.note.default('') })).superRefine(
+  (rules, context) => {
+    const actions = new Map(rules.map(({ mac, action }) => [mac, action]));
+    const index = rules.findIndex(({ mac, action }) => actions.get(mac) !== action);
+    if (index >= 0)
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'mac'],
+        message: 'This address is both allowed and blocked. Keep one of its rules.',
+      });
+  },
+);
+
+const stackSchema = listOf(entry(stackMemberSchema.shape))
+  .max(SITE_STACK_UNITS_MAX, `A site holds at most ${SITE_STACK_UNITS_MAX} stacked switches.`)
+  .refine(
+    (members) => new Set(members.map(({ deviceId, unit }) => `${unit} ${deviceId}`)).size === members.length,
+    `A stack holds at most ${STACK_UNITS_MAX} switches, each with its own unit number.`,
+  );
+
+export const fileVersionSchema = entry({ formatVersion: z.number().int().min(1) });
+
+export const siteFileSchema = entry({
+  site: entry({ ...siteDetailsSchema.shape, mode: siteSchema.shape.mode }),
+  devices: listOf(entry({ type: deviceTypeSchema })).default([]),
+  networks: listOf(networkSchema),
+  clientRules: rulesSchema,
+  allowedOnly: z.boolean({ error: 'Use true or false.' }).default(false),
+  stack: stackSchema.default([]),
+});
+export type SiteFile = z.infer<typeof siteFileSchema>;
