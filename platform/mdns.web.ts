@@ -1,24 +1,16 @@
 import type { MdnsBrowser } from '@/api/ports';
-import { SECOND } from '@/constants/timing';
-import { askPreview } from './web/previewSocket';
+import { askPreview, onPreviewEvent } from './web/previewSocket';
+
+let lastBrowser = 0;
 
 export const mdns: MdnsBrowser = {
   browse(onService) {
-    const reported = new Set<string>();
-    let stopped = false;
-    async function query(): Promise<void> {
-      for (const service of await askPreview('listServices').catch(() => [])) {
-        const record = JSON.stringify(service);
-        if (stopped || reported.has(record)) continue;
-        reported.add(record);
-        onService(service);
-      }
-    }
-    const queries = setInterval(query, SECOND);
-    void query();
+    const id = ++lastBrowser;
+    const stopListening = onPreviewEvent('service', ({ browser, service }) => browser === id && onService(service));
+    askPreview('browse', id).catch(() => {});
     return () => {
-      stopped = true;
-      clearInterval(queries);
+      stopListening();
+      askPreview('stopBrowsing', id).catch(() => {});
     };
   },
 };

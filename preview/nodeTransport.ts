@@ -9,21 +9,32 @@ import type { Transport, TransportErrorCode, TransportReply } from '@/api/ports'
 import type { LanCall, LanLink, LanRequest } from '@/modules/lan-link/types';
 import { createLanTransport } from '@/platform/lanTransport';
 
-export interface Endpoint {
+interface Endpoint {
   host: string;
   port: number;
 }
 
-/** Where an address really is. Null keeps it silent: no socket opens, and the call waits out its time. */
-export type Route = (address: Endpoint) => Endpoint | null;
+/** Where a URL really is. Null keeps it silent: no socket opens, and the call waits out its time. */
+export type Route = (url: string) => string | null | Promise<string | null>;
 
-export interface NodeLanOptions {
+interface NodeLanOptions {
   route?: Route;
   /** PEM roots for public validation, in place of Node's own. */
   ca?: string;
 }
 
-type NodeLan = Pick<LanLink, 'probe' | 'request' | 'cancel'> & { close(): void };
+interface NodeLan extends Pick<LanLink, 'probe' | 'request' | 'cancel'> {
+  /** An answer is due at any moment. Silent addresses and hung calls do not count. */
+  isBusy(): boolean;
+  close(): void;
+}
+
+interface RunningCall {
+  controller: AbortController;
+  dialledAt: number;
+}
+
+const PROMPT_MS = 500;
 
 /** Under uhttpd's 20 s and Node's 5 s, so that a request is not sent on a connection that is being closed. */
 const IDLE_MS = 4000;
@@ -92,9 +103,9 @@ async function readReply(reply: IncomingMessage, maxBytes: number): Promise<Tran
   };
 }
 
-export function createNodeLan({ route = (address) => address, ca }: NodeLanOptions = {}): NodeLan {
+export function createNodeLan({ route = (url) => url, ca }: NodeLanOptions = {}): NodeLan {
   const agents = new Map<string | null, Agent>();
-  const running = new Map<number, AbortController>();
+  const running = new Map<number, RunningCall>();
 
   async function run<Result>(
     { id, url, timeoutMs }: LanCall,
@@ -103,11 +114,16 @@ export function createNodeLan({ route = (address) => address, ca }: NodeLanOptio
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     const ended = new Promise<never>((_, reject) => controller.signal.addEventListener('abort', reject));
-    running.set(id, controller);
+    ended.catch(() => {});
+    const call: RunningCall = { controller, dialledAt: 0 };
+    running.set(id, call);
     try {
-      const address = endpointOf(url);
-      const to = route(address);
-      return await (to ? Promise.race([work(to, address.host, controller.signal), ended]) : ended);
+      const { host } = endpointOf(url);
+      const real = await Promise.race([route(url), ended]);
+      if (!real) return await ended;
+      const to = endpointOf(real);
+      call.dialledAt = Date.now();
+      return await Promise.race([work(to, host, controller.signal), ended]);
     } catch (error) {
       const { code } = error as { code?: string };
       const named = code === 'ERR_PIN_MISMATCH' || code === 'ERR_UNTRUSTED' || code === 'ERR_TOO_LARGE';
@@ -144,9 +160,10 @@ export function createNodeLan({ route = (address) => address, ca }: NodeLanOptio
       }),
     request: (request) =>
       run(request, async (...target) => readReply(await send(request, ...target), request.maxBytes)),
-    cancel: async (id) => running.get(id)?.abort(),
+    cancel: async (id) => running.get(id)?.controller.abort(),
+    isBusy: () => [...running.values()].some(({ dialledAt }) => Date.now() - dialledAt < PROMPT_MS),
     close() {
-      running.forEach((controller) => controller.abort());
+      running.forEach(({ controller }) => controller.abort());
       agents.forEach((agent) => agent.destroy());
     },
   };

@@ -12,7 +12,8 @@ export interface PreviewCalls extends Pick<LanLink, 'probe' | 'request' | 'cance
   readLink(): Promise<LinkState>;
   askPermission(): Promise<'granted' | 'denied'>;
   askCamera(): Promise<CameraAccess>;
-  listServices(): Promise<MdnsService[]>;
+  browse(browser: number): Promise<void>;
+  stopBrowsing(browser: number): Promise<void>;
   getSecret(key: string): Promise<string | null>;
   setSecret(key: string, value: string): Promise<void>;
   removeSecret(key: string): Promise<void>;
@@ -20,6 +21,7 @@ export interface PreviewCalls extends Pick<LanLink, 'probe' | 'request' | 'cance
 }
 
 export interface PreviewEvents {
+  service: { browser: number; service: MdnsService };
   qrCode: string;
   foreground: boolean;
 }
