@@ -1,0 +1,1 @@
+export { buildWebApp as default } from '@/preview/webBuild';
