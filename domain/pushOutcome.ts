@@ -1,0 +1,47 @@
+// What a push amounts to as a whole. It never reads as done while any device is in doubt.
+import type { DevicePush, PushReport } from '@/types/push';
+import { countOf } from '@/utils/text';
+
+export type PushOutcome = 'running' | 'done' | 'clientsMissing' | 'pending' | 'unverified' | 'partial' | 'failed';
+
+export const devicesIn = (report: PushReport, ...states: DevicePush['state'][]): DevicePush[] =>
+  report.devices.filter((device) => states.includes(device.state));
+
+/** The site has taken the change, even if some devices are still to follow. */
+export const wasKept = (report: PushReport): boolean =>
+  !report.running && (report.devices.length === 0 || devicesIn(report, 'ok', 'pending').length > 0);
+
+export function outcomeOf(report: PushReport): PushOutcome {
+  if (report.running) return 'running';
+  const failed = devicesIn(report, 'failed').length;
+  if (failed + devicesIn(report, 'ok', 'pending').length < report.devices.length) return 'unverified';
+  if (failed > 0) return wasKept(report) ? 'partial' : 'failed';
+  if (devicesIn(report, 'pending').length > 0) return 'pending';
+  return report.missingClients.length > 0 ? 'clientsMissing' : 'done';
+}
+
+export function describeOutcome(report: PushReport): { title: string; summary: string } {
+  const all = countOf(report.devices.length, 'device');
+  const working = devicesIn(report, 'ok').length;
+  switch (outcomeOf(report)) {
+    case 'running':
+      return { title: 'Applying the change', summary: `Working on ${working} of ${all} so far.` };
+    case 'done':
+    case 'clientsMissing':
+      return { title: 'Change applied', summary: working > 0 ? `The change is working on ${all}.` : 'Saved.' };
+    case 'pending':
+      return { title: 'Change saved', summary: 'Each device takes the change when it next checks in.' };
+    case 'unverified':
+      return {
+        title: 'Not confirmed yet',
+        summary: 'Contact was lost during the change. Lanward keeps checking, and will show which settings are in use.',
+      };
+    case 'partial':
+      return {
+        title: 'Some devices missed the change',
+        summary: `${devicesIn(report, 'failed').length} of ${all} kept the old settings. Retry, or undo the change so that they all match.`,
+      };
+    case 'failed':
+      return { title: 'The change was not kept', summary: 'Your network still has its old settings.' };
+  }
+}
