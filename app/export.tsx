@@ -1,0 +1,46 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Share from 'lucide-react-native/icons/share-2';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useTask } from '@/components/useTask';
+import { contentsInWords, writeSiteFile } from '@/domain/siteFile';
+import { shareFile } from '@/platform/files';
+import { ports } from '@/platform/ports';
+import { useOpenSite } from '@/store/openSite';
+import { SiteError } from '@/types/errors';
+import { siteFileName } from '@/utils/fileName';
+
+export default function ExportSite(): ReactElement {
+  const { site, config, devices, stackMembers } = useOpenSite((open) => open);
+  const share = useTask(async () => {
+    const now = ports.clock.now();
+    const text = writeSiteFile({ site, config, devices, stack: stackMembers }, now);
+    const path = await ports.files.write(siteFileName(site, 'site', now), text).catch(() => {
+      throw new SiteError('storage', 'This phone could not save the file. Free some space on it and try again.');
+    });
+    await shareFile(path);
+  });
+  return (
+    <Screen
+      header={<Header title="Export site" />}
+      footer={<Button large icon={Share} label="Export and share" onPress={share.run} busy={share.busy} />}
+    >
+      <AppText tone="neutral">Keep a backup of this site, move it to other equipment, or send it to your IT helper.</AppText>
+      <Card title="The file">
+        <Fact icon={Store} label="Site" value={site.name} />
+        <Fact icon={FileText} label="Holds" value={contentsInWords({ ...config, devices })} />
+        <Fact icon={KeyRound} label="Never holds" value="Wi-Fi passwords or the admin password" />
+      </Card>
+      <Notice tone="info" message="The file lists network names and device addresses, so share it only with people you trust." />
+      <Notice tone="danger" message={share.error} />
+    </Screen>
+  );
+}

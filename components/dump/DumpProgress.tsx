@@ -1,0 +1,95 @@
+import Share from 'lucide-react-native/icons/share-2';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { shareFile } from '@/platform/files';
+import { dismissDump, startDump } from '@/store/lastDump';
+import { useOpenSite, useSiteApi } from '@/store/openSite';
+import type { SupportDump } from '@/types/dump';
+import { bytesInWords } from '@/utils/format';
+import { countOf } from '@/utils/text';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { DeviceIcon } from '../DeviceIcon';
+import { Header } from '../Header';
+import { Notice } from '../Notice';
+import { ProgressBar } from '../ProgressBar';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { ScreenList } from '../ScreenList';
+import { StatusBadge, type BadgeLook } from '../StatusBadge';
+import { useTask } from '../useTask';
+
+function badgeOf({ state, doneDeviceIds }: SupportDump, deviceId: string): BadgeLook {
+  if (doneDeviceIds.includes(deviceId)) return { label: 'Collected', tone: 'accent' };
+  return state === 'failed' ? { label: 'Missing', tone: 'danger' } : { label: 'Waiting', tone: 'info' };
+}
+
+function Summary({ dump }: { dump: SupportDump }): ReactElement {
+  if (dump.state === 'failed') return <Notice tone="danger" title="The dump failed" message={dump.reason} />;
+  if (dump.state === 'ready')
+    return (
+      <Notice
+        tone="accent"
+        title="The dump is ready"
+        message={`${bytesInWords(dump.sizeBytes ?? 0)}. Any part that a device could not give is listed in the file.`}
+      />
+    );
+  const [done, wanted] = [dump.doneDeviceIds.length, dump.deviceIds.length];
+  return (
+    <Card title={dump.state === 'queued' ? 'Queued' : 'Collecting'}>
+      <ProgressBar label="Devices collected" fraction={done / wanted} />
+      <AppText variant="secondary">
+        {done} of {countOf(wanted, 'device')}. This takes up to 5 minutes. Keep the app open.
+      </AppText>
+    </Card>
+  );
+}
+
+export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
+  const api = useSiteApi();
+  const devices = useOpenSite((open) => open.devices).filter(({ id }) => dump.deviceIds.includes(id));
+  const { state, filePath } = dump;
+  const share = useTask(shareFile);
+  const retry = useTask(async () => startDump(api, dump.deviceIds));
+
+  // The share sheet opens as the dump finishes, but not each time that the owner comes back to it.
+  const [wasReady] = useState(state === 'ready');
+  const offer = useEffectEvent(share.run);
+  useEffect(() => {
+    if (filePath && !wasReady) void offer(filePath);
+  }, [filePath, wasReady]);
+
+  return (
+    <Screen
+      scroll={false}
+      header={<Header title="Tech-support dump" />}
+      footer={
+        <>
+          {filePath && <Button large icon={Share} label="Share" onPress={() => share.run(filePath)} busy={share.busy} />}
+          {state === 'failed' && <Button large label="Retry" onPress={retry.run} />}
+          <Button kind="plain" label={filePath ? 'Make another dump' : 'Choose other devices'} onPress={dismissDump} />
+        </>
+      }
+    >
+      <ScreenList
+        data={devices}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <View aria-live="polite" style={styles.top}>
+            <Summary dump={dump} />
+            <Notice tone="danger" message={share.error ?? retry.error} />
+          </View>
+        }
+        renderItem={({ item: { id, name, type } }) => (
+          <Card flush>
+            <Row title={name} leading={<DeviceIcon type={type} />} trailing={<StatusBadge {...badgeOf(dump, id)} />} />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ top: { gap: space.md } });
