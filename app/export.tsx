@@ -33,13 +33,18 @@ export default function ExportSite(): ReactElement {
       header={<Header title="Export site" />}
       footer={<Button large icon={Share} label="Export and share" onPress={share.run} busy={share.busy} />}
     >
-      <AppText tone="neutral">Keep a backup of this site, move it to other equipment, or send it to your IT helper.</AppText>
+      <AppText tone="neutral">
+        Keep a backup of this site, move it to other equipment, or send it to your IT helper.
+      </AppText>
       <Card title="The file">
         <Fact icon={Store} label="Site" value={site.name} />
         <Fact icon={FileText} label="Holds" value={contentsInWords({ ...config, devices })} />
         <Fact icon={KeyRound} label="Never holds" value="Wi-Fi passwords or the admin password" />
       </Card>
-      <Notice tone="info" message="The file lists network names and device addresses, so share it only with people you trust." />
+      <Notice
+        tone="info"
+        message="The file lists network names and device addresses, so share it only with people you trust."
+      />
       <Notice tone="danger" message={share.error} />
     </Screen>
   );

@@ -6,7 +6,13 @@ import type { Device } from '@/types/device';
 import { ownerMessage, SiteError } from '@/types/errors';
 import type { NetworkDraft } from '@/types/network';
 import type { Site } from '@/types/site';
-import { fileVersionSchema, SITE_FILE_VERSION, siteFileSchema, STAND_IN_PASSPHRASE, type SiteFile } from '@/types/siteFile';
+import {
+  fileVersionSchema,
+  SITE_FILE_VERSION,
+  siteFileSchema,
+  STAND_IN_PASSPHRASE,
+  type SiteFile,
+} from '@/types/siteFile';
 import type { StackMember } from '@/types/stack';
 import { byteLength, countOf, listInWords } from '@/utils/text';
 import { toIso } from '@/utils/time';
@@ -30,7 +36,16 @@ export function writeSiteFile({ site, config, devices, stack }: SiteContents, no
   const file = {
     formatVersion: SITE_FILE_VERSION,
     exportedAt: toIso(now),
-    site: pick({ ...site, ...config.details }, ['id', 'name', 'mode', 'dashboardUrl', 'dashboardSiteId', 'country', 'timeZone', 'createdAt']),
+    site: pick({ ...site, ...config.details }, [
+      'id',
+      'name',
+      'mode',
+      'dashboardUrl',
+      'dashboardSiteId',
+      'country',
+      'timeZone',
+      'createdAt',
+    ]),
     devices: devices.map((device) =>
       pick(device, ['id', 'siteId', 'type', 'model', 'serial', 'mac', 'ip', 'name', 'firmware', 'status', 'lastSeen']),
     ),
@@ -63,6 +78,8 @@ function parseText(text: string): unknown {
   }
 }
 
+const FAULTS_SHOWN = 3;
+
 const ENTRY_NAMES: Record<string, string> = {
   site: 'Site',
   devices: 'Device',
@@ -71,12 +88,12 @@ const ENTRY_NAMES: Record<string, string> = {
   stack: 'Stack member',
 };
 
-/** Such as: Network 2, "vlan". Values are never quoted, since one may be a passphrase. */
-function placeOf({ path: [part, ...rest] }: z.core.$ZodIssue): string {
-  if (rest.length === 0) return `"${String(part)}"`;
+/** Names the entry and the field. Values are never quoted, since one may be a passphrase. */
+function describeFault({ path: [part, ...rest], message }: z.core.$ZodIssue): string {
+  if (rest.length === 0) return `"${String(part)}": ${message}`;
   const number = typeof rest[0] === 'number' ? ` ${rest[0] + 1}` : '';
   const field = rest.find((step) => typeof step === 'string');
-  return `${ENTRY_NAMES[String(part)]}${number}${field ? `, "${field}"` : ''}`;
+  return `${ENTRY_NAMES[String(part)]}${number}${field ? `, "${field}"` : ''}: ${message}`;
 }
 
 /** The limits of a whole site, by the same rules as any other edit. */
@@ -100,8 +117,7 @@ export function readSiteFile(text: string): SiteFile {
 
   const parsed = siteFileSchema.safeParse(json);
   const fault = (what: string): SiteError => refused(`${what} Correct the file and choose it again.`);
-  if (!parsed.success)
-    throw fault(parsed.error.issues.slice(0, 1).map((issue) => `${placeOf(issue)}: ${issue.message}`).join());
+  if (!parsed.success) throw fault(parsed.error.issues.slice(0, FAULTS_SHOWN).map(describeFault).join(' '));
   try {
     checkAsEdit(parsed.data);
   } catch (error) {

@@ -1,6 +1,6 @@
 // The site file as it is read: the forms' own rules, and only the fields that an import uses.
 import { z } from 'zod';
-import { SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { NETWORKS_MAX, SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
 import { ruleDraftSchema } from './client';
 import { deviceTypeSchema } from './device';
 import { networkDraftSchema, networkSettingsSchema } from './network';
@@ -48,18 +48,25 @@ const networkSchema = entry({
   for (const { path, message } of faults.error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
 });
 
-const rulesSchema = listOf(entry({ ...ruleDraftSchema.shape, note: ruleDraftSchema.shape.note.default('') })).superRefine(
-  (rules, context) => {
-    const actions = new Map(rules.map(({ mac, action }) => [mac, action]));
-    const index = rules.findIndex(({ mac, action }) => actions.get(mac) !== action);
-    if (index >= 0)
-      context.addIssue({
-        code: 'custom',
-        path: [index, 'mac'],
-        message: 'This address is both allowed and blocked. Keep one of its rules.',
-      });
-  },
-);
+const networksSchema = listOf(networkSchema).superRefine((networks, context) => {
+  const names = networks.slice(0, NETWORKS_MAX).map(({ ssid }) => ssid);
+  const index = names.findIndex((name, at) => names.indexOf(name) !== at);
+  if (index >= 0)
+    context.addIssue({ code: 'custom', path: [index, 'ssid'], message: 'An earlier network has this name.' });
+});
+
+const rulesSchema = listOf(
+  entry({ ...ruleDraftSchema.shape, note: ruleDraftSchema.shape.note.default('') }),
+).superRefine((rules, context) => {
+  const actions = new Map(rules.map(({ mac, action }) => [mac, action]));
+  const index = rules.findIndex(({ mac, action }) => actions.get(mac) !== action);
+  if (index >= 0)
+    context.addIssue({
+      code: 'custom',
+      path: [index, 'mac'],
+      message: 'This address is both allowed and blocked. Keep one of its rules.',
+    });
+});
 
 const stackSchema = listOf(entry(stackMemberSchema.shape))
   .max(SITE_STACK_UNITS_MAX, `A site holds at most ${SITE_STACK_UNITS_MAX} stacked switches.`)
@@ -73,7 +80,7 @@ export const fileVersionSchema = entry({ formatVersion: z.number().int().min(1) 
 export const siteFileSchema = entry({
   site: entry({ ...siteDetailsSchema.shape, mode: siteSchema.shape.mode }),
   devices: listOf(entry({ type: deviceTypeSchema })).default([]),
-  networks: listOf(networkSchema),
+  networks: networksSchema,
   clientRules: rulesSchema,
   allowedOnly: z.boolean({ error: 'Use true or false.' }).default(false),
   stack: stackSchema.default([]),

@@ -14,7 +14,7 @@ export const stackEditSchema = z.object({
 export type StackEdit = z.infer<typeof stackEditSchema>;
 
 export const stackMemberSchema = stackEditSchema.extend({
-  deviceId: z.string(),
+  deviceId: z.string({ error: 'Give the id of the stack’s device.' }),
   role: wordFrom(['active', 'standby', 'member']),
 });
 export type StackMember = z.infer<typeof stackMemberSchema>;

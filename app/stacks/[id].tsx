@@ -29,7 +29,10 @@ export default function StackMembers(): ReactElement {
   }
 
   const nextStep = device?.problem
-    ? { label: 'Add it again', onPress: () => router.replace({ pathname: '/stacks/new', params: { address: device.ip } }) }
+    ? {
+        label: 'Add it again',
+        onPress: () => router.replace({ pathname: '/stacks/new', params: { address: device.ip } }),
+      }
     : { label: 'Retry', onPress: reload, busy: loading };
 
   return (

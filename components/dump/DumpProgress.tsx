@@ -67,7 +67,9 @@ export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
       header={<Header title="Tech-support dump" />}
       footer={
         <>
-          {filePath && <Button large icon={Share} label="Share" onPress={() => share.run(filePath)} busy={share.busy} />}
+          {filePath && (
+            <Button large icon={Share} label="Share" onPress={() => share.run(filePath)} busy={share.busy} />
+          )}
           {state === 'failed' && <Button large label="Retry" onPress={retry.run} />}
           <Button kind="plain" label={filePath ? 'Make another dump' : 'Choose other devices'} onPress={dismissDump} />
         </>

@@ -46,7 +46,13 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
       title={`Unit ${member.unit}`}
       onClose={isSubmitting ? undefined : () => onClose()}
       footer={
-        <Button large label="Save" onPress={save} busy={isSubmitting} disabled={!isDirty || Boolean(errors.unit ?? errors.priority)} />
+        <Button
+          large
+          label="Save"
+          onPress={save}
+          busy={isSubmitting}
+          disabled={!isDirty || Boolean(errors.unit ?? errors.priority)}
+        />
       }
     >
       <FormField

@@ -46,7 +46,16 @@ function SwitchBox({ member, top }: { member: DrawnMember; top: number }): React
         {label}
       </Text>
       {SOCKETS.map((socket) => (
-        <Rect key={socket} x={BOX.left + 124 + socket * 19} y={top + 20} width={14} height={12} rx={2} fill={colors.card} stroke={ink} />
+        <Rect
+          key={socket}
+          x={BOX.left + 124 + socket * 19}
+          y={top + 20}
+          width={14}
+          height={12}
+          rx={2}
+          fill={colors.card}
+          stroke={ink}
+        />
       ))}
     </G>
   );
@@ -56,7 +65,12 @@ export function StackDrawing({ stack }: { stack: SwitchStack }): ReactElement {
   const height = topOf(stack.members.length) - BOX.gap + 1;
   const spoken = stack.members.map((member) => `unit ${member.unit} ${lookOf(member).label.toLowerCase()}`).join(', ');
   return (
-    <View accessible role="img" aria-label={`Stack drawing: ${spoken}`} style={[styles.frame, { aspectRatio: WIDTH / height }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Stack drawing: ${spoken}`}
+      style={[styles.frame, { aspectRatio: WIDTH / height }]}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${height}`}>
         {cablePaths(stack).map(({ path, up }) => (
           <Path

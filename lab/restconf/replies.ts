@@ -65,7 +65,10 @@ export const containersOf = (state: StackState, now: number): Record<string, obj
     'memory-statistic': [{ name: 'Processor', 'total-memory': '1300000000', 'used-memory': '325000000' }],
   },
   'Cisco-IOS-XE-interfaces-oper:interfaces': {
-    interface: [...state.units.flatMap(({ unit }) => FRONT_PORTS.map((port) => `GigabitEthernet${unit}/0/${port}`)), 'Vlan1'].map((name) => ({
+    interface: [
+      ...state.units.flatMap(({ unit }) => FRONT_PORTS.map((port) => `GigabitEthernet${unit}/0/${port}`)),
+      'Vlan1',
+    ].map((name) => ({
       name,
       'oper-status': name.endsWith('1') ? 'if-oper-state-ready' : 'if-oper-state-lower-layer-down',
       speed: '1000000000',

@@ -37,7 +37,9 @@ export class UsageJob {
     if (!this.last) return this.notes;
     const { since, bytes: before } = this.last;
     const afresh = Object.entries(before).some(([app, bytes]) => (totals[app] ?? 0) < bytes);
-    const grown = Object.entries(totals).map(([app, bytes]) => [app, bytes - (afresh ? 0 : (before[app] ?? 0))] as const);
+    const grown = Object.entries(totals).map(
+      ([app, bytes]) => [app, bytes - (afresh ? 0 : (before[app] ?? 0))] as const,
+    );
     return [...this.notes, { since, bytes: Object.fromEntries(grown) }];
   }
 }

@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { redactData, redactText } from '@/domain/redact';
+
+test('the passphrases in a recorded hostapd log go, though the app never knew them', () => {
+  const recorded = readFileSync('tests/fixtures/openwrt/radio-replies/24.10/21-log-whole-radio.json', 'utf8');
+  const keys = [...recorded.matchAll(/wpa_passphrase=(\S+)/g)].map(([, key]) => key);
+  const redacted = JSON.stringify(redactData(JSON.parse(recorded), []));
+  expect(keys.length).toBeGreaterThan(0);
+  expect(keys.filter((key) => redacted.includes(key))).toEqual([]);
+  expect(redacted).toContain('netifd');
+});
+
+test('a line with a key is dropped, and a known secret is masked in any other', () => {
+  const log = ['link is up', "Line 45: Invalid PSK 'abc'.", 'sae_password=old one', 'tried open sesame twice'];
+  expect(redactText(log.join('\n'), ['open sesame', ''])).toBe('link is up\ntried [removed] twice');
+});
+
+test('secret fields go at any depth, and so do their values where a log repeats them', () => {
+  const dump = {
+    wireless: { own: { ssid: 'Shop', key: 'hand-made key', r0kh: ['a,b,c'] } },
+    wan: { username: 'isp-user', private_key: 'k' },
+    log: [{ msg: 'rejected hand-made key today' }],
+  };
+  expect(redactData(dump, [])).toEqual({
+    wireless: { own: { ssid: 'Shop', key: '[removed]', r0kh: '[removed]' } },
+    wan: { username: '[removed]', private_key: '[removed]' },
+    log: [{ msg: 'rejected [removed] today' }],
+  });
+});
+
+test('no known secret survives, plain or inside quoted JSON', () => {
+  fc.assert(
+    fc.property(fc.string({ minLength: 10, maxLength: 63 }), fc.string(), (secret, around) => {
+      const { plain, nested } = redactData({ plain: around + secret + around, nested: [JSON.stringify([secret])] }, [
+        secret,
+      ]);
+      expect(plain).not.toContain(secret);
+      expect(nested[0]).not.toContain(JSON.stringify(secret).slice(1, -1));
+    }),
+    { seed: 11 },
+  );
+});
