@@ -1,0 +1,67 @@
+// One poll of a dashboard site. Its parts run side by side, and one that is still reading is not started again.
+import { isSiteError } from '@/types/errors';
+import { Presence } from '../Presence';
+import type { AlertFeed } from './AlertFeed';
+import { deleteLeftDevices } from './deviceActions';
+import { clientReader, readDevices, reportReader } from './devices';
+import { settlePush } from './pushProgress';
+import type { SiteState } from './SiteState';
+
+function oneAtATime(work: () => Promise<unknown>): () => Promise<unknown> {
+  let running: Promise<unknown> | null = null;
+  return () => (running ??= work().finally(() => (running = null)));
+}
+
+/** Returns the poll. It rejects only when the dashboard refuses something, which the status cannot say. */
+export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise<void> {
+  const { clock, link } = state.ports;
+  const saved = { lastSeen: state.data.lastAnswer, offline: false };
+  const presence = new Presence(clock, () => state.update({ offline: true }), saved);
+  state.closing.signal.addEventListener('abort', () => presence.stop());
+
+  let firstPage: Promise<void> = Promise.resolve();
+  const devices = oneAtATime(async () => {
+    let answered = (): void => undefined;
+    firstPage = new Promise((resolve) => (answered = resolve));
+    const push = state.data.push;
+    const rows = await readDevices(state, () => {
+      presence.answered();
+      state.update({ offline: false, blocked: null, lastAnswer: clock.now() });
+      answered();
+    });
+    // Statuses that were asked for before a push say nothing about it.
+    if (push === state.data.push) settlePush(state, rows);
+    await deleteLeftDevices(state, rows);
+  });
+  const templates = oneAtATime(() => state.readTemplates());
+  const afterFirstPage = [() => alerts.refresh(), reportReader(state)].map(oneAtATime);
+  const clients = oneAtATime(clientReader(state));
+
+  async function readAll(): Promise<unknown[]> {
+    const listing = devices();
+    await Promise.race([firstPage, listing]);
+    // Templates come before alerts, which are cleaned of their passphrases.
+    const reading = templates();
+    const rest = afterFirstPage.map((read) => reading.then(read, read));
+    const results = await Promise.allSettled([listing, reading, ...rest, listing.then(clients)]);
+    return results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
+  }
+
+  return async () => {
+    if (state.data.blocked === 'signIn') await state.loadLogin();
+    if (state.data.blocked === 'signIn' || state.closing.signal.aborted) return;
+    const { login } = state;
+    presence.asked();
+    state.update({ lastAnswer: state.data.lastAnswer ?? clock.now() });
+    const onWifi = link.read().then(({ wifi }) => state.update({ onWifi: wifi !== null }));
+    const [faults] = await Promise.all([readAll().catch((error: unknown) => [error]), onWifi]);
+
+    const stopped = faults.find((fault) => isSiteError(fault, 'signIn', 'certificate'));
+    const refused = faults.find((fault) => !isSiteError(fault, 'signIn', 'certificate', 'unreachable'));
+    if (stopped || refused) presence.stop();
+    if (isSiteError(stopped) && login === state.login)
+      state.update({ blocked: stopped.kind === 'signIn' ? 'signIn' : 'certificate' });
+    await state.save();
+    if (refused) throw refused;
+  };
+}

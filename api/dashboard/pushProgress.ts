@@ -1,0 +1,54 @@
+// How each device stands with the last push. The dashboard saves at once, and devices pick the change up later.
+import { MINUTE } from '@/constants/timing';
+import type { PushReport } from '@/types/push';
+import { isInService } from './devices';
+import type { DeviceRow } from './replies';
+import type { SavedPush } from './savedSite';
+import type { SiteState } from './SiteState';
+
+type SentDevice = SavedPush['devices'][number];
+
+const OVERDUE_MS = 5 * MINUTE;
+
+export const WAITING = 'Saved on the dashboard. Devices check it every 2 minutes.';
+const OVERDUE = 'It has not picked the change up yet. Check its power and internet connection, then retry.';
+const ROLLED_BACK = 'It could not apply the change and kept its old settings. Retry, or read its error on the dashboard.';
+const REMOVED = 'It is no longer in service on the dashboard.';
+
+function settled(device: SentDevice, row: DeviceRow | undefined, now: number): SentDevice {
+  if (!row || !isInService(row)) return { ...device, state: 'failed', reason: REMOVED };
+  if (device.queued && row.config?.status === 'applied') return { ...device, state: 'ok', reason: null };
+  if (device.queued && row.config?.status === 'error') return { ...device, state: 'failed', reason: ROLLED_BACK };
+  return { ...device, reason: now - device.sentAt >= OVERDUE_MS ? OVERDUE : WAITING };
+}
+
+/**
+ * A background task marks devices "modified", so until it has run their status is still that of the change before.
+ * It marks them all in one transaction: one device seen to turn proves it for the rest.
+ */
+export function settlePush(state: SiteState, rows: DeviceRow[]): void {
+  const { push } = state.data;
+  if (!push?.devices.some((device) => device.state === 'pending')) return;
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const isMarked = ({ deviceId }: SentDevice): boolean => byId.get(deviceId)?.config?.status === 'modified';
+  const taskHasRun = push.devices.some((device) => !device.queued && !device.wasModified && isMarked(device));
+  const devices = push.devices.map((device) => {
+    if (device.state !== 'pending') return device;
+    // These rows came in several pages, so only the next reading is wholly from after the task.
+    const next = settled(device, byId.get(device.deviceId), state.ports.clock.now());
+    // An agent that was already behind fetches the whole configuration, this change included.
+    return { ...next, queued: device.queued || taskHasRun || isMarked(device) };
+  });
+  state.update({ push: { ...push, devices } });
+}
+
+export const toReport = (push: SavedPush, running: boolean): PushReport => ({
+  id: push.id,
+  changes: push.changes,
+  running,
+  devices: push.devices.map(({ deviceId, name, state, reason }) => ({ deviceId, name, state, reason })),
+  rejoin: null,
+  missingClients: [],
+  canUndo: !running && push.undo !== null,
+  dismissed: push.dismissed,
+});

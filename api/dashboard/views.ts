@@ -1,0 +1,40 @@
+// The getters that answer at once, from what the phone last saw.
+import { toIso } from '@/utils/time';
+import type { SiteApi } from '../SiteApi';
+import { isInService, toDevice } from './devices';
+import type { SiteState } from './SiteState';
+
+type ListGetter = 'getDevices' | 'getClients' | 'getAlerts' | 'getWirelessNetworks' | 'getOtherNetworks';
+
+export function createViews(state: SiteState): Pick<SiteApi, 'getSite' | 'getConfig' | 'getLastStatus' | ListGetter> {
+  return {
+    getSite: state.view(
+      ({ config }) => [config.details],
+      (details) => ({ ...state.site, ...details }),
+    ),
+    getConfig: () => state.data.config,
+    getWirelessNetworks: () => state.data.config.networks,
+    getClients: () => state.data.clients,
+    getAlerts: () => state.data.alerts,
+    getDevices: state.view(
+      ({ deviceRows, readings }) => [deviceRows, readings],
+      (rows, readings) => rows.filter(isInService).map((row) => toDevice(row, readings[row.id], state.site.id)),
+    ),
+    getOtherNetworks: state.view(
+      ({ otherNetworks, readings }) => [otherNetworks, readings],
+      (networks, readings) =>
+        networks.map((network) => ({
+          ...network,
+          deviceIds: Object.keys(readings).filter((id) => readings[id]?.ssids.includes(network.ssid)),
+        })),
+    ),
+    getLastStatus: state.view(
+      (data) => [data.clientCount, data.samples, data.offline ? data.lastAnswer : null, data.blocked, data.readings],
+      (clientCount, samples, silentSince, blocked, readings) => {
+        const newest = Math.max(0, ...Object.values(readings).map((reading) => reading.measuredAt));
+        const offlineSince = silentSince === null ? null : toIso(silentSince);
+        return { clientCount, samples, offlineSince, blocked, measuredAt: newest ? toIso(newest) : null };
+      },
+    ),
+  };
+}
