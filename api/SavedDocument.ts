@@ -102,7 +102,7 @@ export class SavedDocument<Data> {
   }
 }
 
-function parseJson(text: string, reviver?: (name: string, value: unknown) => unknown): unknown {
+export function parseJson(text: string, reviver?: (name: string, value: unknown) => unknown): unknown {
   try {
     return JSON.parse(text, reviver);
   } catch {

@@ -102,6 +102,8 @@ export class AlertFeed {
     const ours = new Set<string | undefined>(deviceRows.map(({ id }) => id));
     const saved = this.readUpTo === null ? shown.filter(({ id }) => !this.alerts.has(id)) : [];
     const alerts = [...this.alerts.values(), ...saved].filter((alert) => ours.has(alert.deviceId));
-    this.state.update({ alerts: alerts.sort((one, other) => Number(one.time < other.time) - Number(one.time > other.time)) });
+    this.state.update({
+      alerts: alerts.sort((one, other) => Number(one.time < other.time) - Number(one.time > other.time)),
+    });
   }
 }

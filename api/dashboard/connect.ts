@@ -81,16 +81,14 @@ export async function attachDashboardSites(
 ): Promise<Site[]> {
   const sites = session.organizations
     .filter(({ id }) => organizationIds.includes(id))
-    .map(
-      ({ id, name }): Site => ({
-        ...validated(siteDetailsSchema, { ...place, name: shortName(name) }),
-        id: ports.crypto.uuid(),
-        mode: 'dashboard',
-        dashboardUrl: session.target.url,
-        dashboardSiteId: id,
-        createdAt: toIso(ports.clock.now()),
-      }),
-    );
+    .map(({ id, name }): Site => ({
+      ...validated(siteDetailsSchema, { ...place, name: shortName(name) }),
+      id: ports.crypto.uuid(),
+      mode: 'dashboard',
+      dashboardUrl: session.target.url,
+      dashboardSiteId: id,
+      createdAt: toIso(ports.clock.now()),
+    }));
   if (sites.length === 0) throw new SiteError('field', 'Choose at least one site.', 'organizationIds');
   await keepLogin(
     ports,

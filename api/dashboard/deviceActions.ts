@@ -30,7 +30,10 @@ export async function runCommand(
   let command = await client.read(commandReply, path, { method: 'post', body, faults: { 400: noAccess } });
   while (command.status === 'in-progress') {
     if (clock.now() > deadline)
-      throw new SiteError('refused', 'The dashboard has queued the command but not run it yet. Check the device later.');
+      throw new SiteError(
+        'refused',
+        'The dashboard has queued the command but not run it yet. Check the device later.',
+      );
     await sleep(clock, SECOND, signal);
     command = await client.read(commandReply, `${path}${command.id}/`);
   }

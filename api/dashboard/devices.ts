@@ -47,7 +47,9 @@ export async function readDevices(state: SiteState, onPage?: () => void): Promis
   await state.client.eachPage(deviceRow, 'monitoring/device/', { organization: state.organizationId }, ({ rows }) => {
     for (const row of rows) fresh.set(row.id, row);
     onPage?.();
-    state.update({ deviceRows: [...new Map([...state.data.deviceRows, ...rows].map((row) => [row.id, row])).values()] });
+    state.update({
+      deviceRows: [...new Map([...state.data.deviceRows, ...rows].map((row) => [row.id, row])).values()],
+    });
   });
   const readings = Object.fromEntries(Object.entries(state.data.readings).filter(([id]) => fresh.has(id)));
   state.update({ deviceRows: [...fresh.values()], readings });
@@ -63,7 +65,9 @@ export const readReport = async (state: SiteState, deviceId: string): Promise<De
 function withSample(state: SiteState, readings: Reading[]): UsageSample[] {
   const { samples, clientCount } = state.data;
   const newest = Math.max(...readings.map((reading) => reading.measuredAt));
-  const rates = readings.flatMap(({ rate, measuredAt }) => (newest - measuredAt < 2 * REPORT_INTERVAL_MS && rate) || []);
+  const rates = readings.flatMap(
+    ({ rate, measuredAt }) => (newest - measuredAt < 2 * REPORT_INTERVAL_MS && rate) || [],
+  );
   // A rate over a long gap, as after the app was closed, says nothing about now.
   const recent = rates.filter((rate) => rate.seconds * 1000 <= 3 * REPORT_INTERVAL_MS);
   if (recent.length === 0) return samples;
@@ -119,7 +123,14 @@ export function clientReader(state: SiteState): () => Promise<void> {
     const clients = new Map<string, WifiClient>();
     for (const { client, ssid, device } of sessions) {
       const mac = client.mac_address.toLowerCase();
-      clients.set(mac, { mac, name: null, ip: null, ssid, deviceId: idsByName.get(device) ?? null, isThisPhone: false });
+      clients.set(mac, {
+        mac,
+        name: null,
+        ip: null,
+        ssid,
+        deviceId: idsByName.get(device) ?? null,
+        isThisPhone: false,
+      });
     }
     listedAt = now;
     state.update({ clients: [...clients.values()] });

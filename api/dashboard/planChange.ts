@@ -55,7 +55,9 @@ export async function planChange(state: SiteState, change: SiteChange): Promise<
     }
     default: {
       const newId = (): string => toHex(crypto.randomBytes(4));
-      return planEdit(state, (config) => editConfig(config, change, { siteId: state.site.id, now: clock.now(), newId }));
+      return planEdit(state, (config) =>
+        editConfig(config, change, { siteId: state.site.id, now: clock.now(), newId }),
+      );
     }
   }
 }
@@ -75,7 +77,11 @@ async function planRename(state: SiteState, deviceId: string, name: string): Pro
 
 async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConfig): Promise<Planned> {
   const now = state.ports.clock.now();
-  const [read, rows, { wifi }] = await Promise.all([state.readTemplates(), readDevices(state), state.ports.link.read()]);
+  const [read, rows, { wifi }] = await Promise.all([
+    state.readTemplates(),
+    readDevices(state),
+    state.ports.link.read(),
+  ]);
   const before = { details: state.data.config.details, ...readOwnTemplate(read, state.site.id) };
   const after = edit(before);
   const [old, wanted] = [renderTemplate(before, now), renderTemplate(after, now)];
@@ -138,7 +144,12 @@ function isDropped({ ssid, mac }: WifiClient, broken: WirelessNetwork[], after: 
 }
 
 /** The dashboard cannot tell which client this phone is, or whether it is at the site at all. */
-function phoneCut(broken: WirelessNetwork[], dropped: WifiClient[], before: SiteConfig, after: SiteConfig): PhoneCut | null {
+function phoneCut(
+  broken: WirelessNetwork[],
+  dropped: WifiClient[],
+  before: SiteConfig,
+  after: SiteConfig,
+): PhoneCut | null {
   const restricted = after.allowedOnly && !before.allowedOnly ? after.networks.filter((one) => !one.isGuest) : [];
   const names = [...new Set([...broken, ...restricted, ...dropped].map(({ ssid }) => quoted(ssid)))];
   if (names.length === 0) return null;

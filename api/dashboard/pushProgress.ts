@@ -12,7 +12,8 @@ const OVERDUE_MS = 5 * MINUTE;
 
 export const WAITING = 'Saved on the dashboard. Devices check it every 2 minutes.';
 const OVERDUE = 'It has not picked the change up yet. Check its power and internet connection, then retry.';
-const ROLLED_BACK = 'It could not apply the change and kept its old settings. Retry, or read its error on the dashboard.';
+const ROLLED_BACK =
+  'It could not apply the change and kept its old settings. Retry, or read its error on the dashboard.';
 const REMOVED = 'It is no longer in service on the dashboard.';
 
 function settled(device: SentDevice, row: DeviceRow | undefined, now: number): SentDevice {

@@ -47,7 +47,11 @@ export function toReading(report: DeviceReport, before: Reading | undefined, tim
     rxBytes,
     txBytes,
     rate: counted
-      ? { seconds, rxPerSecond: (rxBytes - before.rxBytes) / seconds, txPerSecond: (txBytes - before.txBytes) / seconds }
+      ? {
+          seconds,
+          rxPerSecond: (rxBytes - before.rxBytes) / seconds,
+          txPerSecond: (txBytes - before.txBytes) / seconds,
+        }
       : null,
   };
 }

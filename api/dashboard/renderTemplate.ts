@@ -73,7 +73,11 @@ function guestSectionsForAnyUplink(): UciSection[] {
   const subnet = '{{lanward_guest_subnet}}';
   const onRouters = guestSections(subnet, 'wan')
     .filter(({ options }) => options.src === 'wan' || options.dest === 'wan')
-    .map(({ name, options, ...rest }) => ({ ...rest, name: `${name}_wan`, options: { ...options, name: `${name}_wan` } }));
+    .map(({ name, options, ...rest }) => ({
+      ...rest,
+      name: `${name}_wan`,
+      options: { ...options, name: `${name}_wan` },
+    }));
   return [...guestSections(subnet, 'lan'), ...onRouters];
 }
 
