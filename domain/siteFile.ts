@@ -74,7 +74,9 @@ function parseText(text: string): unknown {
     // Trimming also takes off a byte-order mark.
     return JSON.parse(text.trim());
   } catch {
-    throw refused('That file is not valid JSON: it is damaged, or is no site file. Choose one made by Export site.');
+    throw refused(
+      'That file is not valid JSON: it is empty, cut short or has a stray comma or comment. Choose one made by Export site.',
+    );
   }
 }
 
@@ -117,7 +119,8 @@ export function readSiteFile(text: string): SiteFile {
 
   const parsed = siteFileSchema.safeParse(json);
   const fault = (what: string): SiteError => refused(`${what} Correct the file and choose it again.`);
-  if (!parsed.success) throw fault(parsed.error.issues.slice(0, FAULTS_SHOWN).map(describeFault).join(' '));
+  if (!parsed.success)
+    throw fault([...new Set(parsed.error.issues.slice(0, FAULTS_SHOWN).map(describeFault))].join(' '));
   try {
     checkAsEdit(parsed.data);
   } catch (error) {

@@ -1,8 +1,10 @@
 // The site file as it is read: the forms' own rules, and only the fields that an import uses.
 import { z } from 'zod';
 import { NETWORKS_MAX, SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { toIso } from '@/utils/time';
 import { ruleDraftSchema } from './client';
 import { deviceTypeSchema } from './device';
+import { instantSchema } from './fields';
 import { networkDraftSchema, networkSettingsSchema } from './network';
 import { siteDetailsSchema, siteSchema } from './site';
 import { stackMemberSchema } from './stack';
@@ -12,7 +14,10 @@ export const SITE_FILE_VERSION = 1;
 /** Lets a network pass the form's rules before its real passphrase is known. Never saved or sent. */
 export const STAND_IN_PASSPHRASE = 'not known yet';
 
-/** An object whose keys may be in any letter case, and where null means absent. */
+const unquoted = (value: unknown, schema: unknown): unknown =>
+  schema instanceof z.ZodNumber && typeof value === 'string' && /^\d+$/.test(value) ? Number(value) : value;
+
+/** An object whose keys may be in any letter case, whose numbers may be quoted, and where null means absent. */
 function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.infer<z.ZodObject<Shape>>> {
   const names = new Map(Object.keys(shape).map((name) => [name.toLowerCase(), name]));
   const respell = (value: unknown): unknown =>
@@ -21,7 +26,7 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.infer<z.Z
       : Object.fromEntries(
           Object.entries(value).flatMap(([key, inner]) => {
             const name = names.get(key.toLowerCase());
-            return name && inner !== null ? [[name, inner]] : [];
+            return name && inner !== null ? [[name, unquoted(inner, shape[name])]] : [];
           }),
         );
   return z.preprocess(respell, z.object(shape, { error: 'This part is missing or damaged.' }));
@@ -38,9 +43,25 @@ const respellBands = (bands: unknown): unknown =>
       )
     : bands;
 
+/** A space may stand for the T, and an offset may lack its colon. A time with no zone is ambiguous, so it is refused. */
+const respellTime = (time: unknown): unknown =>
+  typeof time === 'string'
+    ? time
+        .trim()
+        .toUpperCase()
+        .replace(' ', 'T')
+        .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    : time;
+
 const networkSchema = entry({
   ...networkSettingsSchema.shape,
   bands: z.preprocess(respellBands, networkSettingsSchema.shape.bands),
+  guestUntil: z
+    .preprocess(
+      respellTime,
+      instantSchema.transform((time) => toIso(Date.parse(time))),
+    )
+    .optional(),
   /** An export has none. One that was written in by hand is checked as in the form. */
   passphrase: z.string({ error: 'Use text, or leave it out.' }).default(''),
 }).superRefine((network, context) => {

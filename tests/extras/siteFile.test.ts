@@ -30,6 +30,8 @@ test.each([
   ['upper-case words', SAMPLE.replace(/"(wpa2|block|local|active|ap|Europe\/London)"/g, (word) => word.toUpperCase())],
   ['another MAC spelling', edited((file) => (file.clientRules[0].mac = 'A483.E712.3456'))],
   ['bands as numbers or with units', edited((file) => (file.networks[0].bands = ['5 GHz', 2.4]))],
+  ['quoted numbers', SAMPLE.replace(/: (\d+)/g, ': "$1"')],
+  ['another spelling of a time', edited((file) => (file.networks[1].guestUntil = '2027-01-11 23:30:00+0530'))],
   ['unknown keys', edited((file) => (file.extra = file.networks[0].colour = { any: 1 }))],
   ['null for an absent value', edited((file) => (file.networks[0].guestUntil = null))],
   ['no "allowedOnly"', edited((file) => delete file.allowedOnly)],
