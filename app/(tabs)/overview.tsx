@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { LatestAlerts } from '@/components/overview/LatestAlerts';
+import { SiteFigures } from '@/components/overview/SiteFigures';
+import { SiteNotices } from '@/components/overview/SiteNotices';
+import { ThroughputCard } from '@/components/overview/ThroughputCard';
+import { TopApplications } from '@/components/overview/TopApplications';
+import { Screen } from '@/components/Screen';
+import { SiteHeader } from '@/components/SiteHeader';
+import { refreshSite, useSiteApi } from '@/store/openSite';
+
+export default function OverviewTab(): ReactElement {
+  const { abilities } = useSiteApi();
+  return (
+    <Screen header={<SiteHeader title="Overview" />} onRefresh={refreshSite}>
+      <SiteNotices />
+      <SiteFigures />
+      <ThroughputCard />
+      {abilities.appUsage && <TopApplications />}
+      <LatestAlerts />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { SEVERITY_LOOKS, SeverityBadge } from '@/components/alerts/SeverityBadge';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DeviceBadge } from '@/components/DeviceBadge';
+import { DeviceIcon } from '@/components/DeviceIcon';
+import { Header } from '@/components/Header';
+import { IconSquare } from '@/components/IconSquare';
+import { IdentityCard } from '@/components/IdentityCard';
+import { MissingPage } from '@/components/MissingPage';
+import { goBack } from '@/components/navigation';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useTask } from '@/components/useTask';
+import { useOpenSite, useSiteApi } from '@/store/openSite';
+import { showToast } from '@/store/toast';
+import { formatInZone } from '@/utils/time';
+
+export default function AlertPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const api = useSiteApi();
+  const timeZone = useOpenSite((open) => open.site.timeZone);
+  const alert = useOpenSite((open) => open.alerts.find((candidate) => candidate.id === id));
+  const device = useOpenSite((open) => open.devices.find((candidate) => candidate.id === alert?.deviceId));
+  const acknowledge = useTask(async () => {
+    await api.ackAlert(id);
+    showToast('Alert acknowledged.');
+    goBack();
+  });
+  if (!alert) return <MissingPage title="Alert" message="This alert is not in the list any more." />;
+
+  return (
+    <Screen
+      header={<Header title="Alert" />}
+      footer={
+        !alert.acknowledged && (
+          <Button large label="Acknowledge" icon={Check} onPress={acknowledge.run} busy={acknowledge.busy} />
+        )
+      }
+    >
+      <IdentityCard
+        mark={<IconSquare large {...SEVERITY_LOOKS[alert.severity]} />}
+        name={alert.message}
+        caption={formatInZone(alert.time, timeZone, "EEE d MMM yyyy 'at' HH:mm")}
+        badge={<SeverityBadge severity={alert.severity} />}
+      >
+        {alert.detail ? <AppText selectable>{alert.detail}</AppText> : null}
+      </IdentityCard>
+      {device && (
+        <Card flush title="Device">
+          <Row
+            leading={<DeviceIcon type={device.type} />}
+            title={device.name}
+            caption={device.model}
+            onPress={() => router.push({ pathname: '/devices/[id]', params: { id: device.id } })}
+          >
+            <DeviceBadge status={device.status} />
+          </Row>
+        </Card>
+      )}
+      {alert.acknowledged && <Notice tone="accent" message="This alert has been acknowledged." />}
+      <Notice tone="danger" message={acknowledge.error} />
+    </Screen>
+  );
+}

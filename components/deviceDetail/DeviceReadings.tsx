@@ -1,0 +1,104 @@
+import EthernetPort from 'lucide-react-native/icons/ethernet-port';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { useState, type ReactElement } from 'react';
+import { useOpenSite } from '@/store/openSite';
+import type { DeviceDetail } from '@/types/device';
+import { durationInWords, momentInWords } from '@/utils/format';
+import { countOf } from '@/utils/text';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Fact } from '../Fact';
+import { FigureStrip } from '../FigureStrip';
+import { Row } from '../Row';
+import { StatusBadge } from '../StatusBadge';
+import { useNow } from '../useNow';
+
+const UNREPORTED = '–';
+const FIRST_SHOWN = 8;
+
+export function DeviceReadings({ detail }: { detail: DeviceDetail }): ReactElement {
+  const { uptimeSeconds, cpuPercent, memory, radios, ports, events } = detail;
+  return (
+    <>
+      <Card>
+        <FigureStrip
+          figures={[
+            { label: 'Uptime', value: uptimeSeconds === null ? UNREPORTED : durationInWords(uptimeSeconds) },
+            { label: 'CPU', value: cpuPercent === null ? UNREPORTED : `${Math.round(cpuPercent)}%` },
+            {
+              label: 'Memory',
+              value: memory?.totalBytes ? `${Math.round((100 * memory.usedBytes) / memory.totalBytes)}%` : UNREPORTED,
+            },
+          ]}
+        />
+      </Card>
+      {radios.length > 0 && <Radios radios={radios} />}
+      {ports.length > 0 && <Ports ports={ports} />}
+      <Events events={events} />
+    </>
+  );
+}
+
+/** The first few of a long list, and the card link that shows the rest. */
+function useFirstFew<Item>(items: Item[]): { shown: Item[]; link?: { label: string; onPress: () => void } } {
+  const [all, setAll] = useState(false);
+  if (items.length <= FIRST_SHOWN) return { shown: items };
+  return {
+    shown: all ? items : items.slice(0, FIRST_SHOWN),
+    link: { label: all ? 'See fewer' : `See all ${items.length}`, onPress: () => setAll(!all) },
+  };
+}
+
+function Radios({ radios }: Pick<DeviceDetail, 'radios'>): ReactElement {
+  return (
+    <Card flush title="Radios">
+      {radios.map(({ name, band, channel, on, clients }, index) => (
+        <Row
+          key={name}
+          divider={index > 0}
+          icon={RadioTower}
+          tone={on ? 'accent' : 'neutral'}
+          title={band ? `${band} GHz` : name}
+          caption={
+            on ? [channel && `Channel ${channel}`, countOf(clients, 'client')].filter(Boolean).join(' · ') : undefined
+          }
+          trailing={<StatusBadge label={on ? 'On' : 'Off'} tone={on ? 'accent' : 'neutral'} />}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const speedInWords = (mbps: number): string => (mbps >= 1000 ? `${mbps / 1000} Gbps` : `${mbps} Mbps`);
+
+function Ports({ ports }: Pick<DeviceDetail, 'ports'>): ReactElement {
+  const { shown, link } = useFirstFew(ports);
+  return (
+    <Card flush title="Ports" link={link}>
+      {shown.map(({ name, up, speedMbps }, index) => (
+        <Row
+          key={name}
+          divider={index > 0}
+          icon={EthernetPort}
+          tone={up ? 'accent' : 'neutral'}
+          title={name}
+          caption={up ? `Connected${speedMbps ? ` · ${speedInWords(speedMbps)}` : ''}` : 'Nothing connected'}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function Events({ events }: Pick<DeviceDetail, 'events'>): ReactElement {
+  const timeZone = useOpenSite((open) => open.site.timeZone);
+  const now = useNow();
+  const { shown, link } = useFirstFew(events);
+  return (
+    <Card title="Recent events" link={link}>
+      {shown.map(({ time, message }, index) => (
+        <Fact key={index} label={time ? momentInWords(time, timeZone, now) : 'Time not known'} value={message} />
+      ))}
+      {events.length === 0 && <AppText variant="secondary">This device reports no events.</AppText>}
+    </Card>
+  );
+}

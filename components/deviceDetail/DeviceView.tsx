@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import Layers from 'lucide-react-native/icons/layers';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useEditsDisabled, useSiteApi } from '@/store/openSite';
+import type { Device } from '@/types/device';
+import { Card } from '../Card';
+import { DeviceBadge } from '../DeviceBadge';
+import { DEVICE_TYPE_NAMES, DeviceIcon } from '../DeviceIcon';
+import { Header } from '../Header';
+import { IdentityCard } from '../IdentityCard';
+import { Loading } from '../Loading';
+import { Notice } from '../Notice';
+import { OfflineBanner } from '../OfflineBanner';
+import { RoundButton } from '../RoundButton';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { useLoad } from '../useLoad';
+import { DeviceButtons } from './DeviceButtons';
+import { DeviceFacts } from './DeviceFacts';
+import { DeviceReadings } from './DeviceReadings';
+import { ProblemNotice } from './ProblemNotice';
+import { RemoveDeviceDialog } from './RemoveDeviceDialog';
+import { RenameSheet } from './RenameSheet';
+
+export function DeviceView({ device }: { device: Device }): ReactElement {
+  const { id, status } = device;
+  const api = useSiteApi();
+  const editsDisabled = useEditsDisabled();
+  const [panel, setPanel] = useState<'rename' | 'remove' | null>(null);
+  const online = status === 'online';
+  const detail = useLoad(useCallback(async () => (online ? api.getDeviceDetail(id) : null), [api, id, online]));
+  const actions = (
+    <>
+      <RoundButton
+        icon={Pencil}
+        label="Rename"
+        tone="neutral"
+        disabled={editsDisabled}
+        onPress={() => setPanel('rename')}
+      />
+      <RoundButton
+        icon={Trash}
+        label="Remove"
+        tone="danger"
+        disabled={editsDisabled || status === 'adopting'}
+        onPress={() => setPanel('remove')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <>
+          <Header title={DEVICE_TYPE_NAMES[device.type]} action={actions} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={detail.reload}
+    >
+      <IdentityCard
+        mark={<DeviceIcon large type={device.type} tone={online ? 'accent' : 'neutral'} />}
+        name={device.name}
+        caption={device.model}
+        badge={<DeviceBadge status={status} />}
+      >
+        <DeviceButtons device={device} />
+      </IdentityCard>
+      <ProblemNotice device={device} />
+      {status === 'offline' && !device.problem && !editsDisabled && (
+        <Notice
+          tone="warning"
+          message="It is not answering. Check its power and cable. If it is gone for good, remove it with the button above."
+        />
+      )}
+      {status === 'adopting' && (
+        <Notice tone="info" message="It is being brought into service. Its readings show once it is online." />
+      )}
+      {device.family === 'stack' && (
+        <Card flush>
+          <Row
+            icon={Layers}
+            title="Switch stack"
+            caption="Members, roles and links"
+            onPress={() => router.push({ pathname: '/stacks/[id]', params: { id } })}
+          />
+        </Card>
+      )}
+      <Notice
+        tone="danger"
+        message={detail.error}
+        actions={[{ label: 'Retry', onPress: detail.reload, busy: detail.loading }]}
+      />
+      {detail.data ? (
+        <DeviceReadings detail={detail.data} />
+      ) : (
+        online && !detail.error && <Loading label="Reading the device…" />
+      )}
+      <DeviceFacts device={device} />
+      {panel === 'rename' && <RenameSheet device={device} onClose={() => setPanel(null)} />}
+      {panel === 'remove' && <RemoveDeviceDialog device={device} onClose={() => setPanel(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { reviewChange } from '@/store/changeFlow';
+import { useEditsDisabled } from '@/store/openSite';
+import type { Device, DeviceProblem } from '@/types/device';
+import type { Action } from '../Button';
+import { Notice } from '../Notice';
+
+function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action {
+  if (device.family === 'stack')
+    return {
+      label: 'Connect again',
+      onPress: () => router.push({ pathname: '/stacks/new', params: { address: device.ip } }),
+    };
+  switch (kind) {
+    case 'adoption':
+      return { label: 'Finish adopting', onPress: () => router.push('/setup/finish') };
+    case 'setupOpen':
+      return { label: 'Finish setup', onPress: () => router.push('/setup/finish') };
+    case 'certificate':
+      return { label: 'Adopt it again', onPress: () => router.push('/discover') };
+    case 'signIn':
+      return { label: 'Enter the admin password', onPress: () => router.push('/sign-in') };
+    case 'behind':
+    case 'drift':
+      return {
+        label: kind === 'drift' ? 'Restore the site’s settings' : 'Bring it up to date',
+        disabled: editsDisabled,
+        onPress: () => void reviewChange({ kind: 'repair', deviceIds: [device.id] }),
+      };
+  }
+}
+
+/** A device's problem with its next step. Draws nothing for a device that has none. */
+export function ProblemNotice({ device, title }: { device: Device; title?: string }): ReactElement | null {
+  const editsDisabled = useEditsDisabled();
+  if (!device.problem) return null;
+  const { kind, message } = device.problem;
+  return (
+    <Notice
+      tone={kind === 'certificate' ? 'danger' : 'warning'}
+      title={title}
+      message={message}
+      actions={[nextStep(device, kind, editsDisabled)]}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useSiteApi } from '@/store/openSite';
+import { showToast } from '@/store/toast';
+import type { Device } from '@/types/device';
+import { isSiteError } from '@/types/errors';
+import { adminPasswordSchema } from '@/types/site';
+import { quoted } from '@/utils/text';
+import { Button } from '../Button';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { Field } from '../Field';
+import { goBack } from '../navigation';
+import { useTask } from '../useTask';
+import { LinkCutDialog } from './LinkCutDialog';
+
+const WHAT_REMOVING_DOES: Record<Device['family'], string> = {
+  prepared: 'Your Wi-Fi networks and admin password are taken off it, and it is ready to be adopted again.',
+  stock: 'Your Wi-Fi networks and admin password are taken off it. Settings that Lanward did not make stay.',
+  stack: 'Lanward stops watching it and drops its sign-in. Nothing changes on the switches.',
+  dashboard: 'It is removed from the dashboard, for everyone who uses that dashboard.',
+};
+
+const isOutOfReach = ({ status, problem }: Device): boolean =>
+  status === 'offline' || problem?.kind === 'certificate' || problem?.kind === 'signIn';
+
+export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClose: () => void }): ReactElement {
+  const api = useSiteApi();
+  const holdsSecrets = device.family === 'prepared' || device.family === 'stock';
+  const needsPassword = device.family === 'stock';
+  const [forgetting, setForgetting] = useState(holdsSecrets && isOutOfReach(device));
+  const [password, setPassword] = useState('');
+  const [tried, setTried] = useState(false);
+  const passwordFault = needsPassword ? adminPasswordSchema.safeParse(password).error?.issues[0]?.message : undefined;
+  const name = quoted(device.name);
+
+  const remove = useTask(async () => {
+    await (forgetting
+      ? api.forgetDevice(device.id)
+      : api.removeDevice(device.id, needsPassword ? password : undefined));
+    showToast(`${name} is no longer part of this site.`);
+    goBack();
+  });
+  const shared = { danger: true, onConfirm: remove.run, onCancel: onClose, busy: remove.busy, error: remove.error };
+
+  if (forgetting)
+    return (
+      <ConfirmDialog
+        visible
+        title={`Forget ${name}?`}
+        message="Lanward cannot reach it, so it keeps your Wi-Fi and admin passwords. Reset it before you pass it on. If it is lost or stolen, change those passwords."
+        confirmLabel="Forget"
+        {...shared}
+      />
+    );
+
+  return (
+    <LinkCutDialog
+      deviceId={device.id}
+      title={`Remove ${name}?`}
+      message={WHAT_REMOVING_DOES[device.family]}
+      consequence={`It seems to be connected through ${name}. To keep managing this site, it must be in range of another access point.`}
+      confirmLabel="Remove"
+      ready={() => {
+        setTried(true);
+        return !passwordFault;
+      }}
+      {...shared}
+    >
+      {needsPassword && (
+        <Field
+          secret
+          label="Password to leave on it"
+          hint="Write it down. You will need it to sign in to this device again."
+          value={password}
+          onChangeText={setPassword}
+          error={tried ? passwordFault : null}
+        />
+      )}
+      {holdsSecrets && isSiteError(remove.cause, 'unreachable', 'certificate', 'signIn') && (
+        <Button
+          kind="secondary"
+          label="Forget it instead"
+          onPress={() => {
+            remove.clear();
+            setForgetting(true);
+          }}
+        />
+      )}
+    </LinkCutDialog>
+  );
+}

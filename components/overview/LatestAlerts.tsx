@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement } from 'react';
+import { useOpenSite } from '@/store/openSite';
+import { AlertRow } from '../alerts/AlertRow';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { useNow } from '../useNow';
+
+const SHOWN = 3;
+
+export function LatestAlerts(): ReactElement {
+  const alerts = useOpenSite((open) => open.alerts);
+  const now = useNow();
+  return (
+    <Card flush title="Latest alerts" link={{ label: 'See all', onPress: () => router.navigate('/alerts') }}>
+      {alerts.slice(0, SHOWN).map((alert, index) => (
+        <AlertRow key={alert.id} alert={alert} now={now} divider={index > 0} />
+      ))}
+      {alerts.length === 0 && <Row icon={CircleCheck} title="Nothing to report" />}
+    </Card>
+  );
+}
