@@ -37,7 +37,7 @@ export function supportDesk(site: Site, device?: Pick<Device, 'family' | 'model'
     ? {
         maker: 'OpenWISP',
         helpUrl: 'https://openwisp.org/support/',
-        caseUrl: `https://github.com/openwisp/openwisp-controller/issues/new?${query}`,
+        caseUrl: `https://github.com/orgs/openwisp/discussions/new?category=q-a&${query}`,
         ...community,
       }
     : {

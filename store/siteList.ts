@@ -25,7 +25,8 @@ interface SiteList extends SavedList {
 }
 
 const EMPTY: SavedList = { entries: [], lastOpenId: null };
-const saved = new SavedDocument(ports, 'lanward.sites', { version: 1, schema: listSchema });
+const KEY = 'lanward.sites';
+const saved = new SavedDocument(ports, KEY, { version: 1, schema: listSchema });
 
 export const useSiteList = create<SiteList>(() => ({ ...EMPTY, fault: null }));
 
@@ -37,8 +38,10 @@ export async function loadSiteList(): Promise<void> {
   }
 }
 
-/** The owner's way on from a list that cannot be read. */
+/** The owner's way on from a list that cannot be read. It may be a newer version's, so a copy stays. */
 export async function startNewList(): Promise<void> {
+  const unread = await ports.storage.get(KEY);
+  if (unread) await ports.storage.set(`${KEY}.replaced`, unread);
   await saved.save(EMPTY);
   useSiteList.setState({ ...EMPTY, fault: null });
 }

@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Loading } from '../Loading';
 import { useLoad } from '../useLoad';
-import { AppRanking } from '../applications/AppRanking';
+import { AppRanking } from '../usage/AppRanking';
 
 const SHOWN = 5;
 
