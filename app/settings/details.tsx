@@ -6,6 +6,7 @@ import { Header } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { SiteDetailsFields } from '@/components/SiteDetailsFields';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useTask } from '@/components/useTask';
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
@@ -14,7 +15,11 @@ import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 export default function SiteDetailsPage(): ReactElement {
   const saved = useOpenSite((open) => open.config.details);
   const offline = useEditsDisabled();
-  const form = useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema), defaultValues: saved, mode: 'onChange' });
+  const form = useForm<SiteDetails>({
+    resolver: zodResolver(siteDetailsSchema),
+    defaultValues: saved,
+    mode: 'onChange',
+  });
   const { isDirty, isValid } = form.formState;
   const guard = useDiscardGuard(isDirty);
 
@@ -30,7 +35,10 @@ export default function SiteDetailsPage(): ReactElement {
     <Screen
       header={
         <>
-          <Header title="Site details" save={{ onPress: save.run, busy: save.busy, disabled: offline || !isDirty || !isValid }} />
+          <Header
+            title="Site details"
+            save={{ onPress: save.run, busy: save.busy, disabled: offline || !isDirty || !isValid }}
+          />
           <OfflineBanner />
         </>
       }

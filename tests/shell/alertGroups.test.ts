@@ -3,7 +3,14 @@ import { groupByDay, groupBySeverity, worstOpenSeverity } from '@/domain/alertGr
 import { SEVERITIES } from '@/types/alert';
 import { formatInZone } from '@/utils/time';
 
-const alert = (time, severity = 'info', acknowledged = false) => ({ id: time, siteId: 's', message: '', time, severity, acknowledged });
+const alert = (time, severity = 'info', acknowledged = false) => ({
+  id: time,
+  siteId: 's',
+  message: '',
+  time,
+  severity,
+  acknowledged,
+});
 const titleOf = (time, zone, now) => groupByDay([alert(time)], zone, Date.parse(now))[0].title;
 
 test.each([
@@ -34,11 +41,15 @@ test('grouping keeps every alert once, newest first, and Today holds exactly the
   const entries = fc.array(fc.tuple(fc.integer({ min: 0, max: 4 * 24 * 60 }), fc.constantFrom(...SEVERITIES)));
   fc.assert(
     fc.property(zones, entries, (zone, made) => {
-      const alerts = made.sort(([one], [other]) => one - other).map(([minutes, severity]) => alert(new Date(now - minutes * 60_000).toISOString(), severity));
+      const alerts = made
+        .sort(([one], [other]) => one - other)
+        .map(([minutes, severity]) => alert(new Date(now - minutes * 60_000).toISOString(), severity));
       const days = groupByDay(alerts, zone, now);
       const dateOf = (time) => formatInZone(time, zone, 'yyyy-MM-dd');
       expect(days.flatMap((group) => group.alerts)).toEqual(alerts);
-      expect(days.find((group) => group.title === 'Today')?.alerts ?? []).toEqual(alerts.filter((one) => dateOf(one.time) === dateOf(now)));
+      expect(days.find((group) => group.title === 'Today')?.alerts ?? []).toEqual(
+        alerts.filter((one) => dateOf(one.time) === dateOf(now)),
+      );
       expect(groupBySeverity(alerts).flatMap((group) => group.alerts)).toEqual(
         [...alerts].sort((one, other) => SEVERITIES.indexOf(one.severity) - SEVERITIES.indexOf(other.severity)),
       );

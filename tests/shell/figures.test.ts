@@ -1,7 +1,14 @@
 import { throughputRuns } from '@/domain/throughput';
 import { bytesInWords, durationInWords, momentInWords, rateInWords } from '@/utils/format';
 
-const sample = (second, seconds, rxBytes) => ({ siteId: 's', at: new Date(second * 1000).toISOString(), seconds, rxBytes, txBytes: 0, clients: 1 });
+const sample = (second, seconds, rxBytes) => ({
+  siteId: 's',
+  at: new Date(second * 1000).toISOString(),
+  seconds,
+  rxBytes,
+  txBytes: 0,
+  clients: 1,
+});
 
 test('the graph shows rates, so a late poll makes no spike', () => {
   const [run] = throughputRuns([sample(1000, 10, 1000), sample(1030, 30, 3000)]);
@@ -19,7 +26,14 @@ test('a sample that began before the ten minutes starts at the left edge', () =>
 });
 
 test('amounts move to the next unit instead of rounding to 1000', () => {
-  expect([0, 999, 1000, 999_600, 9_960_000, 12_300_000_000].map(bytesInWords)).toEqual(['0 B', '999 B', '1.0 kB', '1.0 MB', '10 MB', '12 GB']);
+  expect([0, 999, 1000, 999_600, 9_960_000, 12_300_000_000].map(bytesInWords)).toEqual([
+    '0 B',
+    '999 B',
+    '1.0 kB',
+    '1.0 MB',
+    '10 MB',
+    '12 GB',
+  ]);
   expect(rateInWords(312_500)).toBe('2.5 Mbps');
   expect([59, 60, 3660, 90_000].map(durationInWords)).toEqual(['59 s', '1 min', '1 h 1 min', '1 d 1 h']);
 });

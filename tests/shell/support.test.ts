@@ -15,7 +15,8 @@ test('a public case names no address or serial number', () => {
   const dashboardUrl = 'https://wifi.example.com';
   const desk = supportDesk({ ...FAKE_SITE, mode: 'dashboard', dashboardUrl }, device);
   expect(desk).toMatchObject({ maker: 'OpenWISP', isPublic: true });
-  for (const hidden of [dashboardUrl, device.ip, device.mac, device.serial]) expect(decodeURIComponent(desk.caseUrl)).not.toContain(hidden);
+  for (const hidden of [dashboardUrl, device.ip, device.mac, device.serial])
+    expect(decodeURIComponent(desk.caseUrl)).not.toContain(hidden);
 });
 
 test('a switch stack goes to Cisco, whose form is filled in by pasting', () => {

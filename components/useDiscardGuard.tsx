@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useRef, useState, type ReactElement } from 'react';
+import { ConfirmDialog } from './ConfirmDialog';
+import { goBack } from './navigation';
+
+interface DiscardGuard {
+  /** Draw this somewhere in the screen. */
+  dialog: ReactElement;
+  /** Leaves without the question, as after a save. */
+  leave: (go?: () => void) => void;
+}
+
+/** Asks before a screen with unsaved typing is left, by its back arrow, a swipe or Android's back button. */
+export function useDiscardGuard(unsaved: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const leaving = useRef(false);
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(unsaved, ({ data }) => (leaving.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+
+  function leave(go: () => void = goBack): void {
+    leaving.current = true;
+    setHeld(null);
+    go();
+  }
+
+  const dialog = (
+    <ConfirmDialog
+      visible={held !== null}
+      danger
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => leave(() => held && navigation.dispatch(held))}
+      onCancel={() => setHeld(null)}
+    />
+  );
+  return { dialog, leave };
+}
