@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import { ChangeHost } from '@/components/change/ChangeHost';
 import { SiteGuard } from '@/components/SiteGuard';
 import { ToastHost } from '@/components/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
@@ -38,6 +39,7 @@ export default function AppFrame(): ReactElement | null {
           screenOptions={{ headerShown: false, contentStyle: styles.page }}
           screenLayout={({ route, children }) => <SiteGuard route={route.name}>{children}</SiteGuard>}
         />
+        <ChangeHost />
         <ToastHost />
       </PaperProvider>
     </GestureHandlerRootView>

@@ -10,6 +10,8 @@ import { RoundButton } from './RoundButton';
 export interface FieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
   /** Hides the text, with a button that reveals it. */
   secret?: boolean;
+  /** For a secret that the app suggested, which the owner has yet to read. */
+  startRevealed?: boolean;
   /** The larger form, for first-run and sign-in screens. */
   tall?: boolean;
   icon?: LucideIcon;
@@ -17,8 +19,9 @@ export interface FieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
 }
 
 /** Names and passwords must arrive as typed, so nothing is corrected or capitalised unless a caller asks. */
-export function Field({ label, hint, error, secret, tall, icon: Icon, ...input }: FieldProps): ReactElement {
-  const [revealed, setRevealed] = useState(false);
+export function Field(props: FieldProps): ReactElement {
+  const { label, hint, error, secret, startRevealed = false, tall, icon: Icon, ...input } = props;
+  const [revealed, setRevealed] = useState(startRevealed);
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error}>

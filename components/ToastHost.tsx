@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { column, radius, sizes, space } from '@/constants/theme';
+import { colors, column, radius, sizes, space } from '@/constants/theme';
 import { SECOND } from '@/constants/timing';
 import { hideToast, useToast } from '@/store/toast';
 import { AppText } from './AppText';
 
-/** Shows what `showToast` is given, above the tab bar. It has no control, so taps pass through it. */
+/** Shows what `showToast` is given, above the tab bar. Unless it has an action, taps pass through it. */
 export function ToastHost(): ReactElement | null {
-  const message = useToast((toast) => toast.message);
+  const { message, action } = useToast();
   if (!message) return null;
   return (
     <Snackbar
       key={message}
       visible
-      duration={5 * SECOND}
+      duration={(action ? 8 : 5) * SECOND}
+      action={action && { ...action, textColor: colors.accent, contentStyle: styles.action }}
       onDismiss={hideToast}
       elevation={3}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, action && styles.aboveAddButton]}
       style={styles.bar}
-      pointerEvents="none"
+      pointerEvents={action ? 'auto' : 'none'}
     >
       <AppText variant="label">{message}</AppText>
     </Snackbar>
@@ -28,5 +29,7 @@ export function ToastHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   wrapper: { ...column, bottom: sizes.header, pointerEvents: 'none' },
+  aboveAddButton: { bottom: sizes.header + sizes.tall + space.xl, pointerEvents: 'box-none' },
+  action: { minHeight: sizes.target },
   bar: { marginHorizontal: space.lg, borderRadius: radius.control },
 });

@@ -25,7 +25,7 @@ export function describeOutcome(report: PushReport): { title: string; summary: s
   const working = devicesIn(report, 'ok').length;
   switch (outcomeOf(report)) {
     case 'running':
-      return { title: 'Applying the change', summary: `Working on ${working} of ${all} so far.` };
+      return { title: 'Applying the change', summary: `${working} of ${all} done so far.` };
     case 'done':
     case 'clientsMissing':
       return { title: 'Change applied', summary: working > 0 ? `The change is working on ${all}.` : 'Saved.' };

@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space, type Tone } from '@/constants/theme';
+import type { DevicePush } from '@/types/push';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import type { Glyph } from '../IconSquare';
+import { Row } from '../Row';
+
+const PAGE = 8;
+
+const Spinner: Glyph = ({ color }) => <ActivityIndicator color={color} />;
+
+const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyph }> = {
+  waiting: { words: 'Waiting its turn', tone: 'neutral', icon: Clock },
+  sending: { words: 'Sending the settings', tone: 'info', icon: Spinner },
+  checking: { words: 'Checking that it works', tone: 'info', icon: Spinner },
+  radar: { words: 'Checking for radar', tone: 'info', icon: Spinner },
+  rejoin: { words: 'Waiting for this phone', tone: 'info', icon: Spinner },
+  undoing: { words: 'Restoring its old settings', tone: 'warning', icon: Spinner },
+  pending: { words: 'Not picked up yet', tone: 'info', icon: Clock },
+  unverified: { words: 'Not confirmed', tone: 'warning', icon: CircleQuestionMark },
+  ok: { words: 'Has the new settings', tone: 'accent', icon: Check },
+  failed: { words: 'Failed: has its old settings', tone: 'danger', icon: X },
+};
+
+const isQuiet = ({ state }: DevicePush): boolean => state === 'ok' || state === 'waiting';
+
+interface Props {
+  devices: DevicePush[];
+  onRetry?: (deviceId: string) => void;
+}
+
+/** In the order of the push. A long list starts with the devices that are busy or in trouble. */
+export function DeviceResults({ devices, onRetry }: Props): ReactElement | null {
+  const [shown, setShown] = useState(PAGE);
+  if (devices.length === 0) return null;
+  const ordered =
+    devices.length > PAGE ? [...devices.filter((device) => !isQuiet(device)), ...devices.filter(isQuiet)] : devices;
+  return (
+    <Card flush>
+      {ordered.slice(0, shown).map(({ deviceId, name, state, reason }, index) => {
+        const { words, tone, icon } = LOOKS[state];
+        return (
+          <Row key={deviceId} title={name} icon={icon} tone={tone} divider={index > 0}>
+            <AppText variant="label" tone={tone} aria-live="polite">
+              {words}
+            </AppText>
+            {reason ? <AppText variant="secondary">{reason}</AppText> : null}
+            {onRetry && state === 'failed' && (
+              <View style={styles.retry}>
+                <Button
+                  kind="secondary"
+                  label="Retry"
+                  spokenLabel={`Retry ${name}`}
+                  onPress={() => onRetry(deviceId)}
+                />
+              </View>
+            )}
+          </Row>
+        );
+      })}
+      {devices.length > shown && (
+        <Button
+          kind="plain"
+          label={`Show more (${devices.length - shown} left)`}
+          onPress={() => setShown(shown + 2 * PAGE)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ retry: { flexDirection: 'row', marginTop: space.xs } });

@@ -1,0 +1,47 @@
+import Router from 'lucide-react-native/icons/router';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import type { ChangePlan } from '@/types/push';
+import { countOf, listInWords } from '@/utils/text';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Fact } from '../Fact';
+import { Notice } from '../Notice';
+import { ChangeList } from './ChangeList';
+import type { Panel } from './panel';
+
+export const reviewPanel = (plan: ChangePlan, apply: () => void, cancel: () => void): Panel => ({
+  title: 'Review the change',
+  onClose: cancel,
+  children: <Review plan={plan} />,
+  footer: <Button large label={plan.phoneCut ? 'Continue' : 'Apply'} onPress={apply} />,
+});
+
+function Review({ plan }: { plan: ChangePlan }): ReactElement {
+  const { changes, devices, warnings, clientsDropped, phoneCut } = plan;
+  const namesWith = (reason: string | null): string =>
+    listInWords(devices.filter(({ unavailable }) => unavailable === reason).map(({ name }) => name));
+  const reasons = [...new Set(devices.flatMap(({ unavailable }) => unavailable ?? []))];
+  const thisPhone = !phoneCut ? 'Stays connected' : phoneCut.certain ? 'Will be disconnected' : 'May be disconnected';
+  return (
+    <>
+      <ChangeList changes={changes} />
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
+      {reasons.map((reason) => (
+        <Notice key={reason} tone="warning" title={`${namesWith(reason)} cannot take it now`} message={reason} />
+      ))}
+      <Card>
+        <Fact icon={Router} label="Goes to" value={namesWith(null) || 'No device for now'} />
+        <Fact
+          icon={Users}
+          label="Disconnects"
+          value={clientsDropped > 0 ? countOf(clientsDropped, 'connected device') : 'Nobody'}
+        />
+        <Fact icon={Smartphone} label="This phone" value={thisPhone} />
+      </Card>
+    </>
+  );
+}
