@@ -5,14 +5,16 @@ import { column, space, tones } from '@/constants/theme';
 import { useOpenSite } from '@/store/openSite';
 import { momentInWords } from '@/utils/format';
 import { AppText } from './AppText';
+import { Notice } from './Notice';
 import { useNow } from './useNow';
 
-/** Draws nothing while the site answers. */
+/** Draws nothing while the site answers and refuses nothing. */
 export function OfflineBanner(): ReactElement | null {
   const since = useOpenSite((open) => open.status.offlineSince);
   const site = useOpenSite((open) => open.site);
+  const refusal = useOpenSite((open) => open.status.refusal);
   const now = useNow();
-  if (!since) return null;
+  if (!since) return <Notice tone="warning" message={refusal} />;
   const nextStep = site.mode === 'local' ? 'Join the site’s Wi-Fi or check its power' : 'Check this phone’s connection';
   return (
     <View role="alert" style={styles.banner}>

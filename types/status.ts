@@ -9,6 +9,8 @@ export interface SiteStatus {
   offlineSince: string | null;
   /** "signIn" returns the owner to login. "certificate" blocks with a warning. */
   blocked: 'signIn' | 'certificate' | null;
+  /** Why a dashboard that answers will not show all of the site, and what to do next. */
+  refusal?: string;
   /** When the figures were measured, where that can be long before the poll (dashboard mode). */
   measuredAt: string | null;
 }

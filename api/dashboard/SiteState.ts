@@ -19,6 +19,7 @@ export interface SiteData extends SavedSite {
   onWifi: boolean;
   offline: boolean;
   blocked: 'signIn' | 'certificate' | null;
+  refusal?: string;
   pushing: boolean;
 }
 
@@ -100,7 +101,10 @@ export class SiteState {
   private async write(): Promise<void> {
     const { clients: _live, alerts, ...kept } = this.data;
     this.unsaved = false;
-    await this.document.save({ ...kept, alerts: alerts.slice(0, ALERTS_MAX) });
+    await this.document.save({ ...kept, alerts: alerts.slice(0, ALERTS_MAX) }).catch((error: unknown) => {
+      this.unsaved = true;
+      throw error;
+    });
   }
 
   /** Also picks up a token that another site of the same user has signed in for. */

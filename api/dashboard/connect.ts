@@ -9,7 +9,7 @@ import { probeCertificate } from '../http';
 import type { Ports } from '../ports';
 import { parseDashboardAddress } from './address';
 import { DashboardClient, notOpenWisp, type DashboardTarget } from './DashboardClient';
-import { keepLogin, loadLogins, type DashboardLogin } from './logins';
+import { keepLogin, loadLogins, renewLogin, type DashboardLogin } from './logins';
 import { organizationRow, tokenReply } from './replies';
 
 export const dashboardSignInSchema = z.object({
@@ -44,7 +44,7 @@ export async function findDashboard(ports: Ports, address: string): Promise<Foun
   throw notOpenWisp();
 }
 
-/** Keeps nothing. Each call counts towards the dashboard's daily limit on sign-ins. */
+/** Renews the token of sites that the user already has. Each call counts towards the dashboard's daily limit on sign-ins. */
 export async function signInToDashboard(
   ports: Ports,
   { url, pin }: DashboardTarget,
@@ -66,6 +66,7 @@ export async function signInToDashboard(
       'This user manages no site. Ask the dashboard’s administrator to make the user a manager of an organization.',
     );
   await client.count('monitoring/device/', {});
+  await renewLogin(ports, url, { username: body.username, token });
   const organizations = rows
     .map(({ id, name }) => ({ id, name }))
     .sort((one, other) => one.name.localeCompare(other.name));

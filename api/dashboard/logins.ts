@@ -40,6 +40,12 @@ export async function keepLogin(
   await document.save({ pin, users: [...others, { username, token, siteIds: [...shared, ...siteIds] }] });
 }
 
+export async function renewLogin(ports: Ports, url: string, login: DashboardLogin): Promise<void> {
+  const logins = await loadLogins(ports, url);
+  if (logins?.users.some(({ username }) => username === login.username))
+    await keepLogin(ports, { url, pin: logins.pin }, login, []);
+}
+
 /** A token goes with its last site, and the pin with the last token. */
 export async function dropLogin(ports: Ports, url: string, siteId: string): Promise<void> {
   const document = documentFor(ports, url);

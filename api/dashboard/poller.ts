@@ -1,5 +1,5 @@
 // One poll of a dashboard site. Its parts run side by side, and one that is still reading is not started again.
-import { isSiteError } from '@/types/errors';
+import { isSiteError, ownerMessage } from '@/types/errors';
 import { Presence } from '../Presence';
 import type { AlertFeed } from './AlertFeed';
 import { deleteLeftDevices } from './deviceActions';
@@ -12,7 +12,7 @@ function oneAtATime(work: () => Promise<unknown>): () => Promise<unknown> {
   return () => (running ??= work().finally(() => (running = null)));
 }
 
-/** Returns the poll. It rejects only when the dashboard refuses something, which the status cannot say. */
+/** Returns the poll. What goes wrong shows in the site's status. */
 export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise<void> {
   const { clock, link } = state.ports;
   const saved = { lastSeen: state.data.lastAnswer, offline: false };
@@ -58,10 +58,14 @@ export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise
 
     const stopped = faults.find((fault) => isSiteError(fault, 'signIn', 'certificate'));
     const refused = faults.find((fault) => !isSiteError(fault, 'signIn', 'certificate', 'unreachable'));
-    if (stopped || refused) presence.stop();
+    if (stopped || refused) {
+      presence.answered();
+      state.update({ offline: false });
+    }
     if (isSiteError(stopped) && login === state.login)
       state.update({ blocked: stopped.kind === 'signIn' ? 'signIn' : 'certificate' });
-    await state.save();
-    if (refused) throw refused;
+    if (!stopped) state.update({ refusal: refused === undefined ? undefined : ownerMessage(refused) });
+    // A save that fails is tried again by the next poll.
+    await state.save().catch(() => undefined);
   };
 }

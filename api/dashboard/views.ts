@@ -29,11 +29,11 @@ export function createViews(state: SiteState): Pick<SiteApi, 'getSite' | 'getCon
         })),
     ),
     getLastStatus: state.view(
-      (data) => [data.clientCount, data.samples, data.offline ? data.lastAnswer : null, data.blocked, data.readings],
-      (clientCount, samples, silentSince, blocked, readings) => {
+      (data) => [data],
+      ({ clientCount, samples, offline, lastAnswer, blocked, refusal, readings }) => {
         const newest = Math.max(0, ...Object.values(readings).map((reading) => reading.measuredAt));
-        const offlineSince = silentSince === null ? null : toIso(silentSince);
-        return { clientCount, samples, offlineSince, blocked, measuredAt: newest ? toIso(newest) : null };
+        const offlineSince = offline && lastAnswer !== null ? toIso(lastAnswer) : null;
+        return { clientCount, samples, offlineSince, blocked, refusal, measuredAt: newest ? toIso(newest) : null };
       },
     ),
   };

@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import Server from 'lucide-react-native/icons/server';
+import User from 'lucide-react-native/icons/user';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import {
+  dashboardSignInSchema,
+  findDashboard,
+  signInToDashboard,
+  type DashboardSession,
+  type FoundDashboard,
+} from '@/api/dashboard';
+import { space } from '@/constants/theme';
+import { ports } from '@/platform/ports';
+import { isSiteError } from '@/types/errors';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FormField } from '../FormField';
+import { Header } from '../Header';
+import { IconSquare } from '../IconSquare';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { useTask } from '../useTask';
+import { CertificateQuestion } from './CertificateQuestion';
+
+const formSchema = dashboardSignInSchema.extend({
+  address: z.string().trim().min(1, 'Enter the dashboard’s address.'),
+});
+
+interface Props {
+  /** Fills the address in. The user still has to check it and sign in. */
+  address?: string;
+  onSignedIn: (session: DashboardSession) => void;
+}
+
+export function DashboardSignIn({ address = '', onSignedIn }: Props): ReactElement {
+  const { control, handleSubmit, getValues, setError, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { address, username: '', password: '' },
+  });
+  const [asking, setAsking] = useState<FoundDashboard | null>(null);
+  const [trusted, setTrusted] = useState<FoundDashboard | null>(null);
+
+  const signIn = useTask(async (accepted: FoundDashboard | null) => {
+    const values = getValues();
+    try {
+      const found = await findDashboard(ports, values.address);
+      if (found.needsConsent && (found.url !== accepted?.url || found.pin !== accepted.pin)) return setAsking(found);
+      onSignedIn(await signInToDashboard(ports, found, values));
+    } catch (error) {
+      if (!isSiteError(error, 'field')) throw error;
+      setError('address', { message: error.message }, { shouldFocus: true });
+    }
+  });
+  const submit = (): void => void handleSubmit(() => signIn.run(trusted))();
+
+  function trust(): void {
+    setTrusted(asking);
+    setAsking(null);
+    void signIn.run(asking);
+  }
+
+  return (
+    <Screen white header={<Header title="Connect to a dashboard" />}>
+      <View style={styles.welcome}>
+        <IconSquare icon={Server} large />
+        <AppText center tone="neutral">
+          Sign in to your own OpenWISP server to manage its sites.
+        </AppText>
+      </View>
+      <FormField
+        control={control}
+        name="address"
+        label="Dashboard address"
+        placeholder="wifi.example.com"
+        icon={Globe}
+        inputMode="url"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('username')}
+        tall
+      />
+      <FormField
+        control={control}
+        name="username"
+        label="User name"
+        icon={User}
+        autoComplete="username"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+        tall
+      />
+      <FormField
+        control={control}
+        name="password"
+        label="Password"
+        icon={Lock}
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+        secret
+        tall
+      />
+      <Notice
+        tone="danger"
+        title={isSiteError(signIn.cause, 'certificate') ? 'Connection blocked' : undefined}
+        message={signIn.error}
+      />
+      <Button large label="Sign in" onPress={submit} busy={signIn.busy} />
+      {asking && <CertificateQuestion dashboard={asking} onTrust={trust} onCancel={() => setAsking(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ welcome: { alignItems: 'center', gap: space.md } });
