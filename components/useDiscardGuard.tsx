@@ -11,13 +11,20 @@ interface DiscardGuard {
   leave: (go?: () => void) => void;
 }
 
-/** Asks before a screen with unsaved typing is left, by its back arrow, a swipe or Android's back button. */
-export function useDiscardGuard(unsaved: boolean): DiscardGuard {
+/**
+ * Asks before a screen with unsaved typing is left, by its back arrow, a swipe or Android's back button.
+ * A screen that is partway through its own steps gives `stepBack`, which then runs instead.
+ */
+export function useDiscardGuard(unsaved: boolean, stepBack?: () => void): DiscardGuard {
   const navigation = useNavigation();
   const leaving = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(unsaved, ({ data }) => (leaving.current ? navigation.dispatch(data.action) : setHeld(data.action)));
+  usePreventRemove(unsaved, ({ data }) => {
+    if (leaving.current) navigation.dispatch(data.action);
+    else if (stepBack) stepBack();
+    else setHeld(data.action);
+  });
 
   function leave(go: () => void = goBack): void {
     leaving.current = true;

@@ -24,8 +24,6 @@ export interface DeviceSearchState {
   addByAddress(address: string): Promise<FoundDevice>;
   unlock(id: string, password: string): Promise<FoundDevice>;
   blink(id: string): Promise<void>;
-  /** Drops devices that have been adopted. */
-  drop(ids: string[]): void;
 }
 
 export type DeviceSearch = StoreApi<DeviceSearchState>;
@@ -89,12 +87,6 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
       addByAddress: async (address) => keep(await finder.findByAddress(address)),
       unlock: async (id, password) => keep(await finder.unlock(id, password)),
       blink: (id) => finder.blink(id),
-
-      drop(ids) {
-        ids.forEach((id) => byHand.delete(id));
-        get().pick(ids, false);
-        set({ devices: get().devices.filter((device) => !ids.includes(device.id)) });
-      },
     };
   });
 }

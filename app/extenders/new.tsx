@@ -1,0 +1,66 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DeviceIcon } from '@/components/DeviceIcon';
+import { ExtenderEntry } from '@/components/devices/ExtenderEntry';
+import { ExtenderJoining } from '@/components/devices/ExtenderJoining';
+import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { useTask } from '@/components/useTask';
+import { useOpenSite, useSiteApi } from '@/store/openSite';
+import type { ExtenderCode } from '@/types/discovery';
+
+export default function AddExtender(): ReactElement {
+  const api = useSiteApi();
+  const [code, setCode] = useState<ExtenderCode | null>(null);
+  const [stage, setStage] = useState<'entering' | 'confirming' | 'confirmed'>('entering');
+  const adding = useTask((confirmed: ExtenderCode) => {
+    setStage('confirmed');
+    return api.addExtender(confirmed);
+  });
+  const progress = useOpenSite(({ devices, adoptions }) => {
+    const extender = devices.find((device) => device.serial === code?.serial);
+    return adoptions.find((adoption) => adoption.deviceId === extender?.id);
+  });
+
+  function offer(next: ExtenderCode): void {
+    // The camera keeps reading behind the sheet, and must not swap the code that is being confirmed.
+    if (stage !== 'entering') return;
+    adding.clear();
+    setCode(next);
+    setStage('confirming');
+  }
+
+  if (!api.abilities.adoption) return <Redirect href="/discover" />;
+  if (stage === 'confirmed' && progress && !adding.error)
+    return <ExtenderJoining progress={progress} onCorrect={() => setStage('entering')} />;
+  return (
+    <>
+      <ExtenderEntry earlier={code} onCode={offer} />
+      {code && (
+        <Sheet
+          visible={stage !== 'entering'}
+          title="Add this extender?"
+          onClose={adding.busy ? undefined : () => setStage('entering')}
+          footer={<Button large label="Add extender" onPress={() => void adding.run(code)} busy={adding.busy} />}
+        >
+          <Card flush>
+            <Row
+              title={code.model ?? 'Extender'}
+              caption={`Serial number ${code.serial}`}
+              leading={<DeviceIcon type="extender" />}
+            />
+          </Card>
+          <AppText variant="secondary">
+            Check that this matches its label, and that it is plugged in near an access point. Your Wi-Fi may pause for
+            a few seconds while it joins.
+          </AppText>
+          <Notice tone="danger" message={adding.error} />
+        </Sheet>
+      )}
+    </>
+  );
+}

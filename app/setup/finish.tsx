@@ -1,0 +1,78 @@
+// Where every adoption is watched. It draws only what the site remembers, so it also serves after a restart.
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { AdoptionCard } from '@/components/devices/AdoptionCard';
+import { Header } from '@/components/Header';
+import { goBack, goToSite } from '@/components/navigation';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
+import { JoinNewNetwork } from '@/components/setup/JoinNewNetwork';
+import { PageIntro } from '@/components/setup/PageIntro';
+import { StepHeader } from '@/components/setup/StepHeader';
+import { beginAdoption, useAdoptionRun } from '@/store/adoptionRun';
+import { useOpenSite, useSiteApi } from '@/store/openSite';
+import { showToast } from '@/store/toast';
+import { countOf } from '@/utils/text';
+
+export default function FinishSetup(): ReactElement {
+  const inWizard = useLocalSearchParams<{ wizard?: string }>().wizard !== undefined;
+  const api = useSiteApi();
+  const run = useAdoptionRun(api);
+  const adoptions = useOpenSite((open) => open.adoptions);
+  const openSetup = useOpenSite((open) => open.openSetup);
+  const [skipFailed, setSkipFailed] = useState(false);
+
+  const running = run?.running || adoptions.some(({ state }) => state === 'running');
+  const online = adoptions.filter(({ state }) => state === 'done').length;
+  const stuck = !running && !skipFailed && (Boolean(run?.error) || online < adoptions.length);
+  const finished = !running && !stuck && !openSetup;
+  const leave = inWizard ? goToSite : goBack;
+  const focused = useIsFocused();
+
+  useEffect(() => {
+    if (!finished || !focused) return;
+    if (!skipFailed) showToast(inWizard ? 'Your network is ready.' : 'Setup is finished.');
+    leave();
+  }, [finished, focused, inWizard, leave, skipFailed]);
+
+  const header = inWizard ? <StepHeader step="review" onBack={leave} /> : <Header title="Device setup" />;
+  if (!running && !stuck && openSetup) return <JoinNewNetwork header={header} network={openSetup.join} />;
+
+  const intro = stuck ? (
+    <PageIntro title="Not finished yet" message="Retry carries on from where it stopped. Nothing needs a reset." />
+  ) : (
+    <PageIntro title="Setting up" message="Keep Lanward open and stay close by. This can take two minutes." />
+  );
+  const skipLabel = online > 0 ? `Continue with ${countOf(online, 'device')}` : 'Finish later';
+
+  return (
+    <Screen
+      white
+      scroll={false}
+      header={header}
+      footer={
+        stuck && <Button kind="secondary" label={skipLabel} onPress={online > 0 ? () => setSkipFailed(true) : leave} />
+      }
+    >
+      <ScreenList
+        data={adoptions}
+        keyExtractor={(progress) => progress.deviceId}
+        renderItem={({ item }) => <AdoptionCard progress={item} />}
+        ListHeaderComponent={
+          <>
+            {intro}
+            {run?.error && (
+              <Notice
+                tone="danger"
+                message={run.error}
+                actions={[{ label: 'Retry', onPress: () => void beginAdoption(api, run.foundIds) }]}
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}

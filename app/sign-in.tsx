@@ -1,0 +1,58 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import User from 'lucide-react-native/icons/user';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Header } from '@/components/Header';
+import { goBack, goToSite, goToSiteList } from '@/components/navigation';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { ForgottenPassword } from '@/components/setup/ForgottenPassword';
+import { PageIntro } from '@/components/setup/PageIntro';
+import { useTask } from '@/components/useTask';
+import { refreshSite, useOpenSite, useSiteApi } from '@/store/openSite';
+import { quoted } from '@/utils/text';
+
+export default function SignInPage(): ReactElement {
+  const api = useSiteApi();
+  const siteName = useOpenSite((open) => open.site.name);
+  const blocked = useOpenSite((open) => open.status.blocked !== null);
+  const login = api.getLogin();
+  const [username, setUsername] = useState(login.username);
+  const [password, setPassword] = useState('');
+  const complete = password !== '' && (!login.editable || username.trim() !== '');
+
+  const signingIn = useTask(async () => {
+    await api.signIn({ username: username.trim(), password });
+    void refreshSite();
+    goToSite();
+  });
+
+  return (
+    <Screen white header={<Header title="Sign in" onBack={blocked ? goToSiteList : goBack} />}>
+      <PageIntro
+        icon={LockKeyhole}
+        title={siteName}
+        message={`Enter the ${login.editable ? 'username and ' : ''}admin password that ${quoted(siteName)} has now. Your Wi-Fi keeps working meanwhile.`}
+      />
+      <Notice tone="danger" message={signingIn.error} />
+      {login.editable && (
+        <Field tall icon={User} label="Username" autoComplete="username" value={username} onChangeText={setUsername} />
+      )}
+      <Field
+        tall
+        secret
+        icon={LockKeyhole}
+        label="Admin password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={() => complete && void signingIn.run()}
+      />
+      <ForgottenPassword keptOnDevices={api.abilities.adminPassword} />
+      <Button large label="Sign in" onPress={signingIn.run} busy={signingIn.busy} disabled={!complete} />
+      <Button kind="plain" label="All sites" onPress={goToSiteList} />
+    </Screen>
+  );
+}

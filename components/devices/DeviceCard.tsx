@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { DeviceBadge } from '@/components/DeviceBadge';
+import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/DeviceIcon';
+import { space } from '@/constants/theme';
+import type { Device } from '@/types/device';
+
+const dotted = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
+
+function Summary({ device }: { device: Device }): ReactElement {
+  const { id, type, name, model, ip, firmware, status, problem } = device;
+  return (
+    <Card onPress={() => router.push({ pathname: '/devices/[id]', params: { id } })}>
+      <View style={styles.line}>
+        <DeviceIcon type={type} tone={status === 'online' ? 'accent' : 'neutral'} />
+        <View style={styles.words}>
+          <AppText variant="title">{name}</AppText>
+          <AppText variant="secondary">{dotted(DEVICE_TYPE_NAMES[type], model)}</AppText>
+        </View>
+      </View>
+      <View style={styles.line}>
+        <AppText variant="secondary" style={styles.words}>
+          {dotted(ip, firmware)}
+        </AppText>
+        <DeviceBadge status={status} />
+      </View>
+      {problem && (
+        <AppText variant="secondary" tone={problem.kind === 'setupOpen' ? 'warning' : 'danger'}>
+          {problem.message}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+/** Every poll moves `lastSeen`, which a card does not show. */
+const shown = (device: Device): string => JSON.stringify({ ...device, lastSeen: null });
+
+export const DeviceCard = memo(Summary, (before, after) => shown(before.device) === shown(after.device));
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

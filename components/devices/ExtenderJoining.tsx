@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { goBack } from '@/components/navigation';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { AdoptionProgress } from '@/types/discovery';
+import { AdoptionCard } from './AdoptionCard';
+
+interface Props {
+  progress: AdoptionProgress;
+  onCorrect: () => void;
+}
+
+export function ExtenderJoining({ progress, onCorrect }: Props): ReactElement {
+  const { state } = progress;
+  return (
+    <Screen
+      header={<Header title="Add extender" />}
+      footer={state === 'done' && <Button large label="Done" onPress={goBack} />}
+    >
+      <AdoptionCard progress={progress} />
+      {state === 'running' && (
+        <AppText variant="secondary">
+          This takes up to 3 minutes. Keep Lanward open, and leave the extender plugged in near an access point.
+        </AppText>
+      )}
+      {state === 'done' && (
+        <Notice
+          tone="accent"
+          title="The extender is online"
+          message="It now carries your Wi-Fi. You can move it to a socket about halfway between an access point and the weak spot."
+        />
+      )}
+      {state === 'failed' && <Button kind="secondary" label="Check the code" onPress={onCorrect} />}
+    </Screen>
+  );
+}

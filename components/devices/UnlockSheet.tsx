@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Sheet } from '@/components/Sheet';
+import { useTask } from '@/components/useTask';
+
+interface Props {
+  title: string;
+  message: string;
+  fieldLabel: string;
+  onSubmit: (password: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for the password that one picked device has now. */
+export function UnlockSheet({ title, message, fieldLabel, onSubmit, onClose }: Props): ReactElement {
+  const [password, setPassword] = useState('');
+  const unlocking = useTask(() => onSubmit(password));
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={unlocking.busy ? undefined : onClose}
+      footer={<Button label="Unlock" onPress={unlocking.run} busy={unlocking.busy} disabled={password === ''} />}
+    >
+      <AppText variant="secondary">{message}</AppText>
+      <Field
+        label={fieldLabel}
+        secret
+        autoFocus
+        autoComplete="current-password"
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={() => password !== '' && void unlocking.run()}
+        error={unlocking.error ?? undefined}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+// The three steps in which the owner types.
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import User from 'lucide-react-native/icons/user';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { WifiPasswordField } from '@/components/network/WifiPasswordField';
+import { Screen } from '@/components/Screen';
+import { SiteDetailsFields } from '@/components/SiteDetailsFields';
+import { ADMIN_PASSWORD_MIN } from '@/constants/limits';
+import { PageIntro } from './PageIntro';
+import { StepHeader } from './StepHeader';
+import type { Wizard } from './useWizard';
+
+interface PageProps {
+  wizard: Wizard;
+  title: string;
+  message: string;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+function FormPage({ wizard, title, message, onSubmit, children }: PageProps): ReactElement {
+  return (
+    <Screen
+      white
+      header={<StepHeader step={wizard.step} onBack={wizard.previous} />}
+      footer={<Button large label="Continue" onPress={onSubmit} />}
+    >
+      <PageIntro title={title} message={message} />
+      {children}
+    </Screen>
+  );
+}
+
+export function AdminStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const { admin, next } = wizard;
+  const submit = (): void => void admin.handleSubmit(next)();
+  return (
+    <FormPage
+      wizard={wizard}
+      title="Admin sign-in"
+      message="It protects your devices’ settings. Keep it from staff and customers."
+      onSubmit={submit}
+    >
+      <FormField
+        tall
+        control={admin.control}
+        name="username"
+        label="Admin username"
+        icon={User}
+        autoComplete="username-new"
+        returnKeyType="next"
+        onSubmitEditing={() => admin.setFocus('password')}
+      />
+      <FormField
+        tall
+        secret
+        autoFocus
+        control={admin.control}
+        name="password"
+        label="Admin password"
+        hint={`At least ${ADMIN_PASSWORD_MIN} characters. Note it somewhere safe: a new phone needs it, and nobody can reset it for you.`}
+        icon={LockKeyhole}
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+    </FormPage>
+  );
+}
+
+export function SiteStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const { site, next } = wizard;
+  return (
+    <FormPage
+      wizard={wizard}
+      title="Your site"
+      message="The shop or office that this network serves."
+      onSubmit={() => void site.handleSubmit(next)()}
+    >
+      <SiteDetailsFields form={site} tall />
+    </FormPage>
+  );
+}
+
+export function NetworkStep({ wizard }: { wizard: Wizard }): ReactElement {
+  const { network, next } = wizard;
+  const submit = (): void => void network.handleSubmit(next)();
+  return (
+    <FormPage
+      wizard={wizard}
+      title="Your Wi-Fi"
+      message="For staff, tills and printers. You can add a guest network afterwards."
+      onSubmit={submit}
+    >
+      <FormField
+        tall
+        autoFocus
+        control={network.control}
+        name="ssid"
+        label="Network name"
+        hint="What people see in their phone’s Wi-Fi list (the SSID)."
+        icon={Wifi}
+        returnKeyType="next"
+        onSubmitEditing={() => network.setFocus('passphrase')}
+      />
+      <WifiPasswordField tall control={network.control} name="passphrase" icon={LockKeyhole} onSubmitEditing={submit} />
+    </FormPage>
+  );
+}

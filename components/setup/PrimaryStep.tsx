@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { DeviceIcon } from '@/components/DeviceIcon';
+import { foundCaption } from '@/components/devices/FoundCard';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
+import { primaryChoices } from '@/domain/setupChoices';
+import { pickedDevices } from '@/store/deviceSearch';
+import { PageIntro } from './PageIntro';
+import { StepHeader } from './StepHeader';
+import type { Wizard } from './useWizard';
+
+export function PrimaryStep({
+  wizard: { search, chosen, setPrimary, next, previous },
+}: {
+  wizard: Wizard;
+}): ReactElement {
+  return (
+    <Screen
+      white
+      scroll={false}
+      header={<StepHeader step="primary" onBack={previous} />}
+      footer={<Button large label="Continue" onPress={next} />}
+    >
+      <ScreenList
+        data={primaryChoices(pickedDevices(search))}
+        keyExtractor={(device) => device.id}
+        ListHeaderComponent={
+          <PageIntro
+            title="Primary device"
+            message="Lanward sets it up first and asks it first for news. Pick one that stays switched on."
+          />
+        }
+        renderItem={({ item }) => (
+          <Card flush>
+            <Row
+              single
+              title={item.name}
+              caption={foundCaption(item)}
+              leading={<DeviceIcon type={item.type} />}
+              checked={item.id === chosen[0]?.id}
+              onPress={() => setPrimary(item.id)}
+            />
+          </Card>
+        )}
+      />
+    </Screen>
+  );
+}

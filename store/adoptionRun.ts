@@ -1,0 +1,28 @@
+// The latest call to adopt, which outlives the screen that made it. Each device's progress is in the open site.
+import { create } from 'zustand';
+import type { SiteApi } from '@/api/SiteApi';
+import { ownerMessage } from '@/types/errors';
+import { refreshSite } from './openSite';
+
+interface AdoptionRun {
+  api: SiteApi;
+  foundIds: string[];
+  running: boolean;
+  /** Why it could not start. */
+  error: string | null;
+}
+
+const useStore = create<{ run: AdoptionRun | null }>(() => ({ run: null }));
+
+export const useAdoptionRun = (api: SiteApi): AdoptionRun | null =>
+  useStore(({ run }) => (run?.api === api ? run : null));
+
+/** Never rejects. */
+export async function beginAdoption(api: SiteApi, foundIds: string[]): Promise<void> {
+  const run = { api, foundIds, running: true, error: null };
+  useStore.setState({ run });
+  const error = await api.adopt(foundIds).then(() => null, ownerMessage);
+  if (useStore.getState().run === run) useStore.setState({ run: { ...run, running: false, error } });
+  // A poll closes the setup networks if the phone is not on one.
+  await refreshSite();
+}
