@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { goBack } from './navigation';
 
 interface DiscardGuard {
@@ -33,15 +33,10 @@ export function useDiscardGuard(unsaved: boolean, stepBack?: () => void): Discar
   }
 
   const dialog = (
-    <ConfirmDialog
+    <DiscardDialog
       visible={held !== null}
-      danger
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => leave(() => held && navigation.dispatch(held))}
-      onCancel={() => setHeld(null)}
+      onDiscard={() => leave(() => held && navigation.dispatch(held))}
+      onKeep={() => setHeld(null)}
     />
   );
   return { dialog, leave };

@@ -49,14 +49,11 @@ function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): 
     case 'deleteNetwork':
       return { ...config, networks: config.networks.filter((network) => network.id !== edit.id) };
     case 'setRule':
-      return {
-        ...config,
-        clientRules: toRules([...config.clientRules, validated(ruleDraftSchema, edit.rule)], context),
-      };
+      return withRules(config, [edit.rule], context);
     case 'deleteRule':
       return { ...config, clientRules: config.clientRules.filter((rule) => rule.mac !== edit.mac) };
     case 'setAllowedOnly':
-      return { ...config, allowedOnly: edit.allowedOnly };
+      return { ...withRules(config, edit.allow ?? [], context), allowedOnly: edit.allowedOnly };
     case 'setGuest':
       return saveNetwork(config, guestEdit(config, edit), context);
     case 'setDetails':
@@ -75,6 +72,11 @@ function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): 
         allowedOnly: edit.allowedOnly,
       };
   }
+}
+
+function withRules(config: SiteConfig, added: RuleDraft[], context: EditContext): SiteConfig {
+  const valid = added.map((rule) => validated(ruleDraftSchema, rule));
+  return { ...config, clientRules: toRules([...config.clientRules, ...valid], context) };
 }
 
 /** One rule per address, the last one winning, in address order. */

@@ -33,7 +33,8 @@ export type ConfigEdit =
   | { kind: 'deleteNetwork'; id: string }
   | { kind: 'setRule'; rule: RuleDraft }
   | { kind: 'deleteRule'; mac: string }
-  | { kind: 'setAllowedOnly'; allowedOnly: boolean }
+  /** `allow` adds rules in the same change, so that those clients are never shut out in between. */
+  | { kind: 'setAllowedOnly'; allowedOnly: boolean; allow?: RuleDraft[] }
   | ({ kind: 'setGuest' } & GuestAccess)
   | { kind: 'setDetails'; details: SiteDetails }
   | {

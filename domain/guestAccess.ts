@@ -1,8 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
+import { SSID_MAX_BYTES } from '@/constants/limits';
 import { HOUR } from '@/constants/timing';
+import type { NetworkDraft } from '@/types/network';
+import { byteLength } from '@/utils/text';
 import { toIso } from '@/utils/time';
+import { NEW_NETWORK } from './networks';
 
 export type QuickLimit = 'twoHours' | 'fourHours' | 'midnight' | 'week' | 'none';
 
@@ -21,4 +25,9 @@ export function endOfLimit(limit: QuickLimit, now: number, timeZone: string): st
     case 'none':
       return null;
   }
+}
+
+export function newGuestNetwork(siteName: string, passphrase: string): NetworkDraft {
+  const named = `${siteName} Guests`;
+  return { ...NEW_NETWORK, ssid: byteLength(named) <= SSID_MAX_BYTES ? named : 'Guests', passphrase, isGuest: true };
 }

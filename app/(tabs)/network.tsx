@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { AddButton } from '@/components/AddButton';
+import { Card } from '@/components/Card';
+import { LastChange, UnsettledChange } from '@/components/change/LastChange';
+import { OtherNetworks } from '@/components/network/OtherNetworks';
+import { RepairNotices } from '@/components/network/RepairNotices';
+import { Vlans } from '@/components/network/Vlans';
+import { WirelessNetworks } from '@/components/network/WirelessNetworks';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { SiteHeader } from '@/components/SiteHeader';
+import { NETWORKS_MAX } from '@/constants/limits';
+import { refreshSite, useEditsDisabled, useOpenSite } from '@/store/openSite';
+
+export default function NetworkTab(): ReactElement {
+  const full = useOpenSite((open) => open.networks.length >= NETWORKS_MAX);
+  const editsDisabled = useEditsDisabled();
+  return (
+    <Screen
+      header={<SiteHeader title="Network" />}
+      onRefresh={refreshSite}
+      overlay={
+        <AddButton label="Add network" disabled={editsDisabled || full} onPress={() => router.push('/networks/new')} />
+      }
+    >
+      <UnsettledChange />
+      <RepairNotices />
+      <WirelessNetworks />
+      <Card flush>
+        <Row
+          icon={ShieldCheck}
+          title="Access control"
+          caption="Guest Wi-Fi, and who may join"
+          onPress={() => router.push('/access')}
+        />
+      </Card>
+      <OtherNetworks />
+      <Vlans />
+      <LastChange />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccessRow } from '@/components/access/AccessRow';
+import { AllowedOnlyCard } from '@/components/access/AllowedOnlyCard';
+import { GuestCard } from '@/components/access/GuestCard';
+import { RuleSheet } from '@/components/access/RuleSheet';
+import { AddButton } from '@/components/AddButton';
+import { AppText } from '@/components/AppText';
+import { UnsettledChange } from '@/components/change/LastChange';
+import { Header } from '@/components/Header';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
+import { SearchBox } from '@/components/SearchBox';
+import { SegmentedBar } from '@/components/SegmentedBar';
+import { space } from '@/constants/theme';
+import { accessEntries, searchEntries, type AccessGroup } from '@/domain/accessList';
+import { refreshSite, useEditsDisabled, useOpenSite } from '@/store/openSite';
+import type { RuleDraft } from '@/types/client';
+
+const SEARCH_FROM = 8;
+
+const GROUPS: Record<AccessGroup, { label: string; empty: string }> = {
+  connected: { label: 'Connected', empty: 'Nobody is on the Wi-Fi. Devices show here as they join.' },
+  block: { label: 'Blocked', empty: 'Nobody is blocked. Block a connected device, or tap + to enter its address.' },
+  allow: { label: 'Allowed', empty: 'No device is on the allowed list. It is needed only for “Only allowed devices”.' },
+};
+
+export default function AccessControl(): ReactElement {
+  const clients = useOpenSite((open) => open.clients);
+  const rules = useOpenSite((open) => open.config.clientRules);
+  const disabled = useEditsDisabled();
+  const [group, setGroup] = useState<AccessGroup>('connected');
+  const [search, setSearch] = useState('');
+  const [editing, setEditing] = useState<RuleDraft | null>(null);
+  const entries = useMemo(() => accessEntries(clients, rules), [clients, rules]);
+  const options = (['connected', 'block', 'allow'] as const).map((value) => ({
+    value,
+    label: `${GROUPS[value].label}\n${entries[value].length}`,
+  }));
+  const addRule = (): void => setEditing({ mac: '', action: group === 'allow' ? 'allow' : 'block', note: '' });
+
+  const header = (
+    <>
+      <Header title="Access control" />
+      <OfflineBanner />
+    </>
+  );
+  const top = (
+    <View style={styles.top}>
+      <UnsettledChange />
+      <GuestCard />
+      <AllowedOnlyCard entries={entries} />
+      <SegmentedBar label="Devices" options={options} value={group} onChange={setGroup} />
+      {(search !== '' || entries[group].length >= SEARCH_FROM) && (
+        <SearchBox label="Search by name or address" value={search} onChangeText={setSearch} />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={header}
+      scroll={false}
+      overlay={<AddButton label="Add rule" disabled={disabled} onPress={addRule} />}
+    >
+      <ScreenList
+        data={searchEntries(entries[group], search)}
+        keyExtractor={({ mac }) => mac}
+        renderItem={({ item }) => <AccessRow entry={item} group={group} disabled={disabled} onEdit={setEditing} />}
+        gap={space.sm}
+        onRefresh={refreshSite}
+        ListHeaderComponent={top}
+        ListEmptyComponent={
+          <AppText variant="secondary" center style={styles.empty}>
+            {search.trim() ? 'Nothing here matches. Clear the search, or try another list.' : GROUPS[group].empty}
+          </AppText>
+        }
+      />
+      {editing && <RuleSheet rule={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.lg, marginBottom: space.xs },
+  empty: { padding: space.lg },
+});

@@ -1,0 +1,42 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { describeOutcome, outcomeOf } from '@/domain/pushOutcome';
+import { showReport, undoLastChange } from '@/store/changeFlow';
+import { useEditsDisabled, useOpenSite } from '@/store/openSite';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
+import { StatusBadge } from '../StatusBadge';
+import { ChangeList } from './ChangeList';
+import { OUTCOME_TONES } from './reportPanel';
+
+/** The way back to a change that is still running or in doubt. */
+export function UnsettledChange(): ReactElement | null {
+  const report = useOpenSite((open) => open.push);
+  const outcome = report && outcomeOf(report);
+  if (!report || (outcome !== 'running' && outcome !== 'unverified')) return null;
+  const { title, summary } = describeOutcome(report);
+  const actions = [{ label: 'Show progress', onPress: showReport }];
+  return <Notice tone={OUTCOME_TONES[outcome]} title={title} message={summary} actions={actions} />;
+}
+
+export function LastChange(): ReactElement | null {
+  const report = useOpenSite((open) => open.push);
+  const editsDisabled = useEditsDisabled();
+  if (!report || report.running) return null;
+  return (
+    <Card title="Last change" link={{ label: 'Details', onPress: showReport }}>
+      <ChangeList changes={report.changes} quiet />
+      <StatusBadge label={describeOutcome(report).title} tone={OUTCOME_TONES[outcomeOf(report)]} />
+      {report.canUndo && (
+        <Button
+          kind="secondary"
+          icon={Undo2}
+          label="Undo last change"
+          disabled={editsDisabled}
+          onPress={undoLastChange}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { MAIN_VLAN, VLAN_MAX } from '@/constants/limits';
+import { SECURITY_NAMES } from '@/domain/networks';
+import { BANDS, type Band, type NetworkDraft, type Security } from '@/types/network';
+import { Card } from '../Card';
+import { ChoiceChips } from '../ChoiceChips';
+import { FormField } from '../FormField';
+import { ToggleRow } from '../ToggleRow';
+import type { NetworkFormValues } from './networkFormValues';
+
+const SECURITY_HINTS: Record<Security, string> = {
+  wpa2: 'Works with nearly every phone, printer and card reader.',
+  wpa3: 'Stronger, but older devices cannot join.',
+  open: 'No password: anyone nearby can join.',
+};
+const SECURITY_OPTIONS = (['wpa2', 'wpa3', 'open'] as const).map((value) => ({ value, label: SECURITY_NAMES[value] }));
+const BAND_OPTIONS = BANDS.map((value) => ({ value, label: `${value} GHz` }));
+
+/** The settings whose defaults suit most shops. */
+export function NetworkOptions({
+  form,
+}: {
+  form: UseFormReturn<NetworkFormValues, unknown, NetworkDraft>;
+}): ReactElement {
+  const { control } = form;
+  const { field: security, fieldState: securityState } = useController({ control, name: 'security' });
+  const { field: bands, fieldState: bandsState } = useController({ control, name: 'bands' });
+  const { field: enabled } = useController({ control, name: 'enabled' });
+  const isGuest = form.getValues('isGuest');
+
+  function pickSecurity(choice: Security): void {
+    security.onChange(choice);
+    void form.trigger('bands');
+  }
+
+  const toggleBand = (tapped: Band): void =>
+    bands.onChange(BANDS.filter((band) => bands.value.includes(band) !== (band === tapped)));
+
+  return (
+    <Card title="Options">
+      <ChoiceChips
+        label="Security"
+        options={SECURITY_OPTIONS}
+        value={security.value}
+        onPick={pickSecurity}
+        hint={SECURITY_HINTS[security.value]}
+        error={securityState.error?.message}
+      />
+      <ChoiceChips
+        label="Bands"
+        options={BAND_OPTIONS}
+        value={bands.value}
+        onPick={toggleBand}
+        hint="2.4 GHz reaches further, and 5 GHz is faster. 6 GHz needs WPA3."
+        error={bandsState.error?.message}
+      />
+      {!isGuest && (
+        <FormField
+          control={control}
+          name="vlan"
+          label="VLAN"
+          inputMode="numeric"
+          hint={`Leave it at ${MAIN_VLAN}, your main network, unless your router is set up for another (up to ${VLAN_MAX}).`}
+        />
+      )}
+      <ToggleRow
+        title="Network is on"
+        caption={isGuest ? 'Set a time limit under Access control.' : 'Turning it off keeps its settings.'}
+        value={enabled.value}
+        onChange={enabled.onChange}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { SECURITY_NAMES } from '@/domain/networks';
+import { reviewChange } from '@/store/changeFlow';
+import { useEditsDisabled, useOpenSite } from '@/store/openSite';
+import type { OtherNetwork } from '@/types/network';
+import { listInWords } from '@/utils/text';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { Section } from '../Section';
+
+export function OtherNetworks(): ReactElement | null {
+  const networks = useOpenSite((open) => open.otherNetworks);
+  if (networks.length === 0) return null;
+  return (
+    <Section title="Other networks">
+      <AppText variant="secondary">
+        These were set up outside Lanward, which leaves them alone. Take one over to manage it here.
+      </AppText>
+      <Card flush>
+        {networks.map((network, index) => (
+          <OtherNetworkRow key={index} network={network} divider={index > 0} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function OtherNetworkRow({ network, divider }: { network: OtherNetwork; divider: boolean }): ReactElement {
+  const { ssid, security, enabled, deviceIds, canTakeOver } = network;
+  const disabled = useEditsDisabled();
+  const where = useOpenSite(({ devices }) =>
+    listInWords(devices.filter(({ id }) => deviceIds.includes(id)).map(({ name }) => name)),
+  );
+  const facts = [security ? SECURITY_NAMES[security] : 'Other security', enabled ? where : `Off · ${where}`];
+  return (
+    <Row icon={Radio} tone="neutral" title={ssid} caption={facts.join(' · ')} divider={divider}>
+      {canTakeOver ? (
+        <Button
+          kind="secondary"
+          label="Take over"
+          spokenLabel={`Take over ${ssid}`}
+          disabled={disabled}
+          onPress={() => reviewChange({ kind: 'takeOver', ssid })}
+          style={styles.takeOver}
+        />
+      ) : (
+        <AppText variant="caption">Lanward cannot manage this one. Change it where it was set up.</AppText>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ takeOver: { alignSelf: 'flex-start', marginTop: space.xs } });

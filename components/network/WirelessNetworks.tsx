@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NETWORKS_MAX } from '@/constants/limits';
+import { space } from '@/constants/theme';
+import { POLL_INTERVAL_MS } from '@/constants/timing';
+import { isOnAir, lacksPassphrase } from '@/domain/networks';
+import { useOpenSite } from '@/store/openSite';
+import type { WirelessNetwork } from '@/types/network';
+import { AppText } from '../AppText';
+import { BlankState } from '../BlankState';
+import { Card } from '../Card';
+import { Row } from '../Row';
+import { Section } from '../Section';
+import { StatusBadge } from '../StatusBadge';
+import { useNow } from '../useNow';
+import { guestState, networkBadge, networkFacts } from './networkWords';
+import { ShareNetwork } from './ShareNetwork';
+
+export function WirelessNetworks(): ReactElement {
+  const networks = useOpenSite((open) => open.networks);
+  if (networks.length === 0)
+    return (
+      <BlankState
+        icon={Wifi}
+        title="No Wi-Fi networks yet"
+        message="Tap + to add one. A name and a password are enough."
+      />
+    );
+  return (
+    <Section title="Wi-Fi networks">
+      {networks.map((network) => (
+        <NetworkCard key={network.id} network={network} />
+      ))}
+      {networks.length >= NETWORKS_MAX && (
+        <AppText variant="secondary">A site holds at most {NETWORKS_MAX} networks. Delete one to add another.</AppText>
+      )}
+    </Section>
+  );
+}
+
+function NetworkCard({ network }: { network: WirelessNetwork }): ReactElement {
+  const now = useNow(POLL_INTERVAL_MS);
+  const timeZone = useOpenSite((open) => open.site.timeZone);
+  const connected = useOpenSite(({ clients }) => clients.filter(({ ssid }) => ssid === network.ssid).length);
+  const badge = networkBadge(network, now);
+  return (
+    <Card flush>
+      <Row
+        icon={network.isGuest ? Users : Wifi}
+        tone={badge.tone}
+        title={network.ssid}
+        caption={networkFacts(network)}
+        onPress={() => router.push({ pathname: '/networks/edit/[id]', params: { id: network.id } })}
+      >
+        {network.isGuest && <AppText variant="secondary">{guestState(network, timeZone, now)}</AppText>}
+      </Row>
+      <View style={styles.foot}>
+        <StatusBadge {...badge} />
+        <AppText variant="secondary" style={styles.count}>
+          {isOnAir(network, now) && connected > 0 ? `${connected} connected` : ''}
+        </AppText>
+        {!lacksPassphrase(network) && <ShareNetwork network={network} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingBottom: space.sm,
+  },
+  count: { flexGrow: 1 },
+});

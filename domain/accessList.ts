@@ -1,0 +1,71 @@
+// Who is connected, blocked and allowed, as Access control lists them.
+import { RULE_NOTE_MAX } from '@/constants/limits';
+import type { ClientRule, RuleDraft, WifiClient } from '@/types/client';
+import type { SiteConfig } from '@/types/config';
+import { hasControlCharacter } from '@/types/fields';
+
+export type AccessGroup = 'connected' | RuleDraft['action'];
+
+export interface AccessEntry {
+  mac: string;
+  /** The owner's note, else the name that the device gives itself. */
+  name: string;
+  client?: WifiClient;
+  rule?: ClientRule;
+}
+
+const nameOf = (client?: WifiClient, rule?: ClientRule): string => rule?.note || client?.name || '';
+
+// One collator: localeCompare builds a new one for each pair on a phone.
+const { compare } = new Intl.Collator(undefined, { numeric: true });
+
+const inListOrder = (one: AccessEntry, other: AccessEntry): number =>
+  Number(other.client?.isThisPhone ?? false) - Number(one.client?.isThisPhone ?? false) ||
+  Number(!one.name) - Number(!other.name) ||
+  compare(one.name || one.mac, other.name || other.mac);
+
+/** This phone first, then by name, with nameless devices last. A device seen by two access points is listed once. */
+export function accessEntries(clients: WifiClient[], rules: ClientRule[]): Record<AccessGroup, AccessEntry[]> {
+  const clientAt = new Map(clients.map((client) => [client.mac, client]));
+  const ruleAt = new Map(rules.map((rule) => [rule.mac, rule]));
+  const entries = [...new Set([...clientAt.keys(), ...ruleAt.keys()])]
+    .map((mac) => ({
+      mac,
+      client: clientAt.get(mac),
+      rule: ruleAt.get(mac),
+      name: nameOf(clientAt.get(mac), ruleAt.get(mac)),
+    }))
+    .sort(inListOrder);
+  return {
+    connected: entries.filter(({ client }) => client),
+    block: entries.filter(({ rule }) => rule?.action === 'block'),
+    allow: entries.filter(({ rule }) => rule?.action === 'allow'),
+  };
+}
+
+export function searchEntries(entries: AccessEntry[], typed: string): AccessEntry[] {
+  const words = typed.trim().toLowerCase();
+  if (!words) return entries;
+  const digits = words.replace(/[\s:.-]/g, '');
+  return entries.filter(
+    ({ mac, name, client }) =>
+      `${name}\n${client?.ip ?? ''}\n${client?.ssid ?? ''}`.toLowerCase().includes(words) ||
+      (digits !== '' && mac.replaceAll(':', '').includes(digits)),
+  );
+}
+
+/** A device chooses its own name, so it is made to fit a note: no name may keep a device from being blocked. */
+export function ruleFor({ mac, name, client }: AccessEntry, action: RuleDraft['action']): RuleDraft {
+  let note = '';
+  for (const character of name || (client?.isThisPhone ? 'Admin’s phone' : '')) {
+    if (note.length + character.length > RULE_NOTE_MAX) break;
+    note += hasControlCharacter(character) ? ' ' : character;
+  }
+  return { mac, action, note: note.trim() };
+}
+
+/** Connected devices that "only allowed devices" would shut out. */
+export function withoutRule(connected: AccessEntry[], { networks }: SiteConfig): AccessEntry[] {
+  const filtered = new Set(networks.filter((network) => !network.isGuest).map(({ ssid }) => ssid));
+  return connected.filter(({ client, rule }) => !rule && client && filtered.has(client.ssid));
+}
