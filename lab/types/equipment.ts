@@ -35,6 +35,12 @@ export interface LabHost {
   replaceCertificate(): void;
 }
 
+/** The JSON of /usr/share/rpcd/acl.d: groups, each with what it may read and write by scope. */
+export type GrantFile = Record<
+  string,
+  Partial<Record<'read' | 'write', Record<string, string[] | Record<string, string[]>>>>
+>;
+
 export interface DeviceSpec {
   name: string;
   /** Default "ap". */
@@ -63,6 +69,8 @@ export interface DeviceSpec {
   inUse?: { ssid: string; key: string };
   /** The text of /etc/config files that take the place of the generated ones. */
   configs?: Record<string, string>;
+  /** In place of LuCI's grants and the preparation's. */
+  grants?: GrantFile;
 }
 
 export interface DeviceLabel {

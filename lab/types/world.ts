@@ -30,7 +30,7 @@ export interface ClientSpec {
   wpa3?: boolean;
   /** A random MAC, as phones use. */
   privateMac?: boolean;
-  /** The device that it stands closest to. */
+  /** The only device that it can hear. Default: all of them. */
   near?: LabDevice;
   /**
    * Default: it is given the name and key of the first business network that comes on air and that it can use.

@@ -1,0 +1,49 @@
+import type { Band } from '../types/equipment';
+import type { Air } from './Air';
+import type { Beacon, BeaconSettings } from './Beacon';
+import { Station } from './Station';
+
+/** An extender's radio link to its parent. It lasts as long as its settings do. */
+export class Uplink extends Station {
+  override readonly searchMs = 8000;
+  /** The VLANs that both ends listed when the link was made. */
+  vlans: number[] = [];
+
+  constructor(
+    air: Air,
+    mac: string,
+    private readonly band: Band,
+    public settings: BeaconSettings,
+    private readonly onLost: () => void,
+  ) {
+    super(air, { name: '', mac, address: '' });
+    this.wanted = { ssid: settings.ssid, key: settings.key };
+  }
+
+  override search(): void {
+    super.search();
+    if (!this.beacon) return;
+    this.vlans = this.beacon.settings.vlans.filter((vlan) => this.settings.vlans.includes(vlan));
+    // The networks on its radio are audible again.
+    this.air.changed();
+  }
+
+  override drop(): void {
+    if (!this.beacon) return;
+    super.drop();
+    this.onLost();
+  }
+
+  close(): void {
+    this.drop();
+    this.air.stations.delete(this);
+  }
+
+  protected override inRange(): Beacon[] {
+    const { wds, security } = this.settings;
+    return super
+      .inRange()
+      .filter(({ band, owner }) => band === this.band && owner.device?.spec.type !== 'extender')
+      .filter(({ settings }) => wds && settings.wds && [security, 'sae-mixed'].includes(settings.security));
+  }
+}

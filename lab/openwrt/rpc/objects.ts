@@ -1,0 +1,29 @@
+// Every ubus object that the lab's devices have.
+import { boardJson } from '../board';
+import type { Device } from '../Device';
+import { hostHints, interfaceDump } from '../network/interfaces';
+import { networkDevices } from '../network/netdevs';
+import { associations, wirelessDevices } from '../radio/replies';
+import type { UbusObjects } from './call';
+import { fileObject } from './fileObject';
+import { sessionObject } from './sessionObject';
+import { systemObjects } from './systemObjects';
+import { uciObject } from './uciObject';
+
+export const ubusObjects = (device: Device): UbusObjects => ({
+  session: sessionObject(device),
+  uci: uciObject(device),
+  file: fileObject(device),
+  ...systemObjects(device),
+  'luci-rpc': {
+    getWirelessDevices: () => wirelessDevices(device),
+    getNetworkDevices: () => networkDevices(device),
+    getBoardJSON: () => boardJson(device.board),
+    getHostHints: () => hostHints(device),
+  },
+  iwinfo: { assoclist: (args) => associations(device, args.device) },
+  'network.interface': { dump: () => interfaceDump(device) },
+  // On every real device, and granted on none.
+  'rpc-sys': {},
+  service: {},
+});
