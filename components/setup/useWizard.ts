@@ -2,6 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
 import { useDeviceSearch } from '@/components/devices/useDeviceSearch';
 import { guessSiteDetails } from '@/components/SiteDetailsFields';
 import { NEW_NETWORK } from '@/domain/networks';
@@ -27,7 +28,7 @@ export interface Wizard {
   setPrimary: (id: string) => void;
   admin: UseFormReturn<SignIn>;
   site: UseFormReturn<SiteDetails>;
-  network: UseFormReturn<NetworkDraft>;
+  network: UseFormReturn<z.input<typeof networkDraftSchema>, unknown, NetworkDraft>;
   typed: boolean;
   apply: () => Promise<void>;
 }
@@ -43,7 +44,7 @@ export function useWizard(): Wizard {
     defaultValues: { username: 'admin', password: '' },
   });
   const site = useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema), defaultValues: place });
-  const network = useForm<NetworkDraft>({ resolver: zodResolver(networkDraftSchema), defaultValues: NEW_NETWORK });
+  const network = useForm({ resolver: zodResolver(networkDraftSchema), defaultValues: NEW_NETWORK });
 
   const chosen = adoptionOrder(pickedDevices(search), primaryId);
   const index = WIZARD_STEPS.indexOf(step);
