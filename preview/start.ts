@@ -1,6 +1,7 @@
 // npm start [-- --port N] [--device URL]…
 import { parseArgs } from 'node:util';
 import { createRealTimeClock, smallShop } from '@/lab';
+import { addSwitchStack } from '@/lab/restconf/stack';
 import { deviceWorld, parseDeviceUrl } from './deviceWorld';
 import { labWorld } from './labWorld';
 import { startPreview } from './server';
@@ -9,7 +10,16 @@ import type { World } from './World';
 
 const DEFAULT_PORT = 8090;
 
-const demoShop = (): World => labWorld(smallShop({ clock: createRealTimeClock(), roundTripMs: 20 }));
+function demoShop(): World {
+  const lab = smallShop({ clock: createRealTimeClock(), roundTripMs: 20 });
+  const { host, login } = addSwitchStack(lab);
+  return labWorld(lab, {
+    [host.name]: [
+      'Three Cisco switches: Devices, Add switch stack',
+      `User ${login.username}, password ${login.password}`,
+    ],
+  });
+}
 
 const isPortTaken = (error: unknown): boolean => (error as NodeJS.ErrnoException).code === 'EADDRINUSE';
 

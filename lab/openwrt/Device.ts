@@ -12,6 +12,7 @@ import type {
   SavedConfig,
 } from '../types/equipment';
 import type { HostReply, HostRequest, LabClock } from '../types/wire';
+import { startUsage, USAGE_PROGRAM } from '../usage/usageProgram';
 import { wait } from '../wait';
 import { describeBoard, type Board } from './board';
 import { Cron } from './Cron';
@@ -239,6 +240,7 @@ export class Device extends Host implements LabDevice {
     this.netifd.start(alreadyOnAir);
     this.cron.restart();
     this.preparation?.announce();
+    if (this.preparation) this.programs.set(USAGE_PROGRAM, startUsage(this, alreadyOnAir));
   }
 
   private stockPrograms(): [path: string, program: Program][] {
