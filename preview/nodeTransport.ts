@@ -36,8 +36,8 @@ interface RunningCall {
 
 const PROMPT_MS = 500;
 
-/** Under uhttpd's 20 s and Node's 5 s, so that a request is not sent on a connection that is being closed. */
-const IDLE_MS = 4000;
+/** Longer than the gap between polls, and shorter than the 20 s for which OpenWrt keeps a connection. */
+const IDLE_MS = 15_000;
 
 const failure = (code: TransportErrorCode): Error => Object.assign(new Error(code), { code });
 
@@ -143,7 +143,7 @@ export function createNodeLan({ route = (url) => url, ca }: NodeLanOptions = {})
       method,
       signal,
       path: pathname + search,
-      headers: { host, ...headers },
+      headers: { host, ...headers, ...(body !== null && { 'content-length': Buffer.byteLength(body) }) },
       agent: agents.get(pin),
       open: (roots) => handshake(to, name, signal, roots),
     };
