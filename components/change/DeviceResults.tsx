@@ -52,7 +52,7 @@ export function DeviceResults({ devices, onRetry }: Props): ReactElement | null 
               {words}
             </AppText>
             {reason ? <AppText variant="secondary">{reason}</AppText> : null}
-            {onRetry && state === 'failed' && (
+            {onRetry && (state === 'failed' || state === 'pending') && (
               <View style={styles.retry}>
                 <Button
                   kind="secondary"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/theme';
 import { describeOutcome, devicesIn, outcomeOf, type PushOutcome } from '@/domain/pushOutcome';
-import { openWifiSettings } from '@/platform/systemSettings';
 import { closeReport, reviewChange, undoLastChange } from '@/store/changeFlow';
 import type { PushReport } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
 import { Button } from '../Button';
+import { SettingsButton } from '../devices/SettingsButton';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { ChangeList } from './ChangeList';
@@ -37,7 +37,7 @@ export function reportPanel(report: PushReport): Panel {
           <DeviceResults devices={report.devices} />
         </>
       ),
-      footer: <Button large label="Open Wi-Fi settings" onPress={openWifiSettings} />,
+      footer: <SettingsButton large page="wifi" />,
     };
   const { title } = describeOutcome(report);
   return report.running
