@@ -21,7 +21,11 @@ interface Netdev {
 const IDLE_BYTES_PER_MS = 0.4;
 
 function wifiDevices(device: Device, radio: Radio, { plan, end, mac, ifindex }: WifiLink): Netdev[] {
-  const master = radio.state === 'failed' ? null : attachmentOf(device.netifd.network, plan.settings.network)?.bridge;
+  // 24.10 takes a changed network out of its bridge before it stops broadcasting.
+  const leaving =
+    device.board.release === '24.10' && !radio.plan?.interfaces.some((it) => it.signature === plan.signature);
+  const master =
+    radio.state === 'failed' || leaving ? null : attachmentOf(device.netifd.network, plan.settings.network)?.bridge;
   const carrier = end instanceof Uplink ? end.beacon !== null : radio.audible;
   const own: Netdev = { name: plan.ifname, devtype: 'wlan', carrier, master, mac, ifindex, bytes: 0 };
   if (end instanceof Uplink) return [{ ...own, bytes: carrier ? end.bytes + clientBytes(device) : 0 }];
