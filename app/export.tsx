@@ -17,6 +17,7 @@ import { ports } from '@/platform/ports';
 import { useOpenSite } from '@/store/openSite';
 import { SiteError } from '@/types/errors';
 import { siteFileName } from '@/utils/fileName';
+import { countOf } from '@/utils/text';
 
 export default function ExportSite(): ReactElement {
   const { site, config, devices, stackMembers } = useOpenSite((open) => open);
@@ -38,7 +39,11 @@ export default function ExportSite(): ReactElement {
       </AppText>
       <Card title="The file">
         <Fact icon={Store} label="Site" value={site.name} />
-        <Fact icon={FileText} label="Holds" value={contentsInWords({ ...config, devices })} />
+        <Fact
+          icon={FileText}
+          label="Holds"
+          value={`${countOf(devices.length, 'device')}, ${contentsInWords(config)}`}
+        />
         <Fact icon={KeyRound} label="Never holds" value="Wi-Fi passwords or the admin password" />
       </Card>
       <Notice

@@ -14,7 +14,7 @@ import {
   type SiteFile,
 } from '@/types/siteFile';
 import type { StackMember } from '@/types/stack';
-import { byteLength, countOf, listInWords } from '@/utils/text';
+import { byteLength, countOf } from '@/utils/text';
 import { toIso } from '@/utils/time';
 import { editConfig } from './editConfig';
 
@@ -136,9 +136,5 @@ export const withKnownPassphrases = (networks: NetworkDraft[], known: NetworkDra
     passphrase: known.find(({ ssid }) => ssid === network.ssid)?.passphrase || network.passphrase,
   }));
 
-export const contentsInWords = (contents: Record<'devices' | 'networks' | 'clientRules', unknown[]>): string =>
-  listInWords([
-    countOf(contents.networks.length, 'Wi-Fi network'),
-    countOf(contents.clientRules.length, 'access rule'),
-    countOf(contents.devices.length, 'device'),
-  ]);
+export const contentsInWords = ({ networks, clientRules }: Record<'networks' | 'clientRules', unknown[]>): string =>
+  `${countOf(networks.length, 'Wi-Fi network')} and ${countOf(clientRules.length, 'access rule')}`;

@@ -1,6 +1,6 @@
-// The two ways to a local site that this phone does not have yet.
+// The ways to a local site that this phone does not have yet.
 import { createFinder, createLocalSite } from '@/api/local';
-import type { DeviceFinder } from '@/api/SiteApi';
+import type { DeviceFinder, SiteApi } from '@/api/SiteApi';
 import { ports } from '@/platform/ports';
 import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
@@ -17,27 +17,29 @@ interface FirstSetup {
   foundIds: string[];
 }
 
-/** The site is listed before any device changes, so that a restart of the app can carry on. */
-export async function startSite(finder: DeviceFinder, setup: FirstSetup): Promise<void> {
-  const { details, admin, network, foundIds } = setup;
-  const api = await createLocalSite(ports, { details, admin, networks: [network], finder });
+/** Makes a site and opens it. If either that or `prepare` fails, nothing of it is left on the phone. */
+export async function enterNewSite(
+  options: Parameters<typeof createLocalSite>[1],
+  prepare?: (api: SiteApi) => Promise<void>,
+): Promise<SiteApi> {
+  const api = await createLocalSite(ports, options);
   try {
+    await prepare?.(api);
     await enterSite(api);
+    return api;
   } catch (error) {
     await api.erase();
     throw error;
   }
-  void beginAdoption(api, foundIds);
+}
+
+/** The site is listed before any device changes, so that a restart of the app can carry on. */
+export async function startSite(finder: DeviceFinder, setup: FirstSetup): Promise<void> {
+  const { details, admin, network, foundIds } = setup;
+  void beginAdoption(await enterNewSite({ details, admin, networks: [network], finder }), foundIds);
 }
 
 /** Opens the site that an unlocked device holds. */
 export async function recoverSite(finder: DeviceFinder, foundId: string, details: SiteDetails): Promise<void> {
-  const api = await createLocalSite(ports, { details, admin: null, finder });
-  try {
-    await api.joinExisting(foundId);
-    await enterSite(api);
-  } catch (error) {
-    await api.erase();
-    throw error;
-  }
+  await enterNewSite({ details, admin: null, finder }, (api) => api.joinExisting(foundId));
 }

@@ -22,9 +22,11 @@ import { useTask } from '../useTask';
 interface Props {
   session: DashboardSession;
   onBack: () => void;
+  /** Runs once the first attached site is open. */
+  onAttached?: () => void;
 }
 
-export function SitePicker({ session, onBack }: Props): ReactElement {
+export function SitePicker({ session, onBack, onAttached = goToSite }: Props): ReactElement {
   const { organizations, target } = session;
   // As it was on arrival, so that rows do not change under the user while sites are being added.
   const [listedIds] = useState(() =>
@@ -44,7 +46,7 @@ export function SitePicker({ session, onBack }: Props): ReactElement {
     const sites = await attachDashboardSites(ports, session, chosen, place);
     for (const site of sites) await listSite(site);
     if (sites[0]) await openSite(sites[0]);
-    goToSite();
+    onAttached();
   });
   const toggle = (id: string): void =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);

@@ -8,8 +8,8 @@ import { isSiteError, ownerMessage } from '@/types/errors';
 import { stackEditSchema } from '@/types/stack';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
+import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
 import type { DrawnMember } from './memberWords';
 
 const typedNumber = z.string().transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
@@ -41,10 +41,11 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
   );
 
   return (
-    <Sheet
+    <FormSheet
+      dirty={isDirty}
       visible
       title={`Unit ${member.unit}`}
-      onClose={isSubmitting ? undefined : () => onClose()}
+      onClose={() => onClose()}
       footer={
         <Button
           large
@@ -70,6 +71,6 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
         inputMode="numeric"
       />
       <Notice tone="danger" message={errors.root?.message} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import type { SiteApi } from '@/api/SiteApi';
+import { ADMIN_PASSWORD_MIN } from '@/constants/limits';
+import { adminSchema, type SignIn } from '@/types/site';
+import { quoted } from '@/utils/text';
+import { Button } from '../Button';
+import { FormField } from '../FormField';
+import { Header } from '../Header';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { PageIntro } from '../setup/PageIntro';
+import { useTask } from '../useTask';
+
+const existingSchema = z.object({
+  username: z.string().trim(),
+  password: z.string().min(1, 'Enter the admin password.'),
+});
+
+interface Props {
+  api: SiteApi;
+  /** The site has no admin yet, so this chooses one. */
+  isNew?: boolean;
+  onBack: () => void;
+  onSignedIn: () => void;
+}
+
+export function AdminForm({ api, isNew, onBack, onSignedIn }: Props): ReactElement {
+  const login = api.getLogin();
+  const name = quoted(api.getSite().name);
+  const { control, handleSubmit } = useForm<SignIn>({
+    resolver: zodResolver(isNew ? adminSchema : existingSchema),
+    defaultValues: { username: isNew ? 'admin' : login.username, password: '' },
+  });
+  const signingIn = useTask((signIn: SignIn) => api.signIn(signIn).then(onSignedIn));
+  const submit = (): void => void handleSubmit((signIn) => signingIn.run(signIn))();
+  return (
+    <Screen
+      white
+      header={<Header title="Import site" onBack={onBack} />}
+      footer={<Button large label="Continue" onPress={submit} busy={signingIn.busy} />}
+    >
+      <PageIntro
+        title="Admin sign-in"
+        message={
+          isNew
+            ? `${name} is imported. A site file holds no passwords, so choose one for its new equipment.`
+            : `Enter the admin password that ${name} has now.`
+        }
+      />
+      <Notice tone="danger" message={signingIn.error} />
+      {(isNew || login.editable) && (
+        <FormField tall control={control} name="username" label="Admin username" icon={User} />
+      )}
+      <FormField
+        tall
+        secret
+        control={control}
+        name="password"
+        label="Admin password"
+        hint={isNew ? `At least ${ADMIN_PASSWORD_MIN} characters. Note it somewhere safe.` : undefined}
+        icon={LockKeyhole}
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        onSubmitEditing={submit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { lacksPassphrase } from '@/domain/networks';
+import { withKnownPassphrases } from '@/domain/siteFile';
+import { useSiteApi } from '@/store/openSite';
+import { applyImport, type SiteImport } from '@/store/siteImport';
+import { showToast } from '@/store/toast';
+import { networkDraftSchema, type NetworkDraft } from '@/types/network';
+import { quoted } from '@/utils/text';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Header } from '../Header';
+import { goToSite } from '../navigation';
+import { WifiPasswordField } from '../network/WifiPasswordField';
+import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { useDiscardGuard } from '../useDiscardGuard';
+import { useTask } from '../useTask';
+
+const formSchema = z.object({ networks: z.array(networkDraftSchema) });
+
+/** Asks for the Wi-Fi passwords that the site does not have, then hands the change to the review. */
+export function FinishImport({ job }: { job: SiteImport }): ReactElement {
+  const api = useSiteApi();
+  const [networks] = useState(() => withKnownPassphrases(job.file.networks, api.getWirelessNetworks()));
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { networks },
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const reviewed = job.replace || job.sameEquipment;
+
+  const applying = useTask(async (drafts: NetworkDraft[]) => {
+    if (!(await applyImport(api, job, drafts))) return;
+    if (!reviewed) showToast('Imported. Add its equipment from the Devices tab.');
+    guard.leave(goToSite);
+  });
+
+  return (
+    <Screen
+      header={<Header title="Import site" onBack={goToSite} />}
+      footer={
+        <Button
+          large
+          label={reviewed ? 'Review changes' : 'Finish import'}
+          onPress={handleSubmit((values) => applying.run(values.networks))}
+          busy={applying.busy}
+        />
+      }
+    >
+      <AppText tone="neutral">
+        {networks.some(lacksPassphrase)
+          ? 'Enter a Wi-Fi password for each of these. With the one that it had before, phones and tills rejoin by themselves.'
+          : `${quoted(api.getSite().name)} has every Wi-Fi password that the file needs.`}
+      </AppText>
+      <Notice tone="danger" message={applying.error} />
+      {networks.map(
+        (network, index) =>
+          lacksPassphrase(network) && (
+            <Card key={network.ssid} title={network.ssid}>
+              <WifiPasswordField
+                control={control}
+                name={`networks.${index}.passphrase`}
+                aria-label={`Wi-Fi password for ${network.ssid}`}
+              />
+            </Card>
+          ),
+      )}
+      {guard.dialog}
+    </Screen>
+  );
+}

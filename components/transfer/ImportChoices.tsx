@@ -1,0 +1,108 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useState, type ReactElement } from 'react';
+import { contentsInWords } from '@/domain/siteFile';
+import { useSiteIfOpen } from '@/store/openSite';
+import { attachesDashboard, createImportedSite, type SiteImport } from '@/store/siteImport';
+import type { SiteFile } from '@/types/siteFile';
+import { countOf, listInWords, quoted } from '@/utils/text';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { Fact } from '../Fact';
+import { Header } from '../Header';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { useTask } from '../useTask';
+
+interface Props {
+  file: SiteFile;
+  onBack: () => void;
+  onConfirmed: (job: SiteImport) => void;
+}
+
+const EQUIPMENT_CAPTIONS = {
+  new: [
+    'You sign in to the equipment that this file came from.',
+    'Takes the networks and rules. You add devices afterwards.',
+  ],
+  replace: ['Also takes the file’s site name, country and time zone.', 'Takes only the networks and rules.'],
+};
+
+export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElement {
+  const openName = useSiteIfOpen((open) => open?.site.name);
+  const unreachable = useSiteIfOpen((open) => Boolean(open?.status.offlineSince));
+  const [replace, setReplace] = useState(false);
+  const [sameEquipment, setSameEquipment] = useState<boolean | null>(null);
+  const [asking, setAsking] = useState(false);
+  const [same, different] = EQUIPMENT_CAPTIONS[replace ? 'replace' : 'new'];
+
+  const starting = useTask(async () => {
+    const job = { file, replace, sameEquipment: sameEquipment === true };
+    if (!replace && !attachesDashboard(job)) await createImportedSite(file);
+    onConfirmed(job);
+  });
+
+  return (
+    <Screen
+      header={<Header title="Import site" onBack={onBack} />}
+      footer={<Button large label="Continue" disabled={sameEquipment === null} onPress={() => setAsking(true)} />}
+    >
+      <Card title={file.site.name}>
+        <Fact
+          icon={Wifi}
+          label="Wi-Fi networks"
+          value={
+            listInWords(
+              file.networks.map(({ ssid }) => ssid),
+              Infinity,
+            ) || 'None'
+          }
+        />
+        <Fact icon={ShieldCheck} label="Access control" value={countOf(file.clientRules.length, 'rule')} />
+      </Card>
+      {openName !== undefined && (
+        <Card flush title="Import as">
+          <Row single title="A new site" checked={!replace} onPress={() => setReplace(false)} />
+          <Row
+            single
+            divider
+            title={`Replace ${quoted(openName)}`}
+            caption={unreachable ? 'Not while it is offline.' : undefined}
+            disabled={unreachable}
+            checked={replace}
+            onPress={() => setReplace(true)}
+          />
+        </Card>
+      )}
+      <Card flush title="Which equipment?">
+        <Row
+          single
+          title="The same equipment"
+          caption={same}
+          checked={sameEquipment === true}
+          onPress={() => setSameEquipment(true)}
+        />
+        <Row
+          single
+          divider
+          title="Different equipment"
+          caption={different}
+          checked={sameEquipment === false}
+          onPress={() => setSameEquipment(false)}
+        />
+      </Card>
+      <ConfirmDialog
+        visible={asking}
+        danger={replace}
+        title={replace ? `Replace ${quoted(openName ?? '')}?` : `Add ${quoted(file.site.name)} as a new site?`}
+        message={`${replace ? 'Its networks and rules give way to' : 'It gets'} the file’s ${contentsInWords(file)}. No device changes before you have reviewed it.`}
+        confirmLabel={replace ? 'Replace' : 'Import'}
+        busy={starting.busy}
+        error={starting.error}
+        onConfirm={starting.run}
+        onCancel={() => setAsking(false)}
+      />
+    </Screen>
+  );
+}

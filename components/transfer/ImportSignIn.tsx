@@ -1,0 +1,65 @@
+// A file holds no password, so every import asks afresh, in the way that suits where it goes.
+import { useState, type ReactElement } from 'react';
+import type { DashboardSession } from '@/api/dashboard';
+import type { SiteApi } from '@/api/SiteApi';
+import { removeSite, useSiteIfOpen } from '@/store/openSite';
+import { attachesDashboard, type SiteImport } from '@/store/siteImport';
+import { DashboardSignIn } from '../dashboard/DashboardSignIn';
+import { SitePicker } from '../dashboard/SitePicker';
+import { Header } from '../Header';
+import { goToSiteList } from '../navigation';
+import { Screen } from '../Screen';
+import { PageIntro } from '../setup/PageIntro';
+import { PickAndUnlock, type SiteHolder } from '../setup/PickAndUnlock';
+import { RecoveredSite } from '../setup/RecoveredSite';
+import { AdminForm } from './AdminForm';
+
+interface Props {
+  job: SiteImport;
+  onBack: () => void;
+  onSignedIn: () => void;
+}
+
+function AttachDashboard({ onSignedIn }: Pick<Props, 'onSignedIn'>): ReactElement {
+  const [session, setSession] = useState<DashboardSession | null>(null);
+  if (!session) return <DashboardSignIn onSignedIn={setSession} />;
+  return <SitePicker session={session} onBack={() => setSession(null)} onAttached={onSignedIn} />;
+}
+
+function JoinEquipment({ api, onBack, onSignedIn }: Omit<Props, 'job'> & { api: SiteApi }): ReactElement {
+  const [holder, setHolder] = useState<SiteHolder | null>(null);
+  if (holder)
+    return (
+      <RecoveredSite
+        site={holder.site}
+        onBack={() => setHolder(null)}
+        onOpen={() => api.joinExisting(holder.id).then(onSignedIn)}
+      />
+    );
+  return (
+    <Screen scroll={false} header={<Header title="Import site" onBack={onBack} />}>
+      <PickAndUnlock
+        finder={api}
+        onUnlocked={setHolder}
+        intro={
+          <PageIntro
+            title="Pick one of your devices"
+            message="A site file holds no passwords. Join the site’s Wi-Fi, pick any of its devices and enter the admin password."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ImportSignIn({ job, onBack, onSignedIn }: Props): ReactElement | null {
+  const api = useSiteIfOpen((open) => open?.api);
+  if (attachesDashboard(job)) return <AttachDashboard onSignedIn={onSignedIn} />;
+  if (!api) return null;
+  if (job.replace) return <AdminForm api={api} onBack={onBack} onSignedIn={onSignedIn} />;
+
+  // Going back undoes the new site. If that fails, it is in the list, where it can be removed.
+  const undo = (): void => void removeSite(api.getSite()).then(onBack, goToSiteList);
+  if (job.sameEquipment) return <JoinEquipment api={api} onBack={undo} onSignedIn={onSignedIn} />;
+  return <AdminForm isNew api={api} onBack={undo} onSignedIn={onSignedIn} />;
+}

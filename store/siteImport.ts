@@ -1,0 +1,35 @@
+// Turns a site file into a new site, or into a change to the open one. No address in the file is ever contacted.
+import type { SiteApi } from '@/api/SiteApi';
+import type { SiteChange } from '@/types/config';
+import type { NetworkDraft } from '@/types/network';
+import type { SiteFile } from '@/types/siteFile';
+import { reviewChange } from './changeFlow';
+import { enterNewSite } from './newSite';
+
+export interface SiteImport {
+  file: SiteFile;
+  replace: boolean;
+  sameEquipment: boolean;
+}
+
+/** A dashboard's site is attached by signing in to it, not made on the phone. */
+export const attachesDashboard = ({ file, replace, sameEquipment }: SiteImport): boolean =>
+  !replace && sameEquipment && file.site.mode === 'dashboard';
+
+/** Opens a site with the file's networks and rules, which waits for its admin password. */
+export async function createImportedSite({ site, networks, clientRules, allowedOnly }: SiteFile): Promise<void> {
+  const { name, country, timeZone } = site;
+  await enterNewSite({ details: { name, country, timeZone }, admin: null, networks, clientRules, allowedOnly });
+}
+
+/** `networks` are the file's, with their passphrases. Resolves with whether the site took them. */
+export async function applyImport(api: SiteApi, job: SiteImport, networks: NetworkDraft[]): Promise<boolean> {
+  const { site, clientRules, allowedOnly } = job.file;
+  const details = job.sameEquipment ? site : undefined;
+  const change: SiteChange = { kind: 'replace', details, networks, clientRules, allowedOnly };
+  if (job.replace || job.sameEquipment) return reviewChange(change);
+  // A new site for other equipment has no devices yet, so there is nothing to review.
+  await api.push(await api.plan(change));
+  api.dismissPush();
+  return true;
+}
