@@ -26,6 +26,7 @@ import { installedGrants } from './rpc/grants';
 import { ubusObjects } from './rpc/objects';
 import { Sessions } from './rpc/Sessions';
 import { stockConfigs } from './stockConfigs';
+import { stockPrograms } from './stockPrograms';
 import { SystemLog } from './SystemLog';
 import { Flash, type Edit } from './uci/Flash';
 import { packageReply, type Package } from './uci/package';
@@ -40,8 +41,6 @@ export interface Surroundings {
 }
 
 const UPTIME_AT_START_MS = 600_000;
-const KERNEL_LOG =
-  '<6>[    0.000000] Booting Linux on physical CPU 0x0\n<6>[    8.402113] br-lan: port 1 is forwarding\n';
 
 export class Device extends Host implements LabDevice {
   readonly board: Board;
@@ -77,7 +76,7 @@ export class Device extends Host implements LabDevice {
     const given = Object.fromEntries(
       Object.entries(spec.configs ?? {}).map(([name, text]) => [name, parseConfig(name, text)]),
     );
-    this.board = describeBoard(spec, id, given.network);
+    this.board = describeBoard(spec, id, given);
     this.flash = new Flash({ ...stockConfigs(this.board, spec, address), ...given });
     this.preparation = spec.prepared === false ? null : new Preparation(this);
     this.preparation?.writeSettings(this.flash);
@@ -88,7 +87,7 @@ export class Device extends Host implements LabDevice {
     const grants = spec.grants ?? installedGrants(release, this.preparation !== null);
     this.sessions = new Sessions(world.clock, grants, release === '24.10');
     this.netifd = new Netifd(this);
-    this.programs = new Map([...this.stockPrograms(), ...(this.preparation?.programs() ?? [])]);
+    this.programs = new Map([...stockPrograms(this), ...(this.preparation?.programs() ?? [])]);
     this.objects = ubusObjects(this);
     this.poweredAt = world.clock.now() - UPTIME_AT_START_MS;
     world.air.broadcasters.push(this.netifd);
@@ -241,17 +240,5 @@ export class Device extends Host implements LabDevice {
     this.cron.restart();
     this.preparation?.announce();
     if (this.preparation) this.programs.set(USAGE_PROGRAM, startUsage(this, alreadyOnAir));
-  }
-
-  private stockPrograms(): [path: string, program: Program][] {
-    const reloadCron: Program = () => {
-      this.cron.restart();
-      return { code: 0 };
-    };
-    return [
-      ['/bin/dmesg', () => ({ code: 0, stdout: KERNEL_LOG })],
-      ['/usr/libexec/syslog-wrapper', () => ({ code: 0, stdout: this.systemLog.asText() })],
-      ['/etc/init.d/cron', reloadCron],
-    ];
   }
 }

@@ -1,7 +1,7 @@
 // The hardware: what no setting changes.
 import type { Band, DeviceSpec, Release } from '../types/equipment';
 import { attachmentOf, bridgesOf, managementInterface } from './network/layout';
-import { ofType, type Package } from './uci/package';
+import { isSet, ofType, type Package } from './uci/package';
 
 export interface Board {
   type: 'ap' | 'extender' | 'switch';
@@ -16,13 +16,15 @@ export interface Board {
   networksPerRadio: number;
   wpa3: boolean;
   swconfig: boolean;
+  /** The default build lacks 802.11v. */
+  fullHostapd: boolean;
 }
 
 const MODELS = { ap: 'Lab AP-240', extender: 'EXT-150', switch: 'Lab SW-8' };
 const PORT_COUNTS = { ap: 2, extender: 1, switch: 8 };
 
-/** A given network file also tells which ports there are, and whether this is a router. */
-export function describeBoard(spec: DeviceSpec, mac: string, network: Package | undefined): Board {
+/** Given files come from a working device, so they also tell its ports, its hostapd and whether it is a router. */
+export function describeBoard(spec: DeviceSpec, mac: string, { network, wireless }: Record<string, Package>): Board {
   const { type = 'ap', release = '24.10', networksPerRadio = 16, wpa3 = true } = spec;
   const swconfig = spec.swconfig ?? ofType(network, 'switch').length > 0;
   const wan = network && attachmentOf(network, 'wan');
@@ -44,6 +46,7 @@ export function describeBoard(spec: DeviceSpec, mac: string, network: Package | 
     networksPerRadio,
     wpa3,
     swconfig,
+    fullHostapd: ofType(wireless, 'wifi-iface').some((section) => isSet(section, 'bss_transition')),
   };
 }
 

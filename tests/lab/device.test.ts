@@ -35,6 +35,23 @@ describe('a radio', () => {
     expect(namesOnAir(device).includes(SHOP.ssid)).toBe(onAir);
   });
 
+  test('keeps working under hand-made files that use 802.11v, or one interface name on two radios', async () => {
+    const radio = (name) => `config wifi-device ${name}\n`;
+    const network = (device, ssid, more) =>
+      `config wifi-iface; option device ${device}; option ssid ${ssid}; ${more}\n`;
+    const wireless = ['radio0', 'radio1']
+      .flatMap((it) => [
+        radio(it),
+        network(it, 'Main', 'option bss_transition 1'),
+        network(it, 'Guest', 'option ifname guest1'),
+      ])
+      .join('');
+    const { clock, device } = labWith({ prepared: false, configs: { wireless } });
+    addNetwork(device, 'added');
+    await clock.advance(1500);
+    expect(namesOnAir(device)).toEqual(['Main', 'Guest', SHOP.ssid, 'Main']);
+  });
+
   test('does not reload for an option or a section type that it does not know', async () => {
     const { clock, device } = labWith({});
     device.editAsLuci('wireless', 'lanward_setup', { lanward_until: '1' });

@@ -70,9 +70,11 @@ export class Netifd implements Broadcaster {
     if (this.stranded.has(beacon)) return 'nowhere';
     const name = beacon.settings.network;
     const attachment = name === this.management ? this.managed : attachmentOf(this.network, name);
+    const address = staticAddress(this.network.get(name));
+    // An interface with no device of its own puts its address straight on the Wi-Fi.
+    if (address && attachment?.device === '') return { subnet: subnetOf(address) };
     if (!attachment?.alive || attachment.bridge === null) return 'nowhere';
     if (attachment.device === this.managed?.device) return 'lan';
-    const address = staticAddress(this.network.get(name));
     if (address) return { subnet: subnetOf(address) };
     // The lab takes it that the router tags and serves every VLAN that reaches it.
     const { vlan } = attachment;

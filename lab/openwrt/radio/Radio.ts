@@ -113,7 +113,10 @@ export class Radio {
 
   /** A key of the wrong length drops that one network on 24.10. On 25.12 it goes on air, and nobody can join. */
   private usableInterfaces(plan: RadioPlan): InterfacePlan[] {
+    const elsewhere = this.device.netifd.radios.flatMap((radio) => (radio === this ? [] : radio.links));
     return plan.interfaces.filter((it, position) => {
+      // Only one radio can hold an interface name, and the status of both points at that one.
+      if (elsewhere.some((link) => link.plan.ifname === it.ifname)) return false;
       if (!hasBadKeyLength(it)) return true;
       this.device.log(`netifd: ${this.name} (8472): Interface ${position} setup failed: INVALID_WPA_PSK`);
       return this.device.board.release === '25.12';

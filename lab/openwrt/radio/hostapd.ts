@@ -11,18 +11,18 @@ function refusalOfNetwork(
   device: Device,
 ): string | null {
   const { ssid, key, security, maclist, macfilter, wds } = settings;
-  const { release, wpa3 } = device.board;
+  const { release, wpa3, fullHostapd } = device.board;
   if (ssid === '' || Buffer.byteLength(ssid) > 32 || device.refusedSsids.has(ssid)) return `invalid SSID '${ssid}'`;
   if (`${ssid}${key}`.includes('\n')) return 'invalid line';
   if (usesPassphrase(security) && Buffer.byteLength(key) === 64 && !/^[0-9a-f]+$/i.test(key))
     return `Invalid PSK '${key}'.`;
   const badMac = ['allow', 'deny'].includes(macfilter) && maclist.find((mac) => !MAC.test(mac));
   if (badMac) return `Invalid MAC address '${badMac}'`;
-  if (config.bss_transition) return "unknown configuration item 'bss_transition'";
+  if (config.bss_transition && !fullHostapd) return "unknown configuration item 'bss_transition'";
   if (!wpa3 && ['sae', 'sae-mixed', 'owe'].includes(security)) return "invalid key_mgmt 'SAE'";
   if (radio.band === '6g' && !['sae', 'owe', ...(release === '25.12' ? ['sae-mixed'] : [])].includes(security))
     return 'Pre-RSNA security methods and PSK are not allowed in 6 GHz';
-  const taken = device.netifd.radios.flatMap(({ plan }) => plan?.interfaces ?? []).filter((it) => it.ifname === ifname);
+  const taken = radio.interfaces.filter((it) => it.ifname === ifname);
   if (taken.length > 1 || `${ifname}${wds ? '.sta1' : ''}`.length > MAX_IFNAME_LENGTH)
     return `cannot create interface '${ifname}'`;
   return null;
