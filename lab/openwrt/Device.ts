@@ -29,7 +29,7 @@ import { stockConfigs } from './stockConfigs';
 import { stockPrograms } from './stockPrograms';
 import { SystemLog } from './SystemLog';
 import { Flash, type Edit } from './uci/Flash';
-import { packageReply, type Package } from './uci/package';
+import { ofType, packageReply, textOf, type Package } from './uci/package';
 import { parseConfig } from './uci/parse';
 
 export interface Surroundings {
@@ -115,7 +115,8 @@ export class Device extends Host implements LabDevice {
   }
 
   get blinking(): boolean {
-    return this.world.clock.now() < (this.preparation?.blinkingUntil ?? 0);
+    const bySetting = ofType(this.flash.read('system'), 'led').some((led) => textOf(led, 'trigger') === 'timer');
+    return this.powered && (bySetting || this.world.clock.now() < (this.preparation?.blinkingUntil ?? 0));
   }
 
   get makesLoop(): boolean {

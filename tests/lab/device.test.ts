@@ -227,6 +227,16 @@ describe('a device', () => {
     expect(namesOnAir(device)).toEqual([SHOP.ssid, SHOP.ssid]);
   });
 
+  test('with no locate program blinks while a timer is saved for an LED', async () => {
+    const { clock, lab, device } = labWith(IN_USE);
+    const call = await signIn(lab, device);
+    await call('uci', 'add', { config: 'system', type: 'led', values: { sysfs: 'green:status', trigger: 'timer' } });
+    await call('uci', 'apply', { rollback: true, timeout: 30 });
+    expect(device.blinking).toBe(true);
+    await clock.advance(30_000);
+    expect(device.blinking).toBe(false);
+  });
+
   test('blinks for 30 s, and is as freshly prepared after release', async () => {
     const { clock, lab, device } = labWith({});
     const fresh = device.savedFiles();
