@@ -1,0 +1,74 @@
+// Extenders reach the wired access points over one WDS hop. A short-lived pairing network brings a new one in.
+import type { Member } from '@/types/localSite';
+import type { Band } from '@/types/network';
+import { DEADLINE_OPTION } from '../expiryJob';
+import { shortId } from '../siteRecord';
+import type { Snapshot } from '../snapshot';
+import { named, text, type UciOptions, type UciSection } from '../uci';
+import { bandOf, UPLINK_SECTION, wifiOf } from '../wifi';
+import { toEpochSeconds, usableRadios } from './networks';
+import type { Borrowed } from './operations';
+
+export const PAIRING_SECTION = 'lw_pair';
+export const PAIRING_SERIAL_OPTION = 'lanward_serial';
+export const LINK_PREFIX = 'lw_link';
+
+export interface PairingNetwork {
+  serial: string;
+  ssid: string;
+  passphrase: string;
+  until: number;
+}
+
+export interface LinkNetwork {
+  ssid: string;
+  /** Empty while this phone does not know it. */
+  passphrase: string;
+  bands: Band[];
+}
+
+export const linkSsid = (recordId: string): string => `link-${shortId(recordId)}`;
+
+export const radioFor = (snapshot: Snapshot, band: Band | undefined): UciSection | undefined =>
+  usableRadios(snapshot).find((radio) => bandOf(radio) === band);
+
+export const heldLinkPassphrase = (held: UciSection[], ssid: string): string =>
+  text(wifiOf(held).find(({ options }) => options.ssid === ssid)?.options.key);
+
+const tagged = (vlans: number[]): string[] => vlans.map((vlan) => `${vlan}:t`);
+
+/** Always SAE: a WPA2 handshake would let a listener guess the short pairing code offline. */
+function wdsSection(name: string, radio: UciSection, options: UciOptions): UciSection {
+  const common = { device: radio.name, ifname: name.replace('_', ''), mode: 'ap', wds: '1', network: 'lan', encryption: 'sae', disabled: '0' };
+  return { config: 'wireless', name, type: 'wifi-iface', options: { ...common, ...options } };
+}
+
+export function parentSections(snapshot: Snapshot, link: LinkNetwork, pairing: PairingNetwork | null, vlans: number[]): UciSection[] {
+  if (!snapshot.supportsWpa3) return [];
+  const key = link.passphrase || heldLinkPassphrase(snapshot.sections, link.ssid);
+  const links = link.bands.flatMap((band) => {
+    const radio = radioFor(snapshot, band);
+    const options = { ssid: link.ssid, key, ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}) };
+    return radio && key ? [wdsSection(`${LINK_PREFIX}${band[0]}`, radio, options)] : [];
+  });
+  const pairingRadio = radioFor(snapshot, '2.4');
+  if (!pairing || !pairingRadio) return links;
+  const options = {
+    ssid: pairing.ssid,
+    key: pairing.passphrase,
+    maxassoc: '1',
+    [PAIRING_SERIAL_OPTION]: pairing.serial,
+    [DEADLINE_OPTION]: toEpochSeconds(pairing.until),
+  };
+  return [...links, wdsSection(PAIRING_SECTION, pairingRadio, options)];
+}
+
+/** Moves an extender's station from the pairing network to the site's link. */
+export function uplinkOptions(snapshot: Snapshot, member: Member, link: LinkNetwork, vlans: number[]): Borrowed[] {
+  const section = named(snapshot.sections, 'wireless', UPLINK_SECTION);
+  const radio = radioFor(snapshot, member.uplinkBand);
+  const key = link.passphrase || heldLinkPassphrase(snapshot.sections, link.ssid);
+  if (!section || !radio || !key) return [];
+  const options: UciOptions = { device: radio.name, ssid: link.ssid, key, ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}) };
+  return Object.entries(options).map(([option, value]) => ({ part: 'settings', section, option, value }));
+}

@@ -1,0 +1,126 @@
+// The smallest edits that turn what a device holds into what is wanted.
+import { isSame } from '@/utils/isSame';
+import type { UbusCall } from '../ubus';
+import { isOwned, text, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
+
+/** What an operation is for. A write names the parts that it may touch. */
+export type Part =
+  | 'settings' // the site's networks and all that they need
+  | 'record' // the site record, the admin login and the time zone: nothing that reloads the network
+  | 'roster'
+  | 'links' // the network that extenders join
+  | 'pairing'
+  | 'setup' // closing setup networks
+  | 'tidy'; // giving back borrowed options
+
+export type Operation = { part: Part; config: ConfigName; name: string } & (
+  | { action: 'add'; type: string; set: UciOptions }
+  | { action: 'edit'; set: UciOptions; unset: string[] }
+  | { action: 'delete' }
+);
+
+/** An option of someone else's section that the app needs to hold another value. */
+export interface Borrowed {
+  part: Part;
+  section: UciSection;
+  option: string;
+  value: UciValue;
+}
+
+/** The original stays beside a borrowed option, so that any phone can give it back. */
+const WAS = 'lanward_was_';
+const WAS_ABSENT = '(none)';
+
+export const sectionKey = ({ config, name }: Pick<UciSection, 'config' | 'name'>): string => `${config}.${name}`;
+
+function holds(options: UciOptions, option: string, value: UciValue): boolean {
+  // LuCI switches a network on by deleting the option.
+  const held = options[option] ?? (option === 'disabled' ? '0' : undefined);
+  return Array.isArray(value) ? isSame([held ?? []].flat(), value) : held === value;
+}
+
+export function ownedOperations(held: UciSection[], wanted: UciSection[], partOf: (section: UciSection) => Part): Operation[] {
+  const heldByKey = new Map(held.filter(isOwned).map((section) => [sectionKey(section), section]));
+  const wantedKeys = new Set(wanted.map(sectionKey));
+  const deletions = [...heldByKey.values()]
+    .filter((section) => !wantedKeys.has(sectionKey(section)))
+    .map((section): Operation => ({ part: partOf(section), config: section.config, name: section.name, action: 'delete' }));
+
+  const edits = wanted.flatMap((section): Operation[] => {
+    const { config, name, type, options } = section;
+    const place = { part: partOf(section), config, name };
+    const old = heldByKey.get(sectionKey(section));
+    if (!old) return [{ ...place, action: 'add', type, set: options }];
+    const set = Object.fromEntries(Object.entries(options).filter(([option, value]) => !holds(old.options, option, value)));
+    const unset = Object.keys(old.options).filter((option) => !(option in options));
+    return Object.keys(set).length + unset.length > 0 ? [{ ...place, action: 'edit', set, unset }] : [];
+  });
+  return [...deletions, ...edits];
+}
+
+/** An option's value before the app borrowed it. */
+export function ownersValue({ options }: UciSection, option: string): UciValue | undefined {
+  const value = options[WAS + option] ?? options[option];
+  return value === WAS_ABSENT ? undefined : value;
+}
+
+export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Operation[] {
+  const key = (section: UciSection, option: string): string => `${sectionKey(section)}.${option}`;
+  const byKey = new Map(wanted.map((borrowed) => [key(borrowed.section, borrowed.option), borrowed]));
+  const takings = [...byKey.values()]
+    .filter(({ section, option, value }) => !holds(section.options, option, value))
+    .map(({ part, section, option, value }): Operation => {
+      const set = { [option]: value, [WAS + option]: ownersValue(section, option) ?? WAS_ABSENT };
+      return { part, config: section.config, name: section.name, action: 'edit', set, unset: [] };
+    });
+
+  const returns = held.flatMap((section) =>
+    Object.keys(section.options)
+      .filter((name) => name.startsWith(WAS))
+      .map((name) => name.slice(WAS.length))
+      .filter((option) => !byKey.has(key(section, option)))
+      .map((option): Operation => {
+        const value = ownersValue(section, option);
+        const place = { part: 'tidy', config: section.config, name: section.name, action: 'edit' } as const;
+        return value === undefined
+          ? { ...place, set: {}, unset: [WAS + option, ...(option in section.options ? [option] : [])] }
+          : { ...place, set: { [option]: value }, unset: [WAS + option] };
+      }),
+  );
+  return [...takings, ...returns];
+}
+
+/** What the device will hold afterwards. */
+export function afterOperations(held: UciSection[], operations: Operation[]): UciSection[] {
+  const sections = new Map(held.map((section) => [sectionKey(section), section]));
+  for (const operation of operations) {
+    const key = sectionKey(operation);
+    const old = sections.get(key);
+    if (operation.action === 'delete') sections.delete(key);
+    else if (operation.action === 'add') sections.set(key, { config: operation.config, name: operation.name, type: operation.type, options: operation.set });
+    else if (old) {
+      const kept = Object.entries(old.options).filter(([option]) => !operation.unset.includes(option));
+      sections.set(key, { ...old, options: { ...Object.fromEntries(kept), ...operation.set } });
+    }
+  }
+  return [...sections.values()];
+}
+
+export function toCalls(operation: Operation): UbusCall[] {
+  const { config, name: section } = operation;
+  if (operation.action === 'add') return [['uci', 'add', { config, type: operation.type, name: section, values: operation.set }]];
+  if (operation.action === 'delete') return [['uci', 'delete', { config, section }]];
+  const calls: UbusCall[] = [];
+  if (Object.keys(operation.set).length > 0) calls.push(['uci', 'set', { config, section, values: operation.set }]);
+  if (operation.unset.length > 0) calls.push(['uci', 'delete', { config, section, options: operation.unset }]);
+  return calls;
+}
+
+export const changedOptions = (operation: Operation): string[] =>
+  operation.action === 'edit' ? [...Object.keys(operation.set), ...operation.unset].filter((option) => !option.startsWith(WAS)) : [];
+
+/** These configs reload the network, so a change to them must be seen working. */
+export const reloadsNetwork = ({ config }: Operation): boolean => ['wireless', 'network', 'dhcp', 'firewall'].includes(config);
+
+export const onlySwitchesOff = (operation: Operation): boolean =>
+  operation.action === 'edit' && changedOptions(operation).join() === 'disabled' && text(operation.set.disabled) === '1';

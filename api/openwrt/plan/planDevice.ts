@@ -1,0 +1,143 @@
+// A pure function of the wanted site and what one device holds. No difference, no operations.
+import type { Member, Roster, Settings } from '@/types/localSite';
+import { DEADLINE_OPTION } from '../expiryJob';
+import { isRosterSection, rosterSections, settingsSections } from '../siteRecord';
+import type { Snapshot } from '../snapshot';
+import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
+import { isFactoryDefault, isForSetup, isSwitchedOn, radiosOf, UPLINK_SECTION, wifiOf } from '../wifi';
+import { LINK_PREFIX, linkSsid, PAIRING_SECTION, parentSections, uplinkOptions, type LinkNetwork, type PairingNetwork } from './links';
+import { planNetworks, type NetworksPlan } from './networks';
+import { borrowingOperations, changedOptions, ownedOperations, ownersValue, type Borrowed, type Operation, type Part } from './operations';
+
+export interface Wanted {
+  settings: Settings;
+  roster: Roster;
+  member: Member;
+  linkPassphrase: string;
+  pairing: PairingNetwork | null;
+  parts: Part[];
+}
+
+export interface DevicePlan {
+  operations: Operation[];
+  skipped: NetworksPlan['skipped'];
+  /** A reload alone would leave the Wi-Fi on air and carrying nothing. */
+  restartsNetwork: boolean;
+  /** The device will have to turn a network off by itself, so it needs the expiry job and a right clock. */
+  needsExpiryJob: boolean;
+}
+
+function partOf({ config, name }: UciSection): Part {
+  if (config === 'luci') return isRosterSection(name) ? 'roster' : 'record';
+  if (config === 'rpcd' || config === 'system') return 'record';
+  if (name === PAIRING_SECTION) return 'pairing';
+  return name.startsWith(LINK_PREFIX) ? 'links' : 'settings';
+}
+
+export function planDevice(snapshot: Snapshot, wanted: Wanted, now: number, zoneRules?: Map<string, string>): DevicePlan {
+  const { settings, roster, member, parts } = wanted;
+  const held = snapshot.sections;
+  const networks = planNetworks(snapshot, settings.config, now);
+  const link: LinkNetwork = {
+    ssid: linkSsid(settings.recordId),
+    passphrase: wanted.linkPassphrase,
+    bands: [...new Set(roster.members.flatMap(({ uplinkBand }) => uplinkBand ?? []))],
+  };
+  const onAir = [...networks.sections, ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : [])];
+  const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
+  const hasDeadline = onAir.some(({ options }) => DEADLINE_OPTION in options);
+
+  // The record can be hundreds of sections, so it is built only for a write that may touch it.
+  const owned = [
+    ...onAir,
+    ...(parts.includes('record') ? [...settingsSections(settings), ...adminLogin(wanted)] : []),
+    ...(parts.includes('roster') ? rosterSections(roster) : []),
+  ];
+  const borrowed = [
+    ...uplink,
+    ...radioOptions(held, onAir, uplink, settings.config.details.country),
+    ...replacedNetworks(held, wanted),
+    ...systemOptions(held, wanted, hasDeadline, zoneRules),
+  ];
+  const operations = [
+    ...networks.conversion,
+    ...ownedOperations(held, owned, partOf),
+    ...borrowingOperations(held, borrowed),
+    ...closeSetup(held),
+  ].filter(({ part }) => parts.includes(part));
+
+  // A parent applies an extender's VLAN list only when the extender reconnects.
+  const retagsUplink = (operation: Operation): boolean => operation.name === UPLINK_SECTION && changedOptions(operation).includes('network_vlan');
+  return {
+    operations,
+    skipped: networks.skipped,
+    restartsNetwork: operations.some((operation) => networks.conversion.includes(operation) || retagsUplink(operation)),
+    needsExpiryJob: hasDeadline && operations.some(({ config }) => config === 'wireless'),
+  };
+}
+
+/** Takes away every section of the app's and gives back every borrowed option. */
+export const planRemoval = ({ sections: held }: Snapshot): DevicePlan => ({
+  operations: [...ownedOperations(held, [], partOf), ...borrowingOperations(held, [])],
+  skipped: [],
+  restartsNetwork: false,
+  needsExpiryJob: false,
+});
+
+function adminLogin({ settings, member }: Wanted): UciSection[] {
+  if (member.family !== 'prepared' || settings.adminName === 'root') return [];
+  return [{ config: 'rpcd', name: 'lw_admin', type: 'login', options: { username: settings.adminName, password: '$p$root', read: ['*'], write: ['*'] } }];
+}
+
+function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[], country: string): Borrowed[] {
+  return radiosOf(held).flatMap((radio): Borrowed[] => {
+    const countryOption: Borrowed[] = country ? [{ part: 'settings', section: radio, option: 'country', value: country }] : [];
+    const hosted = wifiOf(onAir).filter(({ options }) => options.device === radio.name);
+    const carriesUplink = uplink.some(({ option, value }) => option === 'device' && value === radio.name);
+    if (hosted.length === 0 && !carriesUplink) return countryOption;
+
+    const part = carriesUplink || hosted.some((wifi) => partOf(wifi) === 'settings') ? 'settings' : 'links';
+    // Switching a radio on must not put the owner's own dormant networks on air, least of all the factory's open one.
+    const dormant = isTrue(ownersValue(radio, 'disabled'))
+      ? wifiOf(held).filter((wifi) => wifi.options.device === radio.name && !isOwned(wifi) && wifi.name !== UPLINK_SECTION)
+      : [];
+    return [
+      ...countryOption,
+      { part, section: radio, option: 'disabled', value: '0' },
+      ...dormant.map((section): Borrowed => ({ part, section, option: 'disabled', value: '1' })),
+    ];
+  });
+}
+
+function replacedNetworks(held: UciSection[], { settings, member }: Wanted): Borrowed[] {
+  const ssids = settings.takenOver.filter(({ deviceId }) => deviceId === member.id).map(({ ssid }) => ssid);
+  return wifiOf(held)
+    .filter((wifi) => !isOwned(wifi) && ssids.includes(text(wifi.options.ssid)))
+    .map((section) => ({ part: 'settings', section, option: 'disabled', value: '1' }));
+}
+
+export const heldZone = (held: UciSection[]): string => text(ofType(held, 'system', 'system')[0]?.options.zonename);
+
+function systemOptions(held: UciSection[], { settings, member }: Wanted, hasDeadline: boolean, zoneRules?: Map<string, string>): Borrowed[] {
+  const [section] = ofType(held, 'system', 'system');
+  if (!section) return [];
+  const { timeZone } = settings.config.details;
+  const zoneRule = zoneRules?.get(timeZone) ?? section.options.timezone;
+  const record = (option: string, value: Borrowed['value']): Borrowed => ({ part: 'record', section, option, value });
+  return [
+    { part: 'roster', section, option: 'description', value: member.name },
+    record('zonename', timeZone),
+    ...(zoneRule ? [record('timezone', zoneRule)] : []),
+    // Otherwise the job writes a line to the log every minute.
+    ...(hasDeadline ? [record('cronloglevel', '9')] : []),
+  ];
+}
+
+function closeSetup(held: UciSection[]): Operation[] {
+  return wifiOf(held)
+    .filter((wifi) => isFactoryDefault(wifi) || (isForSetup(wifi) && isSwitchedOn(held, wifi)))
+    .map((wifi): Operation => {
+      const place = { part: 'setup', config: 'wireless', name: wifi.name } as const;
+      return isFactoryDefault(wifi) ? { ...place, action: 'delete' } : { ...place, action: 'edit', set: { disabled: '1' }, unset: [] };
+    });
+}

@@ -1,0 +1,102 @@
+// The parts of OpenWrt's replies that the app reads. Anything else in them is dropped here.
+import { z } from 'zod';
+
+const uciValue = z.union([z.string(), z.array(z.string())]);
+
+export const uciConfigReply = z.object({
+  values: z.record(z.string(), z.object({ '.type': z.string(), '.index': z.number().optional(), '.anonymous': z.boolean().optional() }).catchall(uciValue)),
+});
+
+export const changesReply = z.object({ changes: z.record(z.string(), z.unknown()) });
+
+export const loginReply = z.object({
+  ubus_rpc_session: z.string(),
+  timeout: z.number(),
+  acls: z.object({ ubus: z.record(z.string(), z.array(z.string())).optional() }).optional(),
+});
+
+const liveInterface = z.object({
+  section: z.string(),
+  ifname: z.string().optional(),
+  config: z.object({
+    ssid: z.string().optional(),
+    key: z.string().optional(),
+    encryption: z.string().optional(),
+    macfilter: z.string().optional(),
+    maclist: uciValue.optional(),
+    network: uciValue.optional(),
+  }),
+  iwinfo: z
+    .object({ encryption: z.object({ enabled: z.boolean(), authentication: z.array(z.string()).optional() }).optional() })
+    .optional(),
+});
+export type LiveInterface = z.infer<typeof liveInterface>;
+
+export const radiosReply = z.record(
+  z.string(),
+  z.object({
+    pending: z.boolean().optional(),
+    disabled: z.boolean().optional(),
+    retry_setup_failed: z.boolean().optional(),
+    config: z.object({ country: z.string().optional() }).optional(),
+    interfaces: z.array(liveInterface).default([]),
+    iwinfo: z.object({ channel: z.number().optional() }).optional(),
+  }),
+);
+export type LiveRadios = z.infer<typeof radiosReply>;
+
+export const linksReply = z.record(
+  z.string(),
+  z.object({
+    mac: z.string().optional(),
+    master: z.string().optional(),
+    ifindex: z.number().optional(),
+    link: z.object({ carrier: z.boolean().optional(), speed: z.number().optional() }).optional(),
+    stats: z.object({ rx_bytes: z.number(), tx_bytes: z.number() }).optional(),
+  }),
+);
+export type LiveLinks = z.infer<typeof linksReply>;
+
+export const interfacesReply = z.object({
+  interface: z.array(
+    z.object({
+      interface: z.string(),
+      device: z.string().optional(),
+      'ipv4-address': z.array(z.object({ address: z.string(), mask: z.number() })).default([]),
+    }),
+  ),
+});
+export type LiveInterfaces = z.infer<typeof interfacesReply>['interface'];
+
+export const stationsReply = z.object({
+  results: z.array(z.object({ mac: z.string(), authorized: z.boolean().optional(), inactive: z.number().optional() })),
+});
+
+export const hostsReply = z.record(z.string(), z.object({ name: z.string().optional(), ipaddrs: z.array(z.string()).default([]) }));
+
+export const boardReply = z.object({
+  model: z.string().optional(),
+  hostname: z.string().optional(),
+  release: z.object({ version: z.string().optional() }).optional(),
+});
+
+export const boardFileReply = z.object({ system: z.object({ label_macaddr: z.string().optional() }).optional() });
+
+export const infoReply = z.object({
+  uptime: z.number(),
+  memory: z.object({ total: z.number(), free: z.number(), available: z.number().optional() }).optional(),
+});
+
+export const featuresReply = z.object({ hostapd: z.object({ sae: z.boolean().optional() }).optional() });
+
+export const serviceReply = z.record(z.string(), z.object({ enabled: z.boolean().optional() }));
+
+export const fileReply = z.object({ data: z.string() });
+
+export const execReply = z.object({ code: z.number(), stdout: z.string().default('') });
+
+export const zonesReply = z.record(z.string(), z.object({ tzstring: z.string() }));
+
+export const portsReply = z.object({ result: z.array(z.object({ device: z.string() })) });
+
+export const logReply = z.object({ log: z.array(z.object({ msg: z.string(), time: z.number() })) });
