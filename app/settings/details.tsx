@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Card } from '@/components/Card';
+import { useFormChange } from '@/components/change/useFormChange';
 import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { SiteDetailsFields } from '@/components/SiteDetailsFields';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { useTask } from '@/components/useTask';
-import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 
@@ -20,29 +20,21 @@ export default function SiteDetailsPage(): ReactElement {
     defaultValues: saved,
     mode: 'onChange',
   });
-  const { isDirty, isValid } = form.formState;
+  const { isDirty, isValid, errors } = form.formState;
   const guard = useDiscardGuard(isDirty);
-
-  const save = useTask(
-    form.handleSubmit(async (details) => {
-      const onFieldError = (field: string, message: string): void =>
-        form.setError(field === 'country' || field === 'timeZone' ? field : 'name', { message });
-      if (await reviewChange({ kind: 'setDetails', details }, { onFieldError })) guard.leave();
-    }),
-  );
+  const { propose, busy } = useFormChange(form, guard.leave);
+  const save = form.handleSubmit((details) => propose({ kind: 'setDetails', details }));
 
   return (
     <Screen
       header={
         <>
-          <Header
-            title="Site details"
-            save={{ onPress: save.run, busy: save.busy, disabled: offline || !isDirty || !isValid }}
-          />
+          <Header title="Site details" save={{ onPress: save, busy, disabled: offline || !isDirty || !isValid }} />
           <OfflineBanner />
         </>
       }
     >
+      <Notice tone="danger" message={errors.root?.message} />
       <Card>
         <SiteDetailsFields form={form} />
       </Card>

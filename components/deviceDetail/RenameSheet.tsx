@@ -1,41 +1,39 @@
-import { useState, type ReactElement } from 'react';
-import { reviewChange } from '@/store/changeFlow';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { deviceNameSchema, type Device } from '@/types/device';
 import { Button } from '../Button';
-import { Field } from '../Field';
-import { Sheet } from '../Sheet';
-import { useTask } from '../useTask';
+import { useFormChange } from '../change/useFormChange';
+import { FormField } from '../FormField';
+import { FormSheet } from '../FormSheet';
+
+const formSchema = z.object({ name: deviceNameSchema });
 
 export function RenameSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactElement {
-  const [typed, setTyped] = useState(device.name);
-  const [refusal, setRefusal] = useState<string | null>(null);
-  const { data: name, error } = deviceNameSchema.safeParse(typed);
-  const rename = useTask(async () => {
-    if (name === undefined || name === device.name) return;
-    const onFieldError = (_field: string, message: string): void => setRefusal(message);
-    if (await reviewChange({ kind: 'renameDevice', deviceId: device.id, name }, { onFieldError })) onClose();
-  });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: device.name }, mode: 'onChange' });
+  const { isDirty, isValid, errors } = form.formState;
+  const { propose, busy } = useFormChange(form, onClose);
+  const save = form.handleSubmit(({ name }) => propose({ kind: 'renameDevice', deviceId: device.id, name }));
   return (
-    <Sheet
-      visible={!rename.busy}
+    <FormSheet
+      visible={!busy}
+      dirty={isDirty}
       title="Rename device"
       onClose={onClose}
-      footer={<Button label="Save" onPress={rename.run} disabled={name === undefined || name === device.name} />}
+      footer={<Button label="Save" onPress={save} disabled={!isDirty || !isValid} />}
     >
-      <Field
+      <FormField
+        control={form.control}
+        name="name"
         label="Device name"
         hint="Say where it is, such as Front counter."
-        value={typed}
-        onChangeText={(text) => {
-          setTyped(text);
-          setRefusal(null);
-        }}
-        error={error?.issues[0]?.message ?? refusal}
+        error={errors.root?.message}
         autoFocus
         selectTextOnFocus
         autoCapitalize="sentences"
-        onSubmitEditing={() => rename.run()}
+        onSubmitEditing={() => save()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
