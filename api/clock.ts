@@ -8,17 +8,28 @@ export const systemClock: Clock = {
   },
 };
 
+const waiters = new WeakMap<AbortSignal, Set<() => void>>();
+
+/** A scan has hundreds waiting on one signal, so they share one listener. Returns a function that stops waiting. */
+function onAbort(signal: AbortSignal | undefined, callback: () => void): () => void {
+  if (!signal) return () => undefined;
+  const callbacks = waiters.get(signal) ?? new Set();
+  if (!waiters.has(signal)) signal.addEventListener('abort', () => callbacks.forEach((waiter) => waiter()));
+  waiters.set(signal, callbacks.add(callback));
+  return () => callbacks.delete(callback);
+}
+
 /** Ends early when `signal` aborts. */
 export function sleep(clock: Clock, delayMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
     if (signal?.aborted) return resolve();
     const wake = (): void => {
       cancel();
-      signal?.removeEventListener('abort', wake);
+      stopWaiting();
       resolve();
     };
     const cancel = clock.after(delayMs, wake);
-    signal?.addEventListener('abort', wake);
+    const stopWaiting = onAbort(signal, wake);
   });
 }
 
@@ -30,14 +41,15 @@ export async function withDeadline<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  if (outer?.aborted) controller.abort();
-  void sleep(clock, limitMs, controller.signal).then(() => controller.abort());
   const abort = (): void => controller.abort();
-  outer?.addEventListener('abort', abort);
+  if (outer?.aborted) abort();
+  const cancel = clock.after(limitMs, abort);
+  const stopWaiting = onAbort(outer, abort);
   try {
     return await work(controller.signal);
   } finally {
-    outer?.removeEventListener('abort', abort);
-    controller.abort();
+    cancel();
+    stopWaiting();
+    abort();
   }
 }

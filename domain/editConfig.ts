@@ -4,24 +4,25 @@ import { NETWORKS_MAX, RULES_MAX } from '@/constants/limits';
 import { ruleDraftSchema, type ClientRule, type RuleDraft } from '@/types/client';
 import type { ConfigEdit, GuestAccess, NetworkEdit, SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
-import { networkDraftSchema, type NetworkDraft, type WirelessNetwork } from '@/types/network';
+import { networkDraftSchema, networkSettingsSchema, type NetworkDraft, type WirelessNetwork } from '@/types/network';
 import { siteDetailsSchema } from '@/types/site';
 import { quoted } from '@/utils/text';
 import { isSame } from '@/utils/isSame';
-import { NEW_NETWORK } from './networks';
+import { lacksPassphrase, NEW_NETWORK } from './networks';
 
 export interface EditContext {
   siteId: string;
   now: number;
   newId: () => string;
+  mayLackPassphrase?: boolean;
 }
 
 /** Raises the first fault against its field. */
-export function validated<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+export function validated<Output>(schema: z.ZodType<Output>, input: unknown, field?: string): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
-  throw new SiteError('field', issue?.message ?? 'Check this value.', issue?.path[0]?.toString());
+  throw new SiteError('field', issue?.message ?? 'Check this value.', field ?? issue?.path[0]?.toString());
 }
 
 export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditContext): SiteConfig {
@@ -40,6 +41,15 @@ export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditCo
   if (repeated !== undefined)
     throw new SiteError('field', `There is already a network called ${quoted(repeated)}. Choose another name.`, 'ssid');
   return edited;
+}
+
+/** A new site's configuration. An imported one starts without its passphrases. */
+export function draftConfig(
+  draft: Required<Omit<Extract<ConfigEdit, { kind: 'replace' }>, 'kind'>>,
+  context: EditContext,
+): SiteConfig {
+  const empty = { details: draft.details, networks: [], clientRules: [], allowedOnly: false };
+  return editConfig(empty, { kind: 'replace', ...draft }, { ...context, mayLackPassphrase: true });
 }
 
 function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): SiteConfig {
@@ -85,12 +95,15 @@ function toRules(drafts: RuleDraft[], { siteId }: EditContext): ClientRule[] {
   return [...byMac.values()].sort((one, other) => (one.mac < other.mac ? -1 : 1));
 }
 
-function toNetwork(draft: NetworkDraft, id: string, { siteId }: EditContext): WirelessNetwork {
-  const { guestUntil, ...valid } = validated(networkDraftSchema, draft);
+function toNetwork(draft: NetworkDraft, id: string, context: EditContext): WirelessNetwork {
+  const { guestUntil, ...valid } =
+    context.mayLackPassphrase && lacksPassphrase(draft)
+      ? { ...validated(networkSettingsSchema, draft), passphrase: '' }
+      : validated(networkDraftSchema, draft);
   return {
     ...valid,
     id,
-    siteId,
+    siteId: context.siteId,
     passphrase: valid.security === 'open' ? '' : valid.passphrase,
     ...(valid.isGuest && guestUntil ? { guestUntil } : {}),
   };

@@ -1,13 +1,13 @@
 // The ways to a local site that this phone does not have yet.
-import { createFinder, createLocalSite } from '@/api/local';
-import type { DeviceFinder, SiteApi } from '@/api/SiteApi';
+import { createFinder, createLocalSite, type Finder } from '@/api/local';
+import type { SiteApi } from '@/api/SiteApi';
 import { ports } from '@/platform/ports';
 import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
 import { beginAdoption } from './adoptionRun';
 import { enterSite } from './openSite';
 
-export const newFinder = (): DeviceFinder => createFinder(ports);
+export const newFinder = (): Finder => createFinder(ports);
 
 interface FirstSetup {
   details: SiteDetails;
@@ -34,12 +34,12 @@ export async function enterNewSite(
 }
 
 /** The site is listed before any device changes, so that a restart of the app can carry on. */
-export async function startSite(finder: DeviceFinder, setup: FirstSetup): Promise<void> {
+export async function startSite(finder: Finder, setup: FirstSetup): Promise<void> {
   const { details, admin, network, foundIds } = setup;
   void beginAdoption(await enterNewSite({ details, admin, networks: [network], finder }), foundIds);
 }
 
 /** Opens the site that an unlocked device holds. */
-export async function recoverSite(finder: DeviceFinder, foundId: string, details: SiteDetails): Promise<void> {
+export async function recoverSite(finder: Finder, foundId: string, details: SiteDetails): Promise<void> {
   await enterNewSite({ details, admin: null, finder }, (api) => api.joinExisting(foundId));
 }

@@ -16,7 +16,8 @@ const UNEXPLAINED_FAILURE_MS = 60 * SECOND;
 
 const ADVICE = {
   passphrase: 'It refused the Wi-Fi password. Choose another one.',
-  refused: 'Its radio refused the settings, and may have no room for another network. Delete one, or choose fewer bands.',
+  refused:
+    'Its radio refused the settings, and may have no room for another network. Delete one, or choose fewer bands.',
   unknown: 'Restart it and try again.',
 };
 
@@ -55,9 +56,13 @@ export class AirWatch {
       if (wasRadar && this.cause !== 'radar') this.waitingSince = now;
     }
     if (this.cause === 'radar') return { state: 'radar' };
-    if (now - this.waitingSince < (this.cause ? LOGGED_FAILURE_MS : UNEXPLAINED_FAILURE_MS)) return { state: 'waiting' };
+    if (now - this.waitingSince < (this.cause ? LOGGED_FAILURE_MS : UNEXPLAINED_FAILURE_MS))
+      return { state: 'waiting' };
 
-    const what = verdict.state === 'silent' ? `${listInWords(verdict.ssids.map(quoted))} did not come on air` : 'The new settings never started';
+    const what =
+      verdict.state === 'silent'
+        ? `${listInWords(verdict.ssids.map(quoted))} did not come on air`
+        : 'The new settings never started';
     return { state: 'failed', reason: `${what}, so the change was undone. ${ADVICE[this.cause ?? 'unknown']}` };
   }
 }

@@ -35,7 +35,11 @@ export interface Reading {
 const SHORTEST_SESSION_S = 900;
 const SESSION_MARKS = 2048;
 
-export const loginCall = (password: string, timeout: number, username = 'root'): UbusCall => ['session', 'login', { username, password, timeout }];
+export const loginCall = (password: string, timeout: number, username = 'root'): UbusCall => [
+  'session',
+  'login',
+  { username, password, timeout },
+];
 
 export class Connection {
   lastAnswer = 0;
@@ -54,13 +58,20 @@ export class Connection {
 
   async sendAll(entries: (readonly [string, UbusCall])[], timeoutMs?: number): Promise<UbusReply[]> {
     const { address, pin } = this.target();
-    const answers = await sendBatch(createHttp(this.ports, localUrl(address), { pin }, this.signal), entries, timeoutMs);
+    const answers = await sendBatch(
+      createHttp(this.ports, localUrl(address), { pin }, this.signal),
+      entries,
+      timeoutMs,
+    );
     this.lastAnswer = this.ports.clock.now();
     return answers;
   }
 
   send(session: Session, calls: UbusCall[], timeoutMs?: number): Promise<UbusReply[]> {
-    return this.sendAll(calls.map((call) => [session.id, call]), timeoutMs);
+    return this.sendAll(
+      calls.map((call) => [session.id, call]),
+      timeoutMs,
+    );
   }
 
   /** `first` runs just before, in the same request. */
@@ -78,6 +89,8 @@ export class Connection {
       // Anything else means that rpcd is still starting.
       if (reply?.status !== STATUS.denied) throw noAnswer();
     }
+    // Sessions outlive a change of password, and the polls must learn of it too.
+    this.pollSession = null;
     throw new SiteError('signIn', 'It did not accept the admin password. Sign in again with the right one.');
   }
 
@@ -94,7 +107,10 @@ export class Connection {
     const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole);
     const { mac } = this.target();
     if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && snapshot.mac !== mac)
-      throw new SiteError('certificate', 'Another device is answering with its certificate. Reset that device, then adopt it.');
+      throw new SiteError(
+        'certificate',
+        'Another device is answering with its certificate. Reset that device, then adopt it.',
+      );
     if (depth === 'whole') this.lastWhole = snapshot;
     this.ifnames = clientNetworks(snapshot).map(({ ifname }) => ifname);
     return { snapshot, answers: answers.slice(calls.length) };
@@ -128,11 +144,6 @@ export class Connection {
     this.pollSession = session.handedOver ? null : session;
   }
 
-  /** Sessions outlive a change of password, so only a new sign-in shows whether ours still works. */
-  dropPollSession(): void {
-    this.pollSession = null;
-  }
-
   async loadZoneRules(session: Session): Promise<void> {
     const [reply] = await this.send(session, [['luci', 'getTimezones']]);
     const zones = Object.entries(dataOf(reply, zonesReply) ?? {});
@@ -157,6 +168,9 @@ export class Connection {
     const snapshot = (await this.read(session, depth))?.snapshot;
     const missed = this.ifnames.filter((ifname) => !asked.includes(ifname));
     if (!snapshot || missed.length === 0) return snapshot ?? null;
-    return { ...snapshot, stations: [...snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)] };
+    return {
+      ...snapshot,
+      stations: [...snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)],
+    };
   }
 }

@@ -18,15 +18,22 @@ const AUTHENTICATION: Record<string, string> = { psk2: 'psk', sae: 'sae', 'sae-m
 /** Anonymous sections change name when another is deleted, so a network is followed by radio and name. */
 export const airName = ({ options }: UciSection): string => `${text(options.device)}/${text(options.ssid)}`;
 
-const switchedOn = ({ sections }: Snapshot): UciSection[] => wifiOf(sections).filter((wifi) => isSwitchedOn(sections, wifi));
+const switchedOn = ({ sections }: Snapshot): UciSection[] =>
+  wifiOf(sections).filter((wifi) => isSwitchedOn(sections, wifi));
 
 /** `excused` names networks that were silent before the change, and so say nothing about it. */
 export function judgeAir(snapshot: Snapshot, excused: string[] = []): AirVerdict {
   const expected = switchedOn(snapshot).filter((wifi) => !excused.includes(airName(wifi)));
-  if (!radiosHaveReloaded(snapshot) || !interfacesHaveReloaded(snapshot) || !expected.every((wifi) => isLoaded(snapshot, wifi)))
+  if (
+    !radiosHaveReloaded(snapshot) ||
+    !interfacesHaveReloaded(snapshot) ||
+    !expected.every((wifi) => isLoaded(snapshot, wifi))
+  )
     return { state: 'starting' };
   const silent = expected.filter((wifi) => !isBroadcasting(snapshot, wifi));
-  return silent.length === 0 ? { state: 'live' } : { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))] };
+  return silent.length === 0
+    ? { state: 'live' }
+    : { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))] };
 }
 
 export const silentNetworks = (snapshot: Snapshot): UciSection[] =>
@@ -40,13 +47,18 @@ function radiosHaveReloaded(snapshot: Snapshot): boolean {
     const live = snapshot.radios[name];
     if (!live) return true;
     if (live.pending || (live.disabled ?? false) !== isTrue(options.disabled)) return false;
-    return live.disabled || (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one)));
+    return (
+      live.disabled ||
+      (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one)))
+    );
   });
 }
 
 function interfacesHaveReloaded({ sections, interfaces }: Snapshot): boolean {
   if (!interfaces) return false;
-  const ours = ofType(sections, 'network', 'interface').filter(isOwned).map(({ name }) => name);
+  const ours = ofType(sections, 'network', 'interface')
+    .filter(isOwned)
+    .map(({ name }) => name);
   const running = interfaces.map((live) => live.interface).filter((name) => name.startsWith(OWNED_PREFIX));
   return ours.length === running.length && ours.every((name) => running.includes(name));
 }
@@ -55,8 +67,12 @@ function isLoaded(snapshot: Snapshot, wifi: UciSection): boolean {
   const config = liveInterfaceOf(snapshot, wifi)?.config;
   return (
     config !== undefined &&
-    (['ssid', 'key', 'encryption', 'macfilter'] as const).every((option) => text(config[option]) === text(wifi.options[option])) &&
-    (['maclist', 'network'] as const).every((option) => words(config[option]).join() === words(wifi.options[option]).join())
+    (['ssid', 'key', 'encryption', 'macfilter'] as const).every(
+      (option) => text(config[option]) === text(wifi.options[option]),
+    ) &&
+    (['maclist', 'network'] as const).every(
+      (option) => words(config[option]).join() === words(wifi.options[option]).join(),
+    )
   );
 }
 

@@ -4,7 +4,12 @@ import { z } from 'zod';
 const uciValue = z.union([z.string(), z.array(z.string())]);
 
 export const uciConfigReply = z.object({
-  values: z.record(z.string(), z.object({ '.type': z.string(), '.index': z.number().optional(), '.anonymous': z.boolean().optional() }).catchall(uciValue)),
+  values: z.record(
+    z.string(),
+    z
+      .object({ '.type': z.string(), '.index': z.number().optional(), '.anonymous': z.boolean().optional() })
+      .catchall(uciValue),
+  ),
 });
 
 export const changesReply = z.object({ changes: z.record(z.string(), z.unknown()) });
@@ -27,7 +32,9 @@ const liveInterface = z.object({
     network: uciValue.optional(),
   }),
   iwinfo: z
-    .object({ encryption: z.object({ enabled: z.boolean(), authentication: z.array(z.string()).optional() }).optional() })
+    .object({
+      encryption: z.object({ enabled: z.boolean(), authentication: z.array(z.string()).optional() }).optional(),
+    })
     .optional(),
 });
 export type LiveInterface = z.infer<typeof liveInterface>;
@@ -72,7 +79,10 @@ export const stationsReply = z.object({
   results: z.array(z.object({ mac: z.string(), authorized: z.boolean().optional(), inactive: z.number().optional() })),
 });
 
-export const hostsReply = z.record(z.string(), z.object({ name: z.string().optional(), ipaddrs: z.array(z.string()).default([]) }));
+export const hostsReply = z.record(
+  z.string(),
+  z.object({ name: z.string().optional(), ipaddrs: z.array(z.string()).default([]) }),
+);
 
 export const boardReply = z.object({
   model: z.string().optional(),

@@ -27,12 +27,17 @@ const RADAR_MARGIN_MS = 15 * SECOND;
 /** Time after the deadline for the old network to come back, and the phone with it. */
 const RETURN_MS = 45 * SECOND;
 
-export const RIVAL_CHANGE = 'Another phone changed it at the same time, so this change was not made. Check the settings, then try again.';
+export const RIVAL_CHANGE =
+  'Another phone changed it at the same time, so this change was not made. Check the settings, then try again.';
 const NOT_REACHED = 'This phone could not reach it after the change, so it went back to its old settings.';
 const NOT_KEPT = 'It did not keep the change and has its old settings. Try again.';
 
-export const settle = (connection: Connection, goal: Goal, pending: PendingApply, applier?: Session): Promise<Outcome> =>
-  new Settling(connection, goal, pending, applier).run();
+export const settle = (
+  connection: Connection,
+  goal: Goal,
+  pending: PendingApply,
+  applier?: Session,
+): Promise<Outcome> => new Settling(connection, goal, pending, applier).run();
 
 class Settling {
   private readonly air: AirWatch;
@@ -64,7 +69,8 @@ class Settling {
         this.lostContact = true;
         this.air.startOver();
         this.goal.onStep?.(this.givenUp ? 'undoing' : 'unheard');
-        if (this.now() - this.connection.lastAnswer >= QUICK_TIMEOUT_MS || error.kind === 'certificate') this.goal.findAgain?.();
+        if (this.now() - this.connection.lastAnswer >= QUICK_TIMEOUT_MS || error.kind === 'certificate')
+          this.goal.findAgain?.();
         if (this.now() > this.pending.deadline + RETURN_MS) break;
       }
       const isEager = this.air.liveLooks === 1 || this.now() - this.startedAt < EAGER_FOR_MS;

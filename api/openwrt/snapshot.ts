@@ -73,9 +73,13 @@ const WHOLE = {
 const DEPTHS = { onAir: ON_AIR, status: STATUS_CALLS, whole: WHOLE };
 export type Depth = keyof typeof DEPTHS;
 
-export const stationCalls = (ifnames: string[]): UbusCall[] => ifnames.map((device) => ['iwinfo', 'assoclist', { device }]);
+export const stationCalls = (ifnames: string[]): UbusCall[] =>
+  ifnames.map((device) => ['iwinfo', 'assoclist', { device }]);
 
-export const snapshotCalls = (depth: Depth, ifnames: string[]): UbusCall[] => [...Object.values(DEPTHS[depth]), ...stationCalls(ifnames)];
+export const snapshotCalls = (depth: Depth, ifnames: string[]): UbusCall[] => [
+  ...Object.values(DEPTHS[depth]),
+  ...stationCalls(ifnames),
+];
 
 export const toStations = (answers: UbusReply[], ifnames: string[]): Station[] =>
   ifnames.flatMap((ifname, index) =>
@@ -90,11 +94,19 @@ export function toSections(config: ConfigName, reply: UbusReply | undefined): Uc
     // A config that failed to read must never look like an empty one. Only rpcd is not granted on every device.
     if (!reply || reply.status === STATUS.notFound || config === 'rpcd') return [];
     if (reply.status !== STATUS.denied) throw noAnswer();
-    throw new SiteError('unsupported', `It does not let the app read its ${config} settings. Install the full LuCI on it.`);
+    throw new SiteError(
+      'unsupported',
+      `It does not let the app read its ${config} settings. Install the full LuCI on it.`,
+    );
   }
   return Object.entries(values)
     .sort(([, one], [, other]) => (one['.index'] ?? 0) - (other['.index'] ?? 0))
-    .map(([name, { '.type': type, '.name': _name, '.index': _index, '.anonymous': _anonymous, ...options }]) => ({ config, name, type, options }));
+    .map(([name, { '.type': type, '.name': _name, '.index': _index, '.anonymous': _anonymous, ...options }]) => ({
+      config,
+      name,
+      type,
+      options,
+    }));
 }
 
 /** `earlier` supplies what a shallow read leaves out. */
@@ -103,7 +115,8 @@ export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[]
   const reply = (key: keyof typeof WHOLE): UbusReply | undefined => answers[keys.indexOf(key)];
   const isEnabled = (key: keyof typeof WHOLE): boolean =>
     // A device that cannot list its services is taken to run the default ones.
-    !succeeded(reply(key)) || Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
+    !succeeded(reply(key)) ||
+    Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
 
   const sections = [
     ...CONFIGS.flatMap((config) => toSections(config, reply(config))),
@@ -119,7 +132,9 @@ export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[]
     links,
     interfaces: dataOf(reply('interfaces'), replies.interfacesReply)?.interface,
     stations: toStations(answers.slice(keys.length), ifnames),
-    hosts: new Map(Object.entries(dataOf(reply('hosts'), replies.hostsReply) ?? {}).map(([mac, host]) => [mac.toLowerCase(), host])),
+    hosts: new Map(
+      Object.entries(dataOf(reply('hosts'), replies.hostsReply) ?? {}).map(([mac, host]) => [mac.toLowerCase(), host]),
+    ),
     mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
     model: board?.model ?? 'OpenWrt device',
     hostname: board?.hostname ?? '',

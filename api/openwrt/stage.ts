@@ -17,16 +17,27 @@ const BATCH_MAX_BYTES = 50_000;
 const BUSY_PROBE: UbusCall = ['uci', 'apply', { rollback: true, timeout: 0 }];
 
 export const busy = (): SiteError =>
-  new SiteError('busy', 'It is in the middle of another change, from another phone or its own web page. Try again in a few minutes.');
+  new SiteError(
+    'busy',
+    'It is in the middle of another change, from another phone or its own web page. Try again in a few minutes.',
+  );
 
-export const setClockCall = (now: number): UbusCall => ['luci', 'setLocaltime', { localtime: Math.round(now / SECOND) }];
+export const setClockCall = (now: number): UbusCall => [
+  'luci',
+  'setLocaltime',
+  { localtime: Math.round(now / SECOND) },
+];
 
 /** Files are outside the rollback, which is harmless here: without a deadline the job does nothing. */
 export function expiryJobCalls({ crontab }: Snapshot, wanted: boolean): UbusCall[] {
   if (crontab === undefined && wanted)
-    throw new SiteError('unsupported', 'It does not let the app set a timer. Install the full LuCI on it, or use no time limit.');
+    throw new SiteError(
+      'unsupported',
+      'It does not let the app set a timer. Install the full LuCI on it, or use no time limit.',
+    );
   const data = crontabWithJob(crontab ?? '', wanted);
-  const write: UbusCall[] = data === (crontab ?? '') ? [] : [['file', 'write', { path: CRONTAB_PATH, data, mode: 0o600 }]];
+  const write: UbusCall[] =
+    data === (crontab ?? '') ? [] : [['file', 'write', { path: CRONTAB_PATH, data, mode: 0o600 }]];
   // cron does not run until it is restarted, and an earlier try may have stopped between the two calls.
   return wanted || write.length > 0 ? [...write, ['rc', 'init', { name: 'cron', action: 'restart' }]] : [];
 }
@@ -54,7 +65,12 @@ export interface Staged {
 }
 
 /** Null when the session has ended. The caller has seen that the session holds no draft. */
-export async function stage(connection: Connection, session: Session, plan: DevicePlan, extras: UbusCall[]): Promise<Staged | null> {
+export async function stage(
+  connection: Connection,
+  session: Session,
+  plan: DevicePlan,
+  extras: UbusCall[],
+): Promise<Staged | null> {
   const edits = [...plan.operations.flatMap(toCalls), ...extras];
   const configs = [...new Set(plan.operations.map(({ config }) => config))];
   const readBack = configs.map((config): UbusCall => ['uci', 'get', { config }]);
@@ -71,5 +87,8 @@ export async function stage(connection: Connection, session: Session, plan: Devi
   const before = opening.snapshot;
   if (!answers.every(succeeded)) return { before, draft: null };
   const staged = configs.flatMap((config, index) => toSections(config, answers[edits.length + index]));
-  return { before, draft: { ...before, sections: [...before.sections.filter(({ config }) => !configs.includes(config)), ...staged] } };
+  return {
+    before,
+    draft: { ...before, sections: [...before.sections.filter(({ config }) => !configs.includes(config)), ...staged] },
+  };
 }

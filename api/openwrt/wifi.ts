@@ -15,7 +15,8 @@ export const radiosOf = (sections: UciSection[]): UciSection[] => ofType(section
 
 export const wifiOf = (sections: UciSection[]): UciSection[] => ofType(sections, 'wireless', 'wifi-iface');
 
-export const bandOf = (radio: UciSection): Band | null => BAND_NAMES[text(radio.options.band ?? radio.options.hwmode)] ?? null;
+export const bandOf = (radio: UciSection): Band | null =>
+  BAND_NAMES[text(radio.options.band ?? radio.options.hwmode)] ?? null;
 
 export function isSwitchedOn(sections: UciSection[], wifi: UciSection): boolean {
   const radio = named(sections, 'wireless', text(wifi.options.device));
@@ -23,7 +24,8 @@ export function isSwitchedOn(sections: UciSection[], wifi: UciSection): boolean 
 }
 
 /** Extender links carry their clients' traffic a second time, so they are neither networks nor clients. */
-export const servesClients = ({ options }: UciSection): boolean => text(options.mode ?? 'ap') === 'ap' && !isTrue(options.wds);
+export const servesClients = ({ options }: UciSection): boolean =>
+  text(options.mode ?? 'ap') === 'ap' && !isTrue(options.wds);
 
 export const isFactoryDefault = ({ name, options }: UciSection): boolean =>
   name.startsWith('default_radio') && options.ssid === 'OpenWrt' && text(options.encryption ?? 'none') === 'none';

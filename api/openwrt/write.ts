@@ -30,10 +30,12 @@ export async function write(connection: Connection, goal: Goal, opened?: Reading
   for (let tries = 0; tries < STAGING_TRIES; tries += 1) {
     const { session, snapshot } = (tries === 0 && opened) || (await connection.open());
     if (session.handedOver || snapshot.hasDraft) throw busy();
-    if (goal.timeZone && goal.timeZone !== heldZone(snapshot.sections) && !connection.zoneRules) await connection.loadZoneRules(session);
+    if (goal.timeZone && goal.timeZone !== heldZone(snapshot.sections) && !connection.zoneRules)
+      await connection.loadZoneRules(session);
 
     const plan = goal.plan(snapshot);
-    if (plan.operations.length === 0) return settle(connection, goal, describeApply(connection, goal, session, plan, snapshot, snapshot));
+    if (plan.operations.length === 0)
+      return settle(connection, goal, describeApply(connection, goal, session, plan, snapshot, snapshot));
 
     const extras = [
       ...(plan.needsExpiryJob || goal.setsClock ? [setClockCall(connection.ports.clock.now())] : []),
@@ -42,7 +44,10 @@ export async function write(connection: Connection, goal: Goal, opened?: Reading
     const staged = await stage(connection, session, plan, extras);
     if (!staged || !isSame(goal.plan(staged.before), plan)) continue;
     if (!staged.draft || goal.plan(staged.draft).operations.length > 0)
-      throw new SiteError('refused', 'It did not accept the new settings, so nothing was changed. Restart it and try again.');
+      throw new SiteError(
+        'refused',
+        'It did not accept the new settings, so nothing was changed. Restart it and try again.',
+      );
     if (goal.mayApply?.(staged.before) === false) return { result: 'postponed' };
 
     const pending = describeApply(connection, goal, session, plan, staged.before, staged.draft);
@@ -61,7 +66,14 @@ async function apply(connection: Connection, goal: Goal, session: Session, plan:
   if (reply?.status === STATUS.denied) throw busy();
 }
 
-function describeApply(connection: Connection, goal: Goal, session: Session, plan: DevicePlan, before: Snapshot, draft: Snapshot): PendingApply {
+function describeApply(
+  connection: Connection,
+  goal: Goal,
+  session: Session,
+  plan: DevicePlan,
+  before: Snapshot,
+  draft: Snapshot,
+): PendingApply {
   const now = connection.ports.clock.now();
   const { operations } = plan;
   const markers = markersOf(draft.sections).map(({ changeId }) => changeId);

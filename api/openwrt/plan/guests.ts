@@ -21,6 +21,8 @@ export function planGuests({ sections: held, routesGuests, interfaces = [] }: Sn
   const taken = interfaces.flatMap((live) => live['ipv4-address']);
   const subnet =
     GUEST_SUBNETS.find((start) => present === `${start}.1`) ??
-    GUEST_SUBNETS.find((start) => !taken.some(({ address, mask }) => inSameSubnet(address, `${start}.1`, Math.min(mask, 24))));
+    GUEST_SUBNETS.find(
+      (start) => !taken.some(({ address, mask }) => inSameSubnet(address, `${start}.1`, Math.min(mask, 24))),
+    );
   return subnet ? guestSections(subnet, uplinkZone) : null;
 }

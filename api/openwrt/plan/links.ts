@@ -39,11 +39,24 @@ const tagged = (vlans: number[]): string[] => vlans.map((vlan) => `${vlan}:t`);
 
 /** Always SAE: a WPA2 handshake would let a listener guess the short pairing code offline. */
 function wdsSection(name: string, radio: UciSection, options: UciOptions): UciSection {
-  const common = { device: radio.name, ifname: name.replace('_', ''), mode: 'ap', wds: '1', network: 'lan', encryption: 'sae', disabled: '0' };
+  const common = {
+    device: radio.name,
+    ifname: name.replace('_', ''),
+    mode: 'ap',
+    wds: '1',
+    network: 'lan',
+    encryption: 'sae',
+    disabled: '0',
+  };
   return { config: 'wireless', name, type: 'wifi-iface', options: { ...common, ...options } };
 }
 
-export function parentSections(snapshot: Snapshot, link: LinkNetwork, pairing: PairingNetwork | null, vlans: number[]): UciSection[] {
+export function parentSections(
+  snapshot: Snapshot,
+  link: LinkNetwork,
+  pairing: PairingNetwork | null,
+  vlans: number[],
+): UciSection[] {
   if (!snapshot.supportsWpa3) return [];
   const key = link.passphrase || heldLinkPassphrase(snapshot.sections, link.ssid);
   const links = link.bands.flatMap((band) => {
@@ -69,6 +82,11 @@ export function uplinkOptions(snapshot: Snapshot, member: Member, link: LinkNetw
   const radio = radioFor(snapshot, member.uplinkBand);
   const key = link.passphrase || heldLinkPassphrase(snapshot.sections, link.ssid);
   if (!section || !radio || !key) return [];
-  const options: UciOptions = { device: radio.name, ssid: link.ssid, key, ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}) };
+  const options: UciOptions = {
+    device: radio.name,
+    ssid: link.ssid,
+    key,
+    ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}),
+  };
   return Object.entries(options).map(([option, value]) => ({ part: 'settings', section, option, value }));
 }

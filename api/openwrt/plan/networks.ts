@@ -28,7 +28,8 @@ export interface NetworksPlan {
 const ifnamePrefix = (network: WirelessNetwork): string => `lw${shortId(network.id, 6)}`;
 const sectionPrefix = (network: WirelessNetwork): string => `lw_wifi_${shortId(network.id)}_`;
 
-export const isSectionOf = (network: WirelessNetwork, wifi: UciSection): boolean => wifi.name.startsWith(sectionPrefix(network));
+export const isSectionOf = (network: WirelessNetwork, wifi: UciSection): boolean =>
+  wifi.name.startsWith(sectionPrefix(network));
 
 export const heldPassphrase = (held: UciSection[], network: WirelessNetwork): string =>
   text(wifiOf(held).find((wifi) => isSectionOf(network, wifi))?.options.key);
@@ -37,7 +38,11 @@ export const toEpochSeconds = (time: number): string => String(Math.ceil(time / 
 
 /** Leaves out a radio that the device has given up on, unless it already holds networks of ours. */
 export function usableRadios({ sections, radios }: Snapshot): (UciSection & { position: number })[] {
-  const inUse = new Set(wifiOf(sections).filter(isOwned).map((wifi) => wifi.options.device));
+  const inUse = new Set(
+    wifiOf(sections)
+      .filter(isOwned)
+      .map((wifi) => wifi.options.device),
+  );
   return radiosOf(sections)
     .map((radio, position) => ({ ...radio, position }))
     .filter(({ name }) => !radios[name]?.retry_setup_failed || inUse.has(name));
@@ -46,10 +51,17 @@ export function usableRadios({ sections, radios }: Snapshot): (UciSection & { po
 export function planNetworks(snapshot: Snapshot, config: SiteConfig, now: number): NetworksPlan {
   const held = snapshot.sections;
   const radios = usableRadios(snapshot);
-  const vlans = [...new Set(config.networks.map(carriedVlan))].filter((vlan) => vlan !== MAIN_VLAN).sort((one, other) => one - other);
+  const vlans = [...new Set(config.networks.map(carriedVlan))]
+    .filter((vlan) => vlan !== MAIN_VLAN)
+    .sort((one, other) => one - other);
   const vlanPlan = planVlans(held, vlans);
   const guests = planGuests(snapshot);
-  const plan: NetworksPlan = { sections: [...(vlanPlan?.sections ?? [])], conversion: vlanPlan?.conversion ?? [], vlans: vlanPlan ? vlans : [], skipped: [] };
+  const plan: NetworksPlan = {
+    sections: [...(vlanPlan?.sections ?? [])],
+    conversion: vlanPlan?.conversion ?? [],
+    vlans: vlanPlan ? vlans : [],
+    skipped: [],
+  };
 
   let hasGuests = false;
   for (const network of config.networks) {
@@ -82,7 +94,12 @@ export function planNetworks(snapshot: Snapshot, config: SiteConfig, now: number
         ...(network.guestUntil ? { [DEADLINE_OPTION]: toEpochSeconds(Date.parse(network.guestUntil)) } : {}),
         disabled: isOnAir(network, now) ? '0' : '1',
       };
-      plan.sections.push({ config: 'wireless', name: `${sectionPrefix(network)}${radio.position}`, type: 'wifi-iface', options });
+      plan.sections.push({
+        config: 'wireless',
+        name: `${sectionPrefix(network)}${radio.position}`,
+        type: 'wifi-iface',
+        options,
+      });
     }
   }
   if (hasGuests && guests) plan.sections.push(...guests);

@@ -39,19 +39,30 @@ function holds(options: UciOptions, option: string, value: UciValue): boolean {
   return Array.isArray(value) ? isSame([held ?? []].flat(), value) : held === value;
 }
 
-export function ownedOperations(held: UciSection[], wanted: UciSection[], partOf: (section: UciSection) => Part): Operation[] {
+export function ownedOperations(
+  held: UciSection[],
+  wanted: UciSection[],
+  partOf: (section: UciSection) => Part,
+): Operation[] {
   const heldByKey = new Map(held.filter(isOwned).map((section) => [sectionKey(section), section]));
   const wantedKeys = new Set(wanted.map(sectionKey));
   const deletions = [...heldByKey.values()]
     .filter((section) => !wantedKeys.has(sectionKey(section)))
-    .map((section): Operation => ({ part: partOf(section), config: section.config, name: section.name, action: 'delete' }));
+    .map((section): Operation => ({
+      part: partOf(section),
+      config: section.config,
+      name: section.name,
+      action: 'delete',
+    }));
 
   const edits = wanted.flatMap((section): Operation[] => {
     const { config, name, type, options } = section;
     const place = { part: partOf(section), config, name };
     const old = heldByKey.get(sectionKey(section));
     if (!old) return [{ ...place, action: 'add', type, set: options }];
-    const set = Object.fromEntries(Object.entries(options).filter(([option, value]) => !holds(old.options, option, value)));
+    const set = Object.fromEntries(
+      Object.entries(options).filter(([option, value]) => !holds(old.options, option, value)),
+    );
     const unset = Object.keys(old.options).filter((option) => !(option in options));
     return Object.keys(set).length + unset.length > 0 ? [{ ...place, action: 'edit', set, unset }] : [];
   });
@@ -97,7 +108,13 @@ export function afterOperations(held: UciSection[], operations: Operation[]): Uc
     const key = sectionKey(operation);
     const old = sections.get(key);
     if (operation.action === 'delete') sections.delete(key);
-    else if (operation.action === 'add') sections.set(key, { config: operation.config, name: operation.name, type: operation.type, options: operation.set });
+    else if (operation.action === 'add')
+      sections.set(key, {
+        config: operation.config,
+        name: operation.name,
+        type: operation.type,
+        options: operation.set,
+      });
     else if (old) {
       const kept = Object.entries(old.options).filter(([option]) => !operation.unset.includes(option));
       sections.set(key, { ...old, options: { ...Object.fromEntries(kept), ...operation.set } });
@@ -108,7 +125,8 @@ export function afterOperations(held: UciSection[], operations: Operation[]): Uc
 
 export function toCalls(operation: Operation): UbusCall[] {
   const { config, name: section } = operation;
-  if (operation.action === 'add') return [['uci', 'add', { config, type: operation.type, name: section, values: operation.set }]];
+  if (operation.action === 'add')
+    return [['uci', 'add', { config, type: operation.type, name: section, values: operation.set }]];
   if (operation.action === 'delete') return [['uci', 'delete', { config, section }]];
   const calls: UbusCall[] = [];
   if (Object.keys(operation.set).length > 0) calls.push(['uci', 'set', { config, section, values: operation.set }]);
@@ -117,10 +135,15 @@ export function toCalls(operation: Operation): UbusCall[] {
 }
 
 export const changedOptions = (operation: Operation): string[] =>
-  operation.action === 'edit' ? [...Object.keys(operation.set), ...operation.unset].filter((option) => !option.startsWith(WAS)) : [];
+  operation.action === 'edit'
+    ? [...Object.keys(operation.set), ...operation.unset].filter((option) => !option.startsWith(WAS))
+    : [];
 
 /** These configs reload the network, so a change to them must be seen working. */
-export const reloadsNetwork = ({ config }: Operation): boolean => ['wireless', 'network', 'dhcp', 'firewall'].includes(config);
+export const reloadsNetwork = ({ config }: Operation): boolean =>
+  ['wireless', 'network', 'dhcp', 'firewall'].includes(config);
 
 export const onlySwitchesOff = (operation: Operation): boolean =>
-  operation.action === 'edit' && changedOptions(operation).join() === 'disabled' && text(operation.set.disabled) === '1';
+  operation.action === 'edit' &&
+  changedOptions(operation).join() === 'disabled' &&
+  text(operation.set.disabled) === '1';

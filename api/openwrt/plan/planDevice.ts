@@ -5,9 +5,25 @@ import { isRosterSection, rosterSections, settingsSections } from '../siteRecord
 import type { Snapshot } from '../snapshot';
 import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
 import { isFactoryDefault, isForSetup, isSwitchedOn, radiosOf, UPLINK_SECTION, wifiOf } from '../wifi';
-import { LINK_PREFIX, linkSsid, PAIRING_SECTION, parentSections, uplinkOptions, type LinkNetwork, type PairingNetwork } from './links';
+import {
+  LINK_PREFIX,
+  linkSsid,
+  PAIRING_SECTION,
+  parentSections,
+  uplinkOptions,
+  type LinkNetwork,
+  type PairingNetwork,
+} from './links';
 import { planNetworks, type NetworksPlan } from './networks';
-import { borrowingOperations, changedOptions, ownedOperations, ownersValue, type Borrowed, type Operation, type Part } from './operations';
+import {
+  borrowingOperations,
+  changedOptions,
+  ownedOperations,
+  ownersValue,
+  type Borrowed,
+  type Operation,
+  type Part,
+} from './operations';
 
 export interface Wanted {
   settings: Settings;
@@ -34,7 +50,12 @@ function partOf({ config, name }: UciSection): Part {
   return name.startsWith(LINK_PREFIX) ? 'links' : 'settings';
 }
 
-export function planDevice(snapshot: Snapshot, wanted: Wanted, now: number, zoneRules?: Map<string, string>): DevicePlan {
+export function planDevice(
+  snapshot: Snapshot,
+  wanted: Wanted,
+  now: number,
+  zoneRules?: Map<string, string>,
+): DevicePlan {
   const { settings, roster, member, parts } = wanted;
   const held = snapshot.sections;
   const networks = planNetworks(snapshot, settings.config, now);
@@ -43,7 +64,10 @@ export function planDevice(snapshot: Snapshot, wanted: Wanted, now: number, zone
     passphrase: wanted.linkPassphrase,
     bands: [...new Set(roster.members.flatMap(({ uplinkBand }) => uplinkBand ?? []))],
   };
-  const onAir = [...networks.sections, ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : [])];
+  const onAir = [
+    ...networks.sections,
+    ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : []),
+  ];
   const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
   const hasDeadline = onAir.some(({ options }) => DEADLINE_OPTION in options);
 
@@ -67,7 +91,8 @@ export function planDevice(snapshot: Snapshot, wanted: Wanted, now: number, zone
   ].filter(({ part }) => parts.includes(part));
 
   // A parent applies an extender's VLAN list only when the extender reconnects.
-  const retagsUplink = (operation: Operation): boolean => operation.name === UPLINK_SECTION && changedOptions(operation).includes('network_vlan');
+  const retagsUplink = (operation: Operation): boolean =>
+    operation.name === UPLINK_SECTION && changedOptions(operation).includes('network_vlan');
   return {
     operations,
     skipped: networks.skipped,
@@ -86,12 +111,21 @@ export const planRemoval = ({ sections: held }: Snapshot): DevicePlan => ({
 
 function adminLogin({ settings, member }: Wanted): UciSection[] {
   if (member.family !== 'prepared' || settings.adminName === 'root') return [];
-  return [{ config: 'rpcd', name: 'lw_admin', type: 'login', options: { username: settings.adminName, password: '$p$root', read: ['*'], write: ['*'] } }];
+  return [
+    {
+      config: 'rpcd',
+      name: 'lw_admin',
+      type: 'login',
+      options: { username: settings.adminName, password: '$p$root', read: ['*'], write: ['*'] },
+    },
+  ];
 }
 
 function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[], country: string): Borrowed[] {
   return radiosOf(held).flatMap((radio): Borrowed[] => {
-    const countryOption: Borrowed[] = country ? [{ part: 'settings', section: radio, option: 'country', value: country }] : [];
+    const countryOption: Borrowed[] = country
+      ? [{ part: 'settings', section: radio, option: 'country', value: country }]
+      : [];
     const hosted = wifiOf(onAir).filter(({ options }) => options.device === radio.name);
     const carriesUplink = uplink.some(({ option, value }) => option === 'device' && value === radio.name);
     if (hosted.length === 0 && !carriesUplink) return countryOption;
@@ -99,7 +133,9 @@ function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[
     const part = carriesUplink || hosted.some((wifi) => partOf(wifi) === 'settings') ? 'settings' : 'links';
     // Switching a radio on must not put the owner's own dormant networks on air, least of all the factory's open one.
     const dormant = isTrue(ownersValue(radio, 'disabled'))
-      ? wifiOf(held).filter((wifi) => wifi.options.device === radio.name && !isOwned(wifi) && wifi.name !== UPLINK_SECTION)
+      ? wifiOf(held).filter(
+          (wifi) => wifi.options.device === radio.name && !isOwned(wifi) && wifi.name !== UPLINK_SECTION,
+        )
       : [];
     return [
       ...countryOption,
@@ -118,7 +154,12 @@ function replacedNetworks(held: UciSection[], { settings, member }: Wanted): Bor
 
 export const heldZone = (held: UciSection[]): string => text(ofType(held, 'system', 'system')[0]?.options.zonename);
 
-function systemOptions(held: UciSection[], { settings, member }: Wanted, hasDeadline: boolean, zoneRules?: Map<string, string>): Borrowed[] {
+function systemOptions(
+  held: UciSection[],
+  { settings, member }: Wanted,
+  hasDeadline: boolean,
+  zoneRules?: Map<string, string>,
+): Borrowed[] {
   const [section] = ofType(held, 'system', 'system');
   if (!section) return [];
   const { timeZone } = settings.config.details;
@@ -138,6 +179,8 @@ function closeSetup(held: UciSection[]): Operation[] {
     .filter((wifi) => isFactoryDefault(wifi) || (isForSetup(wifi) && isSwitchedOn(held, wifi)))
     .map((wifi): Operation => {
       const place = { part: 'setup', config: 'wireless', name: wifi.name } as const;
-      return isFactoryDefault(wifi) ? { ...place, action: 'delete' } : { ...place, action: 'edit', set: { disabled: '1' }, unset: [] };
+      return isFactoryDefault(wifi)
+        ? { ...place, action: 'delete' }
+        : { ...place, action: 'edit', set: { disabled: '1' }, unset: [] };
     });
 }

@@ -1,0 +1,101 @@
+// The SiteApi calls that bring devices into a site.
+import { readRecord } from '@/api/openwrt/siteRecord';
+import type { SiteApi } from '@/api/SiteApi';
+import type { AdoptionProgress } from '@/types/discovery';
+import { SiteError } from '@/types/errors';
+import { learnSecrets } from './catchUp';
+import type { Engine } from './Engine';
+import { identify } from './identity';
+import { followHost } from './Relocator';
+
+type AdoptingCall =
+  | 'discover'
+  | 'findByAddress'
+  | 'unlock'
+  | 'blink'
+  | 'adopt'
+  | 'addExtender'
+  | 'retryAdoption'
+  | 'joinExisting'
+  | 'closeSetupNetworks';
+
+export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
+  const { site, finder, adopter, pairer } = engine;
+
+  function progressOf(deviceId: string): AdoptionProgress {
+    const progress = adopter.progress.get(deviceId);
+    if (!progress) throw new SiteError('refused', 'The site was closed. Open it again to carry on.');
+    return progress;
+  }
+
+  function forgetFinished(): void {
+    for (const [deviceId, { state }] of adopter.progress) if (state === 'done') adopter.progress.delete(deviceId);
+  }
+
+  function requireAdmin(): void {
+    if (site.data.password === '') throw new SiteError('signIn', 'Set the site’s admin password first.');
+  }
+
+  /** A second tap on Adopt carries on with the same member. */
+  function enrol(foundId: string): string {
+    const member = site.data.roster.members.find(({ pin }) => pin === foundId);
+    if (member) return member.id;
+    const { address, pin, opened } = finder.candidate(foundId);
+    const { name, access } = finder.describe(foundId);
+    if (!opened || access !== 'new')
+      throw new SiteError(
+        'refused',
+        'That device needs its password, or belongs to another site. Tap it in the list first.',
+      );
+    const id = site.ports.crypto.uuid();
+    adopter.enrol({ ...identify(opened.snapshot), id, name, edits: 0, address, pin }, opened.password, opened.snapshot);
+    return id;
+  }
+
+  async function adoptOne(deviceId: string): Promise<AdoptionProgress> {
+    const pairing = site.data.pairings.find((one) => one.deviceId === deviceId);
+    await (pairing ? pairer.pair(pairing) : adopter.adoptAll([site.member(deviceId).id]));
+    await engine.afterAdoption();
+    return progressOf(deviceId);
+  }
+
+  return {
+    discover: finder.discover,
+    findByAddress: finder.findByAddress,
+    unlock: finder.unlock,
+    blink: finder.blink,
+    retryAdoption: adoptOne,
+    closeSetupNetworks: () => engine.upkeep.closeSetupNetworks(),
+
+    async adopt(foundIds) {
+      requireAdmin();
+      forgetFinished();
+      const deviceIds = [...new Set(foundIds)].map(enrol);
+      await adopter.adoptAll(deviceIds);
+      await engine.afterAdoption();
+      return deviceIds.map(progressOf);
+    },
+
+    async addExtender(code) {
+      requireAdmin();
+      forgetFinished();
+      return adoptOne(pairer.add(code));
+    },
+
+    async joinExisting(foundId) {
+      const candidate = finder.candidate(foundId);
+      const record = candidate.opened && readRecord(candidate.opened.snapshot.sections, site.id);
+      if (!candidate.opened || !record)
+        throw new SiteError(
+          'refused',
+          'That device does not belong to a Lanward site. Choose another, or set up a new network.',
+        );
+      if (site.data.roster.members.length > 0)
+        throw new SiteError('refused', 'This site already has devices. Open the other site from the site list.');
+      site.update({ ...record, password: candidate.opened.password, journal: null });
+      learnSecrets(site, candidate.opened.snapshot.sections);
+      followHost(site, candidate);
+      await site.saved();
+    },
+  };
+}

@@ -1,0 +1,121 @@
+// The SiteApi calls that read or act on single devices. A switch stack has a driver of its own.
+import { createDumps } from '@/api/dumps';
+import { readDetail, type CpuTicks } from '@/api/openwrt/detail';
+import { readDumpParts } from '@/api/openwrt/dumpParts';
+import { blinkLights } from '@/api/openwrt/locate';
+import { isRouter } from '@/api/openwrt/plan/guests';
+import { succeeded } from '@/api/openwrt/ubus';
+import { readAppUsage } from '@/api/openwrt/usage';
+import type { SiteApi } from '@/api/SiteApi';
+import { without } from '@/domain/roster';
+import { SiteError } from '@/types/errors';
+import type { Site } from '@/types/site';
+import type { Engine } from './Engine';
+import { clearDevice } from './removeDevice';
+import { carriesPhone } from './views';
+
+type DeviceCall =
+  | 'getDeviceDetail'
+  | 'getAppUsage'
+  | 'requestDump'
+  | 'getDump'
+  | 'carriesPhone'
+  | 'reboot'
+  | 'locate'
+  | 'removeDevice'
+  | 'forgetDevice';
+
+export const isStack = ({ stacks }: Engine, deviceId: string): boolean =>
+  stacks.getDevices().some(({ id }) => id === deviceId);
+
+export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, DeviceCall> {
+  const { site, stacks, monitor } = engine;
+  const cpuTicks = new Map<string, CpuTicks | undefined>();
+
+  function secrets(): string[] {
+    const { password, link, settings, journal, notes, pairings } = site.data;
+    const networks = [settings, journal?.before, journal?.after].flatMap((version) => version?.config.networks ?? []);
+    return [
+      password,
+      ...[link, ...networks].map(({ passphrase }) => passphrase),
+      ...Object.values(notes).flatMap(({ otherPasswords }) => otherPasswords.map((other) => other.password)),
+      ...pairings.map(({ pairingCode }) => pairingCode),
+      ...stacks.secrets(),
+    ].filter(Boolean);
+  }
+
+  const dumps = createDumps({
+    ports: site.ports,
+    site: getSite,
+    onChange: () => site.changed(),
+    secrets,
+    collect: async (deviceId, signal) =>
+      isStack(engine, deviceId)
+        ? stacks.collectDump(deviceId, signal)
+        : { name: site.member(deviceId).name, ...(await readDumpParts(site.connection(deviceId).ask)) },
+  });
+  site.signal.addEventListener('abort', dumps.close);
+
+  async function forgetDevice(deviceId: string): Promise<void> {
+    if (isStack(engine, deviceId)) return stacks.forget(deviceId);
+    engine.pairer.drop(deviceId);
+    if (site.find(deviceId)) site.update({ roster: without(site.data.roster, [deviceId]) });
+    await site.saved();
+    void engine.tend();
+  }
+
+  return {
+    requestDump: dumps.requestDump,
+    getDump: dumps.getDump,
+    forgetDevice,
+    carriesPhone: (deviceId) => carriesPhone(site, deviceId),
+
+    async getDeviceDetail(deviceId) {
+      if (isStack(engine, deviceId)) return stacks.getDeviceDetail(deviceId);
+      const connection = site.connection(site.member(deviceId).id);
+      const snapshot = site.seen.get(deviceId) ?? (await connection.poll()).snapshot;
+      const { detail, ticks } = await readDetail(connection.ask, snapshot, secrets(), cpuTicks.get(deviceId));
+      cpuTicks.set(deviceId, ticks);
+      return detail;
+    },
+
+    async getAppUsage(window) {
+      const members = monitor.idsWhere(({ presence }) => !presence.offline).map((id) => site.member(id));
+      const sources = members
+        .filter(({ family, type }) => family === 'prepared' && type !== 'switch')
+        .map(async ({ id, name }) => {
+          const connection = site.connection(id);
+          const snapshot = site.seen.get(id) ?? (await connection.poll().catch(() => null))?.snapshot;
+          return { name, isRouter: isRouter(snapshot?.sections ?? []), read: connection.ask };
+        });
+      return readAppUsage(await Promise.all(sources), window, site.id, site.now());
+    },
+
+    async reboot(deviceId) {
+      if (isStack(engine, deviceId)) return stacks.reboot(deviceId);
+      const connection = site.connection(site.member(deviceId).id);
+      await site.inTurn(deviceId, async () => {
+        const session = await connection.signIn();
+        // A restart now would make an unconfirmed change permanent.
+        if (session.handedOver)
+          throw new SiteError('busy', 'It is in the middle of a change. Try again in a few minutes.');
+        // It often goes down before it can answer.
+        const [reply] = await connection.send(session, [['system', 'reboot']], 3000).catch(() => []);
+        if (reply && !succeeded(reply))
+          throw new SiteError('refused', 'It refused to restart. Unplug it for ten seconds instead.');
+      });
+    },
+
+    async locate(deviceId) {
+      if (isStack(engine, deviceId))
+        throw new SiteError('unsupported', 'Lanward cannot blink a switch stack. Look for its serial number instead.');
+      const { family } = site.member(deviceId);
+      await site.inTurn(deviceId, () => blinkLights(site.connection(deviceId), family === 'prepared'));
+    },
+
+    async removeDevice(deviceId, leavePassword) {
+      if (site.find(deviceId)) await clearDevice(site, deviceId, leavePassword);
+      await forgetDevice(deviceId);
+    },
+  };
+}

@@ -1,0 +1,53 @@
+// Takes the site's settings and secrets off a device, and leaves it ready to be adopted again.
+import { runProgram } from '@/api/openwrt/locate';
+import { setRootPassword } from '@/api/openwrt/password';
+import { planRemoval } from '@/api/openwrt/plan/planDevice';
+import { expiryJobCalls } from '@/api/openwrt/stage';
+import { validated } from '@/domain/editConfig';
+import { SiteError } from '@/types/errors';
+import { adminPasswordSchema } from '@/types/site';
+import { listInWords } from '@/utils/text';
+import { achieve, goalFor } from './goals';
+import type { LocalSite } from './LocalSite';
+import { alsoTrying } from './passwords';
+
+export async function clearDevice(site: LocalSite, deviceId: string, leavePassword: string | undefined): Promise<void> {
+  const { family, type } = site.member(deviceId);
+  const others = site.adopted().filter(({ id }) => id !== deviceId);
+  const stranded =
+    type === 'ap' && !others.some((other) => other.type === 'ap')
+      ? others.filter((other) => other.type === 'extender')
+      : [];
+  if (stranded.length > 0)
+    throw new SiteError(
+      'refused',
+      `Remove ${listInWords(stranded.map(({ name }) => name))} first: extenders connect through this access point.`,
+    );
+
+  const password = family === 'stock' ? validated(adminPasswordSchema, leavePassword ?? '', 'password') : '';
+  if (password === site.data.password)
+    throw new SiteError('field', 'Choose a password other than the site’s admin password.', 'password');
+  site.note(deviceId, { otherPasswords: alsoTrying(site.notes(deviceId), password), needsSitePassword: false });
+  await site.saved();
+
+  const connection = site.connection(deviceId);
+  const reading = await connection.open();
+  if (family === 'stock')
+    await achieve(
+      site,
+      deviceId,
+      { ...goalFor(site, deviceId, site.ports.crypto.uuid(), { parts: [] }), plan: planRemoval },
+      reading,
+    );
+  await site.inTurn(deviceId, async () => {
+    const jobRemoval = expiryJobCalls(reading.snapshot, false);
+    if (jobRemoval.length > 0) await connection.ask(jobRemoval);
+    // A prepared device clears itself, since an extender, or the phone's own access point, cannot be reached afterwards.
+    if (family === 'stock') await setRootPassword(connection, password);
+    else if (!(await runProgram(connection.ask, 'release')))
+      throw new SiteError(
+        'refused',
+        'It could not clear itself. Try again, or reset it with its button and choose Forget.',
+      );
+  });
+}
