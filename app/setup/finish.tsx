@@ -14,7 +14,6 @@ import { StepHeader } from '@/components/setup/StepHeader';
 import { beginAdoption, useAdoptionRun } from '@/store/adoptionRun';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
 import { showToast } from '@/store/toast';
-import { countOf } from '@/utils/text';
 
 export default function FinishSetup(): ReactElement {
   const inWizard = useLocalSearchParams<{ wizard?: string }>().wizard !== undefined;
@@ -25,8 +24,8 @@ export default function FinishSetup(): ReactElement {
   const [skipFailed, setSkipFailed] = useState(false);
 
   const running = run?.running || adoptions.some(({ state }) => state === 'running');
-  const online = adoptions.filter(({ state }) => state === 'done').length;
-  const stuck = !running && !skipFailed && (Boolean(run?.error) || online < adoptions.length);
+  const failed = adoptions.filter(({ state }) => state === 'failed').length;
+  const stuck = !running && !skipFailed && (Boolean(run?.error) || failed > 0);
   const finished = !running && !stuck && !openSetup;
   const leave = inWizard ? goToSite : goBack;
   const focused = useIsFocused();
@@ -45,16 +44,15 @@ export default function FinishSetup(): ReactElement {
   ) : (
     <PageIntro title="Setting up" message="Keep Lanward open and stay close by. This can take two minutes." />
   );
-  const skipLabel = online > 0 ? `Continue with ${countOf(online, 'device')}` : 'Finish later';
+  const someWork = openSetup !== null || failed < adoptions.length;
+  const skipLabel = someWork ? `Continue without ${failed === 1 ? 'it' : 'them'}` : 'Finish later';
 
   return (
     <Screen
       white
       scroll={false}
       header={header}
-      footer={
-        stuck && <Button kind="secondary" label={skipLabel} onPress={online > 0 ? () => setSkipFailed(true) : leave} />
-      }
+      footer={stuck && <Button kind="secondary" label={skipLabel} onPress={() => setSkipFailed(true)} />}
     >
       <ScreenList
         data={adoptions}

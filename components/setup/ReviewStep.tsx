@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useTask } from '@/components/useTask';
-import { SECURITY_NAMES } from '@/domain/networks';
+import { NEW_NETWORK, SECURITY_NAMES } from '@/domain/networks';
 import { countryName, zoneName } from '@/domain/places';
 import { isUnused, selectionFault } from '@/domain/setupChoices';
 import { countOf, listInWords } from '@/utils/text';
@@ -63,7 +63,7 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
           divider
           icon={Wifi}
           title={network.ssid}
-          caption={`Wi-Fi with a password (${SECURITY_NAMES[network.security]})`}
+          caption={`Wi-Fi with a password (${SECURITY_NAMES[NEW_NETWORK.security]})`}
           onPress={() => goTo('network')}
         />
       </Card>
