@@ -6,11 +6,14 @@ import { type Preview, startPreview } from '@/preview/server';
 import type { SimulatedPhone } from '@/preview/SimulatedPhone';
 import { readWebApp } from '@/preview/webBuild';
 import { stepClocks } from './clocks';
+import { seedSite, type SiteSeed } from './seedSite';
 
 interface LaunchOptions {
   /** Default `smallShop`. */
   scenario?(options: LabOptions): Lab;
-  /** Arranges the world before the page opens. */
+  /** Starts with the shop adopted and on “Shop-WiFi”. */
+  site?: true | SiteSeed;
+  /** Arranges the world after any site is set up, and before the page opens. */
   before?(world: { lab: Lab; phone: SimulatedPhone }): unknown;
   path?: string;
   /** Adds the simulator bar, which tests otherwise do without. */
@@ -28,11 +31,12 @@ export const test = base.extend<{ launch(options?: LaunchOptions): Promise<Launc
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
 
-    await provide(async ({ scenario = smallShop, before, path = '/', withBar = false } = {}) => {
+    await provide(async ({ scenario = smallShop, site, before, path = '/', withBar = false } = {}) => {
       const clock = createRealTimeClock();
       const lab = scenario({ clock });
       const preview = await startPreview({ port: 0, files, withBar, createWorld: () => labWorld(lab) });
       previews.push(preview);
+      if (site) await seedSite(page, preview, lab, clock, site === true ? {} : site);
       await before?.({ lab, phone: preview.phone });
       await page.clock.install({ time: clock.now() });
       await page.goto(new URL(path, preview.url).href);
