@@ -7,6 +7,12 @@ import { createNodeTransport, endpointOf, type Route } from './nodeTransport';
 const NO_SESSION = '0'.repeat(32);
 const RETRY_MS = 2 * SECOND;
 
+export interface NamedDevice {
+  origin: string;
+  /** An extender has a password from the start, so it cannot be asked for this. Empty for other devices. */
+  extenderSerial: string;
+}
+
 type Sections = Record<string, Record<string, string> | undefined>;
 
 /** Rejects while the device does not answer. */
@@ -32,21 +38,23 @@ async function readRecord(transport: Transport, origin: string, signal: AbortSig
   return { v: '1', id, sn: serial, type, model, ...(site?.id && { site: site.id }) };
 }
 
-export function createAnnouncer(origins: string[], route: Route): MdnsBrowser & { close(): void } {
+export function createAnnouncer(devices: NamedDevice[], route: Route): MdnsBrowser & { close(): void } {
   const transport = createNodeTransport({ route });
   return {
     browse(onService) {
       const browsing = new AbortController();
       const { signal } = browsing;
-      function announce(origin: string): void {
+      function announce(device: NamedDevice): void {
+        const { origin, extenderSerial: sn } = device;
+        const given: Record<string, string> = sn ? { v: '1', type: 'extender', sn } : {};
         if (signal.aborted) return;
         const { host, port } = endpointOf(origin);
         readRecord(transport, origin, signal).then(
-          (txt) => signal.aborted || onService({ addresses: [host], port, txt }),
-          () => setTimeout(announce, RETRY_MS, origin).unref(),
+          (txt) => signal.aborted || onService({ addresses: [host], port, txt: { ...given, ...txt } }),
+          () => setTimeout(announce, RETRY_MS, device).unref(),
         );
       }
-      origins.forEach(announce);
+      devices.forEach(announce);
       return () => browsing.abort();
     },
     close: transport.close,

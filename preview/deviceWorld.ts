@@ -3,15 +3,16 @@ import { networkInterfaces } from 'node:os';
 import type { LinkState } from '@/api/ports';
 import { cameraSection, phoneSection } from './bar/phoneRows';
 import { endpointOf } from './nodeTransport';
-import { createAnnouncer } from './announcer';
+import { createAnnouncer, type NamedDevice } from './announcer';
 import type { World } from './World';
 
-/** Takes an address with or without `https://`, and ignores a path such as `/ubus`. */
-export function parseDeviceUrl(text: string): string {
+/** Takes an address with or without `https://`, and ignores a path such as `/ubus`. `#SERIAL` marks an extender. */
+export function parseDeviceUrl(text: string): NamedDevice {
   const written = text.includes('://') ? text : `https://${text}`;
   if (!URL.canParse(written) || new URL(written).protocol !== 'https:')
     throw new Error(`--device takes an HTTPS address, such as https://192.168.1.1, and not “${text}”.`);
-  return new URL(written).origin;
+  const { origin, hash } = new URL(written);
+  return { origin, extenderSerial: hash.slice(1).toUpperCase() };
 }
 
 /** This computer's address beside the device, so that the app can tell whether a change cuts it off. */
@@ -23,11 +24,12 @@ function addressNear(host: string): NonNullable<LinkState['wifi']> {
   return { address: own?.address ?? `${subnet}254`, prefix: 24 };
 }
 
-export function deviceWorld(origins: string[]): World {
+export function deviceWorld(devices: NamedDevice[]): World {
+  const origins = devices.map(({ origin }) => origin);
   const network: { permission: 'granted' | 'denied' } = { permission: 'granted' };
   const route = (url: string): string | null =>
     network.permission === 'granted' && origins.includes(new URL(url).origin) ? url : null;
-  const announcer = createAnnouncer(origins, route);
+  const announcer = createAnnouncer(devices, route);
   const { host } = endpointOf(origins[0] ?? '');
   return {
     route,

@@ -81,11 +81,11 @@ it('reaches the lab by its pretend addresses, and not a real server outside it',
 });
 
 describe('with --device', () => {
-  async function startWith(name: string) {
+  async function startWith(name: string, suffix = '') {
     const served = lab.serve();
-    const url = async (device: string) => parseDeviceUrl((await served.route(lab.device(device).url))!);
+    const url = async (device: string) => (await served.route(lab.device(device).url))!;
     const [named, other] = [await url(name), await url('switch')];
-    await start(() => deviceWorld([named]));
+    await start(() => deviceWorld([parseDeviceUrl(named + suffix)]));
     const app = await connect();
     await app.ask('browse', 1);
     const { service } = (await app.next()).data;
@@ -109,9 +109,15 @@ describe('with --device', () => {
     await close();
   });
 
+  it('announces the serial that follows an extender’s address', async () => {
+    const { service, close } = await startWith('office', '#foc1234x9ab');
+    expect(service.txt).toEqual({ v: '1', type: 'extender', sn: 'FOC1234X9AB' });
+    await close();
+  });
+
   it('takes an address as people type it, but only HTTPS', () => {
     for (const typed of ['192.168.1.1', 'HTTPS://192.168.1.1:443/ubus'])
-      expect(parseDeviceUrl(typed)).toBe('https://192.168.1.1');
+      expect(parseDeviceUrl(typed).origin).toBe('https://192.168.1.1');
     for (const typed of ['http://192.168.1.1', '', 'a b']) expect(() => parseDeviceUrl(typed)).toThrow('HTTPS address');
   });
 });
