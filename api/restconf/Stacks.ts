@@ -20,7 +20,7 @@ export interface StacksHost {
   ports: Ports;
   siteId: string;
   onChange: () => void;
-  raise: (alert: Pick<SiteAlert, 'severity' | 'message' | 'detail'> & { deviceId: string }) => void;
+  raise: (alert: Pick<SiteAlert, 'severity' | 'message' | 'detail' | 'deviceId'>) => void;
 }
 
 const PROBLEMS = {
