@@ -7,16 +7,19 @@ export type PushOutcome = 'running' | 'done' | 'clientsMissing' | 'pending' | 'u
 export const devicesIn = (report: PushReport, ...states: DevicePush['state'][]): DevicePush[] =>
   report.devices.filter((device) => states.includes(device.state));
 
+/** Once a push has ended, a device that still listens for radar holds the change but is not on air with it yet. */
+const AWAITED = ['pending', 'radar'] as const;
+
 /** The site has taken the change, even if some devices are still to follow. */
 export const wasKept = (report: PushReport): boolean =>
-  !report.running && (report.devices.length === 0 || devicesIn(report, 'ok', 'pending').length > 0);
+  !report.running && (report.devices.length === 0 || devicesIn(report, 'ok', ...AWAITED).length > 0);
 
 export function outcomeOf(report: PushReport): PushOutcome {
   if (report.running) return 'running';
   const failed = devicesIn(report, 'failed').length;
-  if (failed + devicesIn(report, 'ok', 'pending').length < report.devices.length) return 'unverified';
+  if (failed + devicesIn(report, 'ok', ...AWAITED).length < report.devices.length) return 'unverified';
   if (failed > 0) return wasKept(report) ? 'partial' : 'failed';
-  if (devicesIn(report, 'pending').length > 0) return 'pending';
+  if (devicesIn(report, ...AWAITED).length > 0) return 'pending';
   return report.missingClients.length > 0 ? 'clientsMissing' : 'done';
 }
 
@@ -30,7 +33,7 @@ export function describeOutcome(report: PushReport): { title: string; summary: s
     case 'clientsMissing':
       return { title: 'Change applied', summary: working > 0 ? `The change is working on ${all}.` : 'Saved.' };
     case 'pending':
-      return { title: 'Change saved', summary: 'Each device takes the change when it next checks in.' };
+      return { title: 'Change saved', summary: 'It is not working on every device yet. Lanward keeps checking.' };
     case 'unverified':
       return {
         title: 'Not confirmed yet',

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { endOfLimit, newGuestNetwork } from '@/domain/guestAccess';
-import { isOnAir } from '@/domain/networks';
+import { isOnAir, lacksPassphrase } from '@/domain/networks';
 import { suggestPassphrase } from '@/domain/suggestPassphrase';
 import { ports } from '@/platform/ports';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
@@ -40,7 +40,11 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
   const { control } = form;
   const { isDirty, errors } = form.formState;
   const { field: security } = useController({ control, name: 'security' });
-  const { propose, busy } = useFormChange(form, onClose);
+  const { propose, busy, refusal } = useFormChange(
+    form,
+    onClose,
+    guest ? ['guestUntil'] : ['guestUntil', 'ssid', 'passphrase'],
+  );
 
   const save = form.handleSubmit(({ ssid, security, passphrase }) => {
     const until = limit instanceof Date ? limit.toISOString() : endOfLimit(limit, ports.clock.now(), timeZone);
@@ -65,10 +69,10 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={<Button large label="Save" disabled={disabled} onPress={save} />}
     >
-      <Notice tone="danger" message={errors.root?.message} />
-      {guest && errors.passphrase && (
-        <Notice tone="danger" message="Enter the guest network’s password first: open it on the Network tab." />
-      )}
+      <Notice
+        tone="danger"
+        message={guest && lacksPassphrase(guest) ? 'Enter its password first: open it on the Network tab.' : refusal}
+      />
       <TimeLimitField value={limit} onChange={changeLimit} timeZone={timeZone} error={errors.guestUntil?.message} />
       {!guest && (
         <>

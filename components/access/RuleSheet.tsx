@@ -20,9 +20,9 @@ const ACTIONS = [
 export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => void }): ReactElement {
   const form = useForm({ defaultValues: rule, resolver: zodResolver(ruleDraftSchema), mode: 'onTouched' });
   const { control } = form;
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   const { field: action } = useController({ control, name: 'action' });
-  const { propose, busy } = useFormChange(form, onClose);
+  const { propose, busy, refusal } = useFormChange(form, onClose);
   const disabled = useEditsDisabled();
   const save = form.handleSubmit((draft) => propose({ kind: 'setRule', rule: draft }));
   return (
@@ -33,7 +33,7 @@ export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => v
       onClose={onClose}
       footer={<Button large label="Save" disabled={disabled} onPress={save} />}
     >
-      <Notice tone="danger" message={errors.root?.message} />
+      <Notice tone="danger" message={refusal} />
       {rule.mac ? (
         <Fact label="MAC address" value={rule.mac} />
       ) : (

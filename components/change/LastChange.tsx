@@ -14,7 +14,7 @@ import { OUTCOME_TONES } from './reportPanel';
 export function UnsettledChange(): ReactElement | null {
   const report = useOpenSite((open) => open.push);
   const outcome = report && outcomeOf(report);
-  if (!report || (outcome !== 'running' && outcome !== 'unverified')) return null;
+  if (!report || (outcome !== 'running' && outcome !== 'unverified' && outcome !== 'pending')) return null;
   const { title, summary } = describeOutcome(report);
   const actions = [{ label: 'Show progress', onPress: showReport }];
   return <Notice tone={OUTCOME_TONES[outcome]} title={title} message={summary} actions={actions} />;

@@ -34,11 +34,17 @@ export function NetworkForm({ network }: { network?: WirelessNetwork }): ReactEl
     mode: 'onChange',
   });
   const { control } = form;
-  const { isValid, isDirty, errors } = form.formState;
+  const { isValid, isDirty } = form.formState;
   const secured = useWatch({ control, name: 'security' }) !== 'open';
   const editsDisabled = useEditsDisabled();
   const guard = useDiscardGuard(isDirty);
-  const { propose, busy } = useFormChange(form, guard.leave);
+  const { propose, busy, refusal } = useFormChange(form, guard.leave, [
+    'ssid',
+    'passphrase',
+    'security',
+    'bands',
+    'vlan',
+  ]);
   useInterruptedDraft(form, network?.id);
 
   const save = form.handleSubmit(async (typed) => {
@@ -60,7 +66,7 @@ export function NetworkForm({ network }: { network?: WirelessNetwork }): ReactEl
 
   return (
     <Screen header={header}>
-      <Notice tone="danger" message={errors.root?.message} />
+      <Notice tone="danger" message={refusal} />
       {network && lacksPassphrase(network) && (
         <Notice
           tone="warning"

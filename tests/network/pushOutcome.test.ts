@@ -14,6 +14,7 @@ test.each([
   [[], 'done', true],
   [['ok', 'ok'], 'done', true],
   [['ok', 'pending'], 'pending', true],
+  [['radar'], 'pending', true],
   [['ok', 'failed'], 'partial', true],
   [['ok', 'failed', 'unverified'], 'unverified', true],
   [['unverified'], 'unverified', false],
