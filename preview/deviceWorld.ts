@@ -1,18 +1,23 @@
 // Real devices in the lab's place. Only the addresses that were named ever open a socket.
 import { networkInterfaces } from 'node:os';
 import type { LinkState } from '@/api/ports';
+import { isLocalAddress } from '@/domain/address';
 import { cameraSection, phoneSection } from './bar/phoneRows';
 import { endpointOf } from './nodeTransport';
 import { createAnnouncer, type NamedDevice } from './announcer';
 import type { World } from './World';
+
+const originOf = (url: string): string => new URL(url).origin.replace(/\/\/localhost(?=:|$)/, '//127.0.0.1');
+
+/** Local mode takes only private IP addresses. Any other can only be a dashboard. */
+export const isDiscoverable = ({ origin }: NamedDevice): boolean => isLocalAddress(new URL(origin).host);
 
 /** Takes an address with or without `https://`, and ignores a path such as `/ubus`. `#SERIAL` marks an extender. */
 export function parseDeviceUrl(text: string): NamedDevice {
   const written = text.includes('://') ? text : `https://${text}`;
   if (!URL.canParse(written) || new URL(written).protocol !== 'https:')
     throw new Error(`--device takes an HTTPS address, such as https://192.168.1.1, and not “${text}”.`);
-  const { origin, hash } = new URL(written);
-  return { origin, extenderSerial: hash.slice(1).toUpperCase() };
+  return { origin: originOf(written), extenderSerial: new URL(written).hash.slice(1).toUpperCase() };
 }
 
 /** This computer's address beside the device, so that the app can tell whether a change cuts it off. */
@@ -28,8 +33,8 @@ export function deviceWorld(devices: NamedDevice[]): World {
   const origins = devices.map(({ origin }) => origin);
   const network: { permission: 'granted' | 'denied' } = { permission: 'granted' };
   const route = (url: string): string | null =>
-    network.permission === 'granted' && origins.includes(new URL(url).origin) ? url : null;
-  const announcer = createAnnouncer(devices, route);
+    network.permission === 'granted' && origins.includes(originOf(url)) ? url : null;
+  const announcer = createAnnouncer(devices.filter(isDiscoverable), route);
   const { host } = endpointOf(origins[0] ?? '');
   return {
     route,

@@ -1,8 +1,9 @@
 // npm start [-- --port N] [--device URL]…
 import { parseArgs } from 'node:util';
 import { createRealTimeClock, smallShop } from '@/lab';
+import { addDashboard, DASHBOARD_LOGIN } from '@/lab/dashboard';
 import { addSwitchStack } from '@/lab/restconf/stack';
-import { deviceWorld, parseDeviceUrl } from './deviceWorld';
+import { deviceWorld, isDiscoverable, parseDeviceUrl } from './deviceWorld';
 import { labWorld } from './labWorld';
 import { startPreview } from './server';
 import { buildWebApp, readWebApp } from './webBuild';
@@ -14,6 +15,10 @@ function demoShop(): World {
   const lab = smallShop({ clock: createRealTimeClock(), roundTripMs: 20 });
   const { host, login } = addSwitchStack(lab);
   return labWorld(lab, {
+    [addDashboard(lab).host.name]: [
+      'An OpenWISP dashboard: Connect to a dashboard',
+      `User ${DASHBOARD_LOGIN.username}, password ${DASHBOARD_LOGIN.password}`,
+    ],
     [host.name]: [
       'Three Cisco switches: Devices, Add switch stack',
       `User ${login.username}, password ${login.password}`,
@@ -28,6 +33,8 @@ async function main(): Promise<void> {
   if (values.port !== undefined && !(/^\d+$/.test(values.port) && Number(values.port) <= 65535))
     throw new Error('--port takes a number from 0 to 65535.');
   const devices = values.device?.map(parseDeviceUrl);
+  for (const { origin } of devices?.filter((device) => !isDiscoverable(device)) ?? [])
+    console.log(`${origin} is reached only as a dashboard. To discover a device, give its private IP address.`);
 
   buildWebApp();
   const options = { files: readWebApp(), withBar: true, createWorld: devices ? () => deviceWorld(devices) : demoShop };

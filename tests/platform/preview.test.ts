@@ -118,6 +118,7 @@ describe('with --device', () => {
   it('takes an address as people type it, but only HTTPS', () => {
     for (const typed of ['192.168.1.1', 'HTTPS://192.168.1.1:443/ubus'])
       expect(parseDeviceUrl(typed).origin).toBe('https://192.168.1.1');
+    expect(parseDeviceUrl('localhost:8443').origin).toBe('https://127.0.0.1:8443');
     for (const typed of ['http://192.168.1.1', '', 'a b']) expect(() => parseDeviceUrl(typed)).toThrow('HTTPS address');
   });
 });
