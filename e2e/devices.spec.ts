@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
 import { SHOP_ADMIN } from '@/mocks/labSite';
 import { expect, expectAccessible, test } from './support';
+import { heading, tap } from './support/byName';
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const ROUTER_ONLY = { site: { devices: ['router'] }, path: '/devices' };
 
 test('acceptance 3: with local network access denied, Discover explains and starts no scan', async ({

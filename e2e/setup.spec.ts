@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 import { providerShop } from '@/lab';
 import { SHOP_ADMIN, SHOP_WIFI } from '@/mocks/labSite';
 import { expect, expectAccessible, type Launched, test } from './support';
-
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+import { heading, tap } from './support/byName';
 
 /** From the list of found devices to the review, calling `onStep` on each step before it is left. */
 async function fillIn(page: Page, onStep = async () => {}) {
