@@ -20,9 +20,9 @@ export default function SiteDetailsPage(): ReactElement {
     defaultValues: saved,
     mode: 'onChange',
   });
-  const { isDirty, isValid, errors } = form.formState;
+  const { isDirty, isValid } = form.formState;
   const guard = useDiscardGuard(isDirty);
-  const { propose, busy } = useFormChange(form, guard.leave);
+  const { propose, busy, refusal } = useFormChange(form, guard.leave);
   const save = form.handleSubmit((details) => propose({ kind: 'setDetails', details }));
 
   return (
@@ -34,7 +34,7 @@ export default function SiteDetailsPage(): ReactElement {
         </>
       }
     >
-      <Notice tone="danger" message={errors.root?.message} />
+      <Notice tone="danger" message={refusal} />
       <Card>
         <SiteDetailsFields form={form} />
       </Card>

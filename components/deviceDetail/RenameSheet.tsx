@@ -12,8 +12,8 @@ const formSchema = z.object({ name: deviceNameSchema });
 
 export function RenameSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactElement {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: device.name }, mode: 'onChange' });
-  const { isDirty, isValid, errors } = form.formState;
-  const { propose, busy } = useFormChange(form, onClose);
+  const { isDirty, isValid } = form.formState;
+  const { propose, busy, refusal } = useFormChange(form, onClose);
   const save = form.handleSubmit(({ name }) => propose({ kind: 'renameDevice', deviceId: device.id, name }));
   return (
     <FormSheet
@@ -28,7 +28,7 @@ export function RenameSheet({ device, onClose }: { device: Device; onClose: () =
         name="name"
         label="Device name"
         hint="Say where it is, such as Front counter."
-        error={errors.root?.message}
+        error={refusal}
         autoFocus
         selectTextOnFocus
         autoCapitalize="sentences"
