@@ -20,7 +20,7 @@ function settled(device: SentDevice, row: DeviceRow | undefined, now: number): S
   if (!row || !isInService(row)) return { ...device, state: 'failed', reason: REMOVED };
   if (device.queued && row.config?.status === 'applied') return { ...device, state: 'ok', reason: null };
   if (device.queued && row.config?.status === 'error') return { ...device, state: 'failed', reason: ROLLED_BACK };
-  return { ...device, reason: now - device.sentAt >= OVERDUE_MS ? OVERDUE : WAITING };
+  return { ...device, state: 'pending', reason: now - device.sentAt >= OVERDUE_MS ? OVERDUE : WAITING };
 }
 
 /**
@@ -29,15 +29,17 @@ function settled(device: SentDevice, row: DeviceRow | undefined, now: number): S
  */
 export function settlePush(state: SiteState, rows: DeviceRow[]): void {
   const { push } = state.data;
-  if (!push?.devices.some((device) => device.state === 'pending')) return;
+  if (!push) return;
+  const now = state.ports.clock.now();
   const byId = new Map(rows.map((row) => [row.id, row]));
   const isMarked = ({ deviceId }: SentDevice): boolean => byId.get(deviceId)?.config?.status === 'modified';
   const taskHasRun = push.devices.some((device) => !device.queued && !device.wasModified && isMarked(device));
   const devices = push.devices.map((device) => {
-    if (device.state !== 'pending') return device;
+    // A device that was behind may have reported on the change before, just ahead of the task.
+    const spokeEarly = device.wasModified && isMarked(device) && now - device.sentAt < MINUTE;
+    if (device.state !== 'pending' && !spokeEarly) return device;
     // These rows came in several pages, so only the next reading is wholly from after the task.
-    const next = settled(device, byId.get(device.deviceId), state.ports.clock.now());
-    // An agent that was already behind fetches the whole configuration, this change included.
+    const next = settled(device, byId.get(device.deviceId), now);
     return { ...next, queued: device.queued || taskHasRun || isMarked(device) };
   });
   state.update({ push: { ...push, devices } });

@@ -1,6 +1,7 @@
 """Makes a new OpenWISP with a few organizations and users, none a superuser, and serves it on loopback."""
 
 import os
+from threading import Thread
 
 import django
 from celery import Celery
@@ -16,7 +17,11 @@ call_command("migrate", verbosity=0, skip_checks=True)
 from django.contrib.auth.models import Group
 from openwisp_controller.config.models import OrganizationConfigSettings
 from openwisp_controller.connection.models import Credentials
+from openwisp_controller.connection.tasks import update_config
 from openwisp_users.models import Organization, OrganizationUser, User
+
+# This task sleeps for two seconds per device, so it runs beside the request, as it would under a worker.
+update_config.delay = lambda *args: Thread(target=update_config, args=args, daemon=True).start()
 
 
 def add_organization(name):
