@@ -1,20 +1,31 @@
 import type { Lab, LabDevice, LabHost } from '@/lab';
 import { cameraSection, phoneSection, settingRow } from './bar/phoneRows';
-import type { BarRow, BarSection } from './bar/types';
+import type { BarButton, BarRow, BarSection } from './bar/types';
 import type { SimulatedPhone } from './SimulatedPhone';
 import type { World } from './World';
 
 /** Lines to show under a host that is not an OpenWrt device, such as its login, by the host's name. */
 export type HostNotes = Record<string, string[]>;
 
+const isSetupNetwork = (lab: Lab, ssid: string): boolean =>
+  lab.devices.some(({ label }) => label?.setup?.ssid === ssid);
+
+function summarise(lab: Lab): string {
+  const ssid = lab.phone.joined?.ssid;
+  if (ssid === undefined) return 'Not on Wi-Fi';
+  return isSetupNetwork(lab, ssid) ? `On setup Wi-Fi ${ssid}` : `On Wi-Fi ${ssid}`;
+}
+
 function wifiSection(lab: Lab, phone: SimulatedPhone): BarSection {
   const act = (label: string, change: () => unknown): BarRow['buttons'] => [
     { label, returnsToApp: true, press: () => phone.visitSettings(change) },
   ];
-  const networkRow = ({ ssid, key }: { ssid: string; key: string }): BarRow =>
-    ssid === lab.phone.joined?.ssid
-      ? { title: ssid, details: ['✓ Connected'], buttons: act('Disconnect', () => lab.phone.leaveWifi()) }
-      : { title: ssid, buttons: act('Join', () => lab.phone.join(ssid, key)) };
+  function networkRow({ ssid, key }: { ssid: string; key: string }): BarRow {
+    const details = isSetupNetwork(lab, ssid) ? ['Setup Wi-Fi, from a device’s label'] : [];
+    return ssid === lab.phone.joined?.ssid
+      ? { title: ssid, details: [...details, '✓ Connected'], buttons: act('Disconnect', () => lab.phone.leaveWifi()) }
+      : { title: ssid, details, buttons: act('Join', () => lab.phone.join(ssid, key)) };
+  }
   const networks = lab.visibleNetworks();
   return {
     id: 'wifi',
@@ -25,26 +36,26 @@ function wifiSection(lab: Lab, phone: SimulatedPhone): BarSection {
 }
 
 function deviceFacts({ label, password, spec, blinking }: LabDevice): string[] {
-  const inUse = spec.type !== 'extender' || !label;
   return [
     blinking && '💡 Its light is blinking',
     label && `Label: ${label.model}, serial ${label.serial}`,
     label?.pairingCode && `Pairing code ${label.pairingCode}`,
     label?.setup && `Setup Wi-Fi ${label.setup.ssid}, password ${label.setup.key}`,
-    inUse && (password ? `Admin password ${password}` : 'No admin password yet'),
+    spec.type !== 'extender' && (password ? `Admin password ${password}` : 'No admin password yet'),
   ].filter((line) => typeof line === 'string');
 }
+
+const powerButton = (hosts: LabHost[]): BarButton =>
+  hosts.some(({ powered }) => powered)
+    ? { label: 'Power off', press: () => hosts.forEach((host) => host.powerOff()) }
+    : { label: 'Power on', press: () => hosts.forEach((host) => host.powerOn()) };
 
 function hostRow(lab: Lab, host: LabHost, notes: HostNotes): BarRow {
   const device = lab.devices.find((candidate) => candidate === host);
   return {
     title: `${host.name} at ${host.url}`,
     details: [...(host.powered ? [] : ['Switched off']), ...(device ? deviceFacts(device) : (notes[host.name] ?? []))],
-    buttons: [
-      host.powered
-        ? { label: 'Power off', press: () => host.powerOff() }
-        : { label: 'Power on', press: () => host.powerOn() },
-    ],
+    buttons: [powerButton([host]), ...(device ? [{ label: 'Reset', press: () => device.factoryReset() }] : [])],
   };
 }
 
@@ -59,15 +70,18 @@ export function labWorld(lab: Lab, notes: HostNotes = {}): World {
     route: (url) => served.route(url, lab.phone),
     mdns: lab.phone.mdns,
     link: lab.phone.link,
-    summary: () => (lab.phone.joined ? `Phone is on ${lab.phone.joined.ssid}` : 'Phone is not on Wi-Fi'),
+    summary: () => summarise(lab),
     sections: (phone) => [
       wifiSection(lab, phone),
       cameraSection(phone, labels(lab)),
       {
         id: 'equipment',
         title: 'Equipment',
-        hint: 'A device takes about 40 seconds to start.',
-        rows: lab.hosts.map((host) => hostRow(lab, host, notes)),
+        hint: 'A device takes about 40 seconds to start. Reset puts it back as it came.',
+        rows: [
+          { title: 'Everything', buttons: [powerButton(lab.hosts)] },
+          ...lab.hosts.map((host) => hostRow(lab, host, notes)),
+        ],
       },
       phoneSection(
         phone,

@@ -55,9 +55,10 @@ function drawSection(section: BarSection): void {
 }
 
 function noteRestart(phoneId: string): void {
-  if (localStorage.getItem(PHONE_KEY) === null) localStorage.setItem(PHONE_KEY, phoneId);
-  if (localStorage.getItem(PHONE_KEY) === phoneId) return;
+  const previous = localStorage.getItem(PHONE_KEY) ?? phoneId;
   localStorage.setItem(PHONE_KEY, phoneId);
+  const appHasData = localStorage.length > 1;
+  if (previous === phoneId || !appHasData) return;
   notice.textContent =
     'The preview was restarted: saved passwords are gone, and simulated equipment is new again. ' +
     'Press “Start over”, below, to clear sites from before.';
@@ -72,10 +73,9 @@ function comeForward(id: SectionId): void {
 }
 
 function erase(): void {
-  socket.onclose = () => {
-    localStorage.clear();
-    location.assign('/');
-  };
+  // The app may save again at any moment until the page is gone.
+  addEventListener('pagehide', () => localStorage.clear());
+  socket.onclose = () => location.assign('/');
 }
 
 socket.onmessage = ({ data }) => {
