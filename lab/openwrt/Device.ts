@@ -80,6 +80,7 @@ export class Device extends Host implements LabDevice {
     this.flash = new Flash({ ...stockConfigs(this.board, spec, address), ...given });
     this.preparation = spec.prepared === false ? null : new Preparation(this);
     this.preparation?.writeSettings(this.flash);
+    this.preparation?.installFiles();
     this.factoryFiles = new Map(this.flash.packages);
     this.password = spec.password ?? this.preparation?.firstPassword ?? null;
     this.cabled = this.board.type !== 'extender';
@@ -222,6 +223,7 @@ export class Device extends Host implements LabDevice {
   factoryReset(): void {
     for (const [config, sections] of this.factoryFiles) this.flash.write(config, sections);
     this.files.clear();
+    this.preparation?.installFiles();
     this.password = this.preparation?.firstPassword ?? null;
     this.replaceCertificate();
     this.reboot();

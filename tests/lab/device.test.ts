@@ -251,7 +251,7 @@ describe('a device', () => {
     expect(device.blinking).toBe(false);
 
     await call('file', 'exec', { command: '/usr/libexec/lanward/release' });
-    await clock.advance(3000);
+    await clock.advance(4000);
     expect(device.savedFiles()).toEqual(fresh);
     expect([device.password, namesOnAir(device)]).toEqual([null, [device.label.setup.ssid]]);
   });
