@@ -11,6 +11,7 @@ const LOCATE_MS = 30_000;
 const RELEASE_DELAY_MS = 2000;
 const LOG_RESTART_MS = 17_000;
 const ORIGINAL_PREFIX = 'lanward_was_';
+const NO_ORIGINAL = '(none)';
 
 const CRONTAB = '*/10 * * * * /usr/libexec/lanward/usage record # lanward-usage\n';
 
@@ -123,7 +124,8 @@ export class Preparation {
       for (const { name, options } of sections.values()) {
         for (const [option, original] of options) {
           if (!option.startsWith(ORIGINAL_PREFIX)) continue;
-          flash.edit(config, name, { [option]: null, [option.slice(ORIGINAL_PREFIX.length)]: original });
+          const restored = original === NO_ORIGINAL ? null : original;
+          flash.edit(config, name, { [option]: null, [option.slice(ORIGINAL_PREFIX.length)]: restored });
         }
         if (name.startsWith('lw_')) flash.edit(config, name, null);
       }

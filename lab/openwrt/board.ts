@@ -25,11 +25,13 @@ const PORT_COUNTS = { ap: 2, extender: 1, switch: 8 };
 
 /** Given files come from a working device, so they also tell its ports, its hostapd and whether it is a router. */
 export function describeBoard(spec: DeviceSpec, mac: string, { network, wireless }: Record<string, Package>): Board {
-  const { type = 'ap', release = '24.10', networksPerRadio = 16, wpa3 = true } = spec;
+  const { release = '24.10', networksPerRadio = 16, wpa3 = true } = spec;
   const swconfig = spec.swconfig ?? ofType(network, 'switch').length > 0;
   const wan = network && attachmentOf(network, 'wan');
   const router = spec.router ?? Boolean(wan);
   const lan = network && attachmentOf(network, managementInterface(network));
+  // Only switches name their bridge so, and they have no radios to give a default file to.
+  const type = spec.type ?? (lan?.bridge === 'switch' && !wireless ? 'switch' : 'ap');
   const givenPorts = network && lan && (bridgesOf(network).get(lan.bridge ?? '') ?? [lan.device]);
   const usualPorts = Array.from({ length: PORT_COUNTS[type] }, (_, index) => `lan${index + 1}`);
   const model = spec.model ?? (router ? 'Lab RT-300' : MODELS[type]);

@@ -247,6 +247,7 @@ describe('a device', () => {
     addNetwork(device, 'lw_shop');
     device.editAsLuci('wireless', 'lanward_setup', { disabled: '1' });
     device.editAsLuci('wireless', 'radio1', { disabled: '0', lanward_was_disabled: '1' });
+    device.editAsLuci('wireless', 'radio0', { country: 'DE', lanward_was_country: '(none)' });
     await clock.advance(30_000);
     expect(device.blinking).toBe(false);
 

@@ -25,8 +25,7 @@ export async function signIn(lab, device) {
 }
 
 /** One device behind the provider's router, whose Wi-Fi the phone is on. */
-export function labWith(spec) {
-  const clock = createManualClock();
+export function labWith(spec, clock = createManualClock()) {
   const lab = createLab({ clock });
   const { ssid, key } = lab.addProviderRouter();
   lab.phone.join(ssid, key);
