@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
 import { listInWords } from '@/utils/text';
+import { UnsettledChange } from '../change/LastChange';
 import { ProblemNotice } from '../deviceDetail/ProblemNotice';
 import { Notice } from '../Notice';
 
@@ -15,6 +16,7 @@ export function SiteNotices(): ReactElement {
   const troubled = devices.filter(({ problem }) => problem && !(setupIsOpen && problem.kind === 'setupOpen'));
   return (
     <>
+      <UnsettledChange />
       {setupIsOpen && (
         <Notice
           tone="warning"
