@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
 import { AddSiteSheet } from '@/components/sites/AddSiteSheet';
 import { DamagedList } from '@/components/sites/DamagedList';
 import { SiteCard } from '@/components/sites/SiteCard';
@@ -27,6 +28,7 @@ export default function SiteListPage(): ReactElement {
 
   return (
     <Screen
+      scroll={false}
       header={
         <Header
           title="Sites"
@@ -47,9 +49,12 @@ export default function SiteListPage(): ReactElement {
         </View>
       }
     >
-      {entries.map((entry) => (
-        <SiteCard key={entry.site.id} entry={entry} editing={editing} />
-      ))}
+      <ScreenList
+        data={entries}
+        extraData={editing}
+        keyExtractor={(entry) => entry.site.id}
+        renderItem={({ item }) => <SiteCard entry={item} editing={editing} />}
+      />
       <AddSiteSheet visible={adding} onClose={() => setAdding(false)} />
     </Screen>
   );

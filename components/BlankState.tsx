@@ -29,7 +29,7 @@ export function BlankState({ icon, title, message, tone, children }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  blank: { alignItems: 'center', gap: space.sm, paddingVertical: space.xl, paddingHorizontal: space.sm },
+  blank: { alignItems: 'center', gap: space.sm, paddingVertical: space.xl },
   title: { marginTop: space.sm, maxWidth: '100%' },
   wide: { width: '100%', maxWidth: 360 },
   actions: { gap: space.md, marginTop: space.lg },

@@ -15,6 +15,8 @@ interface Props {
   onConfirm: () => void;
   onCancel: () => void;
   danger?: boolean;
+  /** Follows another dialog, so its buttons change places: a double tap then cancels. */
+  second?: boolean;
   busy?: boolean;
   error?: string | null;
   /** Between the message and the buttons. */
@@ -34,7 +36,7 @@ export function ConfirmDialog(props: Props): ReactElement | null {
         {props.children}
         <Notice tone="danger" message={error} />
       </ScrollView>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, props.second && styles.swapped]}>
         <Button kind="plain" label={cancelLabel} onPress={onCancel} disabled={busy} style={styles.button} />
         <Button
           kind={danger ? 'danger' : 'primary'}
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
   dialog: { width: '90%', maxWidth: 420, borderRadius: radius.sheet },
   content: { padding: space.xl, paddingBottom: space.lg, gap: space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm, padding: space.xl, paddingTop: space.xs },
+  swapped: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, inputBox, sizes, space, textStyles } from '@/constants/theme';
+import { colors, inputBox, sizes, space, systemFont, textStyles } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldFrame, type FieldWords } from './FieldFrame';
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   chosen: { flex: 1 },
   wheelItem: { color: colors.text },
   picker: {
+    ...systemFont,
     minHeight: sizes.target,
     marginHorizontal: Platform.OS === 'web' ? space.sm : 0,
     borderWidth: 0,

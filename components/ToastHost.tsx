@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { ...column, bottom: sizes.header, pointerEvents: 'none' },
+  wrapper: { ...column, bottom: sizes.header + space.lg, pointerEvents: 'none' },
   aboveAddButton: { bottom: sizes.header + sizes.tall + space.xl, pointerEvents: 'box-none' },
   action: { minHeight: sizes.target },
   bar: { marginHorizontal: space.lg, borderRadius: radius.control },

@@ -39,6 +39,9 @@ export const sizes = {
   column: 680,
 } as const;
 
+/** For text that a library draws, which would otherwise get another font in a browser. */
+export const systemFont = { fontFamily: 'System' } as const;
+
 export const textStyles = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700', color: colors.text },
   header: { fontSize: 20, lineHeight: 26, fontWeight: '600', color: colors.text },

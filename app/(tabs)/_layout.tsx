@@ -7,7 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, textStyles, tones } from '@/constants/theme';
+import { colors, sizes, systemFont, textStyles, tones } from '@/constants/theme';
 import { useOpenSite } from '@/store/openSite';
 
 const TABS = [
@@ -56,6 +56,11 @@ export default function SiteTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopColor: colors.divider },
-  label: { fontSize: textStyles.caption.fontSize, lineHeight: textStyles.caption.lineHeight, fontWeight: '500' },
-  badge: { backgroundColor: tones.danger.ink, color: colors.onAccent },
+  label: {
+    ...systemFont,
+    fontSize: textStyles.caption.fontSize,
+    lineHeight: textStyles.caption.lineHeight,
+    fontWeight: '500',
+  },
+  badge: { ...systemFont, backgroundColor: tones.danger.ink, color: colors.onAccent },
 });

@@ -14,10 +14,10 @@ import { StatusBadge } from '../StatusBadge';
 import { useNow } from '../useNow';
 
 const UNREPORTED = '–';
-const FIRST_SHOWN = 8;
+const FIRST_SHOWN = 5;
 
 export function DeviceReadings({ detail }: { detail: DeviceDetail }): ReactElement {
-  const { uptimeSeconds, cpuPercent, memory, radios, ports, events } = detail;
+  const { uptimeSeconds, cpuPercent, memory, radios, ports } = detail;
   return (
     <>
       <Card>
@@ -34,7 +34,6 @@ export function DeviceReadings({ detail }: { detail: DeviceDetail }): ReactEleme
       </Card>
       {radios.length > 0 && <Radios radios={radios} />}
       {ports.length > 0 && <Ports ports={ports} />}
-      <Events events={events} />
     </>
   );
 }
@@ -89,7 +88,7 @@ function Ports({ ports }: Pick<DeviceDetail, 'ports'>): ReactElement {
   );
 }
 
-function Events({ events }: Pick<DeviceDetail, 'events'>): ReactElement {
+export function DeviceEvents({ events }: Pick<DeviceDetail, 'events'>): ReactElement {
   const timeZone = useOpenSite((open) => open.site.timeZone);
   const now = useNow();
   const { shown, link } = useFirstFew(events);

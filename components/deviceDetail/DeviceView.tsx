@@ -19,7 +19,7 @@ import { Screen } from '../Screen';
 import { useLoad } from '../useLoad';
 import { DeviceButtons } from './DeviceButtons';
 import { DeviceFacts } from './DeviceFacts';
-import { DeviceReadings } from './DeviceReadings';
+import { DeviceEvents, DeviceReadings } from './DeviceReadings';
 import { ProblemNotice } from './ProblemNotice';
 import { RemoveDeviceDialog } from './RemoveDeviceDialog';
 import { RenameSheet } from './RenameSheet';
@@ -99,6 +99,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
         online && !detail.error && <Loading label="Reading the device…" />
       )}
       <DeviceFacts device={device} />
+      {detail.data && <DeviceEvents events={detail.data.events} />}
       {panel === 'rename' && <RenameSheet device={device} onClose={() => setPanel(null)} />}
       {panel === 'remove' && <RemoveDeviceDialog device={device} onClose={() => setPanel(null)} />}
     </Screen>

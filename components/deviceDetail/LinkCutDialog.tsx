@@ -25,6 +25,7 @@ export function LinkCutDialog({ deviceId, consequence, ready, ...dialog }: Props
     <ConfirmDialog
       visible
       danger
+      second
       title="This phone may lose its Wi-Fi"
       message={consequence}
       confirmLabel={`${dialog.confirmLabel} anyway`}

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { colors } from '@/constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, space } from '@/constants/theme';
 import { openSite } from '@/store/openSite';
 import type { SiteEntry } from '@/store/siteList';
 import { countOf } from '@/utils/text';
@@ -22,7 +22,7 @@ export function SiteCard({ entry, editing }: { entry: SiteEntry; editing: boolea
   const remove = (): void => setRemoving(true);
   const open = useTask(() => openSite(site).then(goToSite));
   return (
-    <>
+    <View style={styles.site}>
       <Card flush>
         <Row
           icon={icon}
@@ -42,6 +42,8 @@ export function SiteCard({ entry, editing }: { entry: SiteEntry; editing: boolea
       </Card>
       <Notice tone="danger" message={open.error} actions={[{ label: 'Remove this site', onPress: remove }]} />
       {removing && <RemoveSiteDialog site={site} onClose={() => setRemoving(false)} />}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ site: { gap: space.sm } });

@@ -19,6 +19,6 @@ export const WAYS_TO_ADD = {
     href: '/setup/existing',
     icon: Smartphone,
     title: 'Open an existing site',
-    caption: 'One that was set up from another phone',
+    caption: 'Set up earlier, from any phone',
   },
 } as const;
