@@ -1,6 +1,7 @@
 // Takes secrets out of what devices report, by the name of the field and by value.
 
 const MASK = '[removed]';
+const MATCHES_NOTHING = '(?!)';
 
 const SECRET_NAME =
   /key|pass|secret|psk|token|credential|pincode|pairing|username|session|wps_pin|^r[01]kh$|^hostapd_(bss_)?options$/i;
@@ -11,24 +12,24 @@ const SECRET_LINE = /data: driver=|invalid psk|(passphrase|password|psk|secret|t
 /** A shorter value under a secret's name is a setting, such as a rekeying interval. */
 const SHORTEST_KEY = 8;
 
-/** Longest first, so that a secret which contains another goes whole. */
-const spellingsOf = (secrets: string[]): string[] =>
-  [...new Set(secrets.flatMap((secret) => [secret, JSON.stringify(secret).slice(1, -1)]))]
+/** Matches each secret, plain or as JSON quotes it. Longest first, so that one which contains another goes whole. */
+function patternOf(secrets: string[]): RegExp {
+  const spellings = [...new Set(secrets.flatMap((secret) => [secret, JSON.stringify(secret).slice(1, -1)]))]
     .filter((spelling) => spelling !== '')
-    .sort((one, other) => other.length - one.length);
+    .sort((one, other) => other.length - one.length)
+    .map((spelling) => spelling.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
+  return new RegExp(spellings.join('|') || MATCHES_NOTHING, 'g');
+}
 
-const mask = (text: string, spellings: string[]): string =>
-  spellings.reduce((masked, spelling) => masked.replaceAll(spelling, MASK), text);
-
-const clean = (text: string, spellings: string[]): string =>
+const clean = (text: string, known: RegExp): string =>
   text
     .split('\n')
     .filter((line) => !SECRET_LINE.test(line))
-    .map((line) => mask(line, spellings))
-    .join('\n');
+    .join('\n')
+    .replace(known, MASK);
 
 /** For logs. Drops the lines that hold a key, so one line may come back empty. */
-export const redactText = (text: string, secrets: string[]): string => clean(text, spellingsOf(secrets));
+export const redactText = (text: string, secrets: string[]): string => clean(text, patternOf(secrets));
 
 function keysIn(data: unknown, isSecret = false): string[] {
   if (typeof data === 'string') return isSecret && data.length >= SHORTEST_KEY ? [data] : [];
@@ -38,14 +39,14 @@ function keysIn(data: unknown, isSecret = false): string[] {
 
 /** A copy of JSON data without secrets. A key that its fields give away, such as a hand-made network's, goes too. */
 export function redactData(data: unknown, secrets: string[]): unknown {
-  const spellings = spellingsOf([...secrets, ...keysIn(data)]);
+  const known = patternOf([...secrets, ...keysIn(data)]);
   const copy = (value: unknown): unknown => {
-    if (typeof value === 'string') return clean(value, spellings);
+    if (typeof value === 'string') return clean(value, known);
     if (Array.isArray(value)) return value.map(copy);
     if (typeof value !== 'object' || value === null) return value;
     return Object.fromEntries(
       Object.entries(value).map(([name, inner]) => [
-        mask(name, spellings),
+        name.replace(known, MASK),
         SECRET_NAME.test(name) ? MASK : copy(inner),
       ]),
     );

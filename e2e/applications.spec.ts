@@ -16,6 +16,6 @@ test('acceptance 12: Applications ranks the traffic of the last 24 hours', async
 
 test('Applications says why stock equipment has no figures', async ({ page, launch }) => {
   await launch({ site: { devices: ['office'] }, path: '/applications' });
-  await expect(page.getByText('No device here counts applications')).toBeVisible();
+  await expect(page.getByText('No device that is online counts applications')).toBeVisible();
   await expectAccessible(page);
 });

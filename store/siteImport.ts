@@ -2,14 +2,18 @@
 import type { SiteApi } from '@/api/SiteApi';
 import type { SiteChange } from '@/types/config';
 import type { NetworkDraft } from '@/types/network';
+import type { Site } from '@/types/site';
 import type { SiteFile } from '@/types/siteFile';
 import { reviewChange } from './changeFlow';
 import { enterNewSite } from './newSite';
+import { openSite, removeSite } from './openSite';
 
 export interface SiteImport {
   file: SiteFile;
   replace: boolean;
   sameEquipment: boolean;
+  /** The site that was open when the import began. */
+  cameFrom?: Site;
 }
 
 /** A dashboard's site is attached by signing in to it, not made on the phone. */
@@ -20,6 +24,11 @@ export const attachesDashboard = ({ file, replace, sameEquipment }: SiteImport):
 export async function createImportedSite({ site, networks, clientRules, allowedOnly }: SiteFile): Promise<void> {
   const { name, country, timeZone } = site;
   await enterNewSite({ details: { name, country, timeZone }, admin: null, networks, clientRules, allowedOnly });
+}
+
+export async function undoImportedSite(api: SiteApi, { cameFrom }: SiteImport): Promise<void> {
+  await removeSite(api.getSite());
+  if (cameFrom) await openSite(cameFrom);
 }
 
 /** `networks` are the file's, with their passphrases. Resolves with whether the site took them. */

@@ -67,7 +67,7 @@ export async function readAppUsage(
     return {
       apps: [],
       coverage:
-        'No device here counts applications. That takes a prepared device, online, that is your router and has the nlbwmon package.',
+        'No device that is online counts applications. Only a router can: ask your installer to prepare yours for Lanward, with the nlbwmon package.',
     };
 
   const names = listInWords(counted.map(({ name }) => name));

@@ -10,7 +10,7 @@ const BOX = { left: 36, width: 248, height: 52, gap: 20 };
 const LANE_WIDTH = 8;
 const SOCKETS = [0, 1, 2, 3, 4, 5];
 /** A browser's default for drawn text has serifs. */
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif' });
 
 const topOf = (row: number): number => 1 + row * (BOX.height + BOX.gap);
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +11,7 @@ import { showToast } from '@/store/toast';
 import { networkDraftSchema, type NetworkDraft } from '@/types/network';
 import { quoted } from '@/utils/text';
 import { AppText } from '../AppText';
+import { BlankState } from '../BlankState';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Header } from '../Header';
@@ -51,11 +53,18 @@ export function FinishImport({ job }: { job: SiteImport }): ReactElement {
         />
       }
     >
-      <AppText tone="neutral">
-        {networks.some(lacksPassphrase)
-          ? 'Enter a Wi-Fi password for each of these. With the one that it had before, phones and tills rejoin by themselves.'
-          : `${quoted(api.getSite().name)} has every Wi-Fi password that the file needs.`}
-      </AppText>
+      {networks.some(lacksPassphrase) ? (
+        <AppText tone="neutral">
+          Enter a Wi-Fi password for each network below. With the one that it had before, phones and tills rejoin by
+          themselves.
+        </AppText>
+      ) : (
+        <BlankState
+          icon={CircleCheck}
+          title="Ready to import"
+          message={`${quoted(api.getSite().name)} has every Wi-Fi password that the file needs.`}
+        />
+      )}
       <Notice tone="danger" message={applying.error} />
       {networks.map(
         (network, index) =>

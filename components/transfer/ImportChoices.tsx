@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 import { contentsInWords } from '@/domain/siteFile';
-import { useSiteIfOpen } from '@/store/openSite';
+import { currentSite, useSiteIfOpen } from '@/store/openSite';
 import { attachesDashboard, createImportedSite, type SiteImport } from '@/store/siteImport';
 import type { SiteFile } from '@/types/siteFile';
 import { countOf, listInWords, quoted } from '@/utils/text';
@@ -38,7 +38,7 @@ export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElemen
   const [same, different] = EQUIPMENT_CAPTIONS[replace ? 'replace' : 'new'];
 
   const starting = useTask(async () => {
-    const job = { file, replace, sameEquipment: sameEquipment === true };
+    const job = { file, replace, sameEquipment: sameEquipment === true, cameFrom: currentSite()?.site };
     if (!replace && !attachesDashboard(job)) await createImportedSite(file);
     onConfirmed(job);
   });

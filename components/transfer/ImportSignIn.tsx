@@ -2,8 +2,8 @@
 import { useState, type ReactElement } from 'react';
 import type { DashboardSession } from '@/api/dashboard';
 import type { SiteApi } from '@/api/SiteApi';
-import { removeSite, useSiteIfOpen } from '@/store/openSite';
-import { attachesDashboard, type SiteImport } from '@/store/siteImport';
+import { useSiteIfOpen } from '@/store/openSite';
+import { attachesDashboard, undoImportedSite, type SiteImport } from '@/store/siteImport';
 import { DashboardSignIn } from '../dashboard/DashboardSignIn';
 import { SitePicker } from '../dashboard/SitePicker';
 import { Header } from '../Header';
@@ -59,7 +59,7 @@ export function ImportSignIn({ job, onBack, onSignedIn }: Props): ReactElement |
   if (job.replace) return <AdminForm api={api} onBack={onBack} onSignedIn={onSignedIn} />;
 
   // Going back undoes the new site. If that fails, it is in the list, where it can be removed.
-  const undo = (): void => void removeSite(api.getSite()).then(onBack, goToSiteList);
+  const undo = (): void => void undoImportedSite(api, job).then(onBack, goToSiteList);
   if (job.sameEquipment) return <JoinEquipment api={api} onBack={undo} onSignedIn={onSignedIn} />;
   return <AdminForm isNew api={api} onBack={undo} onSignedIn={onSignedIn} />;
 }
