@@ -11,12 +11,12 @@ import { ForgottenPassword } from '@/components/setup/ForgottenPassword';
 import { PageIntro } from '@/components/setup/PageIntro';
 import { useTask } from '@/components/useTask';
 import { refreshSite, useOpenSite, useSiteApi } from '@/store/openSite';
-import { quoted } from '@/utils/text';
 
 export default function SignInPage(): ReactElement {
   const api = useSiteApi();
   const siteName = useOpenSite((open) => open.site.name);
   const blocked = useOpenSite((open) => open.status.blocked !== null);
+  const choosing = useOpenSite(({ devices }) => devices.length === 0) && api.abilities.adoption;
   const login = api.getLogin();
   const [username, setUsername] = useState(login.username);
   const [password, setPassword] = useState('');
@@ -33,7 +33,11 @@ export default function SignInPage(): ReactElement {
       <PageIntro
         icon={LockKeyhole}
         title={siteName}
-        message={`Enter the ${login.editable ? 'username and ' : ''}admin password that ${quoted(siteName)} has now. Your Wi-Fi keeps working meanwhile.`}
+        message={
+          choosing
+            ? 'This site has no devices yet. Choose the admin password that they will get.'
+            : 'Sign in to manage this site. Its Wi-Fi keeps working meanwhile.'
+        }
       />
       <Notice tone="danger" message={signingIn.error} />
       {login.editable && (
@@ -50,7 +54,7 @@ export default function SignInPage(): ReactElement {
         onChangeText={setPassword}
         onSubmitEditing={() => complete && void signingIn.run()}
       />
-      <ForgottenPassword keptOnDevices={api.abilities.adminPassword} />
+      {!choosing && <ForgottenPassword keptOnDevices={api.abilities.adminPassword} />}
       <Button large label="Sign in" onPress={signingIn.run} busy={signingIn.busy} disabled={!complete} />
       <Button kind="plain" label="All sites" onPress={goToSiteList} />
     </Screen>

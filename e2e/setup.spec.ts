@@ -85,7 +85,7 @@ test('Back keeps what was typed, and a switch alone is not enough', async ({ pag
   await accessPoints.first().click();
   await fillIn(page);
 
-  await page.goBack();
+  await tap(page, 'Back');
   await expect(page.getByLabel('Wi-Fi password')).toHaveValue(SHOP_WIFI.passphrase);
   await page.getByLabel('Wi-Fi password').fill('7-chars');
   await tap(page, 'Continue');

@@ -33,7 +33,7 @@ test('a replacement phone opens the site from one device and the admin password'
   await page.goto(new URL('/', page.url()).href);
   phone.secrets.clear();
 
-  await tap(page, 'Open an existing site');
+  await tap(page, /^Open an existing site/);
   await tap(page, /^Switch/);
   const heard = lab.device('floor').passwordsReceived.length;
   await page.getByLabel('Admin password').fill(SHOP_ADMIN.password);

@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Router from 'lucide-react-native/icons/router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { BlankState } from '@/components/BlankState';
 import { Button } from '@/components/Button';
 import { AddDeviceButtons } from '@/components/devices/AddDeviceButtons';
@@ -11,6 +12,7 @@ import { DeviceListTools } from '@/components/devices/DeviceListTools';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { SiteHeader } from '@/components/SiteHeader';
+import { space } from '@/constants/theme';
 import { arrangeDevices, type DeviceView } from '@/domain/deviceList';
 import { refreshSite, useOpenSite, useSiteApi } from '@/store/openSite';
 
@@ -36,13 +38,19 @@ export default function DevicesTab(): ReactElement {
     );
 
   return (
-    <Screen scroll={false} header={<SiteHeader title="Devices" />} footer={<AddDeviceButtons />}>
+    <Screen scroll={false} header={<SiteHeader title="Devices" />}>
       <ScreenList
         data={listed}
         keyExtractor={(device) => device.id}
         renderItem={({ item }) => <DeviceCard device={item} />}
         onRefresh={refreshSite}
-        ListHeaderComponent={devices.length > 0 ? <DeviceListTools view={view} onChange={setView} /> : null}
+        ListHeaderComponentStyle={styles.top}
+        ListHeaderComponent={
+          <>
+            <AddDeviceButtons />
+            {devices.length > 0 && <DeviceListTools view={view} onChange={setView} />}
+          </>
+        }
         ListEmptyComponent={blank}
         ListFooterComponent={
           abilities.stacks ? (
@@ -53,3 +61,5 @@ export default function DevicesTab(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ top: { gap: space.md } });

@@ -17,9 +17,14 @@ export default function AddExtender(): ReactElement {
   const api = useSiteApi();
   const [code, setCode] = useState<ExtenderCode | null>(null);
   const [stage, setStage] = useState<'entering' | 'confirming' | 'confirmed'>('entering');
-  const adding = useTask((confirmed: ExtenderCode) => {
+  const [triedSerial, setTriedSerial] = useState<string | null>(null);
+  const adding = useTask(async (confirmed: ExtenderCode) => {
     setStage('confirmed');
-    return api.addExtender(confirmed);
+    // A mistyped serial would stay in the list as an extender that never joined.
+    const mistyped = api.getDevices().find(({ serial, ip }) => serial === triedSerial && ip === '');
+    if (mistyped && triedSerial !== confirmed.serial) await api.forgetDevice(mistyped.id);
+    setTriedSerial(confirmed.serial);
+    await api.addExtender(confirmed);
   });
   const progress = useOpenSite(({ devices, adoptions }) => {
     const extender = devices.find((device) => device.serial === code?.serial);

@@ -12,13 +12,14 @@ const dotted = (...parts: string[]): string => parts.filter(Boolean).join(' · '
 
 function Summary({ device }: { device: Device }): ReactElement {
   const { id, type, name, model, ip, firmware, status, problem } = device;
+  const kind = DEVICE_TYPE_NAMES[type];
   return (
     <Card onPress={() => router.push({ pathname: '/devices/[id]', params: { id } })}>
       <View style={styles.line}>
         <DeviceIcon type={type} tone={status === 'online' ? 'accent' : 'neutral'} />
         <View style={styles.words}>
           <AppText variant="title">{name}</AppText>
-          <AppText variant="secondary">{dotted(DEVICE_TYPE_NAMES[type], model)}</AppText>
+          <AppText variant="secondary">{name.includes(kind) ? model : dotted(kind, model)}</AppText>
         </View>
       </View>
       <View style={styles.line}>

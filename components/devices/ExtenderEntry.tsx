@@ -33,7 +33,8 @@ export function ExtenderEntry({ earlier, onCode }: Props): ReactElement {
     resolver: zodResolver(extenderCodeSchema),
     defaultValues: { serial: earlier?.serial ?? '', pairingCode: earlier?.pairingCode ?? '' },
   });
-  const submit = (): void => void handleSubmit((code) => onCode(code))();
+  const modelOf = (serial: string): string | undefined => (serial === earlier?.serial ? earlier.model : undefined);
+  const submit = (): void => void handleSubmit((code) => onCode({ ...code, model: modelOf(code.serial) }))();
   const header = <Header title="Add extender" />;
   const noCamera = camera === 'denied' || camera === 'missing' ? NO_CAMERA[camera] : null;
 

@@ -9,7 +9,7 @@ import { PageIntro } from './PageIntro';
 import { StepHeader } from './StepHeader';
 import type { Wizard } from './useWizard';
 
-export function FindStep({ wizard: { search, chosen, next, previous } }: { wizard: Wizard }): ReactElement {
+export function FindStep({ wizard: { search, chosen, next } }: { wizard: Wizard }): ReactElement {
   const { devices, picks, pick, obstacle } = search;
   const fault = selectionFault(chosen);
 
@@ -36,15 +36,15 @@ export function FindStep({ wizard: { search, chosen, next, previous } }: { wizar
   );
 
   return (
-    <Screen
-      white
-      scroll={false}
-      header={<StepHeader step="find" onBack={previous} />}
-      footer={devices.length > 0 && !obstacle && footer}
-    >
+    <Screen white scroll={false} header={<StepHeader step="find" />} footer={devices.length > 0 && !obstacle && footer}>
       <AdoptableList
         search={search}
-        intro={<PageIntro title="Your devices" message="Untick any that is not yours. Extenders are added later." />}
+        intro={
+          <PageIntro
+            title="Your devices"
+            message="Untick any that are not yours. You add extenders afterwards, by their QR code."
+          />
+        }
       />
     </Screen>
   );

@@ -11,35 +11,30 @@ import { SiteDetailsFields } from '@/components/SiteDetailsFields';
 import { ADMIN_PASSWORD_MIN } from '@/constants/limits';
 import { PageIntro } from './PageIntro';
 import { StepHeader } from './StepHeader';
-import type { Wizard } from './useWizard';
+import type { Wizard, WizardStep } from './useWizard';
 
 interface PageProps {
-  wizard: Wizard;
+  step: WizardStep;
   title: string;
   message: string;
   onSubmit: () => void;
   children: ReactNode;
 }
 
-function FormPage({ wizard, title, message, onSubmit, children }: PageProps): ReactElement {
+function FormPage({ step, title, message, onSubmit, children }: PageProps): ReactElement {
   return (
-    <Screen
-      white
-      header={<StepHeader step={wizard.step} onBack={wizard.previous} />}
-      footer={<Button large label="Continue" onPress={onSubmit} />}
-    >
+    <Screen white header={<StepHeader step={step} />} footer={<Button large label="Continue" onPress={onSubmit} />}>
       <PageIntro title={title} message={message} />
       {children}
     </Screen>
   );
 }
 
-export function AdminStep({ wizard }: { wizard: Wizard }): ReactElement {
-  const { admin, next } = wizard;
+export function AdminStep({ wizard: { step, admin, next } }: { wizard: Wizard }): ReactElement {
   const submit = (): void => void admin.handleSubmit(next)();
   return (
     <FormPage
-      wizard={wizard}
+      step={step}
       title="Admin sign-in"
       message="It protects your devices’ settings. Keep it from staff and customers."
       onSubmit={submit}
@@ -50,7 +45,7 @@ export function AdminStep({ wizard }: { wizard: Wizard }): ReactElement {
         name="username"
         label="Admin username"
         icon={User}
-        autoComplete="username-new"
+        autoComplete="username"
         returnKeyType="next"
         onSubmitEditing={() => admin.setFocus('password')}
       />
@@ -70,11 +65,10 @@ export function AdminStep({ wizard }: { wizard: Wizard }): ReactElement {
   );
 }
 
-export function SiteStep({ wizard }: { wizard: Wizard }): ReactElement {
-  const { site, next } = wizard;
+export function SiteStep({ wizard: { step, site, next } }: { wizard: Wizard }): ReactElement {
   return (
     <FormPage
-      wizard={wizard}
+      step={step}
       title="Your site"
       message="The shop or office that this network serves."
       onSubmit={() => void site.handleSubmit(next)()}
@@ -84,12 +78,11 @@ export function SiteStep({ wizard }: { wizard: Wizard }): ReactElement {
   );
 }
 
-export function NetworkStep({ wizard }: { wizard: Wizard }): ReactElement {
-  const { network, next } = wizard;
+export function NetworkStep({ wizard: { step, network, next } }: { wizard: Wizard }): ReactElement {
   const submit = (): void => void network.handleSubmit(next)();
   return (
     <FormPage
-      wizard={wizard}
+      step={step}
       title="Your Wi-Fi"
       message="For staff, tills and printers. You can add a guest network afterwards."
       onSubmit={submit}

@@ -12,16 +12,12 @@ import { PageIntro } from './PageIntro';
 import { StepHeader } from './StepHeader';
 import type { Wizard } from './useWizard';
 
-export function PrimaryStep({
-  wizard: { search, chosen, setPrimary, next, previous },
-}: {
-  wizard: Wizard;
-}): ReactElement {
+export function PrimaryStep({ wizard: { search, chosen, setPrimary, next } }: { wizard: Wizard }): ReactElement {
   return (
     <Screen
       white
       scroll={false}
-      header={<StepHeader step="primary" onBack={previous} />}
+      header={<StepHeader step="primary" />}
       footer={<Button large label="Continue" onPress={next} />}
     >
       <ScreenList
@@ -30,7 +26,7 @@ export function PrimaryStep({
         ListHeaderComponent={
           <PageIntro
             title="Primary device"
-            message="Lanward sets it up first and asks it first for news. Pick one that stays switched on."
+            message="Lanward turns to this one first. Any will do, as long as it stays switched on."
           />
         }
         renderItem={({ item }) => (

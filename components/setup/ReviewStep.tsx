@@ -29,7 +29,7 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
   return (
     <Screen
       white
-      header={<StepHeader step="review" onBack={wizard.previous} />}
+      header={<StepHeader step="review" />}
       footer={
         <>
           <Notice tone="danger" message={applying.error} />
