@@ -1,7 +1,7 @@
 // What a change would do on a dashboard site. Planning only reads.
 import { describeChanges, warnAbout } from '@/domain/describeChange';
 import { editConfig } from '@/domain/editConfig';
-import { admits, isOnAir } from '@/domain/networks';
+import { admits, isOnAir, lacksPassphrase } from '@/domain/networks';
 import type { WifiClient } from '@/types/client';
 import type { SiteChange, SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
@@ -84,6 +84,8 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
   ]);
   const before = { details: state.data.config.details, ...readOwnTemplate(read, state.site.id) };
   const after = edit(before);
+  const keyless = after.networks.find(lacksPassphrase);
+  if (keyless) throw new SiteError('refused', `Open ${quoted(keyless.ssid)} and give it a Wi-Fi password first.`);
   const [old, wanted] = [renderTemplate(before, now), renderTemplate(after, now)];
   const body = isSame(old, wanted) ? null : wanted;
 
@@ -131,7 +133,11 @@ const withoutSwitches = (config: unknown): unknown =>
 
 function survives(old: WirelessNetwork, after: SiteConfig, now: number): boolean {
   const joining = ({ ssid, security, passphrase, vlan, isGuest }: WirelessNetwork): unknown[] => [
-    ...[ssid, security, passphrase, vlan, isGuest],
+    ssid,
+    security,
+    passphrase,
+    vlan,
+    isGuest,
   ];
   const network = after.networks.find(({ id }) => id === old.id);
   if (!network || !isOnAir(network, now)) return false;

@@ -134,6 +134,14 @@ test('a template whose notes cannot be read is never written over', async () => 
   expect(controller.templates[0].notes).toBe('{"version":2}');
 });
 
+test('a secured network is never saved without its password', async () => {
+  const { api, apply, saveShop, controller } = await open();
+  await saveShop();
+  for (const section of controller.templates[0].config.wireless) delete section.key;
+  const rule = { mac: '00:00:5e:00:53:aa', action: 'block', note: '' } as const;
+  await expect(apply(api.setClientRule(rule))).rejects.toThrow('give it a Wi-Fi password');
+});
+
 test('guest access that has ended stays off through the next change', async () => {
   const { api, apply, clock, saveShop, counter } = await open();
   const until = new Date(clock.now() + 3_600_000).toISOString();

@@ -1,0 +1,126 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { createLab } from '@/lab';
+import { addDashboard, DASHBOARD_ADDRESS, DASHBOARD_LOGIN, type LabDashboard } from '@/lab/dashboard';
+import { expect, expectAccessible, test } from './support';
+import { heading, tap } from './support/byName';
+
+let dashboard: LabDashboard;
+
+function scenario(options) {
+  const lab = createLab(options);
+  lab.phone.goHome();
+  dashboard = addDashboard(lab);
+  return lab;
+}
+
+async function fillDashboardLogin(page: Page, password = DASHBOARD_LOGIN.password) {
+  await page.getByLabel('Dashboard address').fill(`${DASHBOARD_ADDRESS}/`);
+  await page.getByLabel('User name').fill(DASHBOARD_LOGIN.username);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await tap(page, 'Sign in');
+}
+
+/** From the login screen to the Overview of Harbour Cafe, on UTC. */
+async function attachCafe(page: Page) {
+  await fillDashboardLogin(page);
+  await tap(page, 'Trust');
+  await page.getByRole('checkbox', { name: 'Harbour Cafe' }).click();
+  await page.getByLabel('Country').selectOption('IS');
+  await tap(page, 'Attach 1 site');
+}
+
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+test('a self-signed dashboard gets a password only once it is trusted, and is blocked if that changes', async ({
+  page,
+  launch,
+}) => {
+  const { lab, stepUntil } = await launch({ scenario });
+  await tap(page, 'Connect to a dashboard');
+  await expectAccessible(page);
+  await fillDashboardLogin(page, 'a-wrong-one');
+  await expect(page.getByText(dashboard.host.pin.slice(0, 16).replace(/..(?!$)/g, '$&:'))).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Cancel');
+  expect(lab.requests).toEqual([]);
+
+  await tap(page, 'Sign in');
+  await tap(page, 'Trust');
+  await expect(page.getByRole('alert')).toContainText('does not accept that user name and password');
+  await fillDashboardLogin(page);
+  await page.getByRole('checkbox', { name: 'Harbour Cafe' }).click();
+  await page.getByRole('checkbox', { name: 'Hill Street Books' }).click();
+  await expectAccessible(page);
+  await tap(page, 'Attach 2 sites');
+  await openTab(page, 'Devices');
+  await expect(page.getByText('Cellar-switch', { exact: true })).toBeVisible();
+  const stored = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(stored).toContain('Hill Street Books');
+  for (const secret of [DASHBOARD_LOGIN.password, dashboard.controller.users[0].token])
+    expect(stored).not.toContain(secret);
+
+  dashboard.host.replaceCertificate();
+  await stepUntil(heading(page, 'Connection blocked'));
+});
+
+test('acceptance 8: the Severity tab lists Critical above Warning above Info, and Time groups by day', async ({
+  page,
+  launch,
+}) => {
+  await launch({ scenario, path: '/dashboard-login' });
+  await attachCafe(page);
+  await openTab(page, 'Alerts');
+  const lines = page
+    .getByRole('heading', { name: /^(Today|Yesterday|Older|Critical|Warning|Info)$/ })
+    .or(page.getByRole('button', { name: /^The device/ }));
+  const [failed, memory, back, enrolled] = [/Counter has enc/, /Terrace/, /Counter is reachable/, /Cellar-switch/];
+  await expect(lines).toHaveText(['Today', back, memory, 'Yesterday', failed, 'Older', enrolled]);
+  await openTab(page, 'Severity');
+  await expect(lines).toHaveText(['Critical', failed, 'Warning', memory, 'Info', back, enrolled]);
+  await expectAccessible(page);
+
+  await tap(page, failed);
+  await tap(page, 'Acknowledge');
+  await expect
+    .poll(() => dashboard.controller.notices.filter(({ unread }) => !unread))
+    .toMatchObject([{ level: 'error' }]);
+});
+
+test('a network change reaches a dashboard’s devices, and the one that fails is retried', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  const terrace = dashboard.controller.devices.find(({ name }) => name === 'Terrace');
+  terrace.agent = 'rollsBack';
+  await attachCafe(page);
+  await openTab(page, 'Network');
+  await tap(page, 'Add network');
+  await page.getByLabel('Network name').fill("Joe's Cafe");
+  await page.getByLabel('Wi-Fi password', { exact: true }).fill('correct horse');
+  await tap(page, 'Save');
+  await tap(page, 'Apply');
+  await stepUntil(heading(page, 'Some devices missed the change'));
+
+  terrace.agent = 'applies';
+  await tap(page, 'Retry Terrace');
+  await tap(page, 'Apply');
+  await stepUntil(page.getByText('The change is working on'));
+  expect(terrace.config.status).toBe('applied');
+  expect(terrace.rendered['/etc/config/wireless']).toContain(String.raw`option ssid 'Joe'\''s Cafe'`);
+});
+
+test('a dump of two dashboard devices is shared, without secrets', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  await attachCafe(page);
+  await openTab(page, 'More');
+  await tap(page, /^Tech-support dump/);
+  for (const name of ['Counter', 'Terrace']) await page.getByRole('checkbox', { name }).click();
+  const shared = page.waitForEvent('download');
+  await tap(page, 'Generate for 2 devices');
+  await stepUntil(page.getByText('The dump is ready'));
+  const text = await readFile(await (await shared).path(), 'utf8');
+  expect(JSON.parse(text).devices).toMatchObject(
+    ['Counter', 'Terrace'].map((name) => ({ name, parts: { log: expect.stringContaining('AP-ENABLED') } })),
+  );
+  for (const secret of ['made-by-hand-1', ...dashboard.controller.devices.map(({ key }) => key)])
+    expect(text).not.toContain(secret);
+});
