@@ -96,7 +96,7 @@ export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElemen
         visible={asking}
         danger={replace}
         title={replace ? `Replace ${quoted(openName ?? '')}?` : `Add ${quoted(file.site.name)} as a new site?`}
-        message={`${replace ? 'Its networks and rules give way to' : 'It gets'} the file’s ${contentsInWords(file)}. No device changes before you have reviewed it.`}
+        message={`${replace ? 'Its networks and rules give way to' : 'It gets'} the file’s ${contentsInWords(file)}. Nothing is sent to a device until you have reviewed it.`}
         confirmLabel={replace ? 'Replace' : 'Import'}
         busy={starting.busy}
         error={starting.error}
