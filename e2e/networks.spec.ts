@@ -115,7 +115,7 @@ test('an edit made in LuCI is restored, and a hand-made network is taken over', 
   const { section } = floor.onAir().find(({ ssid }) => ssid === SHOP_WIFI.ssid);
   floor.editAsLuci('wireless', section, { key: 'edited-by-hand' });
 
-  await world.stepUntil(page.getByText(/^Changed outside Lanward/));
+  await world.stepUntil(page.getByText(/^Its Wi-Fi settings were changed outside Lanward/));
   await expectAccessible(page);
   await button('Restore').click();
   await apply();

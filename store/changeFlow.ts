@@ -103,7 +103,7 @@ export async function reviewChange(request: ChangeRequest, options: ChangeOption
       options.onFieldError(error.field, error.message);
       return false;
     }
-    const canRetry = 'kind' in request && !isSiteError(error, 'field', 'unsupported');
+    const canRetry = 'kind' in request && !isSiteError(error, 'field', 'unsupported', 'refused');
     const again = await ask({ name: 'problem', message: ownerMessage(error), canRetry });
     closeStep();
     return again && reviewChange(request, options);

@@ -38,7 +38,9 @@ function Review({ plan }: { plan: ChangePlan }): ReactElement {
         <Fact
           icon={Users}
           label="Disconnects"
-          value={clientsDropped > 0 ? countOf(clientsDropped, 'connected device') : 'Nobody'}
+          value={
+            clientsDropped > 0 ? `${countOf(clientsDropped, 'connected device')}, at least for a moment` : 'Nobody'
+          }
         />
         <Fact icon={Smartphone} label="This phone" value={thisPhone} />
       </Card>

@@ -5,9 +5,10 @@ import { listInWords } from '@/utils/text';
 import { Notice } from '../Notice';
 
 const REPAIRS = [
-  { kind: 'behind', title: 'Missed a change', label: 'Send the change' },
-  { kind: 'drift', title: 'Changed outside Lanward', label: 'Restore' },
+  { kind: 'behind', many: 'They missed a change and still have older settings.', label: 'Send the change' },
+  { kind: 'drift', many: 'Their Wi-Fi settings were changed outside Lanward.', label: 'Restore' },
 ] as const;
+const OFFLINE = ' Offline for now: check the power and cable, then come back here.';
 
 /** Devices whose settings differ from the site's. A split site stays in view until it is mended. */
 export function RepairNotices(): ReactElement[] {
@@ -15,7 +16,7 @@ export function RepairNotices(): ReactElement[] {
   const pushing = useOpenSite((open) => open.push?.running);
   const disabled = useEditsDisabled();
   if (pushing) return [];
-  return REPAIRS.flatMap(({ kind, title, label }) => {
+  return REPAIRS.flatMap(({ kind, many, label }) => {
     const affected = devices.filter((device) => device.problem?.kind === kind);
     if (affected.length === 0) return [];
     const deviceIds = affected.filter(({ status }) => status !== 'offline').map(({ id }) => id);
@@ -24,12 +25,8 @@ export function RepairNotices(): ReactElement[] {
       <Notice
         key={kind}
         tone="warning"
-        title={`${title}: ${listInWords(affected.map(({ name }) => name))}`}
-        message={
-          deviceIds.length > 0
-            ? [...new Set(affected.map(({ problem }) => problem?.message))].slice(0, 2).join(' ')
-            : 'Offline for now. Check the power and cable, and you can mend it here once it is back.'
-        }
+        title={listInWords(affected.map(({ name }) => name))}
+        message={`${affected.length > 1 ? many : affected[0]?.problem?.message}${deviceIds.length > 0 ? '' : OFFLINE}`}
         actions={deviceIds.length > 0 ? [{ label, onPress, disabled }] : []}
       />
     );
