@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   padded: { padding: space.lg, gap: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   flushTop: { padding: space.lg, paddingBottom: space.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   link: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -10 },
 });

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   },
   tabLine: { paddingHorizontal: space.lg, paddingVertical: space.md },
   titles: { flex: 1, gap: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   side: { minWidth: sizes.target, flexDirection: 'row' },
   end: { justifyContent: 'flex-end', gap: space.xs },
   saveSide: { paddingRight: space.sm },
