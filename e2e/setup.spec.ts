@@ -85,6 +85,10 @@ test('Back keeps what was typed, and a switch alone is not enough', async ({ pag
   await accessPoints.first().click();
   await fillIn(page);
 
+  await tap(page, /^admin/);
+  await page.getByLabel('Admin username').fill('owner');
+  await tap(page, 'Continue');
+  await expect(page.getByRole('button', { name: /^owner/ })).toBeVisible();
   await tap(page, 'Back');
   await expect(page.getByLabel('Wi-Fi password')).toHaveValue(SHOP_WIFI.passphrase);
   await page.getByLabel('Wi-Fi password').fill('7-chars');

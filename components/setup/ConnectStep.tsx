@@ -16,7 +16,7 @@ import { StepHeader } from './StepHeader';
 import type { Wizard } from './useWizard';
 
 const STEPS = [
-  'Run a cable from your internet router to a LAN port on the access point, and switch it on.',
+  'Run a cable from your internet router to a LAN port on the access point, and switch it on. If it is to be your router, the internet line goes in its WAN port.',
   'After two minutes, join the setup Wi-Fi on its label: point this phone’s camera at the QR code. Stay on it, even if it has no internet.',
   'Allow Lanward to reach your local network, if this phone asks.',
 ];

@@ -18,13 +18,13 @@ import { StepHeader } from './StepHeader';
 import type { Wizard } from './useWizard';
 
 export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: () => void }): ReactElement {
-  const { chosen, search, goTo } = wizard;
+  const { chosen, search, correct } = wizard;
   const [admin, site, network] = [wizard.admin.getValues(), wizard.site.getValues(), wizard.network.getValues()];
   const applying = useTask(() => wizard.apply().then(onApplied));
   const fault = selectionFault(chosen);
   const foundLater = search.devices.filter((device) => isUnused(device) && !(device.id in search.picks));
   const inUse = chosen.filter((device) => device.inUse).map((device) => device.name);
-  const chooseDevices = [{ label: 'Choose devices', onPress: () => goTo('find') }];
+  const chooseDevices = [{ label: 'Choose devices', onPress: () => correct('find') }];
 
   return (
     <Screen
@@ -44,29 +44,6 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
       }
     >
       <PageIntro title="Review and apply" message="Nothing has changed yet. Tap a line to correct it." />
-      <Card flush>
-        <Row
-          icon={Router}
-          title={countOf(chosen.length, 'device')}
-          caption={listInWords(chosen.map(({ name }, index) => (index === 0 ? `${name} (primary)` : name)))}
-          onPress={() => goTo('find')}
-        />
-        <Row divider icon={User} title={admin.username} caption="Admin sign-in" onPress={() => goTo('admin')} />
-        <Row
-          divider
-          icon={Store}
-          title={site.name}
-          caption={`${countryName(site.country)} · ${zoneName(site.timeZone)} time`}
-          onPress={() => goTo('site')}
-        />
-        <Row
-          divider
-          icon={Wifi}
-          title={network.ssid}
-          caption={`Wi-Fi with a password (${SECURITY_NAMES[NEW_NETWORK.security]})`}
-          onPress={() => goTo('network')}
-        />
-      </Card>
       {fault && <Notice tone="danger" message={fault} actions={chooseDevices} />}
       {foundLater.length > 0 && (
         <Notice
@@ -79,9 +56,32 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
         <Notice
           tone="warning"
           message="The Wi-Fi password is also your admin password, so anyone on your Wi-Fi could change its settings."
-          actions={[{ label: 'Change the admin password', onPress: () => goTo('admin') }]}
+          actions={[{ label: 'Change the admin password', onPress: () => correct('admin') }]}
         />
       )}
+      <Card flush>
+        <Row
+          icon={Router}
+          title={countOf(chosen.length, 'device')}
+          caption={listInWords(chosen.map(({ name }, index) => (index === 0 ? `${name} (primary)` : name)))}
+          onPress={() => correct('find')}
+        />
+        <Row divider icon={User} title={admin.username} caption="Admin sign-in" onPress={() => correct('admin')} />
+        <Row
+          divider
+          icon={Store}
+          title={site.name}
+          caption={`${countryName(site.country)} · ${zoneName(site.timeZone)} time`}
+          onPress={() => correct('site')}
+        />
+        <Row
+          divider
+          icon={Wifi}
+          title={network.ssid}
+          caption={`Wi-Fi with a password (${SECURITY_NAMES[NEW_NETWORK.security]})`}
+          onPress={() => correct('network')}
+        />
+      </Card>
       {inUse.length > 0 && (
         <Notice tone="info" message={`The networks already on ${listInWords(inUse)} stay as they are.`} />
       )}

@@ -18,7 +18,8 @@ export type WizardStep = (typeof WIZARD_STEPS)[number];
 
 export interface Wizard {
   step: WizardStep;
-  goTo: (step: WizardStep) => void;
+  /** Jumps from the review to a step. One with a form then leads straight back. */
+  correct: (step: WizardStep) => void;
   next: () => void;
   /** Absent on the first step. */
   previous?: () => void;
@@ -34,21 +35,24 @@ export interface Wizard {
 }
 
 export function useWizard(): Wizard {
-  const [step, goTo] = useState<WizardStep>('connect');
+  const [{ step, after }, setPlace] = useState<{ step: WizardStep; after?: WizardStep }>({ step: 'connect' });
   const [finder] = useState(newFinder);
   const [primaryId, setPrimary] = useState<string | null>(null);
-  const [place] = useState(guessSiteDetails);
+  const [guessed] = useState(guessSiteDetails);
   const search = useDeviceSearch(finder, 'later');
   const admin = useForm<SignIn>({
     resolver: zodResolver(adminSchema),
     defaultValues: { username: 'admin', password: '' },
   });
-  const site = useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema), defaultValues: place });
+  const site = useForm<SiteDetails>({ resolver: zodResolver(siteDetailsSchema), defaultValues: guessed });
   const network = useForm({ resolver: zodResolver(networkDraftSchema), defaultValues: NEW_NETWORK });
 
   const chosen = adoptionOrder(pickedDevices(search), primaryId);
   const index = WIZARD_STEPS.indexOf(step);
-  const move = (by: number) => (): void => goTo(WIZARD_STEPS[index + by] ?? step);
+  const moveTo =
+    (other = step) =>
+    (): void =>
+      setPlace({ step: other });
 
   async function apply(): Promise<void> {
     search.stop();
@@ -62,9 +66,9 @@ export function useWizard(): Wizard {
 
   return {
     step,
-    goTo,
-    next: move(1),
-    previous: index > 0 ? move(-1) : undefined,
+    correct: (other) => setPlace({ step: other, after: other === 'find' ? undefined : 'review' }),
+    next: moveTo(after ?? WIZARD_STEPS[index + 1]),
+    previous: index > 0 ? moveTo(WIZARD_STEPS[index - 1]) : undefined,
     search,
     chosen,
     setPrimary,
