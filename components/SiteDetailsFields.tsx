@@ -16,10 +16,12 @@ interface Props {
   form: UseFormReturn<SiteDetails>;
   /** For a dashboard, which names its own sites. */
   withoutName?: boolean;
+  /** A dashboard sets its devices' country itself. */
+  onDashboard?: boolean;
   tall?: boolean;
 }
 
-export function SiteDetailsFields({ form: { control }, withoutName, tall }: Props): ReactElement {
+export function SiteDetailsFields({ form: { control }, withoutName, onDashboard, tall }: Props): ReactElement {
   const { field: country, fieldState: countryState } = useController({ control, name: 'country' });
   const { field: zone, fieldState: zoneState } = useController({ control, name: 'timeZone' });
   const countries = useMemo(() => countryChoices(), []);
@@ -44,7 +46,7 @@ export function SiteDetailsFields({ form: { control }, withoutName, tall }: Prop
       )}
       <PickerField
         label="Country"
-        hint="Sets which Wi-Fi channels are legal."
+        hint={onDashboard ? undefined : 'Sets which Wi-Fi channels are legal.'}
         options={countries}
         value={country.value}
         onChange={moveTo}

@@ -14,6 +14,7 @@ import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 
 export default function SiteDetailsPage(): ReactElement {
   const saved = useOpenSite((open) => open.config.details);
+  const onDashboard = useOpenSite((open) => open.site.mode === 'dashboard');
   const offline = useEditsDisabled();
   const form = useForm<SiteDetails>({
     resolver: zodResolver(siteDetailsSchema),
@@ -36,7 +37,7 @@ export default function SiteDetailsPage(): ReactElement {
     >
       <Notice tone="danger" message={refusal} />
       <Card>
-        <SiteDetailsFields form={form} />
+        <SiteDetailsFields form={form} onDashboard={onDashboard} />
       </Card>
       {guard.dialog}
     </Screen>

@@ -93,7 +93,7 @@ export function SitePicker({ session, onBack, onAttached = goToSite }: Props): R
               <AppText variant="secondary">
                 The dashboard does not know. You can change this for each site later, in Settings.
               </AppText>
-              <SiteDetailsFields form={form} withoutName />
+              <SiteDetailsFields form={form} withoutName onDashboard />
             </Card>
           ) : null
         }

@@ -57,7 +57,7 @@ export function DeviceButtons({ device }: { device: Device }): ReactElement {
           deviceId={device.id}
           title={`Reboot ${name}?`}
           message="Everything connected through it is cut off for a few minutes. Its settings are kept."
-          consequence={`It seems to be connected through ${name}. If the Wi-Fi drops, join it again once the device is back.`}
+          consequence={`It may be connected through ${name}. If the Wi-Fi drops, join it again once the device is back.`}
           confirmLabel="Reboot"
           onConfirm={reboot.run}
           onCancel={() => {

@@ -16,7 +16,8 @@ const WHAT_REMOVING_DOES: Record<Device['family'], string> = {
   prepared: 'Your Wi-Fi networks and admin password are taken off it, and it is ready to be adopted again.',
   stock: 'Your Wi-Fi networks and admin password are taken off it. Settings that Lanward did not make stay.',
   stack: 'Lanward stops watching it and drops its sign-in. Nothing changes on the switches.',
-  dashboard: 'It is removed from the dashboard, for everyone who uses that dashboard.',
+  dashboard:
+    'Everything that the dashboard set up on it is taken off, its Wi-Fi included. Then it is deleted from the dashboard, for everyone.',
 };
 
 const isOutOfReach = ({ status, problem }: Device): boolean =>
@@ -26,7 +27,7 @@ export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClos
   const api = useSiteApi();
   const holdsSecrets = device.family === 'prepared' || device.family === 'stock';
   const needsPassword = device.family === 'stock';
-  const [forgetting, setForgetting] = useState(holdsSecrets && isOutOfReach(device));
+  const [forgetting, setForgetting] = useState(device.family !== 'stack' && isOutOfReach(device));
   const [password, setPassword] = useState('');
   const [tried, setTried] = useState(false);
   const passwordFault = needsPassword ? adminPasswordSchema.safeParse(password).error?.issues[0]?.message : undefined;
@@ -46,7 +47,7 @@ export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClos
       <ConfirmDialog
         visible
         title={`Forget ${name}?`}
-        message="Lanward cannot reach it, so it keeps your Wi-Fi and admin passwords. Reset it before you pass it on. If it is lost or stolen, change those passwords."
+        message={`${holdsSecrets ? 'Lanward cannot reach it, so it keeps your Wi-Fi and admin passwords.' : 'It is deleted from the dashboard, for everyone. It is offline, so it keeps your Wi-Fi passwords.'} Reset it before you pass it on. If it is lost or stolen, change those passwords.`}
         confirmLabel="Forget"
         {...shared}
       />
@@ -57,7 +58,7 @@ export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClos
       deviceId={device.id}
       title={`Remove ${name}?`}
       message={WHAT_REMOVING_DOES[device.family]}
-      consequence={`It seems to be connected through ${name}. To keep managing this site, it must be in range of another access point.`}
+      consequence={`It may be connected through ${name}. To keep managing this site, it must be in range of another access point.`}
       confirmLabel="Remove"
       ready={() => {
         setTried(true);

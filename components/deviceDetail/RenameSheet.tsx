@@ -27,7 +27,7 @@ export function RenameSheet({ device, onClose }: { device: Device; onClose: () =
         control={form.control}
         name="name"
         label="Device name"
-        hint="Say where it is, such as Front counter."
+        hint={`Say where it is, such as ${device.family === 'dashboard' ? 'Front-counter, with no spaces' : 'Front counter'}.`}
         error={refusal}
         autoFocus
         selectTextOnFocus

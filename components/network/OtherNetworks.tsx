@@ -19,7 +19,8 @@ export function OtherNetworks(): ReactElement | null {
   return (
     <Section title="Other networks">
       <AppText variant="secondary">
-        These were set up outside Lanward, which leaves them alone. Take one over to manage it here.
+        These were set up outside Lanward, which leaves them alone.
+        {networks.some((network) => network.canTakeOver) && ' Take one over to manage it here.'}
       </AppText>
       <Card flush>
         {networks.map((network, index) => (
