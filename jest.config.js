@@ -1,4 +1,8 @@
-const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+// Node needs only the types stripped. The phone's transforms would make the fault tests several times slower.
+const forNode = {
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/$1',
@@ -12,8 +16,8 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/**/*.test.ts'],
-      transform,
-      transformIgnorePatterns,
+      transform: { '\\.ts$': ['babel-jest', forNode] },
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'Set', 'String'],
       moduleNameMapper,
     },
     {

@@ -41,7 +41,8 @@ export async function withDeadline<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
+  // Without a reason, each abort would build an error and its stack trace.
+  const abort = (): void => controller.abort('ended');
   if (outer?.aborted) abort();
   const cancel = clock.after(limitMs, abort);
   const stopWaiting = onAbort(outer, abort);

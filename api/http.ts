@@ -34,8 +34,11 @@ function limited<Result>(
   return withDeadline(clock, timeoutMs, outer, (signal) => {
     return new Promise((resolve, reject) => {
       if (signal.aborted) return reject(noAnswer());
-      signal.addEventListener('abort', () => reject(noAnswer()));
-      send(signal).then(resolve, (error: unknown) => reject(toSiteError(error)));
+      const giveUp = (): void => reject(noAnswer());
+      signal.addEventListener('abort', giveUp);
+      send(signal)
+        .finally(() => signal.removeEventListener('abort', giveUp))
+        .then(resolve, (error: unknown) => signal.aborted || reject(toSiteError(error)));
     });
   });
 }

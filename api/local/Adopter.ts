@@ -132,7 +132,7 @@ export class Adopter {
             isSiteError(error, 'unreachable') ||
             (isSiteError(error, 'busy', 'certificate') && site.now() < startedAt + limitMs);
           if (!mayPass) return fail(ownerMessage(error));
-          if (error.kind !== 'busy') await this.relocator.search();
+          if (error.kind !== 'busy') this.relocator.searchNowAndThen();
           await sleep(site.ports.clock, RETRY_GAP_MS, site.signal);
         }
       }
@@ -167,7 +167,7 @@ export class Adopter {
         rollbackMs: type === 'extender' ? REJOIN_ROLLBACK_MS : ROLLBACK_MS,
         setsClock: true,
         onStep: (step) => show(step === 'unheard' ? 'checking' : step),
-        findAgain: () => void this.relocator.search(),
+        findAgain: this.relocator.searchNowAndThen,
       };
     };
 

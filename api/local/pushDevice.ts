@@ -55,7 +55,7 @@ export async function pushDevice(site: LocalSite, relocator: Relocator, turn: Tu
     ),
     rollbackMs: needsLongWindow ? REJOIN_ROLLBACK_MS : ROLLBACK_MS,
     onStep: show,
-    findAgain: () => void relocator.search(),
+    findAgain: relocator.searchNowAndThen,
   });
   const forward = goal(journal.after.changeId, journal.after, turn.mayReplace);
 

@@ -5,7 +5,16 @@ import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { loginReply, zonesReply } from './replies';
 import { snapshotCalls, stationCalls, toSnapshot, toStations, type Depth, type Snapshot } from './snapshot';
-import { dataOf, NO_SESSION, sendBatch, STATUS, type UbusCall, type UbusReader, type UbusReply } from './ubus';
+import {
+  dataOf,
+  NO_SESSION,
+  sendBatch,
+  STATUS,
+  succeeded,
+  type UbusCall,
+  type UbusReader,
+  type UbusReply,
+} from './ubus';
 import { clientNetworks } from './wifi';
 
 export interface Target {
@@ -24,6 +33,8 @@ export interface Session {
   /** While a change awaits confirmation, rpcd answers root's sign-in with that change's session. */
   handedOver: boolean;
   canRollBack: boolean;
+  /** It was opened just after the device accepted a confirmation. */
+  followsConfirm: boolean;
 }
 
 export interface Reading {
@@ -74,17 +85,25 @@ export class Connection {
     );
   }
 
-  /** `first` runs just before, in the same request. */
-  async signIn(timeoutMs?: number, first: (readonly [string, UbusCall])[] = []): Promise<Session> {
+  /** Confirms the change of `confirming` just before, in the same request. */
+  async signIn(timeoutMs?: number, confirming?: Session): Promise<Session> {
     const [high = 0, low = 0] = this.ports.crypto.randomBytes(2);
     const mark = SHORTEST_SESSION_S + ((high * 256 + low) % SESSION_MARKS);
+    const confirm = confirming ? [[confirming.id, ['uci', 'confirm']] as const] : [];
     for (const password of new Set(this.target().passwords)) {
-      const reply = (await this.sendAll([...first, [NO_SESSION, loginCall(password, mark)]], timeoutMs)).at(-1);
+      const answers = await this.sendAll([...confirm, [NO_SESSION, loginCall(password, mark)]], timeoutMs);
+      const reply = answers.at(-1);
       const login = dataOf(reply, loginReply);
       if (login) {
         this.password = password;
         const canRollBack = login.acls?.ubus?.uci?.includes('rollback') ?? false;
-        return { id: login.ubus_rpc_session, mark: login.timeout, handedOver: login.timeout !== mark, canRollBack };
+        return {
+          id: login.ubus_rpc_session,
+          mark: login.timeout,
+          handedOver: login.timeout !== mark,
+          canRollBack,
+          followsConfirm: confirm.length > 0 && succeeded(answers[0]),
+        };
       }
       // Anything else means that rpcd is still starting.
       if (reply?.status !== STATUS.denied) throw noAnswer();

@@ -12,6 +12,7 @@ import type { Goal, Outcome } from './goal';
 import { sectionKey } from './plan/operations';
 import { markersOf } from './siteRecord';
 import type { Snapshot } from './snapshot';
+import { hasPendingChange } from './stage';
 
 /** Short, because a request that hangs while the Wi-Fi restarts would delay the confirmation. */
 export const QUICK_TIMEOUT_MS = 5 * SECOND;
@@ -46,6 +47,7 @@ class Settling {
   private givenUp: string | null = null;
   private seenWorking = false;
   private lostContact = false;
+  private missedWindow = false;
 
   constructor(
     private readonly connection: Connection,
@@ -74,7 +76,9 @@ class Settling {
         if (this.now() > this.pending.deadline + RETURN_MS) break;
       }
       const isEager = this.air.liveLooks === 1 || this.now() - this.startedAt < EAGER_FOR_MS;
-      await this.pause(this.givenUp ? IDLE_GAP_MS : isEager ? EAGER_GAP_MS : GAP_MS);
+      // Outside the window every look is a new sign-in, and a device keeps each session for a while.
+      const isIdle = this.givenUp !== null || (!this.applier && !this.lostContact);
+      await this.pause(isEager ? EAGER_GAP_MS : isIdle ? IDLE_GAP_MS : GAP_MS);
     }
     return { result: 'unknown' };
   }
@@ -88,7 +92,7 @@ class Settling {
 
     if (!this.givenUp && (await this.isWorking(applier, snapshot))) {
       // Signing in after the confirmation gives a new session to verify from, in the same request.
-      return this.judge(await this.connection.signIn(QUICK_TIMEOUT_MS, [[applier.id, ['uci', 'confirm']]]));
+      return this.judge(await this.connection.signIn(QUICK_TIMEOUT_MS, applier));
     }
     if (!this.givenUp) return undefined;
     this.goal.onStep?.('undoing');
@@ -117,10 +121,16 @@ class Settling {
   /** From a new session, which sees what is really saved. A marker alone is never taken for success. */
   private async judge(signedIn?: Session): Promise<Outcome | undefined> {
     const session = signedIn ?? (await this.connection.signIn(QUICK_TIMEOUT_MS));
+    this.missedWindow ||= this.lostContact && this.now() >= this.pending.deadline;
+    this.lostContact = false;
     const isOverdue = this.now() > this.pending.deadline + RETURN_MS;
     this.applier = session.handedOver && session.mark === this.pending.sessionMark && !isOverdue ? session : undefined;
     // Either our change is still pending, or someone else's is and hides what is saved.
     if (session.handedOver) return isOverdue ? { result: 'unknown' } : undefined;
+
+    // A change whose own session has died is still pending, and looks saved until it is rolled back.
+    if (!session.followsConfirm && (await hasPendingChange(this.connection, session)))
+      return isOverdue ? { result: 'unknown' } : undefined;
 
     const snapshot = (await this.connection.read(session, 'whole'))?.snapshot;
     if (!snapshot) return undefined;
@@ -128,10 +138,10 @@ class Settling {
     const unfinished = this.unfinished(snapshot);
     if (!unfinished) return { result: 'undone', reason: RIVAL_CHANGE };
     if (unfinished.size > 0) {
-      const reason = this.givenUp ?? (this.lostContact && this.now() >= this.pending.deadline ? NOT_REACHED : NOT_KEPT);
+      const reason = this.givenUp ?? (this.missedWindow ? NOT_REACHED : NOT_KEPT);
       return { result: this.pending.touched.every((key) => unfinished.has(key)) ? 'undone' : 'mixed', reason };
     }
-    if (!this.pending.reloads || (signedIn && this.seenWorking)) return { result: 'kept', snapshot };
+    if (!this.pending.reloads || (session.followsConfirm && this.seenWorking)) return { result: 'kept', snapshot };
 
     // The values are saved, though nobody saw them confirmed: the device may have lost power, and its rollback with it.
     this.givenUp = null;

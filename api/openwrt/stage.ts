@@ -2,13 +2,15 @@
 import { noAnswer } from '@/api/http';
 import { SECOND } from '@/constants/timing';
 import { SiteError } from '@/types/errors';
+import { isSame } from '@/utils/isSame';
 import { byteLength } from '@/utils/text';
 import type { Connection, Session } from './Connection';
 import { CRONTAB_PATH, crontabWithJob } from './expiryJob';
 import { toCalls } from './plan/operations';
 import type { DevicePlan } from './plan/planDevice';
+import { changesReply } from './replies';
 import { toSections, type Snapshot } from './snapshot';
-import { STATUS, succeeded, toEnvelope, type UbusCall, type UbusReply } from './ubus';
+import { dataOf, STATUS, succeeded, toEnvelope, type UbusCall, type UbusReply } from './ubus';
 
 /** uhttpd takes 65,536 bytes. This leaves room for the reads that share the first request. */
 const BATCH_MAX_BYTES = 50_000;
@@ -21,6 +23,14 @@ export const busy = (): SiteError =>
     'busy',
     'It is in the middle of another change, from another phone or its own web page. Try again in a few minutes.',
   );
+
+/** Also true when the session cannot tell: it has ended, or holds a draft that the probe would apply. */
+export async function hasPendingChange(connection: Connection, session: Session): Promise<boolean> {
+  const [draft] = await connection.send(session, [['uci', 'changes']]);
+  if (!isSame(dataOf(draft, changesReply)?.changes, {})) return true;
+  const [probe] = await connection.send(session, [BUSY_PROBE]);
+  return probe?.status !== STATUS.noData;
+}
 
 export const setClockCall = (now: number): UbusCall => [
   'luci',
