@@ -97,12 +97,15 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
   const offline = namesOf(targets.filter((row) => row.monitoring.status === 'critical'));
   const editedThere = body && read && !isSame(withoutSwitches(read.config), withoutSwitches(old.config));
   const taken = state.data.otherNetworks.find(({ ssid }) => hasNetwork(after, ssid) && !hasNetwork(before, ssid));
+  const rulesDiffer = before.allowedOnly !== after.allowedOnly || !isSame(before.clientRules, after.clientRules);
+  const unruled = rulesDiffer && listInWords(state.data.otherNetworks.map(({ ssid }) => quoted(ssid)));
   const warnings = [
     ...warnAbout(before, after),
     leftOut && `This will not reach ${leftOut}: the dashboard does not give them the template “${TEMPLATE_NAME}”.`,
     offline && `Offline now: ${offline}. The change waits on the dashboard until then.`,
     editedThere && `This also replaces edits made to the template “${TEMPLATE_NAME}” on the dashboard.`,
     taken && `Another template also has a network called ${quoted(taken.ssid)}, so both would be on air.`,
+    unruled && `Rules do not apply on ${unruled}, which Lanward does not manage.`,
     !isSame(before.details, after.details) &&
       'The site’s name, country and time zone are kept on this phone. The devices keep what the dashboard gives them.',
   ].filter((warning): warning is string => Boolean(warning));

@@ -5,7 +5,6 @@ import Server from 'lucide-react-native/icons/server';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
   dashboardSignInSchema,
@@ -14,16 +13,14 @@ import {
   type DashboardSession,
   type FoundDashboard,
 } from '@/api/dashboard';
-import { space } from '@/constants/theme';
 import { ports } from '@/platform/ports';
 import { isSiteError } from '@/types/errors';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormField } from '../FormField';
 import { Header } from '../Header';
-import { IconSquare } from '../IconSquare';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { PageIntro } from '../setup/PageIntro';
 import { useTask } from '../useTask';
 import { CertificateQuestion } from './CertificateQuestion';
 
@@ -32,15 +29,13 @@ const formSchema = dashboardSignInSchema.extend({
 });
 
 interface Props {
-  /** Fills the address in. The user still has to check it and sign in. */
-  address?: string;
   onSignedIn: (session: DashboardSession) => void;
 }
 
-export function DashboardSignIn({ address = '', onSignedIn }: Props): ReactElement {
+export function DashboardSignIn({ onSignedIn }: Props): ReactElement {
   const { control, handleSubmit, getValues, setError, setFocus } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { address, username: '', password: '' },
+    defaultValues: { address: '', username: '', password: '' },
   });
   const [asking, setAsking] = useState<FoundDashboard | null>(null);
   const [trusted, setTrusted] = useState<FoundDashboard | null>(null);
@@ -65,13 +60,12 @@ export function DashboardSignIn({ address = '', onSignedIn }: Props): ReactEleme
   }
 
   return (
-    <Screen white header={<Header title="Connect to a dashboard" />}>
-      <View style={styles.welcome}>
-        <IconSquare icon={Server} large />
-        <AppText center tone="neutral">
-          Sign in to your own OpenWISP server to manage its sites.
-        </AppText>
-      </View>
+    <Screen white header={<Header title="Connect" />}>
+      <PageIntro
+        icon={Server}
+        title="Your dashboard"
+        message="Sign in to your own OpenWISP server to manage its sites."
+      />
       <FormField
         control={control}
         name="address"
@@ -114,5 +108,3 @@ export function DashboardSignIn({ address = '', onSignedIn }: Props): ReactEleme
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ welcome: { alignItems: 'center', gap: space.md } });

@@ -25,6 +25,7 @@ export function ThroughputCard(): ReactElement {
           {offlineSince
             ? 'Nothing was measured before the site went offline.'
             : 'Nothing measured yet. The graph starts once a device has reported twice.'}
+          {measuredAt && ` Last report: ${momentInWords(measuredAt, timeZone, now)}.`}
         </AppText>
       </Card>
     );

@@ -105,6 +105,8 @@ export function renderingTests(world: World) {
   test('a template made by hand is listed, stays as it is, and still reaches the device', async () => {
     const made = await world.raw('controller/template/', 'POST', handMadeTemplate(world.cafe.dashboardSiteId));
     await save({});
+    const block = world.api.setClientRule({ mac: '00:00:5e:00:53:aa', action: 'block', note: '' });
+    expect((await world.settle(block)).warnings.join()).toContain('do not apply on “Back office”');
     await world.apply(world.api.plan({ kind: 'deleteNetwork', id: world.api.getWirelessNetworks()[0].id }));
     expect(world.api.getOtherNetworks()).toMatchObject([{ ssid: 'Back office', security: 'wpa2', canTakeOver: false }]);
     expect((await world.raw(`controller/template/${made.body.id}/`)).body).toEqual(made.body);
