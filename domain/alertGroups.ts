@@ -1,7 +1,7 @@
-import { TZDate } from '@date-fns/tz';
 import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 import { SEVERITIES, type Severity, type SiteAlert } from '@/types/alert';
+import { inZone } from '@/utils/time';
 
 export const SEVERITY_NAMES: Record<Severity, string> = { critical: 'Critical', warning: 'Warning', info: 'Info' };
 
@@ -22,7 +22,7 @@ export const groupBySeverity = (alerts: SiteAlert[]): AlertGroup[] =>
 
 /** Days are the site's own, whatever zone the phone is in. */
 export function groupByDay(alerts: SiteAlert[], timeZone: string, now: number): AlertGroup[] {
-  const siteNow = new TZDate(now, timeZone);
+  const siteNow = inZone(now, timeZone);
   const today = startOfDay(siteNow).getTime();
   const yesterday = startOfDay(subDays(siteNow, 1)).getTime();
   return groupUnder(['Today', 'Yesterday', 'Older'], alerts, (alert) => {

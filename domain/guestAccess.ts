@@ -1,18 +1,17 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { SSID_MAX_BYTES } from '@/constants/limits';
 import { HOUR } from '@/constants/timing';
 import type { NetworkDraft } from '@/types/network';
 import { byteLength } from '@/utils/text';
-import { toIso } from '@/utils/time';
+import { inZone, toIso } from '@/utils/time';
 import { NEW_NETWORK } from './networks';
 
 export type QuickLimit = 'twoHours' | 'fourHours' | 'midnight' | 'week' | 'none';
 
 /** When guest access that starts now would end. Days are the site's, wherever the phone is. */
 export function endOfLimit(limit: QuickLimit, now: number, timeZone: string): string | null {
-  const siteNow = new TZDate(now, timeZone);
+  const siteNow = inZone(now, timeZone);
   switch (limit) {
     case 'twoHours':
       return toIso(now + 2 * HOUR);

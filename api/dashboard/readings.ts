@@ -1,9 +1,9 @@
 // What a device's monitoring report says, in the app's terms. Devices report every five minutes.
-import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { MINUTE, SECOND } from '@/constants/timing';
 import type { DeviceDetail } from '@/types/device';
 import type { Band } from '@/types/network';
+import { inZone } from '@/utils/time';
 import type { DeviceReport } from './replies';
 
 export const readingSchema = z.object({
@@ -26,7 +26,9 @@ export const sumOf = <Item>(items: Item[], value: (item: Item) => number | undef
 /** OpenWrt adds its time zone's offset to `local_time`, and the device may be on UTC or on the site's zone. */
 function measuredAt(localTime: number, timeZone: string, now: number): number {
   const asUtc = localTime * SECOND;
-  const past = [asUtc, asUtc - tzOffset(timeZone, new Date(now)) * MINUTE].filter((time) => time <= now + MINUTE);
+  const past = [asUtc, asUtc + inZone(now, timeZone).getTimezoneOffset() * MINUTE].filter(
+    (time) => time <= now + MINUTE,
+  );
   return past.length > 0 ? Math.min(now, Math.max(...past)) : now;
 }
 

@@ -65,7 +65,7 @@ export class Monitor {
     /** Runs when something was seen, before screens are told. */
     private readonly review: () => void,
   ) {
-    this.presence = new Presence(site.ports.clock, () => this.redraw(), saved?.presence);
+    this.presence = new Presence(site.ports.clock, () => this.wentOffline(), saved?.presence);
     this.samples = saved?.samples ?? [];
     this.clientCount = saved?.clientCount ?? null;
     const document = cacheDocument(site.ports, site.id);
@@ -75,7 +75,7 @@ export class Monitor {
   watch(deviceId: string): Watch {
     const saved = this.saved?.devices[deviceId];
     const watch = this.watches.get(deviceId) ?? {
-      presence: new Presence(this.site.ports.clock, () => this.redraw(), saved?.presence),
+      presence: new Presence(this.site.ports.clock, () => this.wentOffline(), saved?.presence),
       last: saved ?? { firmware: '', bootedAt: null, problem: null, otherNetworks: [] },
     };
     this.watches.set(deviceId, watch);
@@ -143,6 +143,12 @@ export class Monitor {
   stop(): void {
     this.cancelRedraw?.();
     for (const { presence } of [this, ...this.watches.values()]) presence.stop();
+  }
+
+  /** Saved now, since the poll's own save waits for requests that still hang. */
+  private wentOffline(): void {
+    this.redraw();
+    this.saver.soon();
   }
 
   private async ask(
