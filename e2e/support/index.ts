@@ -24,6 +24,13 @@ export type Launched = { lab: Lab; phone: SimulatedPhone } & ReturnType<typeof s
 
 const files = readWebApp();
 
+/** Playwright's Date ignores subclasses, which would show every site's times in the browser's own zone. */
+function keepDateSubclasses() {
+  globalThis.Date = new Proxy(Date, {
+    construct: (Stepped, values, subclass) => Object.setPrototypeOf(new Stepped(...values), subclass.prototype),
+  });
+}
+
 export const test = base.extend<{ launch(options?: LaunchOptions): Promise<Launched> }>({
   launch: async ({ page }, provide) => {
     const previews: Preview[] = [];
@@ -39,6 +46,7 @@ export const test = base.extend<{ launch(options?: LaunchOptions): Promise<Launc
       if (site) await seedSite(page, preview, lab, clock, site === true ? {} : site);
       await before?.({ lab, phone: preview.phone });
       await page.clock.install({ time: clock.now() });
+      await page.addInitScript(keepDateSubclasses);
       await page.goto(new URL(path, preview.url).href);
       return { lab, phone: preview.phone, ...stepClocks(page, clock, preview) };
     });
