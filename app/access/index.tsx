@@ -1,14 +1,15 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessRow } from '@/components/access/AccessRow';
 import { AllowedOnlyCard } from '@/components/access/AllowedOnlyCard';
 import { GuestCard } from '@/components/access/GuestCard';
 import { RuleSheet } from '@/components/access/RuleSheet';
-import { AddButton } from '@/components/AddButton';
 import { AppText } from '@/components/AppText';
 import { UnsettledChange } from '@/components/change/LastChange';
 import { Header } from '@/components/Header';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { RoundButton } from '@/components/RoundButton';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { SearchBox } from '@/components/SearchBox';
@@ -42,7 +43,10 @@ export default function AccessControl(): ReactElement {
 
   const header = (
     <>
-      <Header title="Access control" />
+      <Header
+        title="Access control"
+        action={<RoundButton icon={Plus} tone="accent" label="Add rule" disabled={disabled} onPress={addRule} />}
+      />
       <OfflineBanner />
     </>
   );
@@ -59,11 +63,7 @@ export default function AccessControl(): ReactElement {
   );
 
   return (
-    <Screen
-      header={header}
-      scroll={false}
-      overlay={<AddButton label="Add rule" disabled={disabled} onPress={addRule} />}
-    >
+    <Screen header={header} scroll={false}>
       <ScreenList
         data={searchEntries(entries[group], search)}
         keyExtractor={({ mac }) => mac}

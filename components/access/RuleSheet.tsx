@@ -57,7 +57,7 @@ export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => v
         hint={
           action.value === 'block'
             ? 'It is dropped at once, and cannot join even with the password.'
-            : 'It can still join when “Only allowed devices” is on.'
+            : 'It can still join when “Only allowed devices” is on. Its note becomes its name here.'
         }
       />
       <FormField

@@ -18,12 +18,16 @@ export const reviewPanel = (plan: ChangePlan, apply: () => void, cancel: () => v
   footer: <Button large label={plan.phoneCut ? 'Continue' : 'Apply'} onPress={apply} />,
 });
 
+function effectOnPhone({ phoneCut, clientsDropped }: ChangePlan): string {
+  if (phoneCut) return phoneCut.certain ? 'Will be disconnected' : 'May be disconnected';
+  return clientsDropped > 0 ? 'Keeps its access' : 'Stays connected';
+}
+
 function Review({ plan }: { plan: ChangePlan }): ReactElement {
-  const { changes, devices, warnings, clientsDropped, phoneCut } = plan;
+  const { changes, devices, warnings, clientsDropped } = plan;
   const namesWith = (reason: string | null): string =>
     listInWords(devices.filter(({ unavailable }) => unavailable === reason).map(({ name }) => name));
   const reasons = [...new Set(devices.flatMap(({ unavailable }) => unavailable ?? []))];
-  const thisPhone = !phoneCut ? 'Stays connected' : phoneCut.certain ? 'Will be disconnected' : 'May be disconnected';
   return (
     <>
       <ChangeList changes={changes} />
@@ -42,7 +46,7 @@ function Review({ plan }: { plan: ChangePlan }): ReactElement {
             clientsDropped > 0 ? `${countOf(clientsDropped, 'connected device')}, at least for a moment` : 'Nobody'
           }
         />
-        <Fact icon={Smartphone} label="This phone" value={thisPhone} />
+        <Fact icon={Smartphone} label="This phone" value={effectOnPhone(plan)} />
       </Card>
     </>
   );

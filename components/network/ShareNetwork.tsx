@@ -7,7 +7,6 @@ import { isOnAir } from '@/domain/networks';
 import { wifiQrPayload } from '@/domain/wifiQr';
 import type { WirelessNetwork } from '@/types/network';
 import { qrDrawing } from '@/utils/qrDrawing';
-import { quoted } from '@/utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
@@ -29,7 +28,7 @@ export function ShareNetwork({ network }: { network: WirelessNetwork }): ReactEl
         spokenLabel={`Share ${network.ssid}`}
         onPress={() => setOpen(true)}
       />
-      <Sheet visible={open} title={`Share ${quoted(network.ssid)}`} onClose={() => setOpen(false)}>
+      <Sheet visible={open} title="Share this network" onClose={() => setOpen(false)}>
         <JoinCode network={network} />
         <JoinDetails network={network} />
       </Sheet>
