@@ -1,4 +1,5 @@
-import { SHOP_ADMIN } from '@/mocks/labSite';
+import { providerShop } from '@/lab';
+import { SHOP_ADMIN, SHOP_WIFI } from '@/mocks/labSite';
 import { expect, expectAccessible, test } from './support';
 import { heading, tap } from './support/byName';
 
@@ -98,23 +99,25 @@ test('acceptance 5: an unrelated QR code is not a supported extender code', asyn
   await expect(page.getByRole('dialog')).toContainText(lab.device('extender').label.serial);
 });
 
-test('a changed certificate gets no password until the owner confirms the reset', async ({ page, launch }) => {
-  const { lab, stepUntil } = await launch({ site: { devices: ['router', 'floor'] }, path: '/devices' });
-  const floor = lab.device('floor');
-  await expect(page.getByRole('button', { name: /Online/ })).toHaveCount(2);
-  floor.factoryReset();
-  const seen = floor.passwordsReceived.length;
-  await stepUntil(page.getByText(/certificate/), 90);
+test('a changed certificate blocks the site until the owner confirms the reset', async ({ page, launch }) => {
+  const { lab, phone, stepUntil } = await launch({ scenario: providerShop, site: true, path: '/devices' });
+  const accessPoint = lab.device('ap');
+  await expect(page.getByRole('button', { name: /Online/ })).toBeVisible();
+  accessPoint.factoryReset();
+  const seen = accessPoint.passwordsReceived.length;
+  await stepUntil(() => lab.phone.join(accessPoint.label.setup.ssid, accessPoint.label.setup.key));
+  await stepUntil(heading(page, 'The certificate has changed'));
   await expectAccessible(page);
 
-  await tap(page, 'Discover');
-  await expect(page.getByText('Was reset')).toBeVisible();
+  await tap(page, 'Adopt it again');
   await page.getByRole('checkbox', { name: /^Access point/ }).click();
   await expectAccessible(page);
-  expect(floor.passwordsReceived.slice(seen)).not.toContain(SHOP_ADMIN.password);
+  expect(accessPoint.passwordsReceived.slice(seen)).not.toContain(SHOP_ADMIN.password);
   await tap(page, 'Yes, it was reset');
   await tap(page, 'Adopt 1 device');
+  await stepUntil(heading(page, 'Join your Wi-Fi'));
+  phone.visitSettings(() => lab.phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase));
   await stepUntil(heading(page, 'Devices'));
-  await expect(page.getByRole('button', { name: /^Access point/ })).toHaveText([/Online/, /Online/]);
-  expect(floor.password).toBe(SHOP_ADMIN.password);
+  await expect(page.getByRole('button', { name: /^Access point/ })).toHaveText([/Online/]);
+  expect(accessPoint.password).toBe(SHOP_ADMIN.password);
 });
