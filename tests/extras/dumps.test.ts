@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createDumps } from '@/api/dumps';
 import { noAnswer } from '@/api/http';
+import { readDumpParts } from '@/api/openwrt/dumpParts';
 import { createManualClock } from '@/lab/clocks';
 import { SiteError } from '@/types/errors';
 
@@ -76,4 +77,22 @@ test('a full phone is reported', async () => {
   const { clock, dump } = start(answer, () => Promise.reject(new Error('ENOSPC')));
   await clock.advance(0);
   expect(dump().reason).toMatch(/Free some space/);
+});
+
+test('an OpenWrt device’s refused part is listed, its log is read the other way, and its logins are never asked for', async () => {
+  const asked = [];
+  const radios = { radio0: { interfaces: [{ ifname: 'wlan0' }, {}] } };
+  const { parts, skipped } = await readDumpParts(async (calls) =>
+    calls.map(([object, method, args]) => {
+      asked.push(args?.config);
+      if (object === 'log' || args?.config === 'firewall') return { status: 6 };
+      return { status: 0, data: method === 'getWirelessDevices' ? radios : args };
+    }),
+  );
+  expect(skipped).toEqual({ 'firewall settings': 'The device does not allow reading this.' });
+  expect(parts).toMatchObject({
+    log: { command: '/usr/libexec/syslog-wrapper' },
+    'clients of wlan0': { device: 'wlan0' },
+  });
+  expect(asked).not.toContain('rpcd');
 });
