@@ -38,7 +38,7 @@ export class Engine {
     finder.site = site;
     this.known = site.settings;
     this.relocator = new Relocator(site);
-    this.monitor = new Monitor(site, alerts, cache, () => this.review());
+    this.monitor = new Monitor(site, this.relocator, alerts, cache, () => this.review());
     this.pusher = new Pusher(site, this.relocator, alerts);
     this.conditions = new Conditions(site, this.monitor, alerts, (deviceId) => this.pusher.isUnsettled(deviceId));
     this.adopter = new Adopter(site, this.relocator, this.monitor);

@@ -20,6 +20,7 @@ import { catchUp, learnSecrets } from './catchUp';
 import { noteRefusal } from './check';
 import type { LocalSite } from './LocalSite';
 import { otherNetworksOn } from './otherNetworks';
+import type { Relocator } from './Relocator';
 
 export interface Watch {
   presence: Presence;
@@ -60,6 +61,7 @@ export class Monitor {
 
   constructor(
     private readonly site: LocalSite,
+    private readonly relocator: Relocator,
     private readonly alerts: AlertLog,
     private readonly saved: LocalCache | null,
     /** Runs when something was seen, before screens are told. */
@@ -169,7 +171,10 @@ export class Monitor {
       onAnswer(deviceId);
     } catch (error) {
       if (!isSiteError(error)) throw error;
-      if (!site.find(deviceId)) return;
+      const address = site.find(deviceId)?.address;
+      // Most strange certificates are a neighbour that was given this device's old address.
+      if (error.kind === 'certificate' && !site.refusals.has(deviceId)) await this.relocator.search();
+      if (!address || site.find(deviceId)?.address !== address) return;
       watch.answering = false;
       noteRefusal(site, deviceId, error);
       if (error.kind === 'signIn') this.heard(deviceId);

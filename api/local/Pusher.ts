@@ -11,7 +11,7 @@ import type { AlertLog } from './AlertLog';
 import type { LocalSite } from './LocalSite';
 import { canUndo } from './nextSettings';
 import { isOn, placePhoneOn } from './phonePlace';
-import { planChange, type PreparedChange, type Stop } from './planChange';
+import { planChange, RANKS, type PreparedChange, type Stop } from './planChange';
 import { pushDevice, type Turn, type Verdict } from './pushDevice';
 import type { Relocator } from './Relocator';
 
@@ -179,7 +179,7 @@ export class Pusher {
     const postponed = new Set<string>();
     for (let stop = queue.shift(); stop && !this.site.signal.aborted; stop = queue.shift()) {
       const { deviceId } = stop;
-      const mayWait = queue.length > 0 && !postponed.has(deviceId);
+      const mayWait = !postponed.has(deviceId) && queue.some(({ rank }) => rank <= RANKS.phone);
       // Phones roam, so each device is asked once more whether it carries this one, and if so goes last.
       const verdict = await turn(
         stop,
@@ -188,7 +188,8 @@ export class Pusher {
       if (verdict?.reason === RIVAL_CHANGE) return this.failUnsent(RIVAL_CHANGE);
       if (verdict) continue;
       postponed.add(deviceId);
-      queue.push({ ...stop, reading: null, carriesPhone: true });
+      queue.push({ ...stop, reading: null, rank: RANKS.phone, carriesPhone: true });
+      queue.sort((one, other) => one.rank - other.rank);
     }
   }
 

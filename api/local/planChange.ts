@@ -25,6 +25,7 @@ export interface Stop {
   /** Null once its session has been used. */
   reading: Reading | null;
   reloads: boolean;
+  rank: number;
   carriesPhone: boolean;
   /** Changes from another phone that the owner has agreed to replace. */
   mayReplace: string[];
@@ -58,6 +59,15 @@ const SKIPS: Record<SkipReason, { field: string; cause: string; next: string }> 
 };
 
 const RIVAL = 'It holds a different change from another phone. Restore it from the Network tab first.';
+
+/** A parent takes on an extender's VLANs only when it reconnects, so an extender that is retagged follows every parent. */
+export const RANKS = { extender: 0, wired: 1, phone: 2, retaggedExtender: 3 };
+
+function rankOf(isExtender: boolean, restartsNetwork: boolean, carriesPhone: boolean): number {
+  if (isExtender && restartsNetwork) return RANKS.retaggedExtender;
+  if (carriesPhone) return RANKS.phone;
+  return isExtender ? RANKS.extender : RANKS.wired;
+}
 
 export async function planChange(
   site: LocalSite,
@@ -114,30 +124,26 @@ export async function planChange(
   const phone = placePhone(site, snapshots);
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
   const dropped = droppedClients(planned);
-  const rank = ({ deviceId, plan }: Planned): number => {
-    if (isOn(phone, deviceId)) return 3;
-    // Extenders go before their parents, except for a VLAN, which the parent must carry before the extender reconnects.
-    if (site.member(deviceId).type === 'extender') return plan.restartsNetwork ? 2 : 0;
-    return 1;
-  };
+  const toStop = ({ deviceId, snapshot, plan }: Planned): Stop => ({
+    deviceId,
+    reading: checked.readings.get(deviceId) ?? null,
+    reloads: plan.operations.some(reloadsNetwork),
+    rank: rankOf(site.member(deviceId).type === 'extender', plan.restartsNetwork, isOn(phone, deviceId)),
+    carriesPhone: isOn(phone, deviceId),
+    mayReplace: rivals.includes(deviceId) ? markersOf(snapshot.sections).map(({ changeId }) => changeId) : [],
+  });
   const changes = [
     ...intent.changes,
     ...(mended.length > 0 ? [`Put the site’s settings back on ${names(mended)}.`] : []),
   ];
-  const ordered = changes.length > 0 ? [...planned].sort((one, other) => rank(one) - rank(other)) : [];
+  const ordered = changes.length > 0 ? planned.map(toStop).sort((one, other) => one.rank - other.rank) : [];
 
   return {
     intent,
     base: site.settings.changeId,
     isRetry: change.kind === 'retry',
     watchedClients: clientsToWatch(planned, site.settings.config, intent.after.config, phone),
-    stops: ordered.map(({ deviceId, snapshot, plan }) => ({
-      deviceId,
-      reading: checked.readings.get(deviceId)!,
-      reloads: plan.operations.some(reloadsNetwork),
-      carriesPhone: isOn(phone, deviceId),
-      mayReplace: rivals.includes(deviceId) ? markersOf(snapshot.sections).map(({ changeId }) => changeId) : [],
-    })),
+    stops: ordered,
     review: {
       id: site.ports.crypto.uuid(),
       changes,
