@@ -16,13 +16,13 @@ export interface AccessEntry {
 
 const nameOf = (client?: WifiClient, rule?: ClientRule): string => rule?.note || client?.name || '';
 
-// One collator: localeCompare builds a new one for each pair on a phone.
-const { compare } = new Intl.Collator(undefined, { numeric: true });
-
-const inListOrder = (one: AccessEntry, other: AccessEntry): number =>
-  Number(other.client?.isThisPhone ?? false) - Number(one.client?.isThisPhone ?? false) ||
-  Number(!one.name) - Number(!other.name) ||
-  compare(one.name || one.mac, other.name || other.mac);
+// A plain key, with numbers padded so that "Till 2" comes before "Till 10". A collator is too slow for 2,000 clients.
+const sortKey = ({ mac, name, client }: AccessEntry): string =>
+  client?.isThisPhone
+    ? '0'
+    : name
+      ? `1${name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(6, '0'))} ${mac}`
+      : `2${mac}`;
 
 /** This phone first, then by name, with nameless devices last. A device seen by two access points is listed once. */
 export function accessEntries(clients: WifiClient[], rules: ClientRule[]): Record<AccessGroup, AccessEntry[]> {
@@ -35,7 +35,9 @@ export function accessEntries(clients: WifiClient[], rules: ClientRule[]): Recor
       rule: ruleAt.get(mac),
       name: nameOf(clientAt.get(mac), ruleAt.get(mac)),
     }))
-    .sort(inListOrder);
+    .map((entry) => ({ entry, key: sortKey(entry) }))
+    .sort((one, other) => (one.key < other.key ? -1 : 1))
+    .map(({ entry }) => entry);
   return {
     connected: entries.filter(({ client }) => client),
     block: entries.filter(({ rule }) => rule?.action === 'block'),

@@ -47,6 +47,15 @@ test('a client is blocked and unblocked by name, and another by its typed addres
   const { button, review, apply } = changeMoves(page, world);
   const client = (name) => world.lab.clients.find((one) => one.name === name);
 
+  // Blocking the phone in hand needs a second confirmation, which a double tap cannot give.
+  await button('Block phone').click();
+  await button('Continue').click();
+  await expect(page.getByRole('dialog')).toContainText('this change blocks it');
+  await button('Go back').click();
+  await button('Continue').dblclick({ delay: 50 });
+  await review.getByRole('button', { name: 'Close' }).click();
+  expect(world.lab.devices.filter(({ applyPending }) => applyPending)).toEqual([]);
+
   await button('Block Shop-Laptop').click();
   await apply();
   expect(client('Shop-Laptop').joined).toBeNull();

@@ -69,6 +69,7 @@ export default function AccessControl(): ReactElement {
         keyExtractor={({ mac }) => mac}
         renderItem={({ item }) => <AccessRow entry={item} group={group} disabled={disabled} onEdit={setEditing} />}
         gap={space.sm}
+        initialNumToRender={5}
         onRefresh={refreshSite}
         ListHeaderComponent={top}
         ListEmptyComponent={

@@ -71,6 +71,20 @@ test('a slow site shows each wait, and a double tap on Apply pushes once', async
   expect(screen.getByText('The change is working on 2 devices.')).toBeOnTheScreen();
 });
 
+test('a push that was put out of sight still shows its failure, and a retry that works closes the form', async () => {
+  const api = await fillNewNetwork();
+  await tap('Save');
+  api.faults.timeOut = true;
+  await tap('Apply');
+  await tap('Close');
+  expect(screen.queryByText('Applying the change')).toBeNull();
+  await wait(15);
+  api.faults.timeOut = false;
+  await tap('Retry all 2');
+  await tap('Apply');
+  expect(screen).toHavePathname('/network');
+});
+
 test('a check that is cancelled stays cancelled when its answer arrives', async () => {
   const api = await fillNewNetwork();
   api.faults.delayMs = 3000;
