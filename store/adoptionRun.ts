@@ -1,6 +1,8 @@
 // The latest call to adopt, which outlives the screen that made it. Each device's progress is in the open site.
 import { create } from 'zustand';
+import { sleep } from '@/api/clock';
 import type { SiteApi } from '@/api/SiteApi';
+import { ports } from '@/platform/ports';
 import { ownerMessage } from '@/types/errors';
 import { refreshSite } from './openSite';
 
@@ -21,6 +23,8 @@ export const useAdoptionRun = (api: SiteApi): AdoptionRun | null =>
 export async function beginAdoption(api: SiteApi, foundIds: string[]): Promise<void> {
   const run = { api, foundIds, running: true, error: null };
   useStore.setState({ run });
+  // The next screen is drawn first: enrolling many devices takes long enough to be felt.
+  await sleep(ports.clock, 0);
   const error = await api.adopt(foundIds).then(() => null, ownerMessage);
   if (useStore.getState().run === run) useStore.setState({ run: { ...run, running: false, error } });
   // A poll closes the setup networks if the phone is not on one.

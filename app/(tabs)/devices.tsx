@@ -44,6 +44,8 @@ export default function DevicesTab(): ReactElement {
         keyExtractor={(device) => device.id}
         renderItem={({ item }) => <DeviceCard device={item} />}
         onRefresh={refreshSite}
+        // A new order redraws every card in the window, so it is kept small.
+        windowSize={3}
         ListHeaderComponentStyle={styles.top}
         ListHeaderComponent={
           <>
