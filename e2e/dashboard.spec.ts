@@ -32,6 +32,15 @@ async function attachCafe(page: Page) {
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
+async function addJoesCafe(page: Page) {
+  await openTab(page, 'Network');
+  await tap(page, 'Add network');
+  await page.getByLabel('Network name').fill("Joe's Cafe");
+  await page.getByLabel('Wi-Fi password', { exact: true }).fill('correct horse');
+  await tap(page, 'Save');
+  await tap(page, 'Apply');
+}
+
 test('a self-signed dashboard gets a password only once it is trusted, and is blocked if that changes', async ({
   page,
   launch,
@@ -92,12 +101,7 @@ test('a network change reaches a dashboard’s devices, and the one that fails i
   const terrace = dashboard.controller.devices.find(({ name }) => name === 'Terrace');
   terrace.agent = 'rollsBack';
   await attachCafe(page);
-  await openTab(page, 'Network');
-  await tap(page, 'Add network');
-  await page.getByLabel('Network name').fill("Joe's Cafe");
-  await page.getByLabel('Wi-Fi password', { exact: true }).fill('correct horse');
-  await tap(page, 'Save');
-  await tap(page, 'Apply');
+  await addJoesCafe(page);
   await stepUntil(heading(page, 'Some devices missed the change'));
 
   terrace.agent = 'applies';
@@ -123,4 +127,37 @@ test('a dump of two dashboard devices is shared, without secrets', async ({ page
   );
   for (const secret of ['made-by-hand-1', ...dashboard.controller.devices.map(({ key }) => key)])
     expect(text).not.toContain(secret);
+});
+
+test('a dashboard site’s export restores it after the template is deleted', async ({ page, launch }) => {
+  const { step, stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  const { controller } = dashboard;
+  await attachCafe(page);
+  await addJoesCafe(page);
+  await stepUntil(page.getByText('The change is working on'));
+  await openTab(page, 'More');
+  await tap(page, /^Export site/);
+  const shared = page.waitForEvent('download');
+  await tap(page, 'Export and share');
+  const file = await (await shared).path();
+  expect(await readFile(file, 'utf8')).not.toContain('correct horse');
+
+  controller.templates.pop();
+  await step(10);
+  await tap(page, 'Back');
+  await tap(page, /^Import site/);
+  const choosing = page.waitForEvent('filechooser');
+  await tap(page, /^Choose/);
+  await (await choosing).setFiles(file);
+  await page.getByRole('radio', { name: 'Replace' }).click();
+  await page.getByRole('radio', { name: 'The same equipment' }).click();
+  await tap(page, 'Continue');
+  await tap(page, 'Replace');
+  await page.getByLabel('Admin password').fill(DASHBOARD_LOGIN.password);
+  await tap(page, 'Continue');
+  await page.getByLabel("Wi-Fi password for Joe's Cafe").fill('a new password');
+  await tap(page, 'Review changes');
+  await tap(page, 'Apply');
+  await stepUntil(page.getByText('The change is working on'));
+  expect(controller.devices[0].rendered['/etc/config/wireless']).toContain("option key 'a new password'");
 });
