@@ -71,7 +71,11 @@ test('a second run changes nothing, restarts no network and prints the same labe
 test('a run that could not save says so, and the next one finishes', async () => {
   const { device, model, args } = twins({ type: 'extender' });
   device.write('/flash-is-full', '');
-  expect(await device.prepare(...args)).toMatchObject({ code: 1, stdout: '', stderr: expect.stringContaining("Could not save") });
+  expect(await device.prepare(...args)).toMatchObject({
+    code: 1,
+    stdout: '',
+    stderr: expect.stringContaining('Could not save'),
+  });
   device.erase('/flash-is-full');
   await device.prepare(...args);
   expect(settingsOf(device)).toEqual(settingsOf(model));
@@ -114,24 +118,23 @@ test('at first boot it starts and downloads nothing', async () => {
   expect(device.calls().filter((call) => /^(service|opkg)/.test(call))).toEqual([]);
 });
 
-test.each([
-  ['no role', {}, [], /Usage/],
-  ['an option without a value', {}, ['ap', '--secret'], /Usage/],
-  ['a secret that is a command', {}, ['ap', '--secret', '$(reboot);x'], /8 to 32 letters/],
-  ['a short serial', {}, ['ap', '--serial', 'A1'], /6 to 32 letters/],
-  ['a device in use', { inUse: { ssid: 'Office', key: 'office-key-1' } }, ['ap'], /networks of its own/],
-  ['an extender with no radio', { type: 'switch' }, ['extender'], /needs a 2.4 or 5 GHz radio/],
-  ['a router with no WAN port', { type: 'switch' }, ['router'], /needs a WAN port/],
-  ['a device without LuCI', {}, ['ap'], /LuCI/, (device) => device.erase('/usr/lib/rpcd')],
-  ['an unreadable code at first boot', {}, ['extender'], /--secret/, (device) => device.write('/first-boot', '')],
-  ['another role than before', {}, ['extender'], /prepared as "ap"/, (device) => device.prepare('ap')],
-].map(([name, spec, args, message, arrange]) => ({ name, spec, args, message, arrange })))(
-  'it refuses $name and changes nothing',
-  async ({ spec, args, message, arrange }) => {
-    const { device } = twins(spec);
-    await arrange?.(device);
-    const before = device.flash();
-    expect(await device.prepare(...args)).toEqual({ code: 1, stdout: '', stderr: expect.stringMatching(message) });
-    expect(device.flash()).toEqual(before);
-  },
-);
+test.each(
+  [
+    ['no role', {}, [], /Usage/],
+    ['an option without a value', {}, ['ap', '--secret'], /Usage/],
+    ['a secret that is a command', {}, ['ap', '--secret', '$(reboot);x'], /8 to 32 letters/],
+    ['a short serial', {}, ['ap', '--serial', 'A1'], /6 to 32 letters/],
+    ['a device in use', { inUse: { ssid: 'Office', key: 'office-key-1' } }, ['ap'], /networks of its own/],
+    ['an extender with no radio', { type: 'switch' }, ['extender'], /needs a 2.4 or 5 GHz radio/],
+    ['a router with no WAN port', { type: 'switch' }, ['router'], /needs a WAN port/],
+    ['a device without LuCI', {}, ['ap'], /LuCI/, (device) => device.erase('/usr/lib/rpcd')],
+    ['an unreadable code at first boot', {}, ['extender'], /--secret/, (device) => device.write('/first-boot', '')],
+    ['another role than before', {}, ['extender'], /prepared as "ap"/, (device) => device.prepare('ap')],
+  ].map(([name, spec, args, message, arrange]) => ({ name, spec, args, message, arrange })),
+)('it refuses $name and changes nothing', async ({ spec, args, message, arrange }) => {
+  const { device } = twins(spec);
+  await arrange?.(device);
+  const before = device.flash();
+  expect(await device.prepare(...args)).toEqual({ code: 1, stdout: '', stderr: expect.stringMatching(message) });
+  expect(device.flash()).toEqual(before);
+});
