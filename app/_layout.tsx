@@ -18,19 +18,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function AppFrame(): ReactElement | null {
   const [ready, setReady] = useState(false);
-  const pathname = usePathname();
-
-  const reveal = useEffectEvent(() => {
-    const open = currentSite();
-    const settingUp = open?.openSetup || open?.adoptions.some(({ state }) => state === 'running');
-    if (pathname === '/' && open) router.replace(settingUp ? '/setup/finish' : '/overview');
-    SplashScreen.hide();
-  });
-
   useEffect(() => void resumeLastSite().then(() => setReady(true)), []);
-  useEffect(() => {
-    if (ready) reveal();
-  }, [ready]);
 
   if (!ready) return null;
   return (
@@ -43,9 +31,21 @@ export default function AppFrame(): ReactElement | null {
         />
         <ChangeHost />
         <ToastHost />
+        <FirstScreen />
       </PaperProvider>
     </GestureHandlerRootView>
   );
+}
+
+/** Starts on the site that was open last. Kept apart, so that a change of path does not redraw the whole frame. */
+function FirstScreen(): null {
+  const pathname = usePathname();
+  const reveal = useEffectEvent(() => {
+    if (pathname === '/' && currentSite()) router.replace('/overview');
+    SplashScreen.hide();
+  });
+  useEffect(() => reveal(), []);
+  return null;
 }
 
 const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colors.page } });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { useOpenSite } from '@/store/openSite';
 import { AppText } from './AppText';
@@ -24,7 +24,9 @@ export function SiteHeader({ title }: { title: string }): ReactElement {
             <AppText variant="label" tone="accent" numberOfLines={1} style={styles.name}>
               {name}
             </AppText>
-            <ChevronsUpDown size={16} color={colors.accent} />
+            <View>
+              <ChevronsUpDown size={16} color={colors.accent} />
+            </View>
           </Tappable>
         }
         action={

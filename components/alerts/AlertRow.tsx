@@ -22,7 +22,7 @@ export const AlertRow = memo(function AlertRow({ alert, now, divider }: Props): 
       icon={icon}
       tone={alert.acknowledged ? 'neutral' : tone}
       title={alert.message}
-      titleLines={2}
+      titleLines={4}
       caption={(alert.acknowledged ? [...facts, 'Acknowledged'] : facts).join(' · ')}
       divider={divider}
       onPress={() => router.push({ pathname: '/alerts/[id]', params: { id: alert.id } })}
