@@ -54,3 +54,19 @@ test('the owner never rejoins: the old password returns, and the app says so', a
   await button('Done').click();
   await expect(page.getByRole('textbox', { name: 'Wi-Fi password' })).toHaveValue(NEW_KEY);
 });
+
+test('after a power cut in the countdown the new password stays in view, and joining settles it', async ({
+  page,
+  launch,
+}) => {
+  const { lab, stepUntil, button, sheet, snackBar, keys } = await confirmNewPassword(page, launch);
+  await button('Apply and rejoin').click();
+  await stepUntil(() => keys().includes(NEW_KEY));
+  lab.device('ap').reboot();
+  const result = sheet('Not confirmed yet');
+  await stepUntil(result, 240);
+  await expect(result).toContainText(NEW_KEY);
+  await expectAccessible(page);
+  lab.phone.join(SHOP_WIFI.ssid, NEW_KEY);
+  await stepUntil(sheet('Change applied').or(snackBar));
+});

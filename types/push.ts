@@ -55,6 +55,8 @@ export interface PushReport {
   devices: DevicePush[];
   /** Set while the phone must rejoin: the device restores itself at `deadline`, in epoch milliseconds. */
   rejoin: { deadline: number; network: WifiJoin | null } | null;
+  /** While a change that cut this phone off is unverified: the name and password that may be on air instead. */
+  mayBeOnAir?: WifiJoin;
   /** Clients that were connected before a change of security or passphrase and have not come back. */
   missingClients: string[];
   canUndo: boolean;

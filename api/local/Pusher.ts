@@ -99,6 +99,7 @@ export class Pusher {
     if (!journal) return null;
     const away = journal.devices.find(({ state }) => state === 'rejoin');
     const deadline = away && this.site.notes(away.deviceId).pending?.deadline;
+    const isInDoubt = journal.devices.some(({ state }) => state === 'unverified');
     const watches =
       !this.running && this.site.settings.changeId === journal.after.changeId && journal.watchedClients.length > 0;
     const connected = watches ? connectedMacs() : null;
@@ -108,6 +109,7 @@ export class Pusher {
       running: this.running,
       devices: journal.devices,
       rejoin: deadline ? { deadline, network: journal.phoneCut?.rejoin ?? null } : null,
+      mayBeOnAir: (isInDoubt && journal.phoneCut?.rejoin) || undefined,
       missingClients: journal.watchedClients.filter(({ mac }) => connected?.has(mac) === false).map(({ name }) => name),
       canUndo: !this.running && canUndo(this.site),
       dismissed: journal.dismissed,

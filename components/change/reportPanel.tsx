@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/theme';
-import { describeOutcome, devicesIn, outcomeOf, wasKept, type PushOutcome } from '@/domain/pushOutcome';
+import { describeOutcome, devicesIn, outcomeOf, type PushOutcome } from '@/domain/pushOutcome';
 import { closeReport, reviewChange, undoLastChange } from '@/store/changeFlow';
-import { useSiteIfOpen } from '@/store/openSite';
 import type { PushReport } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
 import { Button } from '../Button';
@@ -11,6 +10,7 @@ import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { ChangeList } from './ChangeList';
 import { DeviceResults } from './DeviceResults';
+import { LostContact } from './LostContact';
 import type { Panel } from './panel';
 import { RejoinGuide } from './RejoinGuide';
 
@@ -52,6 +52,7 @@ function Progress({ report }: { report: PushReport }): ReactElement {
     <>
       <ChangeList changes={report.changes} quiet />
       <ProgressBar label="Devices finished" fraction={ended / Math.max(1, report.devices.length)} />
+      <LostContact report={report} />
       <DeviceResults devices={report.devices} />
     </>
   );
@@ -59,17 +60,11 @@ function Progress({ report }: { report: PushReport }): ReactElement {
 
 function Result({ report }: { report: PushReport }): ReactElement {
   const missing = report.missingClients;
-  const offline = useSiteIfOpen((open) => open?.status.offlineSince);
   return (
     <>
       <ChangeList changes={report.changes} quiet />
       <Notice tone={OUTCOME_TONES[outcomeOf(report)]} message={describeOutcome(report).summary} />
-      {offline && !wasKept(report) && (
-        <Notice
-          tone="info"
-          message="If this phone is off the Wi-Fi, join it with the old name and password. Share, on the Network tab, shows them."
-        />
-      )}
+      <LostContact report={report} />
       {missing.length > 0 && (
         <Notice
           tone="warning"
