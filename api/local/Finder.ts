@@ -1,6 +1,7 @@
 // Discovery. An unknown device is only ever tried with the empty password, or with one that the owner typed for it.
 import { withDeadline } from '@/api/clock';
 import { probeCertificate } from '@/api/http';
+import { readAnnouncement } from '@/api/openwrt/announcement';
 import { Connection } from '@/api/openwrt/Connection';
 import { blinkLights } from '@/api/openwrt/locate';
 import { readRecord } from '@/api/openwrt/siteRecord';
@@ -32,7 +33,7 @@ export class Finder implements DeviceFinder {
 
   readonly discover = async ({ onFound, signal: cancelled }: DiscoveryOptions): Promise<FoundDevice[]> => {
     const addresses = addressesToScan(await this.requireWifi());
-    const hosts = new Map<string, Host>();
+    const met = new Set<string>();
     const listed = new Set<string>();
     const found = (): FoundDevice[] =>
       [...listed].filter((pin) => this.candidates.has(pin)).map((pin) => this.describe(pin));
@@ -40,20 +41,15 @@ export class Finder implements DeviceFinder {
     await withDeadline(this.ports.clock, DISCOVERY_LIMIT_MS, cancelled, async (signal) => {
       const meet = async (host: Host): Promise<void> => {
         if (this.isMember(host)) return;
-        const met = hosts.get(host.pin);
-        if (met) met.txt ??= host.txt;
-        else {
-          hosts.set(host.pin, host);
-          try {
-            await this.tryEmptyPassword(host, signal);
-            listed.add(host.pin);
-          } catch (error) {
-            if (isSiteError(error, 'unreachable')) hosts.delete(host.pin);
-          }
+        if (met.has(host.pin)) return;
+        met.add(host.pin);
+        try {
+          await this.tryEmptyPassword(host, signal);
+          listed.add(host.pin);
+          if (!signal.aborted) onFound(found());
+        } catch (error) {
+          if (isSiteError(error, 'unreachable')) met.delete(host.pin);
         }
-        const candidate = this.candidates.get(host.pin);
-        if (candidate) candidate.txt = hosts.get(host.pin)?.txt;
-        if (listed.has(host.pin) && !signal.aborted) onFound(found());
       };
       // Later passes are for devices that are still starting, or slow to shake hands.
       for (
@@ -166,7 +162,8 @@ export class Finder implements DeviceFinder {
       if (!isSiteError(error, 'signIn')) throw error;
       return undefined;
     });
-    this.candidates.set(host.pin, { ...host, opened });
+    const txt = opened ? undefined : await readAnnouncement(this.ports, host, signal);
+    this.candidates.set(host.pin, { ...host, txt, opened });
   }
 
   private async open(host: Host, password: string, signal?: AbortSignal): Promise<Candidate['opened']> {

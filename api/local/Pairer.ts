@@ -1,6 +1,8 @@
 // Pairing an extender: open its pairing network, claim it there, move it to the site's link, and only then close the first.
 import { radioFor, type PairingNetwork } from '@/api/openwrt/plan/links';
 import type { Part } from '@/api/openwrt/plan/operations';
+import { named } from '@/api/openwrt/uci';
+import { UPLINK_SECTION } from '@/api/openwrt/wifi';
 import { EXTENDER_LIMIT_MS, MINUTE } from '@/constants/timing';
 import { validated } from '@/domain/editConfig';
 import { withEdit } from '@/domain/roster';
@@ -101,15 +103,10 @@ export class Pairer {
       await site.saved();
       await open();
 
+      const failedToMove = pairing.failure !== null && site.find(deviceId) !== undefined;
       if (!site.find(deviceId)) {
         show(0.1, 'Waiting for it to join');
-        const found = await findExtender(
-          site,
-          serial,
-          firstPassword,
-          this.parentIds(),
-          startedAt + EXTENDER_LIMIT_MS - site.now(),
-        );
+        const found = await findExtender(site, serial, firstPassword, startedAt + EXTENDER_LIMIT_MS - site.now());
         if (!found)
           throw new SiteError(
             'unreachable',
@@ -119,14 +116,15 @@ export class Pairer {
         this.enrol(deviceId, found, firstPassword);
         await site.saved();
       }
-      await adopter.adopt(deviceId, { beforeSettings: open });
+      const beforeSettings = async (): Promise<void> => {
+        if (failedToMove) await this.fallBackIfStillPairing(deviceId, ssid);
+        await open();
+      };
+      await adopter.adopt(deviceId, { beforeSettings });
       const failure = site.notes(deviceId).adoption?.failure;
       if (site.signal.aborted) return;
-      if (failure) {
-        // It was heard on 2.4 GHz, which reaches further. The pairing network stays for a while, as its way back.
-        site.update({ roster: withEdit(site.data.roster, deviceId, { uplinkBand: '2.4' }) });
-        return mark(failure);
-      }
+      // The pairing network stays for a while, as its way back.
+      if (failure) return mark(failure);
       this.drop(deviceId);
     } catch (error) {
       if (site.signal.aborted) return;
@@ -144,6 +142,15 @@ export class Pairer {
     if (site.data.link.passphrase === '')
       site.update({ link: { passphrase: toHex(site.ports.crypto.randomBytes(16)) } });
     this.adopter.enrol({ ...identify(snapshot), id, edits: 0, address, pin, uplinkBand }, firstPassword, snapshot);
+  }
+
+  /** It was heard on 2.4 GHz, which reaches further. One that did move must keep the link that it moved to. */
+  private async fallBackIfStillPairing(deviceId: string, pairingSsid: string): Promise<void> {
+    const { site } = this;
+    const { snapshot } = await site.connection(deviceId).open();
+    const isStillPairing = named(snapshot.sections, 'wireless', UPLINK_SECTION)?.options.ssid === pairingSsid;
+    if (isStillPairing && site.member(deviceId).uplinkBand !== '2.4')
+      site.update({ roster: withEdit(site.data.roster, deviceId, { uplinkBand: '2.4' }) });
   }
 
   private close(): Promise<void> {

@@ -1,15 +1,16 @@
 // A new extender seeks a network whose name and key follow from its label. This waits for it to turn up there.
 import { withDeadline } from '@/api/clock';
-import { probeCertificate } from '@/api/http';
+import { readAnnouncement } from '@/api/openwrt/announcement';
 import { Connection } from '@/api/openwrt/Connection';
 import { acceptsOnly } from '@/api/openwrt/password';
 import type { Snapshot } from '@/api/openwrt/snapshot';
 import type { CryptoSource } from '@/api/ports';
-import { isLocalAddress, localUrl } from '@/domain/address';
+import { addressesToScan } from '@/domain/address';
+import { isSiteError } from '@/types/errors';
 import type { Pairing } from '@/types/localSite';
 import { identify } from './identity';
 import type { LocalSite } from './LocalSite';
-import { PROBE_TIMEOUT_MS, searchHosts, type Host } from './search';
+import { searchHosts, type Host } from './search';
 
 export interface PairingSecrets {
   ssid: string;
@@ -29,17 +30,17 @@ export async function pairingSecrets(crypto: CryptoSource, { serial, pairingCode
 
 export type FoundExtender = Host & { snapshot: Snapshot };
 
-/** Only a host that claims the scanned serial, by mDNS or by its DHCP name, is tried with the first password. */
+/** Only a host that announces the scanned serial is tried with the first password. */
 export function findExtender(
   site: LocalSite,
   serial: string,
   firstPassword: string,
-  parentIds: string[],
   limitMs: number,
 ): Promise<FoundExtender | null> {
   const { ports } = site;
   return withDeadline(ports.clock, limitMs, site.signal, (signal) => {
     async function prove(host: Host): Promise<FoundExtender | null> {
+      if ((host.txt ?? (await readAnnouncement(ports, host, signal))).sn !== serial) return null;
       const connection = new Connection(ports, () => ({ ...host, mac: '', passwords: [firstPassword] }), signal);
       const { snapshot } = await connection.open();
       const identity = identify(snapshot);
@@ -48,41 +49,20 @@ export function findExtender(
       return isIt ? { address: host.address, pin: host.pin, snapshot } : null;
     }
 
-    async function leasedHosts(parentId: string): Promise<Host[]> {
-      const { snapshot } = await site.connection(parentId).poll();
-      const leases = [...snapshot.hosts.values()].filter(
-        ({ name }) => name?.split('.')[0] === `lanward-${serial.toLowerCase()}`,
-      );
-      const addresses = leases.flatMap(({ ipaddrs }) => ipaddrs).filter(isLocalAddress);
-      return Promise.all(
-        addresses.map(async (address) => ({
-          address,
-          pin: await probeCertificate(ports, localUrl(address), signal, PROBE_TIMEOUT_MS),
-        })),
-      );
-    }
-
     return new Promise((resolve) => {
-      const proving = new Set<string>();
-      async function consider(host: Host): Promise<void> {
-        if (proving.has(host.pin)) return;
-        proving.add(host.pin);
-        const found = await prove(host).catch(() => null);
-        proving.delete(host.pin);
-        if (found) resolve(found);
+      const met = new Set(site.data.roster.members.map(({ pin }) => pin));
+      function consider(host: Host): void {
+        if (met.has(host.pin)) return;
+        met.add(host.pin);
+        prove(host).then(
+          (found) => found && resolve(found),
+          (error: unknown) => isSiteError(error, 'unreachable') && met.delete(host.pin),
+        );
       }
       async function keepLooking(): Promise<void> {
         while (!signal.aborted) {
-          for (const id of parentIds)
-            leasedHosts(id).then(
-              (hosts) => hosts.forEach(consider),
-              () => undefined,
-            );
-          await searchHosts(ports, {
-            addresses: [],
-            signal,
-            onHost: (host) => host.txt?.sn === serial && void consider(host),
-          });
+          const { wifi } = await ports.link.read();
+          await searchHosts(ports, { addresses: wifi ? addressesToScan(wifi) : [], signal, onHost: consider });
         }
         resolve(null);
       }

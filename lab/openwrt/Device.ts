@@ -153,6 +153,10 @@ export class Device extends Host implements LabDevice {
   }
 
   async handle(request: HostRequest): Promise<HostReply> {
+    if (this.preparation && request.method === 'GET' && request.path === '/lanward.json') {
+      const txt = Object.entries(this.preparation.announced).map((entry) => entry.join('='));
+      return { status: 200, headers: {}, body: JSON.stringify({ lanward: { txt } }) };
+    }
     const reply = answerHttp(request, this.objects, this.sessions);
     await wait(this.world.clock, this.blockedUntil - this.world.clock.now());
     return reply;
