@@ -34,7 +34,7 @@ export default function ExportSite(): ReactElement {
       header={<Header title="Export site" />}
       footer={<Button large icon={Share} label="Export and share" onPress={share.run} busy={share.busy} />}
     >
-      <AppText tone="neutral">
+      <AppText variant="secondary">
         Keep a backup of this site, move it to other equipment, or send it to your IT helper.
       </AppText>
       <Card title="The file">

@@ -1,6 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+// Paper's Modal is not used: on iOS its surface ignores a maximum height, which pushes a long sheet's buttons off screen.
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
 
@@ -15,23 +25,34 @@ interface Props {
 
 /** A panel over a scrim, clear of the keyboard. Mount it only while it shows: the last one mounted is on top. */
 export function Overlay({ label, onClose, place, style, children }: Props): ReactElement {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const clearance = { paddingTop: top + space.xl, paddingBottom: place === 'center' ? bottom + space.xl : 0 };
+  const takeBackButton = useEffectEvent(() => {
+    onClose?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => takeBackButton());
+    return () => listener.remove();
+  }, []);
+
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
-          <Modal
-            visible
-            dismissable={Boolean(onClose)}
-            onDismiss={onClose}
-            overlayAccessibilityLabel="Dismiss"
-            style={{ justifyContent: place, marginTop: top + space.xl, marginBottom: 0 }}
-            contentContainerStyle={[styles.panel, style]}
+      <KeyboardAvoidingView accessibilityViewIsModal behavior="padding" style={styles.scrim}>
+        <View style={[styles.fill, clearance, { justifyContent: place }]}>
+          <Pressable accessible={false} tabIndex={-1} onPress={() => onClose?.()} style={StyleSheet.absoluteFill} />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            aria-live="polite"
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, style]}
           >
-            <View role="dialog" aria-modal aria-label={label} style={styles.content}>
-              {children}
-            </View>
-          </Modal>
+            {children}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Portal>
@@ -39,7 +60,7 @@ export function Overlay({ label, onClose, place, style, children }: Props): Reac
 }
 
 const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   fill: { flex: 1 },
-  panel: { maxHeight: '100%', alignSelf: 'center', backgroundColor: colors.card },
-  content: { flexShrink: 1 },
+  panel: { flexShrink: 1, alignSelf: 'center', backgroundColor: colors.card },
 });

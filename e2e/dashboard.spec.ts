@@ -16,7 +16,7 @@ function scenario(options) {
 
 async function fillDashboardLogin(page: Page, password = DASHBOARD_LOGIN.password) {
   await page.getByLabel('Dashboard address').fill(`${DASHBOARD_ADDRESS}/`);
-  await page.getByLabel('User name').fill(DASHBOARD_LOGIN.username);
+  await page.getByLabel('Username').fill(DASHBOARD_LOGIN.username);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await tap(page, 'Sign in');
 }

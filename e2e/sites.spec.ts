@@ -26,6 +26,22 @@ test('a damaged site list is reported and kept, and the owner can start again', 
   expect(await page.evaluate(() => Object.values(localStorage))).toContain(damaged);
 });
 
+test('a site whose own data is damaged says so in the list, and can be removed', async ({ page, launch }) => {
+  const { phone } = await launch({ site: { devices: ['router'] }, path: '/more' });
+  await expect(heading(page, 'More')).toBeVisible();
+  await page.addInitScript(() => {
+    const key = Object.keys(localStorage).find((name) => /^lanward\.site\.[^.]+$/.test(name));
+    localStorage.setItem(key, localStorage.getItem(key).slice(0, -20));
+  });
+  await page.reload();
+  await tap(page, /^Corner Shop/);
+  await expect(page.getByRole('alert')).toContainText('damaged');
+  await tap(page, 'Remove this site');
+  await tap(page, 'Remove');
+  await expect(heading(page, 'No sites yet')).toBeVisible();
+  expect(phone.secrets.size).toBe(0);
+});
+
 test('Settings renames a site, changes its admin password and removes it', async ({ page, launch }) => {
   const { lab, phone, stepUntil } = await launch({ site: { devices: ['router', 'floor'] } });
   await tap(page, 'Site settings');

@@ -139,7 +139,7 @@ test('a dashboard’s file is imported by signing in to the dashboard', async ({
   await chooseFile(page, SAMPLE.replace('"local"', '"dashboard"'));
   await confirm(page, 'The same equipment', 'Import');
   await page.getByLabel('Dashboard address').fill(DASHBOARD_ADDRESS);
-  await page.getByLabel('User name').fill(DASHBOARD_LOGIN.username);
+  await page.getByLabel('Username').fill(DASHBOARD_LOGIN.username);
   await page.getByLabel('Password', { exact: true }).fill(DASHBOARD_LOGIN.password);
   await press(page, 'Sign in');
   await press(page, /^Trust/);

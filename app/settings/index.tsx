@@ -40,7 +40,7 @@ export default function SiteSettingsPage(): ReactElement {
       <IdentityCard
         mark={<IconSquare large icon={MODE_LOOKS[site.mode].icon} />}
         name={site.name}
-        caption={site.dashboardUrl ?? 'Managed directly from this phone'}
+        caption={site.dashboardUrl?.replace('https://', '') ?? 'Managed directly from this phone'}
       />
       <Section title="Site">
         <Card flush>

@@ -80,7 +80,7 @@ export function DashboardSignIn({ onSignedIn }: Props): ReactElement {
       <FormField
         control={control}
         name="username"
-        label="User name"
+        label="Username"
         icon={User}
         autoComplete="username"
         enterKeyHint="next"

@@ -72,7 +72,7 @@ export function SitePicker({ session, onBack, onAttached = goToSite }: Props): R
         data={organizations}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <AppText tone="neutral">
+          <AppText variant="secondary">
             {offered.length > 0
               ? 'Choose the sites to manage from this phone. Attaching changes nothing on the dashboard.'
               : 'Every site that this user manages is already on this phone.'}
