@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -9,6 +10,7 @@ import { AppText } from './AppText';
 /** Shows what `showToast` is given, above the tab bar. Unless it has an action, taps pass through it. */
 export function ToastHost(): ReactElement | null {
   const { message, action } = useToast();
+  const [firstSegment] = useSegments();
   if (!message) return null;
   return (
     <Snackbar
@@ -18,7 +20,11 @@ export function ToastHost(): ReactElement | null {
       action={action && { ...action, textColor: colors.accent, contentStyle: styles.action }}
       onDismiss={hideToast}
       elevation={3}
-      wrapperStyle={[styles.wrapper, action && styles.aboveAddButton]}
+      wrapperStyle={[
+        styles.wrapper,
+        action && styles.tappable,
+        action && firstSegment === '(tabs)' && styles.aboveAddButton,
+      ]}
       style={styles.bar}
       pointerEvents={action ? 'auto' : 'none'}
     >
@@ -29,7 +35,8 @@ export function ToastHost(): ReactElement | null {
 
 const styles = StyleSheet.create({
   wrapper: { ...column, bottom: sizes.header + space.lg, pointerEvents: 'none' },
-  aboveAddButton: { bottom: sizes.header + sizes.tall + space.xl, pointerEvents: 'box-none' },
+  tappable: { pointerEvents: 'box-none' },
+  aboveAddButton: { bottom: sizes.header + sizes.tall + space.xl },
   action: { minHeight: sizes.target },
   bar: { marginHorizontal: space.lg, borderRadius: radius.control },
 });

@@ -80,6 +80,7 @@ test('four taps from Overview put a network on air, and it can be shared, edited
   await apply();
   expect(keys('Team')).toEqual([[], []]);
   await button('Undo').click();
+  await expect(review).toContainText('puts back the settings');
   await apply();
   expect(keys('Team')).toEqual([[AWKWARD], [AWKWARD]]);
 });

@@ -11,7 +11,7 @@ import { hideToast, showToast } from './toast';
 
 type Question =
   | { name: 'checking' }
-  | { name: 'review'; plan: ChangePlan }
+  | { name: 'review'; plan: ChangePlan; undoes: boolean }
   | { name: 'phoneCut'; cut: PhoneCut }
   | { name: 'starting' }
   | { name: 'problem'; message: string; canRetry: boolean };
@@ -44,8 +44,8 @@ function closeStep(name?: Question['name']): void {
   if (!name || useChangeFlow.getState().step?.name === name) useChangeFlow.setState({ step: null });
 }
 
-async function approve(plan: ChangePlan): Promise<boolean> {
-  while (await ask({ name: 'review', plan }))
+async function approve(plan: ChangePlan, undoes: boolean): Promise<boolean> {
+  while (await ask({ name: 'review', plan, undoes }))
     if (!plan.phoneCut || (await ask({ name: 'phoneCut', cut: plan.phoneCut }))) return true;
   return false;
 }
@@ -62,6 +62,7 @@ async function push(api: SiteApi, plan: ChangePlan): Promise<PushReport> {
 }
 
 async function carryOut(api: SiteApi, request: ChangeRequest): Promise<boolean> {
+  const kind = 'kind' in request ? request.kind : null;
   const planning = 'kind' in request ? api.plan(request) : request;
   const plan = await Promise.race([planning, ask({ name: 'checking' }).then(() => null)]);
   if (plan?.changes.length === 0) {
@@ -69,11 +70,11 @@ async function carryOut(api: SiteApi, request: ChangeRequest): Promise<boolean> 
     showToast('Nothing to change: these settings are already in use.');
     return true;
   }
-  if (!plan || !(await approve(plan))) {
+  if (!plan || !(await approve(plan, kind === 'undo'))) {
     closeStep();
     return false;
   }
-  if (!('kind' in request && request.kind === 'retry')) answerScreen?.(false);
+  if (kind !== 'retry') answerScreen?.(false);
   if (wasKept(await push(api, plan))) return true;
   return new Promise((resolve) => {
     const earlier = answerScreen;

@@ -73,7 +73,9 @@ export function clientsToWatch(
     ),
   );
   const nameOf = (mac: string): string =>
-    planned.map(({ snapshot }) => snapshot.hosts.get(mac)?.name).find(Boolean) ?? mac;
+    after.clientRules.find((rule) => rule.mac === mac)?.note ||
+    planned.map(({ snapshot }) => snapshot.hosts.get(mac)?.name).find(Boolean) ||
+    mac;
   const clients = planned
     .flatMap(({ snapshot }) => joinedClients(snapshot))
     .filter(({ wifi }) => rekeyed.some((network) => isSectionOf(network, wifi)));

@@ -78,7 +78,7 @@ export function listClients(site: LocalSite, monitor: Monitor): WifiClient[] {
     for (const [mac, { name, ipaddrs }] of snapshot.hosts) {
       const client = clients.get(mac);
       if (!client) continue;
-      client.name ??= name?.replace(/\.lan$/, '') ?? null;
+      client.name ??= name ?? null;
       client.ip ??= ipaddrs[0] ?? null;
       client.isThisPhone ||= ipaddrs.some((ip) => ip === site.phoneAddress);
     }

@@ -133,7 +133,10 @@ export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[]
     interfaces: dataOf(reply('interfaces'), replies.interfacesReply)?.interface,
     stations: toStations(answers.slice(keys.length), ifnames),
     hosts: new Map(
-      Object.entries(dataOf(reply('hosts'), replies.hostsReply) ?? {}).map(([mac, host]) => [mac.toLowerCase(), host]),
+      Object.entries(dataOf(reply('hosts'), replies.hostsReply) ?? {}).map(([mac, host]) => [
+        mac.toLowerCase(),
+        { ...host, name: host.name?.replace(/\.lan$/, '') },
+      ]),
     ),
     mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
     model: board?.model ?? 'OpenWrt device',

@@ -24,7 +24,7 @@ function stepPanel(step: ChangeStep): Panel {
         footer: <Button kind="plain" label="Cancel" onPress={cancel} />,
       };
     case 'review':
-      return reviewPanel(step.plan, goAhead, cancel);
+      return reviewPanel(step, goAhead, cancel);
     case 'phoneCut':
       return phoneCutPanel(step.cut, goAhead, cancel);
     case 'starting':

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import type { ChangePlan } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Fact } from '../Fact';
@@ -11,10 +12,15 @@ import { Notice } from '../Notice';
 import { ChangeList } from './ChangeList';
 import type { Panel } from './panel';
 
-export const reviewPanel = (plan: ChangePlan, apply: () => void, cancel: () => void): Panel => ({
+interface Props {
+  plan: ChangePlan;
+  undoes: boolean;
+}
+
+export const reviewPanel = ({ plan, undoes }: Props, apply: () => void, cancel: () => void): Panel => ({
   title: 'Review the change',
   onClose: cancel,
-  children: <Review plan={plan} />,
+  children: <Review plan={plan} undoes={undoes} />,
   footer: <Button large label={plan.phoneCut ? 'Continue' : 'Apply'} onPress={apply} />,
 });
 
@@ -23,13 +29,14 @@ function effectOnPhone({ phoneCut, clientsDropped }: ChangePlan): string {
   return clientsDropped > 0 ? 'Keeps its access' : 'Stays connected';
 }
 
-function Review({ plan }: { plan: ChangePlan }): ReactElement {
+function Review({ plan, undoes }: Props): ReactElement {
   const { changes, devices, warnings, clientsDropped } = plan;
   const namesWith = (reason: string | null): string =>
     listInWords(devices.filter(({ unavailable }) => unavailable === reason).map(({ name }) => name));
   const reasons = [...new Set(devices.flatMap(({ unavailable }) => unavailable ?? []))];
   return (
     <>
+      {undoes && <AppText>This puts back the settings from before your last change.</AppText>}
       <ChangeList changes={changes} />
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={warning} />
