@@ -14,6 +14,8 @@ export interface Host {
 
 const PROBES_AT_ONCE = 128;
 export const PROBE_TIMEOUT_MS = 2 * SECOND;
+/** A host that has announced itself is there, so a slow handshake is worth the wait. */
+const ANNOUNCED_TIMEOUT_MS = 8 * SECOND;
 
 interface Search {
   addresses: string[];
@@ -28,7 +30,8 @@ export async function searchHosts(
   { addresses, signal, onHost, probeTimeoutMs = PROBE_TIMEOUT_MS }: Search,
 ): Promise<void> {
   async function probe(address: string, txt?: Host['txt']): Promise<void> {
-    const pin = await probeCertificate(ports, localUrl(address), signal, probeTimeoutMs).catch(() => null);
+    const timeoutMs = txt ? ANNOUNCED_TIMEOUT_MS : probeTimeoutMs;
+    const pin = await probeCertificate(ports, localUrl(address), signal, timeoutMs).catch(() => null);
     if (pin) onHost({ address, pin, txt });
   }
 
