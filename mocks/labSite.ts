@@ -4,6 +4,7 @@ import type { Ports } from '@/api/ports';
 import type { SiteApi } from '@/api/SiteApi';
 import { NEW_NETWORK } from '@/domain/networks';
 import type { Lab, LabPhone } from '@/lab';
+import type { RuleDraft } from '@/types/client';
 import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
 
@@ -17,12 +18,13 @@ export interface SetUpOptions {
   phone?: LabPhone;
   /** Leaves the phone on the network that it was on. */
   stay?: boolean;
+  clientRules?: RuleDraft[];
 }
 
 export async function setUpSite(
   lab: Lab,
   ports: Ports,
-  { devices, phone = lab.phone, stay }: SetUpOptions = {},
+  { devices, phone = lab.phone, stay, clientRules }: SetUpOptions = {},
 ): Promise<SiteApi> {
   const chosen = devices?.map((name) => lab.device(name)) ?? lab.devices.filter(({ spec }) => spec.type !== 'extender');
   const finder = createFinder(ports);
@@ -32,7 +34,13 @@ export async function setUpSite(
       return password === null ? device : finder.unlock(device.id, password);
     }),
   );
-  const api = await createLocalSite(ports, { details: SHOP_DETAILS, admin: SHOP_ADMIN, networks: [SHOP_WIFI], finder });
+  const api = await createLocalSite(ports, {
+    details: SHOP_DETAILS,
+    admin: SHOP_ADMIN,
+    networks: [SHOP_WIFI],
+    clientRules,
+    finder,
+  });
   const failed = (await api.adopt(found.map(({ id }) => id))).find(({ state }) => state !== 'done');
   if (failed) throw new Error(`${failed.name}: ${failed.message}`);
   if (stay) return api;

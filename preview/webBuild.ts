@@ -27,16 +27,20 @@ function hashSources(): string {
   return hash.digest('hex');
 }
 
+export function exportApp(platform: 'web' | 'android', output: string): void {
+  const build = spawnSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '--platform', platform, '--output-dir', output],
+    { cwd: ROOT, encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  if (build.status !== 0) throw new Error(`The app could not be built.\n${build.stdout}${build.stderr}`);
+}
+
 export function buildWebApp(): void {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.log('Building the app. The first time takes about a minute…');
-  const build = spawnSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', OUTPUT],
-    { cwd: ROOT, encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-  );
-  if (build.status !== 0) throw new Error(`The app could not be built.\n${build.stdout}${build.stderr}`);
+  exportApp('web', OUTPUT);
   writeFileSync(STAMP, sources);
 }
 

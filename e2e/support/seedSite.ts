@@ -4,7 +4,7 @@ import type { SiteApi } from '@/api/SiteApi';
 import { SavedDocument } from '@/api/SavedDocument';
 import type { Lab, RealTimeClock } from '@/lab';
 import { setUpSite, type SetUpOptions } from '@/mocks/labSite';
-import { labPorts } from '@/mocks/nodePorts';
+import { labPorts, type MemoryPorts } from '@/mocks/nodePorts';
 import type { Preview } from '@/preview/server';
 import { z } from 'zod';
 
@@ -34,14 +34,19 @@ export async function seedSite(page: Page, preview: Preview, lab: Lab, clock: Re
   async function setUp() {
     const api = await setUpSite(lab, ports, seed);
     await seed.arrange?.(api, lab);
-    const site = api.getSite();
-    const entries = [{ site, deviceCount: api.getDevices().length, worstSeverity: null }];
-    await api.close();
-    const list = new SavedDocument(ports, 'lanward.sites', { version: 1, schema: z.unknown() });
-    await list.save({ entries, lastOpenId: site.id });
+    await handOverSite(page, preview, ports, api);
   }
 
   await hurry(clock, setUp());
+}
+
+/** Closes a site that was set up in Node, and gives the page what it saved. */
+export async function handOverSite(page: Page, preview: Preview, ports: MemoryPorts, api: SiteApi) {
+  const site = api.getSite();
+  const entries = [{ site, deviceCount: api.getDevices().length, worstSeverity: null }];
+  await api.close();
+  const list = new SavedDocument(ports, 'lanward.sites', { version: 1, schema: z.unknown() });
+  await list.save({ entries, lastOpenId: site.id });
   ports.secrets.entries.forEach((secret, key) => preview.phone.secrets.set(key, secret));
   await page.addInitScript(
     ({ origin, saved }) => {
