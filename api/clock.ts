@@ -11,7 +11,7 @@ export const systemClock: Clock = {
 const waiters = new WeakMap<AbortSignal, Set<() => void>>();
 
 /** A scan has hundreds waiting on one signal, so they share one listener. Returns a function that stops waiting. */
-function onAbort(signal: AbortSignal | undefined, callback: () => void): () => void {
+export function onAbort(signal: AbortSignal | undefined, callback: () => void): () => void {
   if (!signal) return () => undefined;
   const callbacks = waiters.get(signal) ?? new Set();
   if (!waiters.has(signal)) signal.addEventListener('abort', () => callbacks.forEach((waiter) => waiter()));

@@ -1,5 +1,5 @@
 // Adoption first claims a device (pin, password), then configures it by the usual write path. Any step can be run again.
-import { sleep } from '@/api/clock';
+import { onAbort, sleep } from '@/api/clock';
 import type { Goal } from '@/api/openwrt/goal';
 import { runProgram } from '@/api/openwrt/locate';
 import { acceptsOnly } from '@/api/openwrt/password';
@@ -145,10 +145,9 @@ export class Adopter {
     };
 
     site.note(deviceId, { adoption: { failure: null } });
-    const stop = (): void => ended.abort();
-    site.signal.addEventListener('abort', stop);
+    const stopWaiting = onAbort(site.signal, () => ended.abort());
     await Promise.race([keepTrying(), failWhenSilent()]);
-    site.signal.removeEventListener('abort', stop);
+    stopWaiting();
     await site.saved().catch(() => undefined);
   }
 
