@@ -161,3 +161,16 @@ test('a dashboard site’s export restores it after the template is deleted', as
   await stepUntil(page.getByText('The change is working on'));
   expect(controller.devices[0].rendered['/etc/config/wireless']).toContain("option key 'a new password'");
 });
+
+test('Discover explains enrolment and lists a device that has just enrolled', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  await attachCafe(page);
+  await openTab(page, 'Devices');
+  await expect(page.getByText('Cellar-switch', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add extender' })).toBeHidden();
+  await tap(page, 'Discover');
+  await expect(page.getByText(/^None yet/)).toBeVisible();
+  dashboard.controller.addDevice(dashboard.cafe, 'Kitchen');
+  await stepUntil(page.getByRole('button', { name: /^Kitchen/ }));
+  await expectAccessible(page);
+});
