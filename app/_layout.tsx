@@ -41,7 +41,9 @@ export default function AppFrame(): ReactElement | null {
 function FirstScreen(): null {
   const pathname = usePathname();
   const reveal = useEffectEvent(() => {
-    if (pathname === '/' && currentSite()) router.replace('/overview');
+    const open = currentSite();
+    const settingUp = open?.openSetup || open?.adoptions.some(({ state }) => state === 'running');
+    if (pathname === '/' && open) router.replace(settingUp ? '/setup/finish' : '/overview');
     SplashScreen.hide();
   });
   useEffect(() => reveal(), []);
