@@ -34,3 +34,6 @@ export function withMember(roster: Roster, member: Member): Roster {
   const replaced = roster.members.filter(({ mac, pin }) => pin === member.pin || (mac !== '' && mac === member.mac));
   return mergeRosters(roster, { members: [member], removedIds: replaced.map(({ id }) => id) });
 }
+
+/** Empty when the site has no extender. */
+export const linkIdOf = ({ members }: Roster): string => members.flatMap(({ linkId }) => linkId ?? []).sort()[0] ?? '';

@@ -15,6 +15,7 @@ export const deviceProblemSchema = z.object({
     'signIn', // it refuses the site's password: signIn
     'behind', // it missed a change: plan a repair
     'drift', // our settings were edited elsewhere: plan a repair
+    'notOnAir', // it holds the site's settings, and is not broadcasting them: the message has the next step
     'setupOpen', // its setup network is still on air: closeSetupNetworks
   ]),
   message: z.string(),

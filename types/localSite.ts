@@ -33,6 +33,8 @@ export const memberSchema = z.object({
   pin: z.string().regex(/^[0-9a-f]{64}$/),
   address: z.string(),
   uplinkBand: z.enum(BANDS).optional(),
+  /** Names the network that an extender joins. A new one, with a new key, is made when the site has no extender. */
+  linkId: z.string().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -90,7 +92,7 @@ export const localSiteSchema = z.object({
   /** Empty until the owner has given it. */
   password: z.string(),
   /** The key of the network that extenders join. Empty until one is paired. */
-  link: z.object({ passphrase: z.string() }),
+  link: z.object({ id: z.string(), passphrase: z.string() }),
   settings: settingsSchema,
   roster: rosterSchema,
   notes: z.record(z.string(), deviceNotesSchema),

@@ -6,6 +6,7 @@ import { Adopter } from './Adopter';
 import type { AlertLog } from './AlertLog';
 import { Conditions } from './conditions';
 import type { Finder } from './Finder';
+import { JournalKeeper } from './JournalKeeper';
 import type { LocalSite } from './LocalSite';
 import { Monitor } from './Monitor';
 import { Pairer } from './Pairer';
@@ -21,6 +22,7 @@ export class Engine {
   readonly relocator: Relocator;
   readonly monitor: Monitor;
   readonly conditions: Conditions;
+  readonly journal: JournalKeeper;
   readonly pusher: Pusher;
   readonly adopter: Adopter;
   readonly pairer: Pairer;
@@ -39,8 +41,9 @@ export class Engine {
     this.known = site.settings;
     this.relocator = new Relocator(site);
     this.monitor = new Monitor(site, this.relocator, alerts, cache, () => this.review());
-    this.pusher = new Pusher(site, this.relocator, alerts);
-    this.conditions = new Conditions(site, this.monitor, alerts, (deviceId) => this.pusher.isUnsettled(deviceId));
+    this.journal = new JournalKeeper(site, alerts);
+    this.pusher = new Pusher(site, this.relocator, this.journal);
+    this.conditions = new Conditions(site, this.monitor, alerts);
     this.adopter = new Adopter(site, this.relocator, this.monitor);
     this.pairer = new Pairer(site, this.adopter, this.monitor);
     this.upkeep = new Upkeep(site);
@@ -55,12 +58,12 @@ export class Engine {
     const { site, monitor } = this;
     if (site.signal.aborted || site.data.password === '') return;
     this.resumeAdoptions();
-    const resumePush = (): void => void this.pusher.resume(monitor.idsWhere(({ answering }) => !answering));
+    const resumePush = (): void => this.pusher.resume(monitor.idsWhere(({ answering }) => !answering));
     if (this.pusher.running) resumePush();
     await Promise.all([
       this.stacks.poll(),
       monitor.poll((deviceId) => {
-        if (this.pusher.isUnsettled(deviceId)) resumePush();
+        if (this.site.isUnsettled(deviceId)) resumePush();
         else void this.tend([deviceId]);
       }),
     ]);
@@ -75,7 +78,7 @@ export class Engine {
     deviceIds = this.monitor.idsWhere(({ answering, presence }) => answering !== false && !presence.offline),
   ): Promise<void> {
     if (this.pusher.running || this.adopter.isBusy || this.pairer.isBusy) return;
-    await Promise.all(deviceIds.filter((id) => !this.pusher.isUnsettled(id)).map((id) => this.upkeep.tend(id)));
+    await Promise.all(deviceIds.filter((id) => !this.site.isUnsettled(id)).map((id) => this.upkeep.tend(id)));
   }
 
   async afterAdoption(): Promise<void> {

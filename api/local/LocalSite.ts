@@ -64,17 +64,26 @@ export class LocalSite {
     return this.data.notes[deviceId] ?? NO_NOTES;
   }
 
+  /** The last push has not yet found out what this device holds, so nothing else may write to it. */
+  isUnsettled(deviceId: string): boolean {
+    const state = this.data.journal?.devices.find((entry) => entry.deviceId === deviceId)?.state;
+    return state !== undefined && state !== 'ok' && state !== 'failed';
+  }
+
   note(deviceId: string, edit: Partial<DeviceNotes>): void {
     if (this.find(deviceId))
       this.update({ notes: { ...this.data.notes, [deviceId]: { ...this.notes(deviceId), ...edit } } });
   }
 
-  /** A member's notes, and the passwords in them, go when it does. */
+  /** A member's notes, the passwords in them and its place in the journal go when it does. */
   update(edit: Partial<LocalSiteData>): void {
     this.data = { ...this.data, ...edit };
     if (edit.roster) {
       const isMember = (id: string): boolean => this.find(id) !== undefined;
       this.data.notes = Object.fromEntries(Object.entries(this.data.notes).filter(([id]) => isMember(id)));
+      const { journal } = this.data;
+      if (journal?.devices.some(({ deviceId }) => !isMember(deviceId)))
+        this.data.journal = { ...journal, devices: journal.devices.filter(({ deviceId }) => isMember(deviceId)) };
       for (const byDevice of [this.seen, this.refusals, this.connections])
         for (const id of byDevice.keys()) if (!isMember(id)) byDevice.delete(id);
     }

@@ -1,8 +1,10 @@
 // The status poll: one request for each device, all at once, each reply shown as it arrives.
 import { CoalescedSaver } from '@/api/CoalescedSaver';
 import type { Reading } from '@/api/openwrt/Connection';
+import { silentNetworks } from '@/api/openwrt/onAir';
 import { heldRosterDigest, markersOf, rosterDigest } from '@/api/openwrt/siteRecord';
 import type { Snapshot } from '@/api/openwrt/snapshot';
+import { isOwned } from '@/api/openwrt/uci';
 import { clientNetworks } from '@/api/openwrt/wifi';
 import type { Ports } from '@/api/ports';
 import { Presence } from '@/api/Presence';
@@ -29,6 +31,8 @@ export interface Watch {
   answering?: boolean;
   asking?: Promise<void>;
   counters?: Counters;
+  /** How many polls in a row found one of our networks switched on and not on air. */
+  silentPolls: number;
 }
 
 /** A hundred replies redraw the screen a few times, not a hundred. */
@@ -78,6 +82,7 @@ export class Monitor {
     const saved = this.saved?.devices[deviceId];
     const watch = this.watches.get(deviceId) ?? {
       presence: new Presence(this.site.ports.clock, () => this.wentOffline(), saved?.presence),
+      silentPolls: 0,
       last: saved ?? { firmware: '', bootedAt: null, problem: null, otherNetworks: [] },
     };
     this.watches.set(deviceId, watch);
@@ -167,6 +172,7 @@ export class Monitor {
       this.count(watch, reading.snapshot, round);
       noteRefusal(site, deviceId, null);
       watch.answering = true;
+      watch.silentPolls = silentNetworks(reading.snapshot).some(isOwned) ? watch.silentPolls + 1 : 0;
       if (wasLeftAlone() && !reading.session.handedOver) await this.learnFrom(deviceId, reading, wasLeftAlone);
       onAnswer(deviceId);
     } catch (error) {

@@ -5,7 +5,7 @@ import { named } from '@/api/openwrt/uci';
 import { UPLINK_SECTION } from '@/api/openwrt/wifi';
 import { EXTENDER_LIMIT_MS, MINUTE } from '@/constants/timing';
 import { validated } from '@/domain/editConfig';
-import { withEdit } from '@/domain/roster';
+import { linkIdOf, withEdit } from '@/domain/roster';
 import { extenderCodeSchema, type ExtenderCode } from '@/types/discovery';
 import { ownerMessage, SiteError } from '@/types/errors';
 import type { Pairing } from '@/types/localSite';
@@ -75,7 +75,7 @@ export class Pairer {
   private parentIds(): string[] {
     return this.monitor
       .idsWhere(({ presence }) => !presence.offline)
-      .filter((id) => this.site.member(id).type === 'ap' && !this.site.refusals.has(id));
+      .filter((id) => this.site.member(id).type === 'ap' && !this.site.refusals.has(id) && !this.site.isUnsettled(id));
   }
 
   private async run(pairing: Pairing): Promise<void> {
@@ -139,9 +139,14 @@ export class Pairer {
     const has5 = (deviceId: string): boolean =>
       [site.seen.get(deviceId) ?? []].flat().some((parent) => radioFor(parent, '5'));
     const uplinkBand = radioFor(snapshot, '5') && this.parentIds().some(has5) ? '5' : '2.4';
-    if (site.data.link.passphrase === '')
-      site.update({ link: { passphrase: toHex(site.ports.crypto.randomBytes(16)) } });
-    this.adopter.enrol({ ...identify(snapshot), id, edits: 0, address, pin, uplinkBand }, firstPassword, snapshot);
+    const linkId = linkIdOf(site.data.roster) || toHex(site.ports.crypto.randomBytes(6));
+    if (site.data.link.id !== linkId)
+      site.update({ link: { id: linkId, passphrase: toHex(site.ports.crypto.randomBytes(16)) } });
+    this.adopter.enrol(
+      { ...identify(snapshot), id, edits: 0, address, pin, uplinkBand, linkId },
+      firstPassword,
+      snapshot,
+    );
   }
 
   /** It was heard on 2.4 GHz, which reaches further. One that did move must keep the link that it moved to. */

@@ -7,6 +7,7 @@ import { heldRosterDigest, rosterDigest } from '@/api/openwrt/siteRecord';
 import type { Snapshot } from '@/api/openwrt/snapshot';
 import { named } from '@/api/openwrt/uci';
 import { MINUTE, SECOND } from '@/constants/timing';
+import { lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import { assess, hasOpenSetup } from './assess';
 import { catchUp } from './catchUp';
@@ -43,7 +44,9 @@ export class Upkeep {
   async closeSetupNetworks(): Promise<void> {
     const { site } = this;
     await Promise.all([site.refreshPhoneAddress(), this.idle()]);
-    const open = site.adopted().filter(({ id }) => [site.seen.get(id) ?? []].flat().some(hasOpenSetup));
+    const open = site
+      .adopted()
+      .filter(({ id }) => !site.isUnsettled(id) && [site.seen.get(id) ?? []].flat().some(hasOpenSetup));
     for (const { id } of open) {
       const reading = await site.connection(id).open();
       if (isOnSetup(placePhoneOn(site, id, reading.snapshot)))
@@ -88,7 +91,9 @@ export class Upkeep {
   private partsFor(deviceId: string, snapshot: Snapshot): Part[] {
     const { site } = this;
     const { standing, differs, guestsOverdue } = assess(site, deviceId, snapshot);
-    const isInStep = !differs && (standing === 'current' || standing === 'behind');
+    // Without a passphrase to compare, there is no telling whether a device that is behind missed a new one.
+    const mayBeStale = site.settings.config.networks.some(lacksPassphrase);
+    const isInStep = !differs && (standing === 'current' || (standing === 'behind' && !mayBeStale));
     const parts: Part[] = ['roster'];
     if (isInStep) parts.push('record', 'links', 'tidy');
     if (isInStep && guestsOverdue) parts.push('settings');

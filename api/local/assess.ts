@@ -1,5 +1,6 @@
 // How a device's last reading compares with the site.
 import { DEADLINE_OPTION } from '@/api/openwrt/expiryJob';
+import type { SkipReason } from '@/api/openwrt/plan/networks';
 import { onlySwitchesOff, type Operation } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/siteRecord';
 import type { Snapshot } from '@/api/openwrt/snapshot';
@@ -8,6 +9,7 @@ import { isForSetup, isSwitchedOn, wifiOf } from '@/api/openwrt/wifi';
 import { SECOND } from '@/constants/timing';
 import { standingOf, type Standing } from '@/domain/revisions';
 import type { DeviceProblem } from '@/types/device';
+import { SKIPS } from './deviceWarnings';
 import { plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';
 
@@ -20,15 +22,20 @@ export interface Assessment {
   differs: boolean;
   /** Guest access should have ended, and the device has not ended it: its clock is behind, or its job is gone. */
   guestsOverdue: boolean;
+  /** Why it carries none of the site's networks, if so. */
+  unfit: SkipReason | undefined;
 }
 
 export function assess(site: LocalSite, deviceId: string, snapshot: Snapshot): Assessment {
-  const { operations } = plannerFor(site, deviceId, { parts: ['settings'] })(snapshot);
+  const { operations, skipped } = plannerFor(site, deviceId, { parts: ['settings'] })(snapshot);
+  const carriesNone =
+    site.member(deviceId).type !== 'switch' && skipped.length === site.settings.config.networks.length;
   const secondsLate = (operation: Operation): number =>
     onlySwitchesOff(operation)
       ? site.now() / SECOND - Number(named(snapshot.sections, 'wireless', operation.name)?.options[DEADLINE_OPTION])
       : NaN;
   return {
+    unfit: carriesNone ? skipped[0]?.reason : undefined,
     standing: standingOf(markersOf(snapshot.sections), site.settings),
     differs: operations.some((operation) => !(secondsLate(operation) >= 0)),
     guestsOverdue: operations.some((operation) => secondsLate(operation) >= EXPIRY_GRACE_S),
@@ -38,7 +45,7 @@ export function assess(site: LocalSite, deviceId: string, snapshot: Snapshot): A
 export const hasOpenSetup = ({ sections }: Snapshot): boolean =>
   wifiOf(sections).some((wifi) => isForSetup(wifi) && isSwitchedOn(sections, wifi));
 
-export function problemOf({ standing, differs }: Assessment, snapshot: Snapshot): DeviceProblem | null {
+export function problemOf({ standing, differs, unfit }: Assessment, snapshot: Snapshot): DeviceProblem | null {
   if (standing === 'rival')
     return {
       kind: 'drift',
@@ -51,6 +58,11 @@ export function problemOf({ standing, differs }: Assessment, snapshot: Snapshot)
     return {
       kind: 'drift',
       message: 'Its Wi-Fi settings were changed outside Lanward. Restore the site’s settings on it.',
+    };
+  if (unfit)
+    return {
+      kind: 'notOnAir',
+      message: `It ${SKIPS[unfit].cause}, so it broadcasts none of your networks. ${SKIPS[unfit].next}`,
     };
   if (hasOpenSetup(snapshot))
     return {

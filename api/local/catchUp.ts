@@ -6,7 +6,7 @@ import { markersOf, readRecord } from '@/api/openwrt/siteRecord';
 import type { UciSection } from '@/api/openwrt/uci';
 import { lacksPassphrase } from '@/domain/networks';
 import { standingOf } from '@/domain/revisions';
-import { mergeRosters } from '@/domain/roster';
+import { linkIdOf, mergeRosters } from '@/domain/roster';
 import type { Settings } from '@/types/localSite';
 import type { LocalSite } from './LocalSite';
 
@@ -21,11 +21,12 @@ export function withHeldPassphrases(settings: Settings, held: UciSection[]): Set
 }
 
 export function learnSecrets(site: LocalSite, held: UciSection[]): void {
-  if (standingOf(markersOf(held), site.settings) !== 'current') return;
-  const settings = withHeldPassphrases(site.settings, held);
-  const passphrase = site.data.link.passphrase || heldLinkPassphrase(held, linkSsid(settings.recordId));
-  if (settings !== site.settings || passphrase !== site.data.link.passphrase)
-    site.update({ settings, link: { passphrase } });
+  const id = linkIdOf(site.data.roster);
+  const passphrase = id !== '' && id !== site.data.link.id ? heldLinkPassphrase(held, linkSsid(id)) : '';
+  if (passphrase !== '') site.update({ link: { id, passphrase } });
+  const settings =
+    standingOf(markersOf(held), site.settings) === 'current' ? withHeldPassphrases(site.settings, held) : site.settings;
+  if (settings !== site.settings) site.update({ settings });
 }
 
 /** A change that still awaits its confirmation may yet be undone, so nothing is taken from a device in that state. */

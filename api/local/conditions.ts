@@ -22,10 +22,19 @@ const REFUSALS: Record<'signIn' | 'certificate', DeviceProblem> = {
   },
 };
 
+/** Longer than the usual radar check, so that a restart raises nothing. */
+const SILENT_POLLS_MAX = 12;
+const SILENT: DeviceProblem = {
+  kind: 'notOnAir',
+  message:
+    'It has the right settings, but one of your networks is not on air. Restart it. If that does not help, its radio may have failed.',
+};
+
 const PROBLEM_ALERTS: Partial<Record<DeviceProblem['kind'], [Severity, string]>> = {
   certificate: ['critical', 'has a different certificate'],
   signIn: ['warning', 'refuses the admin password'],
   drift: ['warning', 'was changed outside this app'],
+  notOnAir: ['critical', 'is not broadcasting your Wi-Fi'],
   setupOpen: ['warning', 'still has its setup Wi-Fi on'],
 };
 
@@ -47,7 +56,6 @@ export class Conditions {
     private readonly site: LocalSite,
     private readonly monitor: Monitor,
     private readonly alerts: AlertLog,
-    private readonly isUnsettled: (deviceId: string) => boolean,
   ) {}
 
   problemOf(deviceId: string): DeviceProblem | null {
@@ -56,7 +64,7 @@ export class Conditions {
     // Away from the site, a stranger's router may well sit at a member's address.
     const isTelling = refusal === 'signIn' || this.isSiteAnswering() || blockOf(site, monitor) === 'certificate';
     if (refusal && isTelling) return REFUSALS[refusal];
-    if (this.isUnsettled(deviceId)) return null;
+    if (site.isUnsettled(deviceId)) return null;
 
     const { last } = monitor.watch(deviceId);
     const snapshot = site.seen.get(deviceId);
@@ -66,7 +74,8 @@ export class Conditions {
         settings: site.settings,
         problem: problemOf(assess(site, deviceId, snapshot), snapshot),
       });
-    last.problem = this.assessed.get(snapshot)?.problem ?? null;
+    last.problem =
+      this.assessed.get(snapshot)?.problem ?? (monitor.watch(deviceId).silentPolls >= SILENT_POLLS_MAX ? SILENT : null);
     return last.problem;
   }
 
@@ -85,7 +94,7 @@ export class Conditions {
         const key = `${kind} ${member.id}`;
         const isNews = kind === 'setupOpen' ? !isSettingUp : kind !== 'signIn' || blockOf(site, monitor) === null;
         if (problem?.kind !== kind) {
-          if (monitor.watch(member.id).answering && !this.isUnsettled(member.id)) alerts.end(key);
+          if (monitor.watch(member.id).answering && !site.isUnsettled(member.id)) alerts.end(key);
         } else if (isNews)
           alerts.begin(key, {
             severity,

@@ -9,12 +9,13 @@ import type { Snapshot } from '@/api/openwrt/snapshot';
 import { write } from '@/api/openwrt/write';
 import { ROLLBACK_MS } from '@/constants/timing';
 import { standingOf } from '@/domain/revisions';
+import { linkIdOf } from '@/domain/roster';
 import { SiteError } from '@/types/errors';
 import type { LocalSite } from './LocalSite';
 
 export const CHANGE_PARTS: Part[] = ['settings', 'record', 'links', 'tidy'];
 
-export type Wishes = Pick<Wanted, 'parts'> & Partial<Pick<Wanted, 'settings' | 'roster' | 'pairing'>>;
+export type Wishes = Pick<Wanted, 'parts'> & Partial<Pick<Wanted, 'settings' | 'pairing'>>;
 
 /** Fixes the site as it is now, so that a write does not chase later edits. */
 export function plannerFor(
@@ -23,8 +24,15 @@ export function plannerFor(
   wishes: Wishes,
 ): (snapshot: Snapshot, now?: number) => DevicePlan {
   const { settings, roster, link } = site.data;
-  const member = wishes.roster?.members.find(({ id }) => id === deviceId) ?? site.member(deviceId);
-  const wanted = { settings, roster, member, linkPassphrase: link.passphrase, pairing: null, ...wishes };
+  const member = site.member(deviceId);
+  const wanted = {
+    settings,
+    roster,
+    member,
+    linkPassphrase: link.id === linkIdOf(roster) ? link.passphrase : '',
+    pairing: null,
+    ...wishes,
+  };
   return (snapshot, now = site.now()) => planDevice(snapshot, wanted, now, site.connection(deviceId).zoneRules);
 }
 
@@ -42,6 +50,7 @@ export function goalFor(
   return {
     id,
     rollbackMs: ROLLBACK_MS,
+    excuses: wishes.parts.includes('settings') ? undefined : 'untouched',
     timeZone: writesRecord ? settings.config.details.timeZone : undefined,
     plan(snapshot) {
       const markers = markersOf(snapshot.sections).filter(({ changeId }) => !mayReplace.includes(changeId));

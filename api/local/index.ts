@@ -49,7 +49,7 @@ export async function createLocalSite(
   const { username, password } = admin ? validated(adminSchema, admin) : { username: 'admin', password: '' };
   const data: LocalSiteData = {
     password,
-    link: { passphrase: '' },
+    link: { id: '', passphrase: '' },
     settings: {
       recordId: crypto.uuid(),
       revision: 1,

@@ -2,6 +2,7 @@
 import { namedWrites } from '@/api/namedWrites';
 import type { SiteAbilities, SiteApi } from '@/api/SiteApi';
 import { validated } from '@/domain/editConfig';
+import { withEdit } from '@/domain/roster';
 import type { SiteChange } from '@/types/config';
 import { deviceNameSchema } from '@/types/device';
 import type { ChangePlan, PushReport } from '@/types/push';
@@ -42,7 +43,7 @@ export function localSiteApi(engine: Engine, listed: Site, eraseData: () => Prom
   const getSite = view((): Site => ({ ...listed, ...site.settings.config.details }));
   const getDevices = view(() => [...listDevices(site, monitor, engine.conditions), ...stacks.getDevices()]);
   const getClients = view(() => listClients(site, monitor));
-  const getPush = view(() => pusher.report(() => new Set(getClients().map(({ mac }) => mac))));
+  const getPush = view(() => engine.journal.report(pusher.running, () => new Set(getClients().map(({ mac }) => mac))));
   const getLastStatus = view((): SiteStatus => {
     const { offline, lastSeen } = monitor.presence;
     const offlineSince = offline ? toIso(lastSeen ?? Date.parse(listed.createdAt)) : null;
@@ -55,22 +56,22 @@ export function localSiteApi(engine: Engine, listed: Site, eraseData: () => Prom
     };
   });
 
-  /** A stack's name is kept on the phone alone, so its plan touches no device. */
-  const stackRenames = new WeakMap<ChangePlan, () => Promise<void>>();
+  /** A name changes no setting, so it stays out of the journal and reaches the devices as upkeep. */
+  const renames = new WeakMap<ChangePlan, () => Promise<void>>();
   async function plan(change: SiteChange): Promise<ChangePlan> {
-    const stack = change.kind === 'renameDevice' && stacks.getDevices().find(({ id }) => id === change.deviceId);
-    if (!stack) return pusher.plan(change, engine.knownDead());
+    if (change.kind !== 'renameDevice') return pusher.plan(change, engine.knownDead());
+    const { deviceId } = change;
     const name = validated(deviceNameSchema, change.name, 'name');
-    const changes = [`Rename ${quoted(stack.name)} to ${quoted(name)}.`];
-    const review = {
-      id: site.ports.crypto.uuid(),
-      changes,
-      devices: [],
-      clientsDropped: 0,
-      warnings: [],
-      phoneCut: null,
-    };
-    stackRenames.set(review, () => stacks.rename(stack.id, name));
+    const stack = stacks.getDevices().find(({ id }) => id === deviceId);
+    const old = (stack ?? site.member(deviceId)).name;
+    const changes = name === old ? [] : [`Rename ${quoted(old)} to ${quoted(name)}.`];
+    const devices = [{ deviceId, name: old, unavailable: null }];
+    const review = { id: site.ports.crypto.uuid(), changes, devices, clientsDropped: 0, warnings: [], phoneCut: null };
+    renames.set(review, () => {
+      if (stack) return stacks.rename(deviceId, name);
+      site.update({ roster: withEdit(site.data.roster, deviceId, { name }) });
+      return site.saved();
+    });
     return review;
   }
 
@@ -86,7 +87,7 @@ export function localSiteApi(engine: Engine, listed: Site, eraseData: () => Prom
       dismissed: false,
     };
     if (review.changes.length === 0) return withoutDevices;
-    await (stackRenames.get(review)?.() ?? pusher.push(review));
+    await (renames.get(review)?.() ?? pusher.push(review));
     const report = getPush();
     monitor.redraw();
     void engine.tend();
@@ -104,7 +105,7 @@ export function localSiteApi(engine: Engine, listed: Site, eraseData: () => Prom
     getLastStatus,
     getPush,
     push,
-    dismissPush: () => pusher.dismiss(),
+    dismissPush: () => engine.journal.dismiss(),
     getStatus: () => engine.poll().then(getLastStatus),
     getConfig: () => site.settings.config,
     getWirelessNetworks: () => site.settings.config.networks,

@@ -2,29 +2,27 @@
 import { shortId } from '@/api/openwrt/siteRecord';
 import type { Snapshot } from '@/api/openwrt/snapshot';
 import { describeChanges, warnAbout } from '@/domain/describeChange';
-import { editConfig, validated } from '@/domain/editConfig';
+import { editConfig } from '@/domain/editConfig';
 import { nextRevision } from '@/domain/revisions';
-import { withEdit } from '@/domain/roster';
 import type { ConfigEdit, SiteChange, SiteConfig } from '@/types/config';
-import { deviceNameSchema } from '@/types/device';
 import { SiteError } from '@/types/errors';
-import type { Journal, Roster, Settings } from '@/types/localSite';
+import type { Journal, Settings } from '@/types/localSite';
 import { isSame } from '@/utils/isSame';
 import { quoted } from '@/utils/text';
 import type { LocalSite } from './LocalSite';
 import { draftForTakeOver } from './otherNetworks';
 
+export type SettingsChange = Exclude<SiteChange, { kind: 'renameDevice' }>;
+
 export interface Intent extends Pick<Journal, 'before' | 'after' | 'undoable' | 'changes'> {
   warnings: string[];
-  /** Set for a rename, which edits the roster and not the settings. */
-  roster?: Roster;
 }
 
 export const editedConfig = (site: LocalSite, edit: ConfigEdit): SiteConfig =>
   editConfig(site.settings.config, edit, { siteId: site.id, now: site.now(), newId: () => site.ports.crypto.uuid() });
 
-export const isConfigEdit = (change: SiteChange): change is ConfigEdit =>
-  !['renameDevice', 'takeOver', 'undo', 'retry', 'repair'].includes(change.kind);
+export const isConfigEdit = (change: SettingsChange): change is ConfigEdit =>
+  !['takeOver', 'undo', 'retry', 'repair'].includes(change.kind);
 
 /** True while no one has changed the site since, and some device has, or may have, the change. */
 export function canUndo({ settings, data: { journal } }: LocalSite): boolean {
@@ -34,13 +32,14 @@ export function canUndo({ settings, data: { journal } }: LocalSite): boolean {
   return settings.changeId === journal.after.changeId || mayBeHeld;
 }
 
-export function intentOf(site: LocalSite, change: SiteChange, snapshots: Map<string, Snapshot>): Intent {
+export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map<string, Snapshot>): Intent {
   const { settings: before, journal } = site.data;
   const unchanged = { before, after: before, undoable: false, changes: [], warnings: [] };
+  const next = (): Settings => nextRevision(before, journal?.after, shortId(site.ports.crypto.uuid()));
   function revise(edit: Pick<Settings, 'config' | 'takenOver'>, from = before): Intent {
     if (isSame([edit.config, edit.takenOver], [from.config, from.takenOver])) return unchanged;
     const after = {
-      ...nextRevision(before, journal?.after, shortId(site.ports.crypto.uuid())),
+      ...next(),
       config: edit.config,
       takenOver: edit.takenOver,
     };
@@ -68,16 +67,6 @@ export function intentOf(site: LocalSite, change: SiteChange, snapshots: Map<str
       ];
       return { ...revise({ config: editedConfig(site, { kind: 'saveNetwork', draft }), takenOver }), changes };
     }
-    case 'renameDevice': {
-      const old = site.member(change.deviceId).name;
-      const name = validated(deviceNameSchema, change.name, 'name');
-      if (name === old) return unchanged;
-      return {
-        ...unchanged,
-        roster: withEdit(site.data.roster, change.deviceId, { name }),
-        changes: [`Rename ${quoted(old)} to ${quoted(name)}.`],
-      };
-    }
     case 'undo': {
       if (!journal || !canUndo(site)) throw overtaken();
       const intent = revise(journal.before, journal.after);
@@ -99,8 +88,11 @@ export function intentOf(site: LocalSite, change: SiteChange, snapshots: Map<str
       };
     case 'repair':
       // Catching a device up does not use up the last change's Undo.
-      return journal?.after.changeId === before.changeId
-        ? { ...unchanged, before: journal.before, undoable: journal.undoable }
+      if (journal?.after.changeId === before.changeId)
+        return { ...unchanged, before: journal.before, undoable: journal.undoable };
+      // A device may still come back with the change that failed. A new revision outranks it.
+      return journal?.devices.some(({ deviceId }) => site.isUnsettled(deviceId))
+        ? { ...unchanged, after: next() }
         : unchanged;
   }
 }

@@ -2,7 +2,7 @@
 import { ownersValue } from '@/api/openwrt/plan/operations';
 import type { Snapshot } from '@/api/openwrt/snapshot';
 import { isOwned, isTrue, named, text, type UciSection } from '@/api/openwrt/uci';
-import { bandOf, isForSetup, isSwitchedOn, securityOf, wifiOf } from '@/api/openwrt/wifi';
+import { bandOf, isForSetup, isKeptDormant, isSwitchedOn, securityOf, wifiOf } from '@/api/openwrt/wifi';
 import { NEW_NETWORK } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import { networkDraftSchema, type NetworkDraft, type OtherNetwork } from '@/types/network';
@@ -13,9 +13,7 @@ const SPECIAL_OPTIONS = ['wds', 'hidden', 'isolate', 'dynamic_vlan', 'ppsk'];
 
 function othersOn({ sections }: Snapshot): UciSection[] {
   const wasReplaced = (wifi: UciSection): boolean =>
-    isTrue(wifi.options.disabled) &&
-    !isTrue(ownersValue(wifi, 'disabled')) &&
-    !isTrue(ownersValue(named(sections, 'wireless', text(wifi.options.device)) ?? wifi, 'disabled'));
+    isTrue(wifi.options.disabled) && !isTrue(ownersValue(wifi, 'disabled')) && !isKeptDormant(wifi);
   return wifiOf(sections).filter(
     (wifi) => !isOwned(wifi) && !isForSetup(wifi) && text(wifi.options.mode ?? 'ap') === 'ap' && !wasReplaced(wifi),
   );

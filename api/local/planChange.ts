@@ -1,22 +1,18 @@
 // From the owner's change to a reviewed plan for each device.
 import type { Reading } from '@/api/openwrt/Connection';
-import type { SkipReason } from '@/api/openwrt/plan/networks';
-import { reloadsNetwork, type Part } from '@/api/openwrt/plan/operations';
+import { reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/siteRecord';
-import type { SiteChange } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import type { Journal } from '@/types/localSite';
-import type { WirelessNetwork } from '@/types/network';
 import type { ChangePlan } from '@/types/push';
-import { isSame } from '@/utils/isSame';
-import { listInWords, quoted } from '@/utils/text';
+import { listInWords } from '@/utils/text';
 import { assess } from './assess';
 import { checkDevices, type Checked } from './check';
+import { deviceWarnings } from './deviceWarnings';
 import { clientsToWatch, droppedClients, phoneCutBy, type Planned } from './effects';
 import { CHANGE_PARTS, plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';
-import { editedConfig, intentOf, isConfigEdit, type Intent } from './nextSettings';
-import { otherNetworksOn } from './otherNetworks';
+import { editedConfig, intentOf, isConfigEdit, type Intent, type SettingsChange } from './nextSettings';
 import { isOn, placePhone } from './phonePlace';
 import type { Relocator } from './Relocator';
 
@@ -42,22 +38,6 @@ export interface PreparedChange {
   watchedClients: Journal['watchedClients'];
 }
 
-const SKIPS: Record<SkipReason, { field: string; cause: string; next: string }> = {
-  wpa3: { field: 'security', cause: 'cannot do WPA3', next: 'Choose WPA2.' },
-  vlan: { field: 'vlan', cause: 'cannot carry VLANs safely', next: 'Use VLAN 1.' },
-  band: { field: 'bands', cause: 'cannot use the chosen bands', next: 'Choose another band.' },
-  guests: {
-    field: 'isGuest',
-    cause: 'cannot keep guests apart',
-    next: 'Switch its firewall and DHCP service on in LuCI.',
-  },
-  passphrase: {
-    field: 'passphrase',
-    cause: 'cannot be given a password that this phone does not know',
-    next: 'Edit the network and enter it.',
-  },
-};
-
 const RIVAL = 'It holds a different change from another phone. Restore it from the Network tab first.';
 
 /** A parent takes on an extender's VLANs only when it reconnects, so an extender that is retagged follows every parent. */
@@ -72,32 +52,33 @@ function rankOf(isExtender: boolean, restartsNetwork: boolean, carriesPhone: boo
 export async function planChange(
   site: LocalSite,
   relocator: Relocator,
-  change: SiteChange,
+  change: SettingsChange,
   knownDead: string[],
 ): Promise<PreparedChange> {
   // A mistake in the form is told at once, before any device is asked.
   if (isConfigEdit(change)) editedConfig(site, change);
-  const chosen = 'deviceIds' in change ? change.deviceIds : change.kind === 'renameDevice' ? [change.deviceId] : null;
+  const chosen = 'deviceIds' in change ? change.deviceIds : null;
   const deviceIds = site
     .adopted()
     .map(({ id }) => id)
     .filter((id) => !chosen || chosen.includes(id));
+  if (chosen && deviceIds.length === 0)
+    throw new SiteError('refused', 'That device is no longer part of this site. Make the change again if you need it.');
   const knownChange = site.settings.changeId;
   const checked = await checkDevices(site, relocator, deviceIds, chosen ? [] : knownDead);
   requireAnyDevice(checked);
 
   const snapshots = new Map(
-    deviceIds.flatMap((id) =>
-      site.find(id) && checked.readings.has(id) ? [[id, checked.readings.get(id)!.snapshot] as const] : [],
-    ),
+    site
+      .adopted()
+      .flatMap(({ id }) => [checked.readings.get(id) ?? []].flat().map(({ snapshot }) => [id, snapshot] as const)),
   );
   const intent = intentOf(site, change, snapshots);
-  const parts: Part[] = intent.roster ? ['roster'] : CHANGE_PARTS;
   const unavailable = new Map(
     [...checked.faults].filter(([id]) => site.find(id)).map(([id, error]) => [id, error.message]),
   );
   const assessments = new Map([...snapshots].map(([id, snapshot]) => [id, assess(site, id, snapshot)]));
-  const rivals = intent.roster ? [] : [...snapshots.keys()].filter((id) => assessments.get(id)?.standing === 'rival');
+  const rivals = [...snapshots.keys()].filter((id) => assessments.get(id)?.standing === 'rival');
   if (change.kind !== 'repair') for (const id of rivals) unavailable.set(id, RIVAL);
 
   const isWanted = intent.changes.length > 0 || change.kind === 'repair';
@@ -106,11 +87,7 @@ export async function planChange(
     .map(([deviceId, snapshot]) => ({
       deviceId,
       snapshot,
-      plan: plannerFor(site, deviceId, {
-        parts,
-        settings: intent.after,
-        ...(intent.roster && { roster: intent.roster }),
-      })(snapshot),
+      plan: plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after })(snapshot),
     }));
   const reloading = available.filter(({ plan }) => plan.operations.some(reloadsNetwork));
   // A device that needs only the record gets it afterwards, unless the record is all that changes.
@@ -120,7 +97,7 @@ export async function planChange(
   const names = (ids: string[]): string => listInWords(ids.map((id) => site.member(id).name));
   const mended = planned
     .map(({ deviceId }) => deviceId)
-    .filter((id) => !intent.roster && change.kind !== 'retry' && (assessments.get(id)?.differs || rivals.includes(id)));
+    .filter((id) => change.kind !== 'retry' && (assessments.get(id)?.differs || rivals.includes(id)));
   const phone = placePhone(site, snapshots);
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
   const dropped = droppedClients(planned);
@@ -183,45 +160,4 @@ function requireAnyDevice({ readings, faults }: Checked): void {
     'unreachable',
     'No device answered, so nothing was changed. Check that this phone is on the site’s Wi-Fi, then try again.',
   );
-}
-
-/** A network that no access point can carry is refused against its field. One that some cannot is warned of. */
-function deviceWarnings(site: LocalSite, change: SiteChange, { before, after }: Intent, planned: Planned[]): string[] {
-  const broadcasters = planned.filter(({ deviceId }) => site.member(deviceId).type !== 'switch');
-  const warnAboutNetwork = (network: WirelessNetwork): string[] => {
-    const skips = planned.flatMap(({ deviceId, plan }) =>
-      plan.skipped.filter(({ networkId }) => networkId === network.id).map(({ reason }) => ({ deviceId, reason })),
-    );
-    const isCarried = broadcasters.some(({ deviceId }) => !skips.some((skip) => skip.deviceId === deviceId));
-    const warnings = [...new Set(skips.map(({ reason }) => reason))].map((reason) => {
-      const { field, cause, next } = SKIPS[reason];
-      const who = listInWords(
-        skips.filter((skip) => skip.reason === reason).map(({ deviceId }) => site.member(deviceId).name),
-      );
-      if (!isCarried && network.enabled && (change.kind === 'saveNetwork' || change.kind === 'setGuest'))
-        throw new SiteError('field', `${who} ${cause}. ${next}`, field);
-      return `${who} ${cause}, and so will not carry ${quoted(network.ssid)}.`;
-    });
-    const twins = planned.filter(({ deviceId, snapshot }) =>
-      otherNetworksOn(deviceId, snapshot).some(({ ssid, enabled }) => enabled && ssid === network.ssid),
-    );
-    if (twins.length > 0 && change.kind !== 'takeOver')
-      warnings.push(`A network that Lanward did not make is also called ${quoted(network.ssid)}, and stays as it is.`);
-    return warnings;
-  };
-
-  const blocksSomeone = after.config.clientRules.some(
-    (rule) => rule.action === 'block' && !before.config.clientRules.some((old) => isSame(old, rule)),
-  );
-  const hasOthers = planned.some(({ deviceId, snapshot }) =>
-    otherNetworksOn(deviceId, snapshot).some(({ enabled }) => enabled),
-  );
-  return [
-    ...after.config.networks
-      .filter((network) => !before.config.networks.some((old) => isSame(old, network)))
-      .flatMap(warnAboutNetwork),
-    ...(blocksSomeone && hasOthers
-      ? ['A block does not cover networks that Lanward did not make, until you take them over.']
-      : []),
-  ];
 }

@@ -2,19 +2,17 @@
 import type { Goal, Outcome, Step } from '@/api/openwrt/goal';
 import { REJOIN_ROLLBACK_MS, ROLLBACK_MS } from '@/constants/timing';
 import { ownerMessage } from '@/types/errors';
-import type { Journal, Roster, Settings } from '@/types/localSite';
+import type { Journal, Settings } from '@/types/localSite';
 import type { DevicePush } from '@/types/push';
 import { CHANGE_PARTS, goalFor, pursue } from './goals';
+import type { Verdict } from './JournalKeeper';
 import type { LocalSite } from './LocalSite';
 import type { Stop } from './planChange';
 import type { Relocator } from './Relocator';
 
-export type Verdict = Pick<DevicePush, 'state' | 'reason'>;
-
 export interface Turn extends Partial<Stop>, Pick<Goal, 'mayApply'> {
   deviceId: string;
   journal: Journal;
-  roster?: Roster;
   onState(state: DevicePush['state']): void;
 }
 
@@ -32,6 +30,7 @@ const NOT_BACK: Verdict = {
 /** Null when the turn was postponed. */
 export async function pushDevice(site: LocalSite, relocator: Relocator, turn: Turn): Promise<Verdict | null> {
   const { deviceId, journal, carriesPhone = false } = turn;
+  if (!site.find(deviceId)) return { state: 'failed', reason: 'It is no longer part of this site.' };
   let wasUnheard = false;
   function show(step: Step): void {
     wasUnheard ||= step === 'unheard';
@@ -46,13 +45,7 @@ export async function pushDevice(site: LocalSite, relocator: Relocator, turn: Tu
     (journal.phoneCut !== null && (carriesPhone || !journal.phoneCut.certain)) ||
     site.member(deviceId).type === 'extender';
   const goal = (id: string, settings: Settings, mayReplace?: string[]): Goal => ({
-    ...goalFor(
-      site,
-      deviceId,
-      id,
-      turn.roster ? { parts: ['roster'], roster: turn.roster } : { parts: CHANGE_PARTS, settings },
-      mayReplace,
-    ),
+    ...goalFor(site, deviceId, id, { parts: CHANGE_PARTS, settings }, mayReplace),
     rollbackMs: needsLongWindow ? REJOIN_ROLLBACK_MS : ROLLBACK_MS,
     onStep: show,
     findAgain: relocator.searchNowAndThen,
@@ -61,8 +54,10 @@ export async function pushDevice(site: LocalSite, relocator: Relocator, turn: Tu
 
   /** The device lost its own rollback, so the app puts the old settings back from the journal. */
   async function restore(reason: string): Promise<Verdict> {
+    if (!site.find(deviceId)) return UNVERIFIED;
     const back = {
       ...goal(`restore ${forward.id}`, journal.before, [journal.after.changeId]),
+      excuses: 'all' as const,
       onStep: () => turn.onState('undoing'),
     };
     const outcome = await pursue(site, deviceId, back).catch(() => null);

@@ -3,6 +3,7 @@ import { runProgram } from '@/api/openwrt/locate';
 import { setRootPassword } from '@/api/openwrt/password';
 import { planRemoval } from '@/api/openwrt/plan/planDevice';
 import { expiryJobCalls } from '@/api/openwrt/stage';
+import { isOwned } from '@/api/openwrt/uci';
 import { validated } from '@/domain/editConfig';
 import { SiteError } from '@/types/errors';
 import { adminPasswordSchema } from '@/types/site';
@@ -10,6 +11,7 @@ import { listInWords } from '@/utils/text';
 import { achieve, goalFor } from './goals';
 import type { LocalSite } from './LocalSite';
 import { alsoTrying } from './passwords';
+import { placePhone } from './phonePlace';
 
 export async function clearDevice(site: LocalSite, deviceId: string, leavePassword: string | undefined): Promise<void> {
   const { family, type } = site.member(deviceId);
@@ -22,6 +24,13 @@ export async function clearDevice(site: LocalSite, deviceId: string, leavePasswo
     throw new SiteError(
       'refused',
       `Remove ${listInWords(stranded.map(({ name }) => name))} first: extenders connect through this access point.`,
+    );
+
+  const isOnItsWifi = placePhone(site).on.some((link) => link.deviceId === deviceId && isOwned(link.wifi));
+  if (family === 'stock' && isOnItsWifi && !others.some((other) => other.type === 'ap'))
+    throw new SiteError(
+      'refused',
+      'This phone is on a Wi-Fi network that the removal deletes. Join another Wi-Fi on the same network, then try again.',
     );
 
   const password = family === 'stock' ? validated(adminPasswordSchema, leavePassword ?? '', 'password') : '';

@@ -53,6 +53,7 @@ export class AirWatch {
       this.logReadAt = now;
       const wasRadar = this.cause === 'radar';
       this.cause = causeOfSilence(toLog(await this.connection.send(session, LOG_CALLS)));
+      if (this.cause === 'radar' && !verdict.mayBeRadar) this.cause = null;
       if (wasRadar && this.cause !== 'radar') this.waitingSince = now;
     }
     if (this.cause === 'radar') return { state: 'radar' };

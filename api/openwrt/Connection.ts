@@ -1,6 +1,7 @@
 // Sessions with one device. The pin is checked in every handshake, so a password reaches only that device.
 import { createHttp, noAnswer } from '@/api/http';
 import type { Ports } from '@/api/ports';
+import { REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { loginReply, zonesReply } from './replies';
@@ -45,6 +46,7 @@ export interface Reading {
 /** Well above the longest rollback window, since an expired session can confirm nothing. */
 const SHORTEST_SESSION_S = 900;
 const SESSION_MARKS = 2048;
+const QUICKEST_TIMEOUT_MS = 5 * SECOND;
 
 export const loginCall = (password: string, timeout: number, username = 'root'): UbusCall => [
   'session',
@@ -54,8 +56,8 @@ export const loginCall = (password: string, timeout: number, username = 'root'):
 
 export class Connection {
   lastAnswer = 0;
-  /** The password that last signed in. */
-  password: string | null = null;
+  /** Short, because a request that hangs while the Wi-Fi restarts delays the confirmation. Longer on a slow device. */
+  quickTimeoutMs = QUICKEST_TIMEOUT_MS;
   zoneRules: Map<string, string> | undefined;
   private lastWhole: Snapshot | undefined;
   private ifnames: string[] = [];
@@ -95,7 +97,6 @@ export class Connection {
       const reply = answers.at(-1);
       const login = dataOf(reply, loginReply);
       if (login) {
-        this.password = password;
         const canRollBack = login.acls?.ubus?.uci?.includes('rollback') ?? false;
         return {
           id: login.ubus_rpc_session,
@@ -121,7 +122,10 @@ export class Connection {
   ): Promise<{ snapshot: Snapshot; answers: UbusReply[] } | null> {
     const ifnames = depth === 'onAir' ? [] : this.ifnames;
     const calls = snapshotCalls(depth, ifnames);
+    const sentAt = this.ports.clock.now();
     const answers = await this.send(session, [...calls, ...then], timeoutMs);
+    if (depth === 'whole')
+      this.quickTimeoutMs = Math.min(Math.max(QUICKEST_TIMEOUT_MS, 3 * (this.lastAnswer - sentAt)), REQUEST_TIMEOUT_MS);
     if (answers[0]?.status === STATUS.noAccess) return null;
     const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole);
     const { mac } = this.target();

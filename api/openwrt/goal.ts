@@ -12,6 +12,8 @@ export interface Goal {
   rollbackMs: number;
   timeZone?: string;
   setsClock?: boolean;
+  /** Which of our own networks may stay silent. By default only a new change is let off those it does not touch. */
+  excuses?: 'untouched' | 'all';
   /** A last look before applying. False postpones the write. */
   mayApply?(snapshot: Snapshot): boolean;
   /** Must be stored before the apply is sent. */

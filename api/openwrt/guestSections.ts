@@ -42,7 +42,7 @@ export function guestSections(subnet: string, uplinkZone: string): UciSection[] 
     firewall('_dns', 'rule', { src: GUEST, proto: ['tcp', 'udp'], dest_port: '53', target: 'ACCEPT' }),
     firewall('_private', 'rule', {
       src: GUEST,
-      dest: uplinkZone,
+      dest: '*',
       proto: 'all',
       dest_ip: PRIVATE_RANGES,
       target: 'REJECT',

@@ -4,14 +4,14 @@
 import type { LiveInterface } from './replies';
 import type { Snapshot } from './snapshot';
 import { isOwned, isTrue, ofType, OWNED_PREFIX, text, words, type UciSection } from './uci';
-import { isSwitchedOn, liveInterfaceOf, radiosOf, wifiOf } from './wifi';
+import { bandOf, isSwitchedOn, liveInterfaceOf, liveNamesOf, radiosOf, radiosUnder, wifiOf } from './wifi';
 
 export type AirVerdict =
   | { state: 'live' }
   /** The reload has not begun, or has not ended. */
   | { state: 'starting' }
   /** The settings are loaded, and these networks are not on air as asked. */
-  | { state: 'silent'; ssids: string[] };
+  | { state: 'silent'; ssids: string[]; mayBeRadar: boolean };
 
 const AUTHENTICATION: Record<string, string> = { psk2: 'psk', sae: 'sae', 'sae-mixed': 'psk sae', none: '' };
 
@@ -31,16 +31,18 @@ export function judgeAir(snapshot: Snapshot, excused: string[] = []): AirVerdict
   )
     return { state: 'starting' };
   const silent = expected.filter((wifi) => !isBroadcasting(snapshot, wifi));
-  return silent.length === 0
-    ? { state: 'live' }
-    : { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))] };
+  if (silent.length === 0) return { state: 'live' };
+  const mayBeRadar = silent.every((wifi) =>
+    radiosUnder(snapshot.sections, wifi).some((radio) => bandOf(radio) === '5'),
+  );
+  return { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))], mayBeRadar };
 }
 
 export const silentNetworks = (snapshot: Snapshot): UciSection[] =>
   switchedOn(snapshot).filter((wifi) => !isLoaded(snapshot, wifi) || !isBroadcasting(snapshot, wifi));
 
 function radiosHaveReloaded(snapshot: Snapshot): boolean {
-  const wanted = new Set(switchedOn(snapshot).map((wifi) => liveInterfaceOf(snapshot, wifi)));
+  const wanted = new Set(switchedOn(snapshot).flatMap((wifi) => liveNamesOf(snapshot, wifi)));
   const radios = radiosOf(snapshot.sections);
   if (radios.length > 0 && Object.keys(snapshot.radios).length === 0) return false;
   return radios.every(({ name, options }) => {
@@ -49,7 +51,7 @@ function radiosHaveReloaded(snapshot: Snapshot): boolean {
     if (live.pending || (live.disabled ?? false) !== isTrue(options.disabled)) return false;
     return (
       live.disabled ||
-      (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one)))
+      (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one.section)))
     );
   });
 }

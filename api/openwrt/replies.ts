@@ -68,7 +68,7 @@ export const interfacesReply = z.object({
   interface: z.array(
     z.object({
       interface: z.string(),
-      device: z.string().optional(),
+      route: z.array(z.object({ target: z.string(), mask: z.number() })).default([]),
       'ipv4-address': z.array(z.object({ address: z.string(), mask: z.number() })).default([]),
     }),
   ),

@@ -2,7 +2,7 @@
 //
 // It needs nothing but the stored PendingApply, so it carries on after a restart of the app or of the device.
 import { sleep } from '@/api/clock';
-import { SECOND } from '@/constants/timing';
+import { MINUTE, SECOND } from '@/constants/timing';
 import { isSiteError } from '@/types/errors';
 import type { PendingApply } from '@/types/localSite';
 import { isSame } from '@/utils/isSame';
@@ -14,9 +14,6 @@ import { markersOf } from './siteRecord';
 import type { Snapshot } from './snapshot';
 import { hasPendingChange } from './stage';
 
-/** Short, because a request that hangs while the Wi-Fi restarts would delay the confirmation. */
-export const QUICK_TIMEOUT_MS = 5 * SECOND;
-
 /** Services reload about a second after the apply, so there is nothing to see before then. */
 const FIRST_LOOK_MS = 900;
 const EAGER_GAP_MS = 100;
@@ -25,12 +22,15 @@ const GAP_MS = 500;
 const IDLE_GAP_MS = 2 * SECOND;
 /** A radar check that outlasts the window is confirmed this long before it ends, and verified later. */
 const RADAR_MARGIN_MS = 15 * SECOND;
+const LONGEST_RADAR_MS = 11 * MINUTE;
 /** Time after the deadline for the old network to come back, and the phone with it. */
 const RETURN_MS = 45 * SECOND;
 
 export const RIVAL_CHANGE =
   'Another phone changed it at the same time, so this change was not made. Check the settings, then try again.';
 const NOT_REACHED = 'This phone could not reach it after the change, so it went back to its old settings.';
+const RADAR_NEVER_ENDED =
+  'Its 5 GHz radio never finished checking for radar, so the change was undone. Restart it and try again.';
 const NOT_KEPT = 'It did not keep the change and has its old settings. Try again.';
 
 export const settle = (
@@ -71,7 +71,7 @@ class Settling {
         this.lostContact = true;
         this.air.startOver();
         this.goal.onStep?.(this.givenUp ? 'undoing' : 'unheard');
-        if (this.now() - this.connection.lastAnswer >= QUICK_TIMEOUT_MS || error.kind === 'certificate')
+        if (this.now() - this.connection.lastAnswer >= this.connection.quickTimeoutMs || error.kind === 'certificate')
           this.goal.findAgain?.();
         if (this.now() > this.pending.deadline + RETURN_MS) break;
       }
@@ -85,20 +85,22 @@ class Settling {
 
   /** Inside the window, in the session that applied the change. */
   private async watch(applier: Session): Promise<Outcome | undefined> {
-    const snapshot = (await this.connection.read(applier, 'onAir', { timeoutMs: QUICK_TIMEOUT_MS }))?.snapshot;
+    const snapshot = (await this.connection.read(applier, 'onAir', { timeoutMs: this.connection.quickTimeoutMs }))
+      ?.snapshot;
     // A draft means that the apply never arrived, or that it was rolled back.
-    if (!snapshot || snapshot.hasDraft || this.now() > this.pending.deadline + QUICK_TIMEOUT_MS) return this.judge();
+    if (!snapshot || snapshot.hasDraft || this.now() > this.pending.deadline + this.connection.quickTimeoutMs)
+      return this.judge();
     this.lostContact = false;
 
     if (!this.givenUp && (await this.isWorking(applier, snapshot))) {
       // Signing in after the confirmation gives a new session to verify from, in the same request.
-      return this.judge(await this.connection.signIn(QUICK_TIMEOUT_MS, applier));
+      return this.judge(await this.connection.signIn(this.connection.quickTimeoutMs, applier));
     }
     if (!this.givenUp) return undefined;
     this.goal.onStep?.('undoing');
     // Stock grants have no rollback call. There the only way back is to wait.
     if (!applier.canRollBack) return undefined;
-    await this.connection.send(applier, [['uci', 'rollback']], QUICK_TIMEOUT_MS);
+    await this.connection.send(applier, [['uci', 'rollback']], this.connection.quickTimeoutMs);
     return this.judge();
   }
 
@@ -120,7 +122,7 @@ class Settling {
 
   /** From a new session, which sees what is really saved. A marker alone is never taken for success. */
   private async judge(signedIn?: Session): Promise<Outcome | undefined> {
-    const session = signedIn ?? (await this.connection.signIn(QUICK_TIMEOUT_MS));
+    const session = signedIn ?? (await this.connection.signIn(this.connection.quickTimeoutMs));
     this.missedWindow ||= this.lostContact && this.now() >= this.pending.deadline;
     this.lostContact = false;
     const isOverdue = this.now() > this.pending.deadline + RETURN_MS;
@@ -147,7 +149,10 @@ class Settling {
     this.givenUp = null;
     const sight = await this.air.look(session, snapshot);
     if (sight.state === 'failed') return { result: 'broken', reason: sight.reason };
-    if (sight.state === 'radar') return { result: 'radar' };
+    if (sight.state === 'radar')
+      return this.now() < this.pending.deadline + LONGEST_RADAR_MS
+        ? { result: 'radar' }
+        : { result: 'broken', reason: RADAR_NEVER_ENDED };
     return sight.state === 'live' ? { result: 'kept', snapshot } : undefined;
   }
 

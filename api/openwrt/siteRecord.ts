@@ -72,8 +72,8 @@ export function rosterDigest({ members, removedIds }: Roster): string {
 
 export const rosterSections = (roster: Roster): UciSection[] => [
   section('roster', 'roster', { digest: rosterDigest(roster) }),
-  ...roster.members.map(({ uplinkBand, ...member }) =>
-    section(`dev_${shortId(member.id)}`, 'member', { ...member, uplink: uplinkBand }),
+  ...roster.members.map(({ uplinkBand, linkId, ...member }) =>
+    section(`dev_${shortId(member.id)}`, 'member', { ...member, uplink: uplinkBand, link: linkId }),
   ),
   ...roster.removedIds.map((id) => section(`gone_${shortId(id)}`, 'removed', { id })),
 ];
@@ -134,6 +134,7 @@ export function readRecord(sections: UciSection[], siteId: string): { settings: 
       ...member,
       edits: Number(member.edits),
       uplinkBand: member.uplink,
+      linkId: member.link,
     })),
     removedIds: optionsOf(sections, 'removed').map(({ id }) => id),
   }).data;

@@ -2,7 +2,7 @@
 import type { Band, Security } from '@/types/network';
 import type { LiveInterface } from './replies';
 import type { Snapshot } from './snapshot';
-import { isTrue, named, ofType, text, type UciSection } from './uci';
+import { isTrue, named, ofType, text, words, type UciSection } from './uci';
 
 export const SETUP_SECTION = 'lanward_setup';
 export const UPLINK_SECTION = 'lanward_uplink';
@@ -18,14 +18,22 @@ export const wifiOf = (sections: UciSection[]): UciSection[] => ofType(sections,
 export const bandOf = (radio: UciSection): Band | null =>
   BAND_NAMES[text(radio.options.band ?? radio.options.hwmode)] ?? null;
 
-export function isSwitchedOn(sections: UciSection[], wifi: UciSection): boolean {
-  const radio = named(sections, 'wireless', text(wifi.options.device));
-  return radio !== undefined && !isTrue(radio.options.disabled) && !isTrue(wifi.options.disabled);
-}
+/** A Wi-Fi 7 network spans several radios. */
+export const radiosUnder = (sections: UciSection[], wifi: UciSection): UciSection[] =>
+  words(wifi.options.device).flatMap((name) => named(sections, 'wireless', name) ?? []);
+
+export const isSwitchedOn = (sections: UciSection[], wifi: UciSection): boolean =>
+  !isTrue(wifi.options.disabled) && radiosUnder(sections, wifi).some((radio) => !isTrue(radio.options.disabled));
 
 /** Extender links carry their clients' traffic a second time, so they are neither networks nor clients. */
 export const servesClients = ({ options }: UciSection): boolean =>
   text(options.mode ?? 'ap') === 'ap' && !isTrue(options.wds);
+
+/** Marks someone else's network that was silent until the app switched its radio on. */
+export const DORMANT_OPTION = 'lanward_dormant';
+
+export const isKeptDormant = ({ options }: UciSection): boolean =>
+  DORMANT_OPTION in options && isTrue(options.disabled);
 
 export const isFactoryDefault = ({ name, options }: UciSection): boolean =>
   name.startsWith('default_radio') && options.ssid === 'OpenWrt' && text(options.encryption ?? 'none') === 'none';
@@ -39,9 +47,16 @@ export function securityOf({ options }: UciSection): Security | null {
 }
 
 /** 24.10 calls an anonymous section by its position. */
+export const liveNamesOf = ({ sections }: Snapshot, wifi: UciSection): string[] => [
+  wifi.name,
+  `@wifi-iface[${wifiOf(sections).indexOf(wifi)}]`,
+];
+
 export function liveInterfaceOf(snapshot: Snapshot, wifi: UciSection): LiveInterface | undefined {
-  const names = [wifi.name, `@wifi-iface[${wifiOf(snapshot.sections).indexOf(wifi)}]`];
-  return snapshot.radios[text(wifi.options.device)]?.interfaces.find((live) => names.includes(live.section));
+  const names = liveNamesOf(snapshot, wifi);
+  return words(wifi.options.device)
+    .flatMap((radio) => snapshot.radios[radio]?.interfaces ?? [])
+    .find((live) => names.includes(live.section));
 }
 
 /** The switched-on networks that clients join, each with its running interface's name. */

@@ -9,12 +9,13 @@ import type { Goal, Outcome } from './goal';
 import { airName, judgeAir, silentNetworks } from './onAir';
 import { onlySwitchesOff, reloadsNetwork, sectionKey } from './plan/operations';
 import { heldZone, type DevicePlan } from './plan/planDevice';
-import { QUICK_TIMEOUT_MS, settle } from './settle';
+import { settle } from './settle';
 import { markersOf } from './siteRecord';
 import type { Snapshot } from './snapshot';
 import { busy, expiryJobCalls, setClockCall, stage } from './stage';
 import { STATUS, type UbusCall } from './ubus';
 import { isOwned } from './uci';
+import { wifiOf } from './wifi';
 
 const STAGING_TRIES = 3;
 
@@ -62,7 +63,7 @@ async function apply(connection: Connection, goal: Goal, session: Session, plan:
   const calls: UbusCall[] = [['uci', 'apply', { rollback: true, timeout: Math.round(goal.rollbackMs / SECOND) }]];
   if (plan.restartsNetwork) calls.push(['rc', 'init', { name: 'network', action: 'restart' }]);
   // A lost reply may still mean applied. Settling finds out.
-  const [reply] = await connection.send(session, calls, QUICK_TIMEOUT_MS).catch(() => []);
+  const [reply] = await connection.send(session, calls, connection.quickTimeoutMs).catch(() => []);
   if (reply?.status === STATUS.denied) throw busy();
 }
 
@@ -79,9 +80,11 @@ function describeApply(
   const markers = markersOf(draft.sections).map(({ changeId }) => changeId);
   const isNewChange = !isSame(markersOf(before.sections), markersOf(draft.sections));
   const edited = new Set(operations.map(sectionKey));
-  const excused = silentNetworks(before)
-    .filter((wifi) => !isOwned(wifi) || (isNewChange && !edited.has(sectionKey(wifi))))
-    .map(airName);
+  const sparesUntouched = isNewChange || goal.excuses === 'untouched';
+  const wasSilent = silentNetworks(before).filter(
+    (wifi) => !isOwned(wifi) || (sparesUntouched && !edited.has(sectionKey(wifi))),
+  );
+  const excused = (goal.excuses === 'all' ? wifiOf(draft.sections) : wasSilent).map(airName);
   const reloads = operations.some(reloadsNetwork);
   const leavesNoTrace = plan.restartsNetwork || judgeAir(draft, excused).state === 'live';
   return {

@@ -6,7 +6,7 @@ import type { Device, DeviceProblem } from '@/types/device';
 import type { Action } from '../Button';
 import { Notice } from '../Notice';
 
-function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action {
+function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action | null {
   if (device.family === 'stack')
     return {
       label: 'Connect again',
@@ -21,6 +21,8 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
       return { label: 'Adopt it again', onPress: () => router.push('/discover') };
     case 'signIn':
       return { label: 'Enter the admin password', onPress: () => router.push('/sign-in') };
+    case 'notOnAir':
+      return null;
     case 'behind':
     case 'drift':
       return {
@@ -41,7 +43,7 @@ export function ProblemNotice({ device, title }: { device: Device; title?: strin
       tone={kind === 'certificate' ? 'danger' : 'warning'}
       title={title}
       message={message}
-      actions={[nextStep(device, kind, editsDisabled)]}
+      actions={[nextStep(device, kind, editsDisabled) ?? []].flat()}
     />
   );
 }

@@ -2,14 +2,21 @@ import { createFinder, createLocalSite } from '@/api/local';
 import { pairingSecrets } from '@/api/local/findExtender';
 import { largeSite, providerShop } from '@/lab';
 import { nodeCrypto } from '@/mocks/nodePorts';
-import { newLab, onAir, onceAt, openShop, ownerOf, secondPhone, SHOP_ADMIN, SHOP_DETAILS, SHOP_WIFI } from './shop';
+import {
+  extenderCodeOf,
+  newLab,
+  onAir,
+  onceAt,
+  openShop,
+  ownerOf,
+  secondPhone,
+  SHOP_ADMIN,
+  SHOP_DETAILS,
+  SHOP_WIFI,
+} from './shop';
 
 const discover = (world, finder = createFinder(world.ports)) => world.clock.run(finder.discover({ onFound() {} }));
 const pinsOf = (lab, names) => names.map((name) => lab.device(name).pin).sort();
-const codeOf = (lab) => ({
-  serial: lab.device('extender').label.serial,
-  pairingCode: lab.device('extender').label.pairingCode,
-});
 const pairingNetworks = (lab) =>
   lab.devices.flatMap((device) => device.onAir()).filter(({ ssid }) => ssid.startsWith('pair-'));
 
@@ -164,7 +171,7 @@ describe('adoption', () => {
     'Remove takes the site and its secrets off %s, which can then be adopted again',
     async (name) => {
       const owner = await openShop();
-      await owner.run(owner.api.addExtender(codeOf(owner.lab)));
+      await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
       const device = owner.lab.device(name);
       const secrets = [...owner.ports.secrets.entries.values()];
       await owner.run(owner.api.removeDevice(owner.device(name).id, 'left-behind-1'));
@@ -173,7 +180,7 @@ describe('adoption', () => {
       expect([...secrets, 'lw_', 'lanward_was'].filter((trace) => held.includes(trace))).toEqual([]);
       expect(owner.api.getDevices().map(({ problem }) => problem)).toEqual(Array(4).fill(undefined));
 
-      if (name === 'extender') await owner.run(owner.api.addExtender(codeOf(owner.lab)));
+      if (name === 'extender') await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
       else {
         await discover(owner, owner.api);
         if (name === 'office') await owner.run(owner.api.unlock(device.pin, 'left-behind-1'));
@@ -229,7 +236,7 @@ describe('staying adopted', () => {
 
   test('a second phone sees the devices first, then recovers the site from a switch and follows its edits', async () => {
     const owner = await openShop();
-    await owner.run(owner.api.addExtender(codeOf(owner.lab)));
+    await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
     await owner.push({ kind: 'setRule', rule: { mac: '00:11:22:33:44:55', action: 'block', note: 'Old till' } });
     await owner.watch(10);
     const other = await secondPhone(owner, owner.lab.device('switch'));
@@ -280,7 +287,7 @@ describe('an extender', () => {
       const owner = await openShop();
       const extender = owner.lab.device('extender');
       owner.lab.mdns = mdns;
-      const pairing = owner.api.addExtender(codeOf(owner.lab));
+      const pairing = owner.api.addExtender(extenderCodeOf(owner.lab));
       expect(owner.api.getDevices().at(-1)).toMatchObject({ type: 'extender', status: 'adopting' });
       await owner.run(pairing);
       expect([
@@ -300,12 +307,14 @@ describe('an extender', () => {
   test('with a wrong code fails at 3 minutes and closes the pairing network, and the right code then works', async () => {
     const owner = await openShop();
     const startedAt = owner.clock.now();
-    expect(await owner.run(owner.api.addExtender({ ...codeOf(owner.lab), pairingCode: 'WRONG123' }))).toMatchObject({
+    expect(
+      await owner.run(owner.api.addExtender({ ...extenderCodeOf(owner.lab), pairingCode: 'WRONG123' })),
+    ).toMatchObject({
       state: 'failed',
     });
     expect(Math.round((owner.clock.now() - startedAt) / 10_000)).toBe(18);
     expect(pairingNetworks(owner.lab)).toEqual([]);
-    expect(await owner.run(owner.api.addExtender(codeOf(owner.lab)))).toMatchObject({ state: 'done' });
+    expect(await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)))).toMatchObject({ state: 'done' });
     expect(owner.api.getDevices()).toHaveLength(5);
   });
 

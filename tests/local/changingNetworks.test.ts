@@ -1,18 +1,8 @@
-import { createLab, providerShop } from '@/lab';
-import { atApply, keysOnAir, onAir, openShop, SHOP_ADMIN, SHOP_WIFI } from './shop';
+import { providerShop } from '@/lab';
+import { atApply, extenderCodeOf, keysOnAir, onAir, openShop, shopOf, SHOP_ADMIN, SHOP_WIFI } from './shop';
 
 const NEW_KEY = 'a-new-passphrase';
 const APS = ['router', 'floor', 'office'];
-
-const shopOf =
-  (...specs) =>
-  (options) => {
-    const lab = createLab(options);
-    const { ssid, key } = lab.addProviderRouter();
-    specs.forEach((spec, index) => lab.addDevice({ name: `ap${index + 1}`, ...spec }));
-    lab.phone.join(ssid, key);
-    return lab;
-  };
 
 test('a new network goes on every access point in turn, the phone’s own last, in six requests each', async () => {
   const owner = await openShop();
@@ -363,8 +353,7 @@ describe('access control', () => {
 
   test('“only allowed devices” spares guests and extender links', async () => {
     const owner = await openShop();
-    const { serial, pairingCode } = owner.lab.device('extender').label;
-    await owner.run(owner.api.addExtender({ serial, pairingCode }));
+    await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
     await owner.push({ kind: 'setGuest', enabled: true, until: null, create: { ...SHOP_WIFI, ssid: 'Guests' } });
     await owner.push({
       kind: 'setAllowedOnly',

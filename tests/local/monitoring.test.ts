@@ -1,6 +1,6 @@
 import { openLocalSite } from '@/api/local';
 import { providerShop } from '@/lab';
-import { openShop } from './shop';
+import { extenderCodeOf, openShop } from './shop';
 
 const messages = (owner) =>
   owner.api
@@ -71,8 +71,7 @@ test('counter resets and gaps make no spike, and the samples span ten minutes', 
 
 test('each client counts once, and an extender is not one', async () => {
   const owner = await openShop();
-  const { serial, pairingCode } = owner.lab.device('extender').label;
-  await owner.run(owner.api.addExtender({ serial, pairingCode }));
+  await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
   await owner.watch(20);
   const joined = [owner.phone, ...owner.lab.clients].filter(({ joined }) => joined).map(({ mac }) => mac);
   expect(owner.api.getClients().map(({ mac }) => mac)).toEqual(joined.sort());

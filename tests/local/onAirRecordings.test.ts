@@ -1,7 +1,7 @@
 // The on-air check against replies recorded from OpenWrt's own software on virtual radios.
 import { readFileSync } from 'node:fs';
 import { causeOfSilence, toLog } from '@/api/openwrt/log';
-import { judgeAir } from '@/api/openwrt/onAir';
+import { airName, judgeAir, silentNetworks } from '@/api/openwrt/onAir';
 import { linksReply, radiosReply } from '@/api/openwrt/replies';
 
 const callsOf = (release, name) =>
@@ -69,6 +69,17 @@ describe.each(['24.10', '25.12'])('OpenWrt %s', (release) => {
   ])('the log of %s tells the cause: %s', (name, cause) => {
     expect(causeOfSilence(logOf(release, name))).toBe(cause);
   });
+});
+
+test('someone else’s Wi-Fi 7 network, which spans radios, does not hold up the verdict', () => {
+  const calls = callsOf('25.12', '03-on-air');
+  const radios = radiosIn('25.12', '03-on-air');
+  const options = { device: ['radio0', 'radio1'], ssid: 'Seven', encryption: 'sae', key: '12345678', network: 'lan' };
+  const sections = [...sectionsOf(radios), { config: 'wireless', name: 'mlo', type: 'wifi-iface', options }];
+  for (const name of options.device) radios[name].interfaces.push({ section: 'mlo', config: options });
+  const links = linksReply.parse(calls['luci-rpc getNetworkDevices'].result[1]);
+  const snapshot = { sections, radios: radiosReply.parse(radios), links, interfaces: [] };
+  expect(judgeAir(snapshot, silentNetworks(snapshot).map(airName)).state).toBe('live');
 });
 
 // On the other release each of these looks healthy in every reply. Validation and the network restart prevent them.

@@ -1,6 +1,6 @@
 // A site set up in the lab on a manual clock, with the owner's usual moves.
 import { createFinder, createLocalSite, openLocalSite } from '@/api/local';
-import { createManualClock, smallShop } from '@/lab';
+import { createLab, createManualClock, smallShop } from '@/lab';
 import { setUpSite, SHOP_ADMIN, SHOP_DETAILS, SHOP_WIFI } from '@/mocks/labSite';
 import { labPorts, memoryStore, nodeCrypto } from '@/mocks/nodePorts';
 
@@ -107,4 +107,20 @@ export function atApply(lab, host, fault) {
     lab.fault = null;
     return fault;
   };
+}
+
+/** Devices called ap1, ap2 and so on, with the phone on the provider's Wi-Fi. */
+export const shopOf =
+  (...specs) =>
+  (options) => {
+    const lab = createLab(options);
+    const { ssid, key } = lab.addProviderRouter();
+    specs.forEach((spec, index) => lab.addDevice({ name: `ap${index + 1}`, ...spec }));
+    lab.phone.join(ssid, key);
+    return lab;
+  };
+
+export function extenderCodeOf(lab) {
+  const { serial, pairingCode } = lab.device('extender').label;
+  return { serial, pairingCode };
 }

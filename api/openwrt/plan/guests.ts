@@ -1,7 +1,8 @@
 import { inSameSubnet } from '@/domain/address';
 import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../guestSections';
+import type { LiveInterfaces } from '../replies';
 import type { Snapshot } from '../snapshot';
-import { named, ofType, text, words, type UciSection } from '../uci';
+import { isOwned, named, ofType, text, words, type UciSection } from '../uci';
 
 const zoneOf = (held: UciSection[], network: string): string =>
   text(ofType(held, 'firewall', 'zone').find(({ options }) => words(options.network).includes(network))?.options.name);
@@ -12,9 +13,20 @@ export function isRouter(held: UciSection[]): boolean {
   return named(held, 'network', 'wan') !== undefined && lan?.proto === 'static' && lan.gateway === undefined;
 }
 
+/** Once chosen it stays, so that an internet outage does not look like a changed device. */
+function uplinkZoneOf(held: UciSection[], interfaces: LiveInterfaces): string {
+  const chosen = ofType(held, 'firewall', 'forwarding').find(isOwned)?.options.dest;
+  if (ofType(held, 'firewall', 'zone').some(({ options }) => chosen && options.name === chosen)) return text(chosen);
+  const waysOut = interfaces
+    .filter(({ route }) => route.some(({ target, mask }) => target === '0.0.0.0' && mask === 0))
+    .map((live) => live.interface);
+  const candidates = [...waysOut.filter((name) => name !== 'lan'), isRouter(held) ? 'wan' : 'lan'];
+  return candidates.map((name) => zoneOf(held, name)).find(Boolean) ?? '';
+}
+
 /** Null where guests could not be kept apart. */
 export function planGuests({ sections: held, routesGuests, interfaces = [] }: Snapshot): UciSection[] | null {
-  const uplinkZone = zoneOf(held, isRouter(held) ? 'wan' : 'lan');
+  const uplinkZone = uplinkZoneOf(held, interfaces);
   if (!routesGuests || uplinkZone === '' || ofType(held, 'dhcp', 'dnsmasq').length === 0) return null;
 
   const present = text(named(held, 'network', GUEST_WIFI_OPTIONS.network)?.options.ipaddr);

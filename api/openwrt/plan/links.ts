@@ -2,7 +2,6 @@
 import type { Member } from '@/types/localSite';
 import type { Band } from '@/types/network';
 import { DEADLINE_OPTION } from '../expiryJob';
-import { shortId } from '../siteRecord';
 import type { Snapshot } from '../snapshot';
 import { named, text, type UciOptions, type UciSection } from '../uci';
 import { bandOf, UPLINK_SECTION, wifiOf } from '../wifi';
@@ -27,7 +26,7 @@ export interface LinkNetwork {
   bands: Band[];
 }
 
-export const linkSsid = (recordId: string): string => `link-${shortId(recordId)}`;
+export const linkSsid = (linkId: string): string => `link-${linkId}`;
 
 export const radioFor = (snapshot: Snapshot, band: Band | undefined): UciSection | undefined =>
   usableRadios(snapshot).find((radio) => bandOf(radio) === band);

@@ -1,10 +1,21 @@
 // A pure function of the wanted site and what one device holds. No difference, no operations.
+import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
-import { DEADLINE_OPTION } from '../expiryJob';
+import { DEADLINE_OPTION, EXPIRY_MARK } from '../expiryJob';
 import { isRosterSection, rosterSections, settingsSections } from '../siteRecord';
 import type { Snapshot } from '../snapshot';
 import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
-import { isFactoryDefault, isForSetup, isSwitchedOn, radiosOf, UPLINK_SECTION, wifiOf } from '../wifi';
+import {
+  DORMANT_OPTION,
+  isFactoryDefault,
+  isForSetup,
+  isKeptDormant,
+  isSwitchedOn,
+  radiosOf,
+  servesClients,
+  UPLINK_SECTION,
+  wifiOf,
+} from '../wifi';
 import {
   LINK_PREFIX,
   linkSsid,
@@ -19,7 +30,6 @@ import {
   borrowingOperations,
   changedOptions,
   ownedOperations,
-  ownersValue,
   type Borrowed,
   type Operation,
   type Part,
@@ -60,7 +70,7 @@ export function planDevice(
   const held = snapshot.sections;
   const networks = planNetworks(snapshot, settings.config, now);
   const link: LinkNetwork = {
-    ssid: linkSsid(settings.recordId),
+    ssid: linkSsid(linkIdOf(roster)),
     passphrase: wanted.linkPassphrase,
     bands: [...new Set(roster.members.flatMap(({ uplinkBand }) => uplinkBand ?? []))],
   };
@@ -81,7 +91,7 @@ export function planDevice(
     ...uplink,
     ...radioOptions(held, onAir, uplink, settings.config.details.country),
     ...replacedNetworks(held, wanted),
-    ...systemOptions(held, wanted, hasDeadline, zoneRules),
+    ...systemOptions(held, wanted, hasDeadline || snapshot.crontab?.includes(EXPIRY_MARK) === true, zoneRules),
   ];
   const operations = [
     ...networks.conversion,
@@ -132,15 +142,15 @@ function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[
 
     const part = carriesUplink || hosted.some((wifi) => partOf(wifi) === 'settings') ? 'settings' : 'links';
     // Switching a radio on must not put the owner's own dormant networks on air, least of all the factory's open one.
-    const dormant = isTrue(ownersValue(radio, 'disabled'))
-      ? wifiOf(held).filter(
-          (wifi) => wifi.options.device === radio.name && !isOwned(wifi) && wifi.name !== UPLINK_SECTION,
-        )
-      : [];
+    const dormant = wifiOf(held)
+      .filter((wifi) => wifi.options.device === radio.name && !isOwned(wifi) && wifi.name !== UPLINK_SECTION)
+      .filter((wifi) => isTrue(radio.options.disabled) || isKeptDormant(wifi));
     return [
       ...countryOption,
       { part, section: radio, option: 'disabled', value: '0' },
-      ...dormant.map((section): Borrowed => ({ part, section, option: 'disabled', value: '1' })),
+      ...dormant.flatMap((section) =>
+        ['disabled', DORMANT_OPTION].map((option): Borrowed => ({ part, section, option, value: '1' })),
+      ),
     ];
   });
 }
@@ -148,7 +158,7 @@ function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[
 function replacedNetworks(held: UciSection[], { settings, member }: Wanted): Borrowed[] {
   const ssids = settings.takenOver.filter(({ deviceId }) => deviceId === member.id).map(({ ssid }) => ssid);
   return wifiOf(held)
-    .filter((wifi) => !isOwned(wifi) && ssids.includes(text(wifi.options.ssid)))
+    .filter((wifi) => !isOwned(wifi) && servesClients(wifi) && ssids.includes(text(wifi.options.ssid)))
     .map((section) => ({ part: 'settings', section, option: 'disabled', value: '1' }));
 }
 
@@ -157,7 +167,7 @@ export const heldZone = (held: UciSection[]): string => text(ofType(held, 'syste
 function systemOptions(
   held: UciSection[],
   { settings, member }: Wanted,
-  hasDeadline: boolean,
+  runsExpiryJob: boolean,
   zoneRules?: Map<string, string>,
 ): Borrowed[] {
   const [section] = ofType(held, 'system', 'system');
@@ -170,7 +180,7 @@ function systemOptions(
     record('zonename', timeZone),
     ...(zoneRule ? [record('timezone', zoneRule)] : []),
     // Otherwise the job writes a line to the log every minute.
-    ...(hasDeadline ? [record('cronloglevel', '9')] : []),
+    ...(runsExpiryJob ? [record('cronloglevel', '9')] : []),
   ];
 }
 

@@ -77,7 +77,7 @@ export function renderingTests(world: World) {
     for (const { config, name, type, options } of guestSections('10.77.1', 'lan'))
       expect(readUci(files[`/etc/config/${config}`])[name]).toEqual({ '.type': type, ...options });
     const firewall = readUci(files['/etc/config/firewall']);
-    expect(firewall.lw_guest_private_wan).toMatchObject({ src: 'lw_guest', dest: 'wan', target: 'REJECT' });
+    expect(firewall.lw_guest_private).toMatchObject({ src: 'lw_guest', dest: '*', target: 'REJECT' });
     expect(firewall.lw_guest_out_wan).toMatchObject({ '.type': 'forwarding', dest: 'wan' });
     expect(files[HOOK_PATH]).toContain(`\n${EXPIRY_CRON_LINE}\n`);
     expect(Object.keys(files).filter((path) => path.includes('crontabs'))).toEqual([]);
