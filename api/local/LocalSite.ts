@@ -4,6 +4,7 @@ import { Connection } from '@/api/openwrt/Connection';
 import type { Snapshot } from '@/api/openwrt/snapshot';
 import type { Ports } from '@/api/ports';
 import type { SavedDocument } from '@/api/SavedDocument';
+import { linkIdOf } from '@/domain/roster';
 import { SiteError } from '@/types/errors';
 import type { DeviceNotes, LocalSiteData, Member, Settings } from '@/types/localSite';
 
@@ -35,6 +36,12 @@ export class LocalSite {
 
   get settings(): Settings {
     return this.data.settings;
+  }
+
+  /** Empty while the site has no extender, or this phone has not read the key from a device. */
+  get linkPassphrase(): string {
+    const { link, roster } = this.data;
+    return link.id === linkIdOf(roster) ? link.passphrase : '';
   }
 
   get signal(): AbortSignal {

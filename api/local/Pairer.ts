@@ -140,7 +140,7 @@ export class Pairer {
       [site.seen.get(deviceId) ?? []].flat().some((parent) => radioFor(parent, '5'));
     const uplinkBand = radioFor(snapshot, '5') && this.parentIds().some(has5) ? '5' : '2.4';
     const linkId = linkIdOf(site.data.roster) || toHex(site.ports.crypto.randomBytes(6));
-    if (site.data.link.id !== linkId)
+    if (site.linkPassphrase === '')
       site.update({ link: { id: linkId, passphrase: toHex(site.ports.crypto.randomBytes(16)) } });
     this.adopter.enrol(
       { ...identify(snapshot), id, edits: 0, address, pin, uplinkBand, linkId },

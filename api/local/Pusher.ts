@@ -1,5 +1,6 @@
 // Takes a reviewed change to each device in turn, and finishes one that was interrupted.
 import { RIVAL_CHANGE } from '@/api/openwrt/settle';
+import { RESTART_NETWORK } from '@/api/openwrt/write';
 import { SiteError } from '@/types/errors';
 import type { Journal } from '@/types/localSite';
 import type { ChangePlan } from '@/types/push';
@@ -89,6 +90,7 @@ export class Pusher {
       await (stops.some(({ reloads }) => reloads)
         ? this.inTurn(journal, stops)
         : Promise.all(stops.map((stop) => this.visit(journal, stop))));
+      if (prepared.retagsLinks) this.reconnectExtendersBeside(stops);
     } finally {
       this.keeper.failUnsent('The push stopped before its turn, so it has its old settings. Try again.');
       await site.saved().catch(() => undefined);
@@ -115,6 +117,15 @@ export class Pusher {
       postponed.add(deviceId);
       queue.push({ ...stop, reading: null, rank: RANKS.phone, carriesPhone: true });
       queue.sort((one, other) => one.rank - other.rank);
+    }
+  }
+
+  /** For extenders that already had the VLANs when their parent did not. The restart cuts off its own reply. */
+  private reconnectExtendersBeside(stops: Stop[]): void {
+    const { site } = this;
+    for (const { id, type } of site.adopted()) {
+      if (type !== 'extender' || site.isUnsettled(id) || stops.some(({ deviceId }) => deviceId === id)) continue;
+      site.inTurn(id, () => site.connection(id).ask([RESTART_NETWORK])).catch(() => undefined);
     }
   }
 

@@ -22,7 +22,7 @@ export function withHeldPassphrases(settings: Settings, held: UciSection[]): Set
 
 export function learnSecrets(site: LocalSite, held: UciSection[]): void {
   const id = linkIdOf(site.data.roster);
-  const passphrase = id !== '' && id !== site.data.link.id ? heldLinkPassphrase(held, linkSsid(id)) : '';
+  const passphrase = id !== '' && site.linkPassphrase === '' ? heldLinkPassphrase(held, linkSsid(id)) : '';
   if (passphrase !== '') site.update({ link: { id, passphrase } });
   const settings =
     standingOf(markersOf(held), site.settings) === 'current' ? withHeldPassphrases(site.settings, held) : site.settings;

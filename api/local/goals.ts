@@ -9,7 +9,6 @@ import type { Snapshot } from '@/api/openwrt/snapshot';
 import { write } from '@/api/openwrt/write';
 import { ROLLBACK_MS } from '@/constants/timing';
 import { standingOf } from '@/domain/revisions';
-import { linkIdOf } from '@/domain/roster';
 import { SiteError } from '@/types/errors';
 import type { LocalSite } from './LocalSite';
 
@@ -23,13 +22,13 @@ export function plannerFor(
   deviceId: string,
   wishes: Wishes,
 ): (snapshot: Snapshot, now?: number) => DevicePlan {
-  const { settings, roster, link } = site.data;
+  const { settings, roster } = site.data;
   const member = site.member(deviceId);
   const wanted = {
     settings,
     roster,
     member,
-    linkPassphrase: link.id === linkIdOf(roster) ? link.passphrase : '',
+    linkPassphrase: site.linkPassphrase,
     pairing: null,
     ...wishes,
   };

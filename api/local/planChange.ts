@@ -1,6 +1,6 @@
 // From the owner's change to a reviewed plan for each device.
 import type { Reading } from '@/api/openwrt/Connection';
-import { reloadsNetwork } from '@/api/openwrt/plan/operations';
+import { changedOptions, reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/siteRecord';
 import { SiteError } from '@/types/errors';
 import type { Journal } from '@/types/localSite';
@@ -36,6 +36,8 @@ export interface PreparedChange {
   /** In the order in which they are pushed. */
   stops: Stop[];
   watchedClients: Journal['watchedClients'];
+  /** A parent's link gets other VLANs, which reach an extender only when it reconnects. */
+  retagsLinks: boolean;
 }
 
 const RIVAL = 'It holds a different change from another phone. Restore it from the Network tab first.';
@@ -121,6 +123,11 @@ export async function planChange(
     isRetry: change.kind === 'retry',
     watchedClients: clientsToWatch(planned, site.settings.config, intent.after.config, phone),
     stops: ordered,
+    retagsLinks: planned.some(({ plan }) =>
+      plan.operations.some(
+        (operation) => operation.part === 'links' && changedOptions(operation).includes('network_vlan'),
+      ),
+    ),
     review: {
       id: site.ports.crypto.uuid(),
       changes,

@@ -17,6 +17,8 @@ import { STATUS, type UbusCall } from './ubus';
 import { isOwned } from './uci';
 import { wifiOf } from './wifi';
 
+export const RESTART_NETWORK: UbusCall = ['rc', 'init', { name: 'network', action: 'restart' }];
+
 const STAGING_TRIES = 3;
 
 /** LuCI's own wait, for the few changes whose reload leaves no trace that could be watched for. */
@@ -61,7 +63,7 @@ export async function write(connection: Connection, goal: Goal, opened?: Reading
 
 async function apply(connection: Connection, goal: Goal, session: Session, plan: DevicePlan): Promise<void> {
   const calls: UbusCall[] = [['uci', 'apply', { rollback: true, timeout: Math.round(goal.rollbackMs / SECOND) }]];
-  if (plan.restartsNetwork) calls.push(['rc', 'init', { name: 'network', action: 'restart' }]);
+  if (plan.restartsNetwork) calls.push(RESTART_NETWORK);
   // A lost reply may still mean applied. Settling finds out.
   const [reply] = await connection.send(session, calls, connection.quickTimeoutMs).catch(() => []);
   if (reply?.status === STATUS.denied) throw busy();

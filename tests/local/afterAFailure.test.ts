@@ -1,5 +1,16 @@
 // What the owner does next, while a device is still unverified or gone.
-import { atApply, extenderCodeOf, isApply, keysOnAir, onAir, openShop, secondPhone, shopOf, SHOP_WIFI } from './shop';
+import {
+  atApply,
+  extenderCodeOf,
+  isApply,
+  keysOnAir,
+  onAir,
+  openShop,
+  secondPhone,
+  shopOf,
+  SHOP_ADMIN,
+  SHOP_WIFI,
+} from './shop';
 
 /** The floor access point loses power with a change saved that would silence it. */
 async function withBrokenFloor(arrange = async (_owner) => {}) {
@@ -111,4 +122,37 @@ test('a second phone that lacks the new passphrase does not mark the access poin
     '',
     'behind',
   ]);
+});
+
+test('a VLAN reaches the extender when its parent takes the change only on Retry', async () => {
+  const owner = await openShop({ devices: ['router'] });
+  const router = owner.lab.device('router');
+  await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
+  owner.lab.fault = ({ host, calls }) =>
+    host === 'router' && calls.includes('uci add') ? { lose: 'request' } : undefined;
+  await owner.push(owner.add({ ssid: 'Tills', vlan: 20 }));
+  expect(owner.states()).toEqual({ router: 'failed', extender: 'ok' });
+  owner.lab.fault = null;
+  await owner.push({ kind: 'retry', deviceIds: [owner.device('router').id] });
+  await owner.watch(30);
+  for (const device of [router, owner.lab.device('extender')])
+    expect(onAir(device, 'Tills').map(({ carriesTraffic }) => carriesTraffic)).toEqual([true, true]);
+});
+
+test('a phone that lost its secure store asks for the password, then reads the passphrases back', async () => {
+  const owner = await openShop({ devices: ['router'] });
+  await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
+  owner.kill();
+  owner.ports.secrets.entries.clear();
+  await owner.relaunch();
+  expect(owner.api.getLastStatus().blocked).toBe('signIn');
+  await owner.run(owner.api.signIn(SHOP_ADMIN));
+  await owner.watch(20);
+  expect([...owner.ports.secrets.entries.values()].sort()).toEqual(
+    [
+      SHOP_ADMIN.password,
+      SHOP_WIFI.passphrase,
+      owner.lab.device('extender').saved('wireless').lanward_uplink.key,
+    ].sort(),
+  );
 });
