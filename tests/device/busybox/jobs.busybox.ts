@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { EXPIRY_CRON_LINE } from '@/api/openwrt/expiryJob';
 import { describeJobs } from '../jobCases';
 import { twins } from './twins';
@@ -59,4 +60,13 @@ test('locate blinks for 30 s, and says when there is no light', async () => {
 test('announce stays valid JSON whatever the model is called', async () => {
   const { announced } = await prepared({ model: 'Box "7" \\ Pro; Café' });
   expect(announced().model).toBe('Box 7  Pro Café');
+});
+
+test('announce puts the record where the web server can serve it, even when rpcd runs it', async () => {
+  const { device } = await prepared({});
+  device.erase('/etc/umdns/lanward.json');
+  device.write('/www/index.html', '');
+  await device.shell('-c', `umask 077; ${device.root}/usr/libexec/lanward/announce`);
+  expect(device.read('/www/lanward.json')).toContain('"type=ap"');
+  expect(statSync(`${device.root}/www/lanward.json`).mode & 0o777).toBe(0o644);
 });
