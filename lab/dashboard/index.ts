@@ -23,9 +23,11 @@ export function addEmptyDashboard(lab: Lab, spec: Partial<HostSpec> = {}): LabDa
   const controller = new Controller(lab.clock);
   const [cafe, books] = [controller.addOrganization('Harbour Cafe'), controller.addOrganization('Hill Street Books')];
   controller.addOrganization('Another Customer');
-  controller.addUser({ ...DASHBOARD_LOGIN, manages: [cafe, books], operator: true });
-  controller.addUser({ ...DASHBOARD_LOGIN, username: 'member', manages: [], operator: true });
-  controller.addUser({ ...DASHBOARD_LOGIN, username: 'ungrouped', manages: [cafe], operator: false });
+  const manager = { ...DASHBOARD_LOGIN, manages: [cafe, books], operator: true, staff: true };
+  controller.addUser(manager);
+  controller.addUser({ ...manager, username: 'member', manages: [] });
+  controller.addUser({ ...manager, username: 'ungrouped', manages: [cafe], operator: false });
+  controller.addUser({ ...manager, username: 'not-staff', manages: [cafe], staff: false });
   const host = lab.addHost({
     name: 'dashboard',
     address: DASHBOARD_ADDRESS,

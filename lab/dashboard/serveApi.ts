@@ -64,7 +64,7 @@ const personalRoutes: Routes = {
   'notifications/notification/': (call) => {
     const unread = call.query.get('unread');
     const notices = call.controller.notices.filter((notice) => !unread || String(notice.unread) === unread);
-    return paged(call, notices, showNotice);
+    return paged(call, call.user.staff ? notices : [], showNotice);
   },
   'notifications/notification/:id/': ({ controller, id }) => {
     const notice = controller.notices.find((one) => one.id === id);

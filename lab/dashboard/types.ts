@@ -12,6 +12,8 @@ export interface DashboardUser {
   manages: Organization[];
   /** In the Operator group. */
   operator: boolean;
+  /** Only staff get notifications. */
+  staff: boolean;
 }
 
 export interface Template {

@@ -32,8 +32,8 @@ def add_organization(name):
     return organization
 
 
-def add_user(name, organizations, manager=True, operator=True):
-    user = User.objects.create_user(name, f"{name}@example.com", "dashboard-demo", is_staff=True)
+def add_user(name, organizations, manager=True, operator=True, staff=True):
+    user = User.objects.create_user(name, f"{name}@example.com", "dashboard-demo", is_staff=staff)
     if operator:
         user.groups.add(Group.objects.get(name="Operator"))
     for organization in organizations:
@@ -45,6 +45,7 @@ add_organization("Another Customer")
 add_user("manager", [cafe, books])
 add_user("member", [cafe], manager=False)
 add_user("ungrouped", [cafe], operator=False)
+add_user("not-staff", [cafe], staff=False)
 # No device has a management address, so these are never used to connect.
 Credentials.objects.create(
     name="ssh",

@@ -39,6 +39,16 @@ export function signInTests(world: World) {
     await expect(signIn({ username: 'ungrouped' })).rejects.toThrow('Operator group');
   });
 
+  test('a manager who is not staff has the site with no alerts and no error, and none of the last user’s', async () => {
+    const { api, settle, poll, counter } = world;
+    expect(api.getAlerts()).not.toEqual([]);
+    await settle(api.signIn({ ...DASHBOARD_LOGIN, username: 'not-staff' }));
+    await counter.says('error', 'Configuration test failed');
+    expect(await poll()).toMatchObject({ blocked: null, offlineSince: null, refusal: undefined });
+    expect(api.getDevices().find(({ id }) => id === counter.id).status).toBe('error');
+    expect(api.getAlerts()).toEqual([]);
+  });
+
   test('a bad token returns to login and is not sent again, and one sign-in mends every site', async () => {
     const { ports, secrets, sent } = world.phone;
     for (const ref of secrets.keys()) secrets.set(ref, 'revoked');
