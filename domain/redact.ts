@@ -4,10 +4,14 @@ const MASK = '[removed]';
 const MATCHES_NOTHING = '(?!)';
 
 const SECRET_NAME =
-  /key|pass|secret|psk|token|credential|pincode|pairing|username|session|wps_pin|^r[01]kh$|^hostapd_(bss_)?options$/i;
+  /key|pass|secret|psk|token|credential|pincode|pairing|username|session|community|(^|_)pin$|^tls_(auth|crypt)|^r[01]kh$|^hostapd_(bss_)?options$/i;
 
 /** hostapd logs its whole configuration when a radio starts, and quotes a key that it refuses. Neither need be ours. */
-const SECRET_LINE = /data: driver=|invalid psk|(passphrase|password|psk|secret|token|key\d?)\\?["']?\s*[=:]/i;
+const SECRET_LINE =
+  /data: driver=|invalid psk|(passphrase|password|psk|secret|token|key\d?)\\?["']?\s*[=:]|option \w*(key\d?|password|secret)\s/i;
+
+/** The user name and password in front of an address's host. */
+const LOGIN_IN_URL = /:\/\/[^\s/@]+@/g;
 
 /** A shorter value under a secret's name is a setting, such as a rekeying interval. */
 const SHORTEST_KEY = 8;
@@ -26,7 +30,8 @@ const clean = (text: string, known: RegExp): string =>
     .split('\n')
     .filter((line) => !SECRET_LINE.test(line))
     .join('\n')
-    .replace(known, MASK);
+    .replace(known, MASK)
+    .replace(LOGIN_IN_URL, `://${MASK}@`);
 
 /** For logs. Drops the lines that hold a key, so one line may come back empty. */
 export const redactText = (text: string, secrets: string[]): string => clean(text, patternOf(secrets));

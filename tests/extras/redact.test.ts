@@ -29,6 +29,17 @@ test('secret fields go at any depth, and so do their values where a log repeats 
   });
 });
 
+test.each([
+  ['an OpenVPN static key', { openvpn: [{ tls_auth: '-----BEGIN OpenVPN Static key V1-----\n7a3f09' }] }],
+  ['an OpenVPN control key', { openvpn: [{ tls_crypt: '7a3f09' }] }],
+  ['an SNMP community', { snmpd: [{ community: '7a3f09' }] }],
+  ['a SIM card’s PIN', { interfaces: [{ type: 'modem-manager', pin: '7a3f09' }] }],
+  ['a key in a line of a configuration file', { error_reason: "Parse error at: option key '7a3f09" }],
+  ['a login in an address', { ddns: [{ update_url: 'https://shop:7a3f09@ddns.example/update' }] }],
+])('%s goes from a dump', (_, data) => {
+  expect(JSON.stringify(redactData(data, []))).not.toContain('7a3f09');
+});
+
 test('no known secret survives, plain or inside quoted JSON', () => {
   fc.assert(
     fc.property(fc.string({ minLength: 10, maxLength: 63 }), fc.string(), (secret, around) => {
