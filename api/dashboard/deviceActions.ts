@@ -2,7 +2,7 @@ import { SECOND } from '@/constants/timing';
 import { SiteError } from '@/types/errors';
 import { sleep } from '../clock';
 import { unlessGone } from './DashboardClient';
-import { readDevices } from './devices';
+import { isInService, readDevices } from './devices';
 import { commandReply, deviceConfigReply, type DeviceRow } from './replies';
 import type { SiteState } from './SiteState';
 
@@ -61,17 +61,15 @@ export async function removeDevice(state: SiteState, deviceId: string): Promise<
   await state.client.send(`${devicePath(deviceId)}deactivate/`, { method: 'post' }).catch(unlessGone);
   state.update({ leavingIds: [...state.data.leavingIds, deviceId] });
   await state.save();
-  await deleteLeftDevices(state, await readDevices(state));
+  await deleteLeftDevices(state, [deviceId], await readDevices(state));
 }
 
-export async function deleteLeftDevices(state: SiteState, rows: DeviceRow[]): Promise<void> {
-  for (const id of state.data.leavingIds) {
+/** `rows` must have been asked for after these devices were removed. One that is back in service is let be. */
+export async function deleteLeftDevices(state: SiteState, leavingIds: string[], rows: DeviceRow[]): Promise<void> {
+  for (const id of leavingIds) {
     const row = rows.find((device) => device.id === id);
     if (row?.config?.status === 'deactivating') continue;
-    if (row?.monitoring.status === 'deactivated' || row?.config?.status === 'deactivated')
-      await state.client.send(devicePath(id), { method: 'delete' }).catch(unlessGone);
-    // These rows may be older than the removal.
-    else if (row) continue;
+    if (row && !isInService(row)) await state.client.send(devicePath(id), { method: 'delete' }).catch(unlessGone);
     state.update({ leavingIds: state.data.leavingIds.filter((other) => other !== id) });
   }
 }

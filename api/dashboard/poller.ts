@@ -23,7 +23,7 @@ export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise
   const devices = oneAtATime(async () => {
     let answered = (): void => undefined;
     firstPage = new Promise((resolve) => (answered = resolve));
-    const push = state.data.push;
+    const { push, leavingIds } = state.data;
     const rows = await readDevices(state, () => {
       presence.answered();
       state.update({ offline: false, blocked: null, lastAnswer: clock.now() });
@@ -31,7 +31,7 @@ export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise
     });
     // Statuses that were asked for before a push say nothing about it.
     if (push === state.data.push) settlePush(state, rows);
-    await deleteLeftDevices(state, rows);
+    await deleteLeftDevices(state, leavingIds, rows);
   });
   const templates = oneAtATime(() => state.readTemplates());
   const afterFirstPage = [() => alerts.refresh(), reportReader(state)].map(oneAtATime);

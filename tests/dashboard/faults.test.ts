@@ -178,6 +178,18 @@ test('health maps to status, and a record with no configuration is listed but ne
   expect(plan.warnings.join()).toMatch(/not reach Unboxed.*Offline now: Counter/);
 });
 
+test('a removed device that is put back in service on the dashboard is not deleted later', async () => {
+  const { api, controller, counter, poll, raw, settle } = await open();
+  await settle(api.removeDevice(counter.id));
+  counter.device.health = 'ok';
+  counter.device.config.status = 'applied';
+  await poll();
+  await raw(`controller/device/${counter.id}/deactivate/`, 'POST');
+  await counter.says('applied');
+  await poll();
+  expect(controller.devices).toContain(counter.device);
+});
+
 test('with SSH, a restart runs and the management address is shown', async () => {
   const { api, counter, clock, poll, settle } = await open();
   counter.device.ssh = 'works';
