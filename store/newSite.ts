@@ -6,6 +6,7 @@ import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
 import { beginAdoption } from './adoptionRun';
 import { enterSite } from './openSite';
+import { unlistSite } from './siteList';
 
 export const newFinder = (): Finder => createFinder(ports);
 
@@ -29,6 +30,8 @@ export async function enterNewSite(
     return api;
   } catch (error) {
     await api.erase();
+    // A list that cannot be saved has still let the site go.
+    await unlistSite(api.getSite().id).catch(() => undefined);
     throw error;
   }
 }

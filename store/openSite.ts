@@ -76,7 +76,8 @@ export async function enterSite(api: SiteApi): Promise<void> {
     stopMirroring();
     stopPolling();
   };
-  await previous?.close();
+  // Closing only saves what was last seen. A failure there must not undo the site that is now open.
+  await previous?.close().catch(() => undefined);
 }
 
 export async function openSite(site: Site): Promise<void> {

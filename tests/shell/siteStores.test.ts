@@ -22,6 +22,9 @@ jest.mock('@/platform/appState', () => ({
     return () => (mockPhone.follow = () => {});
   },
 }));
+jest.mock('@/api/local', () => ({
+  createLocalSite: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
+}));
 jest.mock('@/store/drivers', () => ({
   connectTo: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
@@ -110,4 +113,19 @@ test('a save that fails is reported, and the next try saves', async () => {
   mockPhone.full = false;
   await app.listSite(FAKE_SITE);
   expect((await startApp()).useSiteList.getState().entries).toHaveLength(1);
+});
+
+test('a new site that a full phone cannot list leaves nothing behind', async () => {
+  const app = await startApp();
+  mockPhone.full = true;
+  await expect(jest.requireActual('@/store/newSite').enterNewSite({})).rejects.toMatchObject({ kind: 'storage' });
+  expect(app.useSiteList.getState().entries).toEqual([]);
+});
+
+test('a new site is kept when the one before it cannot save as it closes', async () => {
+  const app = await startApp();
+  const close = () => Promise.reject(new Error('No space'));
+  await app.enterSite({ ...createFakeSite(), getSite: () => ({ ...FAKE_SITE, id: 'before' }), close });
+  const api = await jest.requireActual('@/store/newSite').enterNewSite({});
+  expect(app.currentSite().api).toBe(api);
 });
