@@ -8,7 +8,7 @@ import type { Site } from '@/types/site';
 import { siteFileName } from '@/utils/fileName';
 import { byteLength } from '@/utils/text';
 import { toIso } from '@/utils/time';
-import { sleep, withDeadline } from './clock';
+import { awaitWave, sleep, withDeadline } from './clock';
 import type { Ports } from './ports';
 import type { SiteApi } from './SiteApi';
 
@@ -71,7 +71,8 @@ export function createDumps({ ports, site, onChange, secrets, collect }: DumpSou
 
   function collectAll({ id, deviceIds }: SupportDump, signal: AbortSignal): Promise<DeviceDump[]> {
     let sizeBytes = 0;
-    const collecting = deviceIds.map(async (deviceId) => {
+    const collecting = deviceIds.map(async (deviceId, position) => {
+      await awaitWave(ports.clock, position);
       const device = await collectPatiently(deviceId, signal);
       sizeBytes += byteLength(JSON.stringify(device));
       refuseIfTooLarge(sizeBytes);

@@ -1,3 +1,4 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { router, Stack, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -15,6 +16,8 @@ import { currentSite, resumeLastSite } from '@/store/openSite';
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
+// Otherwise the first list of devices waits for it. If this fails, each icon tries again.
+MaterialCommunityIcons.loadFont().catch(() => undefined);
 
 export default function AppFrame(): ReactElement | null {
   const [ready, setReady] = useState(false);

@@ -1,5 +1,5 @@
-import { useSegments } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '@/constants/theme';
@@ -21,8 +21,7 @@ interface Props {
 
 export function Screen({ header, children, footer, overlay, scroll = true, white, onRefresh }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [firstSegment] = useSegments();
-  const [aboveTabBar] = useState(firstSegment === '(tabs)');
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
   const ground = { backgroundColor: white ? colors.card : colors.page };
   return (

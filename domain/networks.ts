@@ -1,6 +1,7 @@
 import { MAIN_VLAN } from '@/constants/limits';
 import type { SiteConfig } from '@/types/config';
 import type { Band, NetworkDraft, Security, WirelessNetwork } from '@/types/network';
+import { oncePer } from '@/utils/oncePer';
 
 export const NEW_NETWORK: NetworkDraft = {
   ssid: '',
@@ -34,9 +35,14 @@ export interface MacFilter {
   macs: string[];
 }
 
+const macsByAction = oncePer((rules: SiteConfig['clientRules']) => {
+  const macs = (action: string): string[] => rules.filter((rule) => rule.action === action).map((rule) => rule.mac);
+  return { allow: macs('allow'), block: macs('block') };
+});
+
 export function macFilterFor(config: SiteConfig, network: WirelessNetwork): MacFilter | null {
   const action = config.allowedOnly && !network.isGuest ? 'allow' : 'block';
-  const macs = config.clientRules.filter((rule) => rule.action === action).map((rule) => rule.mac);
+  const macs = macsByAction(config.clientRules)[action];
   if (action === 'block') return macs.length > 0 ? { mode: 'deny', macs } : null;
   return { mode: 'allow', macs };
 }

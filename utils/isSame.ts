@@ -9,7 +9,10 @@ export function isSame(one: unknown, other: unknown): boolean {
       one.length === other.length &&
       one.every((item, index) => isSame(item, other[index]))
     );
-  return Object.keys({ ...one, ...other }).every((key) => isSame(Reflect.get(one, key), Reflect.get(other, key)));
+  const [left, right] = [one, other] as [Record<string, unknown>, Record<string, unknown>];
+  for (const key in left) if (!isSame(left[key], right[key])) return false;
+  for (const key in right) if (left[key] === undefined && right[key] !== undefined) return false;
+  return true;
 }
 
 /** `previous` when nothing differs, so that screens can skip drawing. */

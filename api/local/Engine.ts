@@ -4,6 +4,7 @@ import { MINUTE } from '@/constants/timing';
 import type { LocalCache, Settings } from '@/types/localSite';
 import { Adopter } from './Adopter';
 import type { AlertLog } from './AlertLog';
+import { listClients } from './clients';
 import { Conditions } from './conditions';
 import type { Finder } from './Finder';
 import { JournalKeeper } from './JournalKeeper';
@@ -13,7 +14,6 @@ import { Pairer } from './Pairer';
 import { Pusher } from './Pusher';
 import { Relocator } from './Relocator';
 import { Upkeep } from './Upkeep';
-import { listClients } from './views';
 
 /** How long after an adoption the owner is taken to be still moving the phone off the setup network. */
 const SETTING_UP_MS = 10 * MINUTE;

@@ -1,4 +1,5 @@
 // The status poll: one request for each device, all at once, each reply shown as it arrives.
+import { awaitWave } from '@/api/clock';
 import { CoalescedSaver } from '@/api/CoalescedSaver';
 import type { Reading } from '@/api/openwrt/Connection';
 import { silentNetworks } from '@/api/openwrt/onAir';
@@ -110,10 +111,12 @@ export class Monitor {
     else this.presence.answered();
     await this.site.refreshPhoneAddress();
     await Promise.all(
-      ids.map((id) => {
+      ids.map((id, position) => {
         const watch = this.watch(id);
         watch.presence.asked();
-        watch.asking ??= this.ask(id, watch, round, onAnswer).finally(() => (watch.asking = undefined));
+        watch.asking ??= awaitWave(this.site.ports.clock, position)
+          .then(() => this.ask(id, watch, round, onAnswer))
+          .finally(() => (watch.asking = undefined));
         return watch.asking;
       }),
     );

@@ -84,7 +84,7 @@ export class Pusher {
     this.pushing = true;
     try {
       const journal = this.keeper.begin(prepared);
-      for (const { deviceId } of stops) site.note(deviceId, { pending: null });
+      for (const { deviceId } of stops) if (site.notes(deviceId).pending) site.note(deviceId, { pending: null });
       await site.saved();
       // A change that reloads nothing can disturb no one, so those go all at once.
       await (stops.some(({ reloads }) => reloads)

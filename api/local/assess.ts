@@ -10,6 +10,7 @@ import { SECOND } from '@/constants/timing';
 import { standingOf, type Standing } from '@/domain/revisions';
 import type { DeviceProblem } from '@/types/device';
 import { SKIPS } from './deviceWarnings';
+import { oncePer } from '@/utils/oncePer';
 import { plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';
 
@@ -42,8 +43,9 @@ export function assess(site: LocalSite, deviceId: string, snapshot: Snapshot): A
   };
 }
 
-export const hasOpenSetup = ({ sections }: Snapshot): boolean =>
-  wifiOf(sections).some((wifi) => isForSetup(wifi) && isSwitchedOn(sections, wifi));
+export const hasOpenSetup = oncePer(({ sections }: Snapshot): boolean =>
+  wifiOf(sections).some((wifi) => isForSetup(wifi) && isSwitchedOn(sections, wifi)),
+);
 
 export function problemOf({ standing, differs, unfit }: Assessment, snapshot: Snapshot): DeviceProblem | null {
   if (standing === 'rival')

@@ -1,4 +1,5 @@
 // The first step of every change: all devices are read at once, and nothing is altered.
+import { awaitWave } from '@/api/clock';
 import { noAnswer } from '@/api/http';
 import type { Reading } from '@/api/openwrt/Connection';
 import { busy } from '@/api/openwrt/stage';
@@ -26,9 +27,10 @@ export async function checkDevices(
   knownDead: string[],
 ): Promise<Checked> {
   const checked: Checked = { readings: new Map(), faults: new Map() };
-  async function check(deviceId: string): Promise<void> {
+  async function check(deviceId: string, position: number): Promise<void> {
     try {
       if (knownDead.includes(deviceId)) throw noAnswer();
+      await awaitWave(site.ports.clock, position);
       const reading = await site.inTurn(deviceId, () =>
         relocator.withSecondTry(() => site.connection(deviceId).open()),
       );

@@ -62,8 +62,9 @@ export class Conditions {
     const { site, monitor } = this;
     const refusal = site.refusals.get(deviceId);
     // Away from the site, a stranger's router may well sit at a member's address.
-    const isTelling = refusal === 'signIn' || this.isSiteAnswering() || blockOf(site, monitor) === 'certificate';
-    if (refusal && isTelling) return REFUSALS[refusal];
+    const isTelling = (): boolean =>
+      refusal === 'signIn' || this.isSiteAnswering() || blockOf(site, monitor) === 'certificate';
+    if (refusal && isTelling()) return REFUSALS[refusal];
     if (site.isUnsettled(deviceId)) return null;
 
     const { last } = monitor.watch(deviceId);

@@ -1,4 +1,5 @@
 // The SiteApi calls that read or act on single devices. A switch stack has a driver of its own.
+import { awaitWave } from '@/api/clock';
 import { createDumps } from '@/api/dumps';
 import { readDetail, type CpuTicks } from '@/api/openwrt/detail';
 import { readDumpParts } from '@/api/openwrt/dumpParts';
@@ -83,10 +84,12 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
       const members = monitor.idsWhere(({ presence }) => !presence.offline).map((id) => site.member(id));
       const sources = members
         .filter(({ family, type }) => family === 'prepared' && type !== 'switch')
-        .map(async ({ id, name }) => {
+        .map(async ({ id, name }, position) => {
           const connection = site.connection(id);
           const snapshot = site.seen.get(id) ?? (await connection.poll().catch(() => null))?.snapshot;
-          return { name, isRouter: isRouter(snapshot?.sections ?? []), read: connection.ask };
+          const read: typeof connection.ask = (calls) =>
+            awaitWave(site.ports.clock, position).then(() => connection.ask(calls));
+          return { name, isRouter: isRouter(snapshot?.sections ?? []), read };
         });
       return readAppUsage(await Promise.all(sources), window, site.id, site.now());
     },

@@ -12,12 +12,13 @@ import { keepIfSame } from '@/utils/isSame';
 import { quoted } from '@/utils/text';
 import { toIso } from '@/utils/time';
 import { adoptingCalls } from './adoptingCalls';
+import { listClients } from './clients';
 import { blockOf } from './conditions';
 import { deviceCalls } from './deviceCalls';
 import type { Engine } from './Engine';
 import { mergeOtherNetworks } from './otherNetworks';
 import { changeAdminPassword, signIn } from './passwords';
-import { listAdoptions, listClients, listDevices, openSetupOf } from './views';
+import { listAdoptions, listDevices, openSetupOf } from './views';
 
 const ABILITIES: SiteAbilities = {
   adoption: true,

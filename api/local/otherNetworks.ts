@@ -7,17 +7,18 @@ import { NEW_NETWORK } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import { networkDraftSchema, type NetworkDraft, type OtherNetwork } from '@/types/network';
 import { isSame } from '@/utils/isSame';
+import { oncePer } from '@/utils/oncePer';
 
 /** Options whose effect would be lost if one of our own sections stood in. */
 const SPECIAL_OPTIONS = ['wds', 'hidden', 'isolate', 'dynamic_vlan', 'ppsk'];
 
-function othersOn({ sections }: Snapshot): UciSection[] {
+const othersOn = oncePer(({ sections }: Snapshot): UciSection[] => {
   const wasReplaced = (wifi: UciSection): boolean =>
     isTrue(wifi.options.disabled) && !isTrue(ownersValue(wifi, 'disabled')) && !isKeptDormant(wifi);
   return wifiOf(sections).filter(
     (wifi) => !isOwned(wifi) && !isForSetup(wifi) && text(wifi.options.mode ?? 'ap') === 'ap' && !wasReplaced(wifi),
   );
-}
+});
 
 function plainDraft({ sections }: Snapshot, wifi: UciSection): NetworkDraft | undefined {
   const { options } = wifi;

@@ -1,7 +1,4 @@
 // The site as screens see it.
-import { text } from '@/api/openwrt/uci';
-import { joinedClients } from '@/api/openwrt/wifi';
-import type { WifiClient } from '@/types/client';
 import type { Device, DeviceProblem } from '@/types/device';
 import type { AdoptionProgress, OpenSetup } from '@/types/discovery';
 import { toIso } from '@/utils/time';
@@ -60,31 +57,6 @@ export const listAdoptions = (devices: Device[], { progress }: Adopter): Adoptio
       return [{ deviceId, name, state: 'failed', fraction: 0, message: problem.message }];
     return status === 'adopting' ? [{ deviceId, name, state: 'running', fraction: 0, message: 'Starting' }] : [];
   });
-
-/** A client that has roamed counts once, on the device that heard it last. Only the router may know its name. */
-export function listClients(site: LocalSite, monitor: Monitor): WifiClient[] {
-  // While no device answers, the last data stays.
-  const ids = monitor.idsWhere(({ presence }) => !presence.offline || monitor.presence.offline);
-  const snapshots = ids.flatMap((deviceId) =>
-    [site.seen.get(deviceId) ?? []].flat().map((snapshot) => ({ deviceId, snapshot })),
-  );
-  const joined = snapshots.flatMap(({ deviceId, snapshot }) =>
-    joinedClients(snapshot).map((client) => ({ ...client, deviceId })),
-  );
-  const clients = new Map<string, WifiClient>();
-  for (const { mac, wifi, deviceId } of joined.sort((one, other) => other.idleMs - one.idleMs))
-    clients.set(mac, { mac, deviceId, ssid: text(wifi.options.ssid), name: null, ip: null, isThisPhone: false });
-  for (const { snapshot } of snapshots) {
-    for (const [mac, { name, ipaddrs }] of snapshot.hosts) {
-      const client = clients.get(mac);
-      if (!client) continue;
-      client.name ??= name ?? null;
-      client.ip ??= ipaddrs[0] ?? null;
-      client.isThisPhone ||= ipaddrs.some((ip) => ip === site.phoneAddress);
-    }
-  }
-  return [...clients.values()].sort((one, other) => (one.mac < other.mac ? -1 : 1));
-}
 
 export function openSetupOf(site: LocalSite, monitor: Monitor): OpenSetup | null {
   const isOpen = site.adopted().some(({ id }) => {

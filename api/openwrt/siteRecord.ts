@@ -2,6 +2,7 @@
 import type { Marker } from '@/domain/revisions';
 import { rosterSchema, settingsSchema, type Roster, type Settings } from '@/types/localSite';
 import { SiteError } from '@/types/errors';
+import { oncePer } from '@/utils/oncePer';
 import { named, ofType, text, words, type UciOptions, type UciSection, type UciValue } from './uci';
 
 const RECORD_VERSION = 1;
@@ -60,7 +61,7 @@ export const settingsSections = ({ config, ...settings }: Settings): UciSection[
 ];
 
 /** Lets a poll notice another phone's roster without reading it. */
-export function rosterDigest({ members, removedIds }: Roster): string {
+export const rosterDigest = oncePer(({ members, removedIds }: Roster): string => {
   const entries = [
     ...members.map(({ id, edits, name, address }) => [id, edits, name, address].join()),
     ...removedIds,
@@ -68,7 +69,7 @@ export function rosterDigest({ members, removedIds }: Roster): string {
   let hash = 0;
   for (const character of entries.join()) hash = (Math.imul(hash, 31) + character.charCodeAt(0)) >>> 0;
   return hash.toString(16);
-}
+});
 
 export const rosterSections = (roster: Roster): UciSection[] => [
   section('roster', 'roster', { digest: rosterDigest(roster) }),

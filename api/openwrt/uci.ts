@@ -23,7 +23,7 @@ export const words = (value: UciValue | undefined): string[] =>
     .flatMap((item) => item.split(/\s+/))
     .filter(Boolean);
 
-export const text = (value: UciValue | undefined): string => [value ?? []].flat().join(' ');
+export const text = (value: UciValue | undefined): string => (Array.isArray(value) ? value.join(' ') : (value ?? ''));
 
 export const isTrue = (value: UciValue | undefined): boolean => ['1', 'true', 'yes', 'on'].includes(text(value));
 

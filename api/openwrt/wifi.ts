@@ -1,5 +1,6 @@
 // Reading a device's radios and Wi-Fi sections, whoever wrote them.
 import type { Band, Security } from '@/types/network';
+import { oncePer } from '@/utils/oncePer';
 import type { LiveInterface } from './replies';
 import type { Snapshot } from './snapshot';
 import { isTrue, named, ofType, text, words, type UciSection } from './uci';
@@ -60,13 +61,15 @@ export function liveInterfaceOf(snapshot: Snapshot, wifi: UciSection): LiveInter
 }
 
 /** The switched-on networks that clients join, each with its running interface's name. */
-export const clientNetworks = (snapshot: Snapshot): { wifi: UciSection; ifname: string }[] =>
+export const clientNetworks = oncePer((snapshot: Snapshot): { wifi: UciSection; ifname: string }[] =>
   wifiOf(snapshot.sections)
     .filter((wifi) => servesClients(wifi) && isSwitchedOn(snapshot.sections, wifi))
     .map((wifi) => ({ wifi, ifname: liveInterfaceOf(snapshot, wifi)?.ifname ?? text(wifi.options.ifname) }))
-    .filter(({ ifname }) => ifname !== '');
+    .filter(({ ifname }) => ifname !== ''),
+);
 
-export const joinedClients = (snapshot: Snapshot): { wifi: UciSection; mac: string; idleMs: number }[] =>
+export const joinedClients = oncePer((snapshot: Snapshot): { wifi: UciSection; mac: string; idleMs: number }[] =>
   clientNetworks(snapshot).flatMap(({ wifi, ifname }) =>
     snapshot.stations.filter((station) => station.ifname === ifname).map(({ mac, idleMs }) => ({ wifi, mac, idleMs })),
-  );
+  ),
+);

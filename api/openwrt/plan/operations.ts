@@ -36,7 +36,7 @@ export const sectionKey = ({ config, name }: Pick<UciSection, 'config' | 'name'>
 function holds(options: UciOptions, option: string, value: UciValue): boolean {
   // LuCI switches a network on by deleting the option.
   const held = options[option] ?? (option === 'disabled' ? '0' : undefined);
-  return Array.isArray(value) ? isSame([held ?? []].flat(), value) : held === value;
+  return Array.isArray(value) ? isSame(typeof held === 'string' ? [held] : (held ?? []), value) : held === value;
 }
 
 export function ownedOperations(
