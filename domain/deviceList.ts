@@ -1,5 +1,6 @@
 // Searching, filtering and sorting a site's devices.
 import type { Device } from '@/types/device';
+import { compareNames } from '@/utils/text';
 
 export const needsAttention = (device: Device): boolean =>
   device.problem !== undefined || device.status === 'offline' || device.status === 'error';
@@ -13,14 +14,11 @@ const FILTERS = {
   switch: (device) => device.type === 'switch',
 } satisfies Record<string, (device: Device) => boolean>;
 
-/** Numbers inside text compare as numbers: "AP 2" before "AP 10", and 192.168.1.9 before 192.168.1.10. */
-const natural = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' }).compare;
-
 const ORDERS = {
   status: (one, other) => Number(needsAttention(other)) - Number(needsAttention(one)),
   name: () => 0,
-  type: (one, other) => natural(one.type, other.type),
-  address: (one, other) => natural(one.ip, other.ip),
+  type: (one, other) => compareNames(one.type, other.type),
+  address: (one, other) => compareNames(one.ip, other.ip),
 } satisfies Record<string, (one: Device, other: Device) => number>;
 
 export interface DeviceView {
@@ -40,5 +38,5 @@ export function arrangeDevices(devices: Device[], { query, filter, order }: Devi
   };
   return devices
     .filter((device) => FILTERS[filter](device) && matches(device))
-    .sort((one, other) => ORDERS[order](one, other) || natural(one.name, other.name));
+    .sort((one, other) => ORDERS[order](one, other) || compareNames(one.name, other.name));
 }

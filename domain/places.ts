@@ -1,6 +1,7 @@
 // Countries and time zones as an owner knows them.
 import { getAllCountries, getCountry, getTimezone } from 'countries-and-timezones';
 import type { SiteDetails } from '@/types/site';
+import { compareNames } from '@/utils/text';
 
 export interface PlaceChoice {
   value: string;
@@ -9,7 +10,7 @@ export interface PlaceChoice {
 
 const CITY_ZONE = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
-const byLabel = (one: PlaceChoice, other: PlaceChoice): number => one.label.localeCompare(other.label);
+const byLabel = (one: PlaceChoice, other: PlaceChoice): number => compareNames(one.label, other.label);
 const homeOf = (zone: string): string | undefined => getTimezone(zone)?.countries[0];
 
 /** Asia/Calcutta is an old name for Asia/Kolkata. Europe/Oslo only shares Berlin's rules, so it keeps its name. */

@@ -12,3 +12,9 @@ export function listInWords(names: string[], most = 4): string {
 
 export const toHex = (bytes: Uint8Array): string =>
   Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+
+/**
+ * Numbers inside text compare as numbers: "AP 2" before "AP 10", and 192.168.1.9 before 192.168.1.10.
+ * It also spares the phone `localeCompare`, which builds a collator for every call.
+ */
+export const compareNames = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' }).compare;

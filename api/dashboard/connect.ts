@@ -4,6 +4,7 @@ import { SITE_NAME_MAX } from '@/constants/limits';
 import { validated } from '@/domain/editConfig';
 import { isSiteError, SiteError } from '@/types/errors';
 import { siteDetailsSchema, type SignIn, type Site, type SiteDetails } from '@/types/site';
+import { compareNames } from '@/utils/text';
 import { toIso } from '@/utils/time';
 import { probeCertificate } from '../http';
 import type { Ports } from '../ports';
@@ -69,7 +70,7 @@ export async function signInToDashboard(
   await renewLogin(ports, url, { username: body.username, token });
   const organizations = rows
     .map(({ id, name }) => ({ id, name }))
-    .sort((one, other) => one.name.localeCompare(other.name));
+    .sort((one, other) => compareNames(one.name, other.name));
   return { target, login: { username: body.username, token }, organizations };
 }
 
