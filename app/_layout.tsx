@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import { AwakeWhileBusy } from '@/components/AwakeWhileBusy';
 import { ChangeHost } from '@/components/change/ChangeHost';
 import { SiteGuard } from '@/components/SiteGuard';
 import { ToastHost } from '@/components/ToastHost';
@@ -34,6 +35,7 @@ export default function AppFrame(): ReactElement | null {
         />
         <ChangeHost />
         <ToastHost />
+        <AwakeWhileBusy />
         <FirstScreen />
       </PaperProvider>
     </GestureHandlerRootView>

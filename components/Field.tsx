@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { bareInput, colors, inputBox, radius, sizes, space, tones } from '@/constants/theme';
 import { FieldFrame, type FieldWords } from './FieldFrame';
 import { RoundButton } from './RoundButton';
@@ -17,6 +17,9 @@ export interface FieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
   icon?: LucideIcon;
   ref?: Ref<TextInput>;
 }
+
+/** While a password is shown, the usual iOS keyboard curls its quotes and joins its dashes. */
+const SECRET_KEYBOARD = Platform.select({ ios: 'ascii-capable' as const });
 
 /** Names and passwords must arrive as typed, so nothing is corrected or capitalised unless a caller asks. */
 export function Field(props: FieldProps): ReactElement {
@@ -36,6 +39,7 @@ export function Field(props: FieldProps): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           secureTextEntry={secret && !revealed}
+          keyboardType={secret ? SECRET_KEYBOARD : undefined}
           placeholderTextColor={colors.hint}
           {...input}
           onFocus={(event) => {

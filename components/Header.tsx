@@ -1,16 +1,19 @@
+import { useIsFocused, useNavigation } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, column, sizes, space } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { goBack } from './navigation';
 import { RoundButton } from './RoundButton';
+import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   title: string;
   /** The tab form: a large title on the left, with this under it and no back arrow. */
   subtitle?: ReactNode;
+  /** In place of leaving the screen, for the arrow and the phone's own ways back alike. */
   onBack?: () => void;
   action?: ReactNode;
   save?: Omit<Action, 'label'> & { label?: string };
@@ -19,6 +22,7 @@ interface Props {
 export function Header({ title, subtitle, onBack = goBack, action, save }: Props): ReactElement {
   return (
     <View style={styles.bar}>
+      {onBack !== goBack && Platform.OS !== 'web' && <PhoneBack onBack={onBack} />}
       {subtitle ? (
         <View style={[styles.line, styles.tabLine]}>
           <View style={styles.titles}>
@@ -44,6 +48,17 @@ export function Header({ title, subtitle, onBack = goBack, action, save }: Props
       )}
     </View>
   );
+}
+
+/** Android's back button does what the arrow does. The swipe on iOS can only leave the screen, so it is off. */
+function PhoneBack({ onBack }: { onBack: () => void }): null {
+  const navigation = useNavigation();
+  useAndroidBack(onBack, useIsFocused());
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,8 @@
 // Paper's Modal is not used: on iOS its surface ignores a maximum height, which pushes a long sheet's buttons off screen.
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  BackHandler,
+  Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -13,6 +12,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
+import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
   label: string;
@@ -27,16 +27,9 @@ interface Props {
 export function Overlay({ label, onClose, place, style, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const clearance = { paddingTop: top + space.xl, paddingBottom: place === 'center' ? bottom + space.xl : 0 };
-  const takeBackButton = useEffectEvent(() => {
-    onClose?.();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => takeBackButton());
-    return () => listener.remove();
-  }, []);
+  useAndroidBack(onClose);
+  // KeyboardAvoidingView does not hear of a keyboard that is already up, which would then cover the panel.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

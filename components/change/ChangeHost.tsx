@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { outcomeOf } from '@/domain/pushOutcome';
 import { closeReport, followReport, useChangeFlow, type ChangeStep } from '@/store/changeFlow';
 import { useSiteIfOpen } from '@/store/openSite';
@@ -50,10 +49,6 @@ export function ChangeHost(): ReactElement | null {
   useEffect(() => {
     if (report) followReport(report);
   }, [report]);
-
-  useEffect(() => {
-    if (step) Keyboard.dismiss();
-  }, [step]);
 
   if (step) return <Sheet visible {...stepPanel(step)} />;
   if (!report || blocked || (report.running && reportView === 'hidden')) return null;

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { shareFile } from '@/platform/files';
+import { KeepAwake } from '@/platform/KeepAwake';
 import { dismissDump, startDump } from '@/store/lastDump';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
 import type { SupportDump } from '@/types/dump';
@@ -39,6 +40,7 @@ function Summary({ dump }: { dump: SupportDump }): ReactElement {
   const [done, wanted] = [dump.doneDeviceIds.length, dump.deviceIds.length];
   return (
     <Card title={dump.state === 'queued' ? 'Queued' : 'Collecting'}>
+      <KeepAwake />
       <ProgressBar label="Devices collected" fraction={done / wanted} />
       <AppText variant="secondary">
         {done} of {countOf(wanted, 'device')}. This takes up to 5 minutes. Keep the app open.
