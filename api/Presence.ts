@@ -1,11 +1,15 @@
 import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS } from '@/constants/timing';
 import type { Clock } from './ports';
 
+/** A longer gap between polls means that the app was away. */
+const AWAY_AFTER_MS = 1.5 * POLL_INTERVAL_MS;
+
 /** Offline after three missed polls: 30 s from the last reply, however long a request hangs. */
 export class Presence {
   lastSeen: number | null;
   offline: boolean;
   private unanswered = 0;
+  private askedAt = 0;
   private cancelTimer: (() => void) | null = null;
 
   constructor(
@@ -19,6 +23,9 @@ export class Presence {
 
   /** Call for every poll, even one that is skipped because the last still hangs. */
   asked(): void {
+    // Android holds the timer back meanwhile, and would run it before this poll could be answered.
+    if (this.clock.now() - this.askedAt > AWAY_AFTER_MS) this.stop();
+    this.askedAt = this.clock.now();
     this.unanswered += 1;
     if (this.offline || this.cancelTimer) return;
     // Time spent with the app closed is not a missed poll.
