@@ -27,6 +27,7 @@ function checkAndroid(): void {
   assert.deepEqual(asked, ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
 }
 
 function checkIos(): void {
