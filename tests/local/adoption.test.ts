@@ -1,24 +1,19 @@
 import { createFinder, createLocalSite } from '@/api/local';
-import { pairingSecrets } from '@/api/local/findExtender';
 import { largeSite, providerShop } from '@/lab';
-import { nodeCrypto } from '@/mocks/nodePorts';
 import {
+  discover,
   extenderCodeOf,
   newLab,
   onAir,
   onceAt,
   openShop,
   ownerOf,
+  pinsOf,
   secondPhone,
   SHOP_ADMIN,
   SHOP_DETAILS,
   SHOP_WIFI,
 } from './shop';
-
-const discover = (world, finder = createFinder(world.ports)) => world.clock.run(finder.discover({ onFound() {} }));
-const pinsOf = (lab, names) => names.map((name) => lab.device(name).pin).sort();
-const pairingNetworks = (lab) =>
-  lab.devices.flatMap((device) => device.onAir()).filter(({ ssid }) => ssid.startsWith('pair-'));
 
 async function newSite(scenario) {
   const world = newLab(scenario);
@@ -29,88 +24,6 @@ async function newSite(scenario) {
     await createLocalSite(world.ports, { details: SHOP_DETAILS, admin: SHOP_ADMIN, networks: [SHOP_WIFI], finder }),
   );
 }
-
-describe('discovery', () => {
-  test.each(['on', 'off', 'linkLocalOnly'])('lists each device once with mDNS %s', async (mdns) => {
-    const world = newLab();
-    world.lab.mdns = mdns;
-    const found = await discover(world);
-    expect(found.map(({ id }) => id).sort()).toEqual(pinsOf(world.lab, ['router', 'floor', 'switch', 'office']));
-    expect(found.filter(({ access }) => access === 'needsPassword')).toMatchObject([
-      { id: world.lab.device('office').pin },
-    ]);
-    expect(world.lab.devices.flatMap((device) => device.passwordsReceived).filter(Boolean)).toEqual([]);
-  });
-
-  test('two devices called OpenWrt are two rows, and the provider’s router is none', async () => {
-    const world = newLab(providerShop);
-    for (const name of ['one', 'two']) world.lab.addDevice({ name, prepared: false });
-    expect(new Set((await discover(world)).map(({ name }) => name)).size).toBe(3);
-  });
-
-  test.each(['192.168.1.2', ' HTTPS://192.168.001.002/cgi-bin/luci ', '192,168,1,2:443'])(
-    'takes the address %s',
-    async (typed) => {
-      const { lab, clock, ports } = newLab(providerShop);
-      lab.device('ap').address = '192.168.1.2';
-      expect((await clock.run(createFinder(ports).findByAddress(typed))).id).toBe(lab.device('ap').pin);
-    },
-  );
-
-  test.each(['8.8.8.8', '192.168.1', 'router.example', '192.168.1.256', '10.0.0.1@8.8.8.8'])(
-    'refuses %s without asking anyone',
-    async (typed) => {
-      const { ports } = newLab();
-      const probe = jest.spyOn(ports.transport, 'probe');
-      await expect(createFinder(ports).findByAddress(typed)).rejects.toMatchObject({ field: 'address' });
-      expect(probe).not.toHaveBeenCalled();
-    },
-  );
-
-  test.each([
-    ['permission', (phone) => (phone.permission = 'denied')],
-    ['noWifi', (phone) => (phone.leaveWifi(), (phone.mobileData = true))],
-  ])('starts no scan without %s', async (kind, arrange) => {
-    const world = newLab();
-    arrange(world.lab.phone);
-    const probe = jest.spyOn(world.ports.transport, 'probe');
-    await expect(discover(world)).rejects.toMatchObject({ kind });
-    expect(probe).not.toHaveBeenCalled();
-  });
-
-  test('runs over Wi-Fi with mobile data and a VPN on, and asks only the Wi-Fi’s own subnet', async () => {
-    const world = newLab();
-    Object.assign(world.lab.phone, { mobileData: true, vpn: 'on' });
-    const probe = jest.spyOn(world.ports.transport, 'probe');
-    expect(await discover(world)).toHaveLength(4);
-    expect(probe.mock.calls.filter(([{ url }]) => !url.startsWith('https://192.168.1.'))).toEqual([]);
-  });
-
-  test('ends at 30 s when nothing answers, and at once when cancelled', async () => {
-    const world = newLab();
-    world.lab.phone.vpn = 'blocksLan';
-    const startedAt = world.clock.now();
-    expect(await discover(world)).toEqual([]);
-    expect(world.clock.now() - startedAt).toBe(30_000);
-    const stop = new AbortController();
-    world.clock.after(500, () => stop.abort());
-    await world.clock.run(createFinder(world.ports).discover({ onFound() {}, signal: stop.signal }));
-    expect(world.clock.now() - startedAt).toBe(30_500);
-  });
-
-  test.each([true, false])('Blink works before adoption (prepared: %s) and leaves nothing behind', async (prepared) => {
-    const world = newLab(providerShop);
-    const device = world.lab.addDevice({ name: 'twin', prepared });
-    const before = device.savedFiles();
-    const finder = createFinder(world.ports);
-    await discover(world, finder);
-    await world.clock.run(finder.blink(device.pin));
-    await world.clock.advance(3000);
-    expect(device.blinking).toBe(true);
-    await world.clock.advance(40_000);
-    expect([device.blinking, device.savedFiles()]).toEqual([false, before]);
-  });
-});
 
 describe('adoption', () => {
   test('sets the password, login, name, country, zone and clock, and keeps the phone’s setup network until it has moved', async () => {
@@ -269,72 +182,5 @@ describe('staying adopted', () => {
       null,
       ...Array(4).fill('online'),
     ]);
-  });
-});
-
-describe('an extender', () => {
-  test('derives the same values from its label as the device does', async () => {
-    expect(await pairingSecrets(nodeCrypto(), { serial: 'FOC1234X9AB', pairingCode: '7H2K9Q' })).toEqual({
-      ssid: 'pair-98ac995d370f',
-      passphrase: '60e728701faa0b9268c700e364aff2c1',
-      firstPassword: '1d82b4c4f2c1947e859b',
-    });
-  });
-
-  test.each(['on', 'off'])(
-    'is adopting, then online on a random key with the pairing network closed (mDNS %s)',
-    async (mdns) => {
-      const owner = await openShop();
-      const extender = owner.lab.device('extender');
-      owner.lab.mdns = mdns;
-      const pairing = owner.api.addExtender(extenderCodeOf(owner.lab));
-      expect(owner.api.getDevices().at(-1)).toMatchObject({ type: 'extender', status: 'adopting' });
-      await owner.run(pairing);
-      expect([
-        owner.device('extender').status,
-        pairingNetworks(owner.lab),
-        onAir(extender, 'Shop-WiFi').length,
-      ]).toEqual(['online', [], 2]);
-      expect([...owner.ports.secrets.entries.values()]).toContain(extender.saved('wireless').lanward_uplink.key);
-      extender.cabled = true;
-      expect(extender.makesLoop).toBe(false);
-
-      await owner.push(owner.add({ ssid: 'Tills', vlan: 20 }));
-      expect(onAir(extender, 'Tills').map(({ carriesTraffic }) => carriesTraffic)).toEqual([true, true]);
-    },
-  );
-
-  test('with a wrong code fails at 3 minutes and closes the pairing network, and the right code then works', async () => {
-    const owner = await openShop();
-    const startedAt = owner.clock.now();
-    expect(
-      await owner.run(owner.api.addExtender({ ...extenderCodeOf(owner.lab), pairingCode: 'WRONG123' })),
-    ).toMatchObject({
-      state: 'failed',
-    });
-    expect(Math.round((owner.clock.now() - startedAt) / 10_000)).toBe(18);
-    expect(pairingNetworks(owner.lab)).toEqual([]);
-    expect(await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)))).toMatchObject({ state: 'done' });
-    expect(owner.api.getDevices()).toHaveLength(5);
-  });
-
-  test('leaves no pairing network open when the app never comes back', async () => {
-    const owner = await openShop();
-    void owner.api.addExtender({ serial: 'NOSUCH1', pairingCode: '7H2K9Q' }).catch(() => {});
-    await owner.clock.advance(10_000);
-    owner.kill();
-    expect(pairingNetworks(owner.lab)).toHaveLength(3);
-    await owner.clock.advance(6 * 60_000);
-    expect(pairingNetworks(owner.lab)).toEqual([]);
-  });
-
-  test('is refused while the site has no access point', async () => {
-    const owner = await openShop({
-      scenario: (options) => largeSite(options, { accessPoints: 0, switches: 1 }),
-      stay: true,
-    });
-    await expect(owner.api.addExtender({ serial: 'ANY1234', pairingCode: '7H2K9Q' })).rejects.toMatchObject({
-      kind: 'refused',
-    });
   });
 });

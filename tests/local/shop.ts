@@ -124,3 +124,11 @@ export function extenderCodeOf(lab) {
   const { serial, pairingCode } = lab.device('extender').label;
   return { serial, pairingCode };
 }
+
+export const discover = (world, finder = createFinder(world.ports)) =>
+  world.clock.run(finder.discover({ onFound() {} }));
+
+export const pinsOf = (lab, names) => names.map((name) => lab.device(name).pin).sort();
+
+/** The small shop's access points. */
+export const APS = ['router', 'floor', 'office'];
