@@ -1,6 +1,7 @@
 // One versioned, validated JSON document in the phone's storage. Its secrets go to the secure store, by reference.
 import { z } from 'zod';
 import { SiteError } from '@/types/errors';
+import { parseJson } from '@/utils/parseJson';
 import { toHex } from '@/utils/text';
 import type { Ports } from './ports';
 
@@ -99,13 +100,5 @@ export class SavedDocument<Data> {
     });
     this.queue = done.catch(() => undefined);
     return done;
-  }
-}
-
-export function parseJson(text: string, reviver?: (name: string, value: unknown) => unknown): unknown {
-  try {
-    return JSON.parse(text, reviver);
-  } catch {
-    return undefined;
   }
 }

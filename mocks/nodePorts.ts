@@ -36,14 +36,11 @@ export function nodeCrypto(seed: string = randomBytes(16).toString('hex')): Cryp
   };
 }
 
-/** One phone in the lab, with empty storage. */
-export function labPorts(lab: Lab, phone: LabPhone = lab.phone, seed: string = phone.name): MemoryPorts {
+/** A phone on these networks, with empty storage. */
+export function memoryPorts(network: Pick<Ports, 'transport' | 'mdns' | 'link' | 'clock'>, seed?: string): MemoryPorts {
   const writtenFiles = new Map<string, string>();
   return {
-    transport: phone.transport,
-    mdns: phone.mdns,
-    link: phone.link,
-    clock: lab.clock,
+    ...network,
     crypto: nodeCrypto(seed),
     storage: memoryStore(),
     secrets: memoryStore(),
@@ -51,3 +48,6 @@ export function labPorts(lab: Lab, phone: LabPhone = lab.phone, seed: string = p
     files: { write: async (name, text) => (writtenFiles.set(name, text), name) },
   };
 }
+
+export const labPorts = (lab: Lab, phone: LabPhone = lab.phone, seed: string = phone.name): MemoryPorts =>
+  memoryPorts({ transport: phone.transport, mdns: phone.mdns, link: phone.link, clock: lab.clock }, seed);

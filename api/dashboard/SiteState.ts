@@ -3,7 +3,7 @@ import { ALERTS_MAX } from '@/constants/limits';
 import type { WifiClient } from '@/types/client';
 import { SiteError } from '@/types/errors';
 import type { SignIn, Site } from '@/types/site';
-import { isSame } from '@/utils/isSame';
+import { isSame, keepIfSame } from '@/utils/isSame';
 import type { Ports } from '../ports';
 import type { SavedDocument } from '../SavedDocument';
 import { signInToDashboard } from './connect';
@@ -77,8 +77,7 @@ export class SiteState {
     return () => {
       const from = sources(this.data);
       if (last && from.every((source, index) => source === last?.from[index])) return last.value;
-      const value = derive(...from);
-      last = { from, value: last && isSame(last.value, value) ? last.value : value };
+      last = { from, value: keepIfSame(last?.value, derive(...from)) };
       return last.value;
     };
   }

@@ -3,9 +3,10 @@ import { MINUTE, SPARKLINE_SPAN_MS } from '@/constants/timing';
 import type { WifiClient } from '@/types/client';
 import type { Device } from '@/types/device';
 import type { UsageSample } from '@/types/usage';
+import { sumOf } from '@/utils/sumOf';
 import { toIso } from '@/utils/time';
 import { unlessGone } from './DashboardClient';
-import { sumOf, toReading, type Reading } from './readings';
+import { toReading, type Reading } from './readings';
 import { deviceRow, monitoringReply, sessionRow, type DeviceReport, type DeviceRow } from './replies';
 import type { SiteState } from './SiteState';
 

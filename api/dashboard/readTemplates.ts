@@ -4,8 +4,9 @@ import { ruleDraftSchema } from '@/types/client';
 import type { SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import { networkSettingsSchema, type OtherNetwork, type Security } from '@/types/network';
-import { parseJson } from '../SavedDocument';
-import { ENCRYPTIONS, NOTES_VERSION, sectionPrefix, TEMPLATE_NAME } from './renderTemplate';
+import { parseJson } from '@/utils/parseJson';
+import { ENCRYPTION } from '../openwrt/wifi';
+import { NOTES_VERSION, sectionPrefix, TEMPLATE_NAME } from './renderTemplate';
 import type { TemplateRow } from './replies';
 import { unescapeUci } from './uciText';
 
@@ -60,7 +61,7 @@ export function readOwnTemplate(template: TemplateRow | undefined, siteId: strin
   return {
     networks: notes.networks.map((network) => {
       const section = sections.find(({ config_value: name }) => name.startsWith(sectionPrefix(network.id)));
-      const security = securityNamed(ENCRYPTIONS, section?.encryption) ?? network.security;
+      const security = securityNamed(ENCRYPTION, section?.encryption) ?? network.security;
       return { ...network, siteId, security, ssid: section?.ssid ?? network.ssid, passphrase: section?.key ?? '' };
     }),
     clientRules: notes.clientRules.map((rule) => ({ ...rule, id: rule.mac, siteId })),
@@ -78,7 +79,7 @@ const wifiIn = ({ config }: TemplateRow): { ssid: string; key: string; security:
   ...matching(uciWifi, config.wireless).map(({ ssid, key, encryption, disabled }) => ({
     ssid,
     key,
-    security: securityNamed(ENCRYPTIONS, encryption),
+    security: securityNamed(ENCRYPTION, encryption),
     on: disabled !== '1' && disabled !== true,
   })),
 ];

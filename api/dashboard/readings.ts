@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MINUTE, SECOND } from '@/constants/timing';
 import type { DeviceDetail } from '@/types/device';
 import type { Band } from '@/types/network';
+import { sumOf } from '@/utils/sumOf';
 import { inZone } from '@/utils/time';
 import type { DeviceReport } from './replies';
 
@@ -19,9 +20,6 @@ export const readingSchema = z.object({
   rate: z.object({ seconds: z.number(), rxPerSecond: z.number(), txPerSecond: z.number() }).nullable(),
 });
 export type Reading = z.infer<typeof readingSchema>;
-
-export const sumOf = <Item>(items: Item[], value: (item: Item) => number | undefined): number =>
-  items.reduce((sum, item) => sum + (value(item) ?? 0), 0);
 
 /** OpenWrt adds its time zone's offset to `local_time`, and the device may be on UTC or on the site's zone. */
 function measuredAt(localTime: number, timeZone: string, now: number): number {

@@ -3,17 +3,17 @@
 import { MAIN_VLAN } from '@/constants/limits';
 import { carriedVlan, isOnAir, macFilterFor, usableBands } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
-import type { Band, Security, WirelessNetwork } from '@/types/network';
+import type { Band, WirelessNetwork } from '@/types/network';
 import { DEADLINE_OPTION } from '../openwrt/expiryJob';
 import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../openwrt/guestSections';
+import { toEpochSeconds } from '../openwrt/plan/networks';
 import { OWNED_PREFIX, type UciSection } from '../openwrt/uci';
+import { ENCRYPTION } from '../openwrt/wifi';
 import { BAND_OPTION, deviceHook, HOOK_PATH } from './deviceHook';
 import { escapeUci } from './uciText';
 
 export const TEMPLATE_NAME = 'Lanward site';
 export const NOTES_VERSION = 1;
-
-export const ENCRYPTIONS: Record<Security, string> = { wpa2: 'psk2', wpa3: 'sae', open: 'none' };
 
 /** The usual order of radios. The device's hook corrects it. */
 const RADIOS: Record<Band, { device: string; band: string }> = {
@@ -46,12 +46,12 @@ function wifiSections(config: SiteConfig, network: WirelessNetwork, now: number)
       [BAND_OPTION]: RADIOS[band].band,
       mode: 'ap',
       ssid: escapeUci(network.ssid),
-      encryption: ENCRYPTIONS[network.security],
+      encryption: ENCRYPTION[network.security],
       ...(network.security === 'open' ? {} : { key: escapeUci(network.passphrase) }),
       ...(network.security === 'wpa3' ? { ieee80211w: '2' } : {}),
       ...(network.isGuest ? GUEST_WIFI_OPTIONS : { network: vlanInterface(network.vlan) }),
       ...(filter ? { macfilter: filter.mode, maclist: filter.macs } : {}),
-      ...(network.guestUntil ? { [DEADLINE_OPTION]: String(Math.floor(Date.parse(network.guestUntil) / 1000)) } : {}),
+      ...(network.guestUntil ? { [DEADLINE_OPTION]: toEpochSeconds(Date.parse(network.guestUntil)) } : {}),
       // Always written, since the agent keeps what the expiry job set unless told otherwise.
       disabled: isOnAir(network, now) ? '0' : '1',
     },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import type { AppUsage } from '@/types/usage';
 import { bytesInWords } from '@/utils/format';
+import { sumOf } from '@/utils/sumOf';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export function AppRanking({ apps, most }: Props): ReactElement {
-  const total = apps.reduce((sum, { bytes }) => sum + bytes, 0);
+  const total = sumOf(apps, ({ bytes }) => bytes);
   return (
     <View role="list" style={styles.list}>
       {apps.slice(0, most).map(({ app, bytes }, index) => (
