@@ -36,7 +36,7 @@ export function sleep(clock: Clock, delayMs: number, signal?: AbortSignal): Prom
 const WAVE_SIZE = 8;
 const WAVE_GAP_MS = 20;
 
-/** Sending to a hundred devices in one go would hold up a tap, so the one at `position` waits for its wave. */
+/** Work for a hundred devices in one go would hold up a tap, so the one at `position` waits for its wave. */
 export const awaitWave = (clock: Clock, position: number): Promise<void> =>
   position < WAVE_SIZE ? Promise.resolve() : sleep(clock, Math.floor(position / WAVE_SIZE) * WAVE_GAP_MS);
 

@@ -1,4 +1,5 @@
 // From the owner's change to a reviewed plan for each device.
+import { awaitWave } from '@/api/clock';
 import type { Reading } from '@/api/openwrt/Connection';
 import { changedOptions, reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/siteRecord';
@@ -76,6 +77,7 @@ export async function planChange(
       .flatMap(({ id }) => [checked.readings.get(id) ?? []].flat().map(({ snapshot }) => [id, snapshot] as const)),
   );
   const intent = intentOf(site, change, snapshots);
+  const base = site.settings.changeId;
   const unavailable = new Map(
     [...checked.faults].filter(([id]) => site.find(id)).map(([id, error]) => [id, error.message]),
   );
@@ -84,13 +86,15 @@ export async function planChange(
   if (change.kind !== 'repair') for (const id of rivals) unavailable.set(id, RIVAL);
 
   const isWanted = intent.changes.length > 0 || change.kind === 'repair';
-  const available: Planned[] = [...snapshots]
-    .filter(([deviceId]) => isWanted && !unavailable.has(deviceId))
-    .map(([deviceId, snapshot]) => ({
-      deviceId,
-      snapshot,
-      plan: plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after })(snapshot),
-    }));
+  const available: Planned[] = await Promise.all(
+    [...snapshots]
+      .filter(([deviceId]) => isWanted && !unavailable.has(deviceId))
+      .map(async ([deviceId, snapshot], position) => {
+        const plan = plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after });
+        await awaitWave(site.ports.clock, position);
+        return { deviceId, snapshot, plan: plan(snapshot) };
+      }),
+  );
   const reloading = available.filter(({ plan }) => plan.operations.some(reloadsNetwork));
   // A device that needs only the record gets it afterwards, unless the record is all that changes.
   const planned = reloading.length > 0 && !chosen ? reloading : available;
@@ -119,7 +123,7 @@ export async function planChange(
 
   return {
     intent,
-    base: site.settings.changeId,
+    base,
     isRetry: change.kind === 'retry',
     watchedClients: clientsToWatch(planned, site.settings.config, intent.after.config, phone),
     stops: ordered,

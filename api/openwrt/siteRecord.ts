@@ -24,7 +24,7 @@ function section(
   return { config: 'luci', name: `lw_${name}`, type: `lanward_${type}`, options };
 }
 
-export const settingsSections = ({ config, ...settings }: Settings): UciSection[] => [
+export const settingsSections = oncePer(({ config, ...settings }: Settings): UciSection[] => [
   section('site', 'site', {
     version: RECORD_VERSION,
     id: settings.recordId,
@@ -58,7 +58,7 @@ export const settingsSections = ({ config, ...settings }: Settings): UciSection[
   ...config.clientRules.map(({ mac, action, note }) =>
     section(`rule_${mac.replaceAll(':', '')}`, 'rule', { mac, action, note }),
   ),
-];
+]);
 
 /** Lets a poll notice another phone's roster without reading it. */
 export const rosterDigest = oncePer(({ members, removedIds }: Roster): string => {
@@ -71,13 +71,13 @@ export const rosterDigest = oncePer(({ members, removedIds }: Roster): string =>
   return hash.toString(16);
 });
 
-export const rosterSections = (roster: Roster): UciSection[] => [
+export const rosterSections = oncePer((roster: Roster): UciSection[] => [
   section('roster', 'roster', { digest: rosterDigest(roster) }),
   ...roster.members.map(({ uplinkBand, linkId, ...member }) =>
     section(`dev_${shortId(member.id)}`, 'member', { ...member, uplink: uplinkBand, link: linkId }),
   ),
   ...roster.removedIds.map((id) => section(`gone_${shortId(id)}`, 'removed', { id })),
-];
+]);
 
 export const isRosterSection = (name: string): boolean => /^lw_(roster$|dev_|gone_)/.test(name);
 
