@@ -16,8 +16,8 @@ export function ScreenList<Item>({ gap = space.md, onRefresh, ...list }: Props<I
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
-      maxToRenderPerBatch={6}
-      windowSize={5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { gap }]}
       {...list}
