@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { AwakeWhileBusy } from '@/components/AwakeWhileBusy';
 import { ChangeHost } from '@/components/change/ChangeHost';
+import { Coverable } from '@/components/Coverable';
 import { SiteGuard } from '@/components/SiteGuard';
 import { ToastHost } from '@/components/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
@@ -29,10 +30,12 @@ export default function AppFrame(): ReactElement | null {
     <GestureHandlerRootView style={styles.page}>
       <PaperProvider theme={paperTheme}>
         <StatusBar style="dark" />
-        <Stack
-          screenOptions={{ headerShown: false, contentStyle: styles.page }}
-          screenLayout={({ route, children }) => <SiteGuard route={route.name}>{children}</SiteGuard>}
-        />
+        <Coverable>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: styles.page }}
+            screenLayout={({ route, children }) => <SiteGuard route={route.name}>{children}</SiteGuard>}
+          />
+        </Coverable>
         <ChangeHost />
         <ToastHost />
         <AwakeWhileBusy />

@@ -13,6 +13,9 @@ export default function ImportSite(): ReactElement {
 
   if (!file) return <ChooseFile onRead={setFile} />;
   if (!job) return <ImportChoices file={file} onBack={() => setFile(null)} onConfirmed={setJob} />;
-  if (!signedIn) return <ImportSignIn job={job} onBack={() => setJob(null)} onSignedIn={() => setSignedIn(true)} />;
+  if (!signedIn)
+    return (
+      <ImportSignIn job={job} onBack={() => setJob(null)} onSignedIn={() => setSignedIn(true)} onRedirected={setJob} />
+    );
   return <FinishImport job={job} />;
 }

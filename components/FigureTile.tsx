@@ -9,17 +9,19 @@ interface Props {
   icon: Glyph;
   label: string;
   value: string;
+  note?: string;
   tone?: Tone;
   onPress?: () => void;
 }
 
-export function FigureTile({ icon, label, value, tone, onPress }: Props): ReactElement {
+export function FigureTile({ icon, label, value, note, tone, onPress }: Props): ReactElement {
   return (
-    <Card onPress={onPress} label={`${label}: ${value}`} style={styles.tile}>
+    <Card onPress={onPress} label={`${label}: ${value}${note ? `, ${note}` : ''}`} style={styles.tile}>
       <IconSquare icon={icon} tone={tone} />
       <View>
         <AppText variant="secondary">{label}</AppText>
         <AppText variant="header">{value}</AppText>
+        {note ? <AppText variant="caption">{note}</AppText> : null}
       </View>
     </Card>
   );

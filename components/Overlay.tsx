@@ -12,6 +12,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
+import { Coverable } from './Coverable';
 import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
@@ -33,21 +34,23 @@ export function Overlay({ label, onClose, place, style, children }: Props): Reac
 
   return (
     <Portal>
-      <KeyboardAvoidingView accessibilityViewIsModal behavior="padding" style={styles.scrim}>
-        <View style={[styles.fill, clearance, { justifyContent: place }]}>
-          <Pressable accessible={false} tabIndex={-1} onPress={() => onClose?.()} style={StyleSheet.absoluteFill} />
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            aria-live="polite"
-            onAccessibilityEscape={onClose}
-            style={[styles.panel, style]}
-          >
-            {children}
+      <Coverable covers>
+        <KeyboardAvoidingView accessibilityViewIsModal behavior="padding" style={styles.scrim}>
+          <View style={[styles.fill, clearance, { justifyContent: place }]}>
+            <Pressable accessible={false} tabIndex={-1} onPress={() => onClose?.()} style={StyleSheet.absoluteFill} />
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              aria-live="polite"
+              onAccessibilityEscape={onClose}
+              style={[styles.panel, style]}
+            >
+              {children}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Portal>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function Row(props: Props): ReactElement {
     props;
   const start = leading ?? (icon && <IconSquare icon={icon} tone={tone} />);
   const choice = checked === undefined ? null : single ? 'radio' : 'checkbox';
-  const Mark = single ? (checked ? CircleDot : Circle) : checked ? SquareCheck : Square;
+  const Mark = single ? (checked ? CircleCheck : Circle) : checked ? SquareCheck : Square;
   const content = (
     <>
       {divider && <View style={[styles.divider, start ? styles.inset : null]} />}

@@ -27,3 +27,5 @@ export const ports: Ports = {
     sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   },
 };
+
+export const storageKeys = (): Promise<readonly string[]> => AsyncStorage.getAllKeys();

@@ -1,7 +1,7 @@
-import { eraseDashboardSite, openDashboardSite } from '@/api/dashboard';
-import { eraseLocalSite, openLocalSite } from '@/api/local';
+import { eraseDashboards, eraseDashboardSite, openDashboardSite } from '@/api/dashboard';
+import { eraseLocalSite, openLocalSite, salvageLocalSites } from '@/api/local';
 import type { SiteApi } from '@/api/SiteApi';
-import { ports } from '@/platform/ports';
+import { ports, storageKeys } from '@/platform/ports';
 import type { Site } from '@/types/site';
 
 export const connectTo = (site: Site): Promise<SiteApi> =>
@@ -10,3 +10,10 @@ export const connectTo = (site: Site): Promise<SiteApi> =>
 /** Needs no connection, so it works on a site whose saved data is damaged. */
 export const eraseSaved = (site: Site): Promise<void> =>
   site.mode === 'local' ? eraseLocalSite(ports, site.id) : eraseDashboardSite(ports, site);
+
+/** What can be listed again after the site list is lost. The rest is erased, so that no secret is left out of reach. */
+export async function salvageSites(): Promise<Site[]> {
+  const keys = await storageKeys();
+  await eraseDashboards(ports, keys);
+  return salvageLocalSites(ports, keys);
+}

@@ -6,6 +6,7 @@ import type { Site } from '@/types/site';
 import { connectTo, eraseSaved } from './drivers';
 import { pollInForeground } from './polling';
 import { listSite, loadSiteList, rememberOpen, unlistSite, useSiteList } from './siteList';
+import { hideToast } from './toast';
 
 const readSite = (api: SiteApi) => ({
   api,
@@ -68,6 +69,8 @@ export async function enterSite(api: SiteApi): Promise<void> {
   await rememberOpen(api.getSite().id);
   const previous = currentSite()?.api;
   if (previous === api) return;
+  // Its Undo would act on the wrong site.
+  hideToast();
   stopWatching?.();
   mirror(api);
   const stopMirroring = api.onChange(() => mirror(api));
@@ -89,6 +92,7 @@ export async function removeSite(site: Site): Promise<void> {
   const open = currentSite();
   if (open?.site.id === site.id) {
     await open.api.erase();
+    hideToast();
     stopWatching?.();
     await unlistSite(site.id).finally(() => useStore.setState({ open: null }));
   } else {

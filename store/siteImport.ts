@@ -31,6 +31,14 @@ export async function undoImportedSite(api: SiteApi, { cameFrom }: SiteImport): 
   if (cameFrom) await openSite(cameFrom);
 }
 
+/** The equipment belongs to a site that this phone has, so the file goes into that one and not into a twin. */
+export async function importIntoListed(api: SiteApi, job: SiteImport, listed: Site): Promise<SiteImport> {
+  const twin = api.getSite();
+  await openSite(listed);
+  await removeSite(twin);
+  return { ...job, replace: true };
+}
+
 /** `networks` are the file's, with their passphrases. Resolves with whether the site took them. */
 export async function applyImport(api: SiteApi, job: SiteImport, networks: NetworkDraft[]): Promise<boolean> {
   const { site, clientRules, allowedOnly } = job.file;

@@ -1,12 +1,14 @@
 // The sites that this phone knows, with what the list shows of each, and which one was open last.
 import { z } from 'zod';
 import { create } from 'zustand';
+import { findLocalSite } from '@/api/local';
 import { SavedDocument } from '@/api/SavedDocument';
 import { ports } from '@/platform/ports';
 import { SEVERITIES } from '@/types/alert';
 import { ownerMessage, SiteError } from '@/types/errors';
 import { siteSchema, type Site } from '@/types/site';
 import { isSame } from '@/utils/isSame';
+import { salvageSites } from './drivers';
 
 const entrySchema = z.object({
   site: siteSchema,
@@ -42,8 +44,9 @@ export async function loadSiteList(): Promise<void> {
 export async function startNewList(): Promise<void> {
   const unread = await ports.storage.get(KEY);
   if (unread) await ports.storage.set(`${KEY}.replaced`, unread);
-  await saved.save(EMPTY);
-  useSiteList.setState({ ...EMPTY, fault: null });
+  const entries = (await salvageSites()).map((site) => ({ site, deviceCount: null, worstSeverity: null }));
+  await saved.save({ ...EMPTY, entries });
+  useSiteList.setState({ ...EMPTY, entries, fault: null });
 }
 
 let lastSaved: SavedList | null = null;
@@ -67,6 +70,12 @@ export function listSite(site: Site, summary?: Omit<SiteEntry, 'site'>): Promise
   const known = entries.find((entry) => entry.site.id === site.id);
   const next = { deviceCount: null, worstSeverity: null, ...known, ...summary, site };
   return change({ entries: known ? entries.map((entry) => (entry === known ? next : entry)) : [...entries, next] });
+}
+
+/** The listed site that a device's record belongs to, if this phone has it already. */
+export function findListed(recordId: string): Promise<Site | undefined> {
+  const sites = useSiteList.getState().entries.map(({ site }) => site);
+  return findLocalSite(ports, sites, recordId);
 }
 
 export const rememberOpen = (siteId: string): Promise<void> => change({ lastOpenId: siteId });

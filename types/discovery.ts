@@ -19,7 +19,11 @@ export interface FoundDevice {
   /** A device of this site that was reset: adopting it trusts its new certificate. */
   replacesDeviceId?: string;
   /** Once an "otherSite" device is unlocked: the site that it holds, to show before signing in to the rest. */
-  site?: { details: SiteDetails; devices: { name: string; type: DeviceType; model: string; ip: string }[] };
+  site?: {
+    recordId: string;
+    details: SiteDetails;
+    devices: { name: string; type: DeviceType; model: string; ip: string }[];
+  };
 }
 
 export interface DiscoveryOptions {

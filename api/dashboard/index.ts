@@ -1,7 +1,9 @@
 // Dashboard mode: SiteApi over the customer's own OpenWISP, where a site is an organization.
+import { z } from 'zod';
 import type { Site } from '@/types/site';
 import { createDumps } from '../dumps';
 import type { Ports } from '../ports';
+import { SavedDocument } from '../SavedDocument';
 import type { SiteAbilities, SiteApi } from '../SiteApi';
 import { unsupported, withoutAdoption, withoutStacks } from '../unsupported';
 import { AlertFeed } from './AlertFeed';
@@ -34,6 +36,12 @@ const ABILITIES: SiteAbilities = {
 export async function eraseDashboardSite(ports: Ports, site: Site): Promise<void> {
   await siteDocument(ports, site.id).erase();
   await dropLogin(ports, site.dashboardUrl ?? '', site.id);
+}
+
+/** Erases every dashboard site and login among `keys`, for when the list that names them is lost. */
+export async function eraseDashboards(ports: Ports, keys: readonly string[]): Promise<void> {
+  for (const key of keys.filter((name) => name.startsWith('lanward.dashboard')))
+    await new SavedDocument(ports, key, { version: 1, schema: z.unknown() }).erase();
 }
 
 export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteApi> {

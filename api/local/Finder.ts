@@ -134,7 +134,8 @@ export class Finder implements DeviceFinder {
       model: member.model,
       ip: member.address,
     }));
-    return { ...device, access: 'otherSite', site: { details: record.settings.config.details, devices } };
+    const { recordId, config } = record.settings;
+    return { ...device, access: 'otherSite', site: { recordId, details: config.details, devices } };
   }
 
   private async requireWifi(): Promise<{ address: string; prefix: number }> {

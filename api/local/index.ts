@@ -93,6 +93,32 @@ export async function eraseLocalSite(ports: Ports, siteId: string): Promise<void
   ]);
 }
 
+async function readableData(ports: Ports, siteId: string): Promise<LocalSiteData | null> {
+  try {
+    return await siteDocument(ports, siteId).load();
+  } catch (error) {
+    if (!isSiteError(error, 'storage')) throw error;
+    return null;
+  }
+}
+
+/** The one of `sites` that is this phone's copy of a device's site record. */
+export async function findLocalSite(ports: Ports, sites: Site[], recordId: string): Promise<Site | undefined> {
+  for (const site of sites) if ((await readableData(ports, site.id))?.settings.recordId === recordId) return site;
+  return undefined;
+}
+
+/** The sites saved under `keys`, for when their list is lost. Those that cannot be read are erased. */
+export async function salvageLocalSites(ports: Ports, keys: readonly string[]): Promise<Site[]> {
+  const sites: Site[] = [];
+  for (const id of keys.flatMap((key) => /^lanward\.site\.([^.]+)$/.exec(key)?.[1] ?? [])) {
+    const data = await readableData(ports, id);
+    if (data) sites.push({ ...data.settings.config.details, id, mode: 'local', createdAt: toIso(ports.clock.now()) });
+    else await eraseLocalSite(ports, id);
+  }
+  return sites;
+}
+
 async function start(site: LocalSite, listed: Site, finder = new Finder(site.ports)): Promise<SiteApi> {
   const { ports, id: siteId } = site;
   // The site works without its history. A damaged copy has been kept aside, and the owner is told.

@@ -6,6 +6,7 @@ import { PageIntro } from '@/components/setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '@/components/setup/PickAndUnlock';
 import { RecoveredSite } from '@/components/setup/RecoveredSite';
 import { newFinder, recoverSite } from '@/store/newSite';
+import { openSite } from '@/store/openSite';
 
 export default function OpenExistingSite(): ReactElement {
   const [finder] = useState(newFinder);
@@ -14,9 +15,11 @@ export default function OpenExistingSite(): ReactElement {
   if (holder)
     return (
       <RecoveredSite
-        site={holder.site}
+        holder={holder}
         onBack={() => setHolder(null)}
-        onOpen={() => recoverSite(finder, holder.id, holder.site.details).then(goToSite)}
+        onOpen={() =>
+          (holder.listed ? openSite(holder.listed) : recoverSite(finder, holder.id, holder.site.details)).then(goToSite)
+        }
       />
     );
   return (

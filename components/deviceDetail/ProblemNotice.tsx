@@ -6,7 +6,7 @@ import type { Device, DeviceProblem } from '@/types/device';
 import type { Action } from '../Button';
 import { Notice } from '../Notice';
 
-function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action | null {
+function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action {
   if (device.family === 'stack')
     return {
       label: 'Connect again',
@@ -22,7 +22,7 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
     case 'signIn':
       return { label: 'Enter the admin password', onPress: () => router.push('/sign-in') };
     case 'notOnAir':
-      return null;
+      return { label: 'Show networks', onPress: () => router.navigate('/network') };
     case 'behind':
     case 'drift':
       return {
@@ -43,7 +43,7 @@ export function ProblemNotice({ device, title }: { device: Device; title?: strin
       tone={kind === 'certificate' ? 'danger' : 'warning'}
       title={title}
       message={message}
-      actions={[nextStep(device, kind, editsDisabled) ?? []].flat()}
+      actions={[nextStep(device, kind, editsDisabled)]}
     />
   );
 }

@@ -16,16 +16,25 @@ const showDevices = (): void => router.navigate('/devices');
 
 export function SiteFigures(): ReactElement {
   const online = useDeviceCount('online');
-  const offline = useDeviceCount('offline');
+  const adopting = useDeviceCount('adopting');
+  const failed = useDeviceCount('error');
+  const offline = useDeviceCount('offline') + failed;
   const clients = useOpenSite((open) => open.status.clientCount);
   const networks = useOpenSite((open) => open.networks.length + open.otherNetworks.length);
   return (
     <TileGrid>
-      <FigureTile icon={CircleCheck} label="Devices online" value={String(online)} onPress={showDevices} />
+      <FigureTile
+        icon={CircleCheck}
+        label="Devices online"
+        value={String(online)}
+        note={adopting > 0 ? `${adopting} more being set up` : undefined}
+        onPress={showDevices}
+      />
       <FigureTile
         icon={Unplug}
         label="Devices offline"
         value={String(offline)}
+        note={failed > 0 ? `${failed} with an error` : undefined}
         tone={offline > 0 ? 'danger' : 'neutral'}
         onPress={showDevices}
       />

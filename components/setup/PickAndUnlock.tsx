@@ -8,11 +8,17 @@ import { UnlockSheet } from '@/components/devices/UnlockSheet';
 import { useDeviceSearch } from '@/components/devices/useDeviceSearch';
 import { Row } from '@/components/Row';
 import { canAdopt } from '@/domain/setupChoices';
+import { findListed } from '@/store/siteList';
 import { showToast } from '@/store/toast';
 import type { FoundDevice } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
+import type { Site } from '@/types/site';
 
-export type SiteHolder = FoundDevice & Required<Pick<FoundDevice, 'site'>>;
+export interface SiteHolder extends FoundDevice {
+  site: NonNullable<FoundDevice['site']>;
+  /** Set when this phone has the site already. */
+  listed?: Site;
+}
 
 const IN_NO_SITE = 'That device is not part of a Lanward site. Pick another, or set it up as a new network.';
 
@@ -32,7 +38,7 @@ export function PickAndUnlock({ finder, intro, onUnlocked }: Props): ReactElemen
     const { site, ...device } = await search.unlock(id, password);
     if (!site) throw new SiteError('refused', IN_NO_SITE);
     search.stop();
-    await onUnlocked({ ...device, site });
+    await onUnlocked({ ...device, site, listed: await findListed(site.recordId) });
     setPicked(null);
   }
 

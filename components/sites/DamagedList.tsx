@@ -17,7 +17,7 @@ export function DamagedList({ fault }: { fault: string }): ReactElement {
       <ConfirmDialog
         visible={asking}
         title="Start a new list?"
-        message="Your devices still hold their settings. To get a site back, join its Wi-Fi and choose “Open an existing site”, or connect to its dashboard again."
+        message="Local sites that can still be read go on the new list. The rest are erased from this phone, with their passwords. Your equipment keeps its settings: choose “Open an existing site”, or connect to the dashboard again."
         confirmLabel="Start a new list"
         onConfirm={restart.run}
         onCancel={() => setAsking(false)}

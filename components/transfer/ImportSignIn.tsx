@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { DashboardSession } from '@/api/dashboard';
 import type { SiteApi } from '@/api/SiteApi';
 import { useSiteIfOpen } from '@/store/openSite';
-import { attachesDashboard, undoImportedSite, type SiteImport } from '@/store/siteImport';
+import { attachesDashboard, importIntoListed, undoImportedSite, type SiteImport } from '@/store/siteImport';
 import { DashboardSignIn } from '../dashboard/DashboardSignIn';
 import { SitePicker } from '../dashboard/SitePicker';
 import { Header } from '../Header';
@@ -12,12 +12,14 @@ import { Screen } from '../Screen';
 import { PageIntro } from '../setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '../setup/PickAndUnlock';
 import { RecoveredSite } from '../setup/RecoveredSite';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { AdminForm } from './AdminForm';
 
 interface Props {
   job: SiteImport;
   onBack: () => void;
   onSignedIn: () => void;
+  onRedirected: (job: SiteImport) => void;
 }
 
 function AttachDashboard({ onSignedIn }: Pick<Props, 'onSignedIn'>): ReactElement {
@@ -26,14 +28,18 @@ function AttachDashboard({ onSignedIn }: Pick<Props, 'onSignedIn'>): ReactElemen
   return <SitePicker session={session} onBack={() => setSession(null)} onAttached={onSignedIn} />;
 }
 
-function JoinEquipment({ api, onBack, onSignedIn }: Omit<Props, 'job'> & { api: SiteApi }): ReactElement {
+function JoinEquipment({ api, job, onBack, onSignedIn, onRedirected }: Props & { api: SiteApi }): ReactElement {
   const [holder, setHolder] = useState<SiteHolder | null>(null);
   if (holder)
     return (
       <RecoveredSite
-        site={holder.site}
+        holder={holder}
         onBack={() => setHolder(null)}
-        onOpen={() => api.joinExisting(holder.id).then(onSignedIn)}
+        onOpen={() =>
+          holder.listed
+            ? importIntoListed(api, job, holder.listed).then(onRedirected)
+            : api.joinExisting(holder.id).then(onSignedIn)
+        }
       />
     );
   return (
@@ -52,14 +58,24 @@ function JoinEquipment({ api, onBack, onSignedIn }: Omit<Props, 'job'> & { api: 
   );
 }
 
-export function ImportSignIn({ job, onBack, onSignedIn }: Props): ReactElement | null {
+/** Going back, by any means, undoes the new site. If that fails, it is in the list, where it can be removed. */
+function NewSiteSignIn(props: Props & { api: SiteApi }): ReactElement {
+  const { api, job, onBack, onSignedIn } = props;
+  const guard = useDiscardGuard(true, undo);
+
+  function undo(): void {
+    undoImportedSite(api, job).then(onBack, () => guard.leave(goToSiteList));
+  }
+
+  if (job.sameEquipment) return <JoinEquipment {...props} onBack={undo} />;
+  return <AdminForm isNew api={api} onBack={undo} onSignedIn={onSignedIn} />;
+}
+
+export function ImportSignIn(props: Props): ReactElement | null {
+  const { job, onBack, onSignedIn } = props;
   const api = useSiteIfOpen((open) => open?.api);
   if (attachesDashboard(job)) return <AttachDashboard onSignedIn={onSignedIn} />;
   if (!api) return null;
   if (job.replace) return <AdminForm api={api} onBack={onBack} onSignedIn={onSignedIn} />;
-
-  // Going back undoes the new site. If that fails, it is in the list, where it can be removed.
-  const undo = (): void => void undoImportedSite(api, job).then(onBack, goToSiteList);
-  if (job.sameEquipment) return <JoinEquipment api={api} onBack={undo} onSignedIn={onSignedIn} />;
-  return <AdminForm isNew api={api} onBack={undo} onSignedIn={onSignedIn} />;
+  return <NewSiteSignIn {...props} api={api} />;
 }
