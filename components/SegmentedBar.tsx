@@ -25,7 +25,12 @@ export function SegmentedBar<Value extends string>({ label, options, value, onCh
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <AppText variant="label" center style={chosen ? styles.chosenWord : styles.word}>
+            <AppText
+              variant="label"
+              center
+              maxFontSizeMultiplier={1.4}
+              style={chosen ? styles.chosenWord : styles.word}
+            >
               {option.label}
             </AppText>
           </Tappable>

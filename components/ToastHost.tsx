@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 /** Shows what `showToast` is given, above the tab bar. Unless it has an action, taps pass through it. */
 export function ToastHost(): ReactElement | null {
   const { message, action } = useToast();
-  const [firstSegment] = useSegments();
+  const hasAddButton = usePathname() === '/network';
   if (!message) return null;
   return (
     <Snackbar
@@ -20,11 +20,7 @@ export function ToastHost(): ReactElement | null {
       action={action && { ...action, textColor: colors.accent, contentStyle: styles.action }}
       onDismiss={hideToast}
       elevation={3}
-      wrapperStyle={[
-        styles.wrapper,
-        action && styles.tappable,
-        action && firstSegment === '(tabs)' && styles.aboveAddButton,
-      ]}
+      wrapperStyle={[styles.wrapper, action && styles.tappable, action && hasAddButton && styles.aboveAddButton]}
       style={styles.bar}
       pointerEvents={action ? 'auto' : 'none'}
     >

@@ -112,7 +112,11 @@ function warnAboutNetwork(old: WirelessNetwork | undefined, network: WirelessNet
   const becomes = (security: string): boolean => network.security === security && old?.security !== security;
   const newVlan = network.vlan !== MAIN_VLAN && network.vlan !== old?.vlan;
   const skipsSix = usableBands(network).length < network.bands.length;
+  const wasOnAir = old?.enabled && network.enabled;
+  const newKey = network.security !== 'open' && old?.passphrase !== network.passphrase;
   return sentences(
+    Boolean(wasOnAir && (newKey || old.ssid !== network.ssid)) &&
+      `Every phone, till and printer on this network stays off until someone joins it to ${name} again.`,
     becomes('wpa3') && `Older printers, card readers and phones cannot use WPA3, and will not be able to join ${name}.`,
     becomes('wpa2') && old?.security === 'wpa3' && `${name} moves to WPA2, which is weaker than WPA3.`,
     becomes('open') &&

@@ -174,3 +174,18 @@ test('Discover explains enrolment and lists a device that has just enrolled', as
   await stepUntil(page.getByRole('button', { name: /^Kitchen/ }));
   await expectAccessible(page);
 });
+
+test('an offline device is deleted from the dashboard without waiting for it', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  const { controller } = dashboard;
+  controller.devices.find(({ name }) => name === 'Terrace').health = 'critical';
+  await attachCafe(page);
+  await openTab(page, 'Devices');
+  await tap(page, /^Terrace.*Offline/);
+  await tap(page, /^Remove/);
+  await expect(page.getByRole('dialog')).toContainText('it keeps your Wi-Fi passwords');
+  await tap(page, 'Forget');
+  await stepUntil(heading(page, 'Devices'));
+  await expect(page.getByRole('button', { name: /^Terrace/ })).toBeHidden();
+  expect(controller.devices.map(({ name }) => name)).not.toContain('Terrace');
+});

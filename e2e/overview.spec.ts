@@ -66,3 +66,29 @@ test('settings that were edited elsewhere are named on Overview and restored fro
   await stepUntil(() => page.getByRole('dialog').isHidden());
   await expect(restore).toBeHidden();
 });
+
+test('an access point that can carry none of the networks says why, and leads to them', async ({ page, launch }) => {
+  const { stepUntil } = await launch({
+    site: {
+      devices: ['router'],
+      async arrange(api, lab) {
+        const [shop] = api.getWirelessNetworks();
+        await api.push(
+          await api.saveWirelessNetwork({
+            existing: { id: shop.id, opened: shop },
+            draft: { ...shop, security: 'wpa3' },
+          }),
+        );
+        const { address, pin } = lab.addDevice({ name: 'old', wpa3: false });
+        await api.findByAddress(address);
+        await api.adopt([pin]);
+      },
+    },
+  });
+  await stepUntil(page.getByText('It cannot do WPA3, so it broadcasts none of your networks.'));
+  await expectAccessible(page);
+  await tap(page, 'Show networks');
+  await tap(page, /^Shop-WiFi/);
+  await expect(heading(page, 'Edit network')).toBeVisible();
+  await expectAccessible(page);
+});

@@ -14,6 +14,7 @@ async function confirmNewPassword(page, launch) {
   await page.getByLabel('Wi-Fi password').fill(NEW_KEY);
   await button('Save').click();
   await expect(review).toContainText('Will be disconnected');
+  await expect(review).toContainText('stays off until someone joins it');
   await button('Continue').click();
   await expect(sheet('This phone will be disconnected')).toContainText(NEW_KEY);
   const keys = () => keysOnAir(world.lab.device('ap'), SHOP_WIFI.ssid);

@@ -35,6 +35,8 @@ test('a replacement phone opens the site from one device and the admin password'
 
   await tap(page, /^Open an existing site/);
   await tap(page, /^Switch/);
+  await tap(page, 'Forgot password?');
+  await page.getByRole('dialog', { name: 'Forgot password?' }).getByRole('button', { name: 'Close' }).click();
   const heard = lab.device('floor').passwordsReceived.length;
   await page.getByLabel('Admin password').fill(SHOP_ADMIN.password);
   await expectAccessible(page);
@@ -49,4 +51,17 @@ test('a replacement phone opens the site from one device and the admin password'
   await page.getByRole('tab', { name: 'Network' }).click();
   await expect(page.getByRole('button', { name: /^Shop-WiFi/ })).toBeVisible();
   expect(lab.device('office').passwordsReceived).not.toContain(SHOP_ADMIN.password);
+});
+
+test('opening a site that this phone has does not list it twice', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ site: { devices: ['router'] }, path: '/setup/existing' });
+  const router = page.getByRole('button', { name: /192\.168\.1\.1\b/ });
+  await stepUntil(router);
+  await router.click();
+  await page.getByLabel('Admin password').fill(SHOP_ADMIN.password);
+  await tap(page, 'Unlock');
+  await expect(page.getByText('This phone already has this site')).toBeVisible();
+  await tap(page, 'Open site');
+  await tap(page, 'Corner Shop: all sites');
+  await expect(page.getByRole('button', { name: /^Corner Shop\s*Local/ })).toHaveCount(1);
 });

@@ -26,6 +26,30 @@ test('a damaged site list is reported and kept, and the owner can start again', 
   expect(await page.evaluate(() => Object.values(localStorage))).toContain(damaged);
 });
 
+test('a new list keeps the sites that can be read, and no secret of the others', async ({ page, launch }) => {
+  const { phone } = await launch({ site: { devices: ['router'] } });
+  await expect(heading(page, 'Overview')).toBeVisible();
+  const refs = ['a', 'b'].map((digit) => `lanward.${digit.repeat(24)}`);
+  refs.forEach((ref) => phone.secrets.set(ref, 'left behind'));
+  await page.addInitScript(([local, dashboard]) => {
+    localStorage.setItem('lanward.sites', '{');
+    localStorage.setItem('lanward.site.lost', `{"version":1,"secretRefs":["${local}"],`);
+    localStorage.setItem('lanward.dashboard.https://example.com', `{"version":1,"secretRefs":["${dashboard}"],`);
+  }, refs);
+  await page.reload();
+  await tap(page, 'Start a new list');
+  await page.getByRole('dialog').getByRole('button', { name: 'Start a new list' }).click();
+  await tap(page, /^Corner Shop/);
+  await expect(page.getByRole('button', { name: 'Devices online: 1' })).toBeVisible();
+  expect([...phone.secrets.values()]).not.toContain('left behind');
+});
+
+test('an unknown link leads to the site list', async ({ page, launch }) => {
+  await launch({ path: '/no-such-page' });
+  await expect(heading(page, 'No sites yet')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('a site whose own data is damaged says so in the list, and can be removed', async ({ page, launch }) => {
   const { phone } = await launch({ site: { devices: ['router'] }, path: '/more' });
   await expect(heading(page, 'More')).toBeVisible();

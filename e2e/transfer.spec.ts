@@ -88,6 +88,8 @@ test('an import onto the same equipment reads the Wi-Fi password back, and resto
   await page.getByLabel('Admin password').fill(SHOP_ADMIN.password);
   await press(page, /^Unlock$/);
   await press(page, 'Open site');
+  await page.getByLabel('Admin password').fill(SHOP_ADMIN.password);
+  await press(page, 'Continue');
   await expect(page.getByText('has every Wi-Fi password')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Review changes');
@@ -95,6 +97,8 @@ test('an import onto the same equipment reads the Wi-Fi password back, and resto
   await press(page, 'Apply');
   await stepUntil(page.getByRole('tab', { name: 'Overview' }));
   expect(lab.device('router').onAir()[0]).toMatchObject({ key: SHOP_WIFI.passphrase, maclist: [BLOCKED.mac] });
+  await press(page, 'Corner Shop: all sites');
+  await expect(page.getByRole('button', { name: /^Corner Shop\s*Local/ })).toHaveCount(1);
 });
 
 test('replacing a site asks for its password, and pushes nothing before a review of what goes', async ({

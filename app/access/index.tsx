@@ -22,7 +22,7 @@ import type { RuleDraft } from '@/types/client';
 const SEARCH_FROM = 8;
 
 const GROUPS: Record<AccessGroup, { label: string; empty: string }> = {
-  connected: { label: 'Connected', empty: 'Nobody is on the Wi-Fi. Devices show here as they join.' },
+  connected: { label: 'Connected', empty: 'Nobody has been seen on the Wi-Fi yet. Devices show here as they join.' },
   block: { label: 'Blocked', empty: 'Nobody is blocked. Block a connected device, or tap + to enter its address.' },
   allow: { label: 'Allowed', empty: 'No device is on the allowed list. It is needed only for “Only allowed devices”.' },
 };

@@ -72,7 +72,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
       {status === 'offline' && !device.problem && !editsDisabled && (
         <Notice
           tone="warning"
-          message="It is not answering. Check its power and cable. If it is gone for good, remove it with the button above."
+          message="It is not answering. Check its power and cable. To replace it, remove it with the bin above, then plug in the new one and tap Discover under Devices."
         />
       )}
       {status === 'adopting' && (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
@@ -11,10 +11,12 @@ interface Props {
   fieldLabel: string;
   onSubmit: (password: string) => Promise<void>;
   onClose: () => void;
+  /** Under the field. */
+  children?: ReactNode;
 }
 
 /** Asks for the password that one picked device has now. */
-export function UnlockSheet({ title, message, fieldLabel, onSubmit, onClose }: Props): ReactElement {
+export function UnlockSheet({ title, message, fieldLabel, onSubmit, onClose, children }: Props): ReactElement {
   const [password, setPassword] = useState('');
   const unlocking = useTask(() => onSubmit(password));
   return (
@@ -35,6 +37,7 @@ export function UnlockSheet({ title, message, fieldLabel, onSubmit, onClose }: P
         onSubmitEditing={() => password !== '' && void unlocking.run()}
         error={unlocking.error ?? undefined}
       />
+      {children}
     </Sheet>
   );
 }

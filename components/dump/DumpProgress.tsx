@@ -8,7 +8,7 @@ import { dismissDump, startDump } from '@/store/lastDump';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
 import type { SupportDump } from '@/types/dump';
 import { bytesInWords } from '@/utils/format';
-import { countOf } from '@/utils/text';
+import { countOf, listInWords } from '@/utils/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -53,6 +53,7 @@ export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
   const api = useSiteApi();
   const devices = useOpenSite((open) => open.devices).filter(({ id }) => dump.deviceIds.includes(id));
   const { state, filePath } = dump;
+  const offline = devices.filter(({ id, status }) => status === 'offline' && !dump.doneDeviceIds.includes(id));
   const share = useTask(shareFile);
   const retry = useTask(async () => startDump(api, dump.deviceIds));
 
@@ -83,6 +84,13 @@ export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
         ListHeaderComponent={
           <View aria-live="polite" style={styles.top}>
             <Summary dump={dump} />
+            {state !== 'ready' && offline.length > 0 && (
+              <Notice
+                tone="warning"
+                title={`Offline: ${listInWords(offline.map(({ name }) => name))}`}
+                message="The dump needs every device that you chose. To go on without those that are offline, tap “Choose other devices”."
+              />
+            )}
             <Notice tone="danger" message={share.error ?? retry.error} />
           </View>
         }

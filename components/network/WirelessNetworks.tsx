@@ -21,11 +21,12 @@ import { ShareNetwork } from './ShareNetwork';
 
 export function WirelessNetworks(): ReactElement {
   const networks = useOpenSite((open) => open.networks);
+  const hasOthers = useOpenSite((open) => open.otherNetworks.length > 0);
   if (networks.length === 0)
     return (
       <BlankState
         icon={Wifi}
-        title="No Wi-Fi networks yet"
+        title={hasOthers ? 'No networks made in Lanward yet' : 'No Wi-Fi networks yet'}
         message="Tap + to add one. A name and a password are enough."
       />
     );

@@ -9,7 +9,7 @@ import { space } from '@/constants/theme';
 const START_AGAIN = [
   'Hold each device’s reset button for 10 seconds. This erases its settings, so its Wi-Fi stops.',
   'If the setup network on its label does not come back, have whoever supplied the device prepare it again.',
-  'In Lanward, remove this site and set up a new network. An exported site file brings back your networks and rules.',
+  'In Lanward, remove this site if it is listed, and set up a new network. An exported site file brings back your networks and rules.',
 ];
 
 /** The "Forgot password?" link and its answer. */

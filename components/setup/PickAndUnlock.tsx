@@ -13,6 +13,7 @@ import { showToast } from '@/store/toast';
 import type { FoundDevice } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
 import type { Site } from '@/types/site';
+import { ForgottenPassword } from './ForgottenPassword';
 
 export interface SiteHolder extends FoundDevice {
   site: NonNullable<FoundDevice['site']>;
@@ -68,7 +69,9 @@ export function PickAndUnlock({ finder, intro, onUnlocked }: Props): ReactElemen
           fieldLabel="Admin password"
           onSubmit={(password) => unlock(picked, password)}
           onClose={() => setPicked(null)}
-        />
+        >
+          <ForgottenPassword keptOnDevices />
+        </UnlockSheet>
       )}
     </>
   );
