@@ -81,7 +81,9 @@ function isLoaded(snapshot: Snapshot, wifi: UciSection): boolean {
 function isBroadcasting(snapshot: Snapshot, wifi: UciSection): boolean {
   const live = liveInterfaceOf(snapshot, wifi);
   const link = snapshot.links[live?.ifname ?? ''];
-  return live !== undefined && link?.link?.carrier === true && link.master !== undefined && isProtectedAsAsked(live);
+  if (live === undefined || link?.link?.carrier !== true || link.master === undefined) return false;
+  // An extender's link stops telling its encryption after any reload, and has carrier only once its key was accepted.
+  return wifi.options.mode === 'sta' || isProtectedAsAsked(live);
 }
 
 /** An encryption that the device does not know gives an open network. */

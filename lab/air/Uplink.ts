@@ -8,6 +8,8 @@ export class Uplink extends Station {
   override readonly searchMs = 8000;
   /** The VLANs that both ends listed when the link was made. */
   vlans: number[] = [];
+  /** A reload that keeps the link deletes the socket through which iwinfo learns its encryption. */
+  tellsEncryption = true;
 
   constructor(
     air: Air,

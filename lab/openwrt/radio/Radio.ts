@@ -156,6 +156,7 @@ export class Radio {
       }
       this.namesShifted ||= kept.plan.ifname !== it.ifname;
       kept.end.settings = it.settings;
+      if (kept.end instanceof Uplink) kept.end.tellsEncryption = false;
       return { ...kept, plan: it };
     });
     this.state = 'on';

@@ -38,11 +38,11 @@ function linkInfo(radio: Radio, plan: RadioPlan, { end, mac }: WifiLink): object
     ...(hasPeer && { signal: -52, quality: 58, bitrate: 144_400 }),
     quality_max: 70,
     mode: isStation ? 'Client' : 'Master',
-    ...(named && {
-      ssid,
-      bssid: mac.toUpperCase(),
-      encryption: encryptionReply(plan.band === '6g' && security === 'sae-mixed' ? 'sae' : security),
-    }),
+    ...(named && { ssid, bssid: mac.toUpperCase() }),
+    ...(named &&
+      (!isStation || end.tellsEncryption) && {
+        encryption: encryptionReply(plan.band === '6g' && security === 'sae-mixed' ? 'sae' : security),
+      }),
   };
 }
 
