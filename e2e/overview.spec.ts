@@ -79,6 +79,7 @@ test('an access point that can carry none of the networks says why, and leads to
             draft: { ...shop, security: 'wpa3' },
           }),
         );
+        api.dismissPush();
         const { address, pin } = lab.addDevice({ name: 'old', wpa3: false });
         await api.findByAddress(address);
         await api.adopt([pin]);

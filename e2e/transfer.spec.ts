@@ -129,7 +129,8 @@ test('replacing a site asks for its password, and pushes nothing before a review
 });
 
 test('going back from the password leaves no half-imported site', async ({ page, launch }) => {
-  await launch({ site: { devices: ['router'] }, path: '/import' });
+  await launch({ site: { devices: ['router'] }, path: '/more' });
+  await press(page, 'Import site');
   await chooseFile(page, SAMPLE);
   await confirm(page, 'Different equipment', 'Import');
   await expect(page.getByLabel('Admin password')).toBeVisible();

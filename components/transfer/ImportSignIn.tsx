@@ -7,7 +7,7 @@ import { attachesDashboard, importIntoListed, undoImportedSite, type SiteImport 
 import { DashboardSignIn } from '../dashboard/DashboardSignIn';
 import { SitePicker } from '../dashboard/SitePicker';
 import { Header } from '../Header';
-import { goToSiteList } from '../navigation';
+import { goBack, goToSiteList } from '../navigation';
 import { Screen } from '../Screen';
 import { PageIntro } from '../setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '../setup/PickAndUnlock';
@@ -67,8 +67,8 @@ function NewSiteSignIn(props: Props & { api: SiteApi }): ReactElement {
     undoImportedSite(api, job).then(onBack, () => guard.leave(goToSiteList));
   }
 
-  if (job.sameEquipment) return <JoinEquipment {...props} onBack={undo} />;
-  return <AdminForm isNew api={api} onBack={undo} onSignedIn={onSignedIn} />;
+  if (job.sameEquipment) return <JoinEquipment {...props} onBack={goBack} />;
+  return <AdminForm isNew api={api} onBack={goBack} onSignedIn={onSignedIn} />;
 }
 
 export function ImportSignIn(props: Props): ReactElement | null {
