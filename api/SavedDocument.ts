@@ -31,8 +31,10 @@ export class SavedDocument<Data> {
     const text = await this.ports.storage.get(this.key);
     if (text === null) return null;
     const envelope = envelopeSchema.safeParse(parseJson(text)).data;
-    if (envelope && envelope.version > this.format.version)
+    if (envelope && envelope.version > this.format.version) {
+      await this.keepAside(text);
       throw new SiteError('storage', 'This data was saved by a newer version of Lanward. Update the app to open it.');
+    }
 
     const secrets = new Map<string, string>();
     for (const ref of envelope?.secretRefs ?? []) secrets.set(ref, (await this.ports.secrets.get(ref)) ?? '');

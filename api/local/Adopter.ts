@@ -138,9 +138,12 @@ export class Adopter {
       }
     };
     const failWhenSilent = async (): Promise<void> => {
-      const silentUntil = (): number => Math.max(startedAt, connection.lastAnswer) + limitMs;
-      while (site.now() < silentUntil() && !ended.signal.aborted && !site.signal.aborted)
-        await sleep(site.ports.clock, silentUntil() - site.now(), ended.signal);
+      // Counted a second at a time, because time with the app paused is not the device's silence.
+      for (let silentMs = 0; silentMs < limitMs && !ended.signal.aborted;) {
+        const { lastAnswer } = connection;
+        await sleep(site.ports.clock, SECOND, ended.signal);
+        silentMs = connection.lastAnswer === lastAnswer ? silentMs + SECOND : 0;
+      }
       fail(`It stopped answering at the step “${STEPS[step][1]}”. Check its power and cable, then retry.`);
     };
 
