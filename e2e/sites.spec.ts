@@ -110,6 +110,8 @@ test('Support says that a case is public before opening it with the site and mod
   await expect(heading(page, 'More')).toBeVisible();
   await expectAccessible(page);
   await tap(page, /^Support/);
+  await expect(heading(page, 'Support')).toBeVisible();
+  await expectAccessible(page);
   await tap(page, /^Open a case/);
   await expect(heading(page, 'This page is public')).toBeVisible();
   await expectAccessible(page);
