@@ -7,14 +7,20 @@ const [shop] = SHOP.networks;
 
 test.each([
   [add(), 'Add “Staff” (WPA2, 2.4 and 5 GHz).'],
-  [change(shop, { ssid: 'Shop' }), 'Rename “Shop-WiFi” to “Shop”.'],
-  [change(shop, { passphrase: 'another-password' }), 'Set a new password for “Shop-WiFi”.'],
   [change(shop, { enabled: false }), 'Turn off “Shop-WiFi”.'],
   [{ kind: 'deleteNetwork', id: shop.id }, 'Delete “Shop-WiFi”.'],
   [setRule('a483e7123456', 'block', 'Laptop'), 'Block Laptop (a4:83:e7:12:34:56).'],
 ])('change %# reads as one sentence, with no warning', (edit, sentence) => {
   expect(describeChanges(SHOP, edited(SHOP, edit))).toEqual([sentence]);
   expect(warnAbout(SHOP, edited(SHOP, edit))).toEqual([]);
+});
+
+test.each([
+  [change(shop, { ssid: 'Shop' }), 'Rename “Shop-WiFi” to “Shop”.'],
+  [change(shop, { passphrase: 'another-password' }), 'Set a new password for “Shop-WiFi”.'],
+])('change %# to how clients join warns that they stay off', (edit, sentence) => {
+  expect(describeChanges(SHOP, edited(SHOP, edit))).toEqual([sentence]);
+  expect(warnAbout(SHOP, edited(SHOP, edit))).toEqual([expect.stringContaining('stays off until')]);
 });
 
 test.each([

@@ -26,6 +26,7 @@ jest.mock('@/api/local', () => ({
   createLocalSite: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
 jest.mock('@/store/drivers', () => ({
+  salvageSites: async () => [],
   connectTo: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
 
