@@ -15,6 +15,8 @@ export type AirVerdict =
 
 const AUTHENTICATION: Record<string, string> = { psk2: 'psk', sae: 'sae', 'sae-mixed': 'psk sae', none: '' };
 
+const OUR_IFNAME = /^lw([0-9a-f]{6}\d+|link\d|pair|setup)$/;
+
 /** Anonymous sections change name when another is deleted, so a network is followed by radio and name. */
 export const airName = ({ options }: UciSection): string => `${text(options.device)}/${text(options.ssid)}`;
 
@@ -27,6 +29,7 @@ export function judgeAir(snapshot: Snapshot, excused: string[] = []): AirVerdict
   if (
     !radiosHaveReloaded(snapshot) ||
     !interfacesHaveReloaded(snapshot) ||
+    hasStrayNetwork(snapshot) ||
     !expected.every((wifi) => isLoaded(snapshot, wifi))
   )
     return { state: 'starting' };
@@ -54,6 +57,14 @@ function radiosHaveReloaded(snapshot: Snapshot): boolean {
       (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one.section)))
     );
   });
+}
+
+/** When netifd crashes in a reload it forgets the networks that it was to stop, and they go on broadcasting. */
+function hasStrayNetwork(snapshot: Snapshot): boolean {
+  const wanted = switchedOn(snapshot).map(({ options }) => options.ifname);
+  return Object.entries(snapshot.links).some(
+    ([name, { link }]) => OUR_IFNAME.test(name) && link?.carrier === true && !wanted.includes(name),
+  );
 }
 
 function interfacesHaveReloaded({ sections, interfaces }: Snapshot): boolean {

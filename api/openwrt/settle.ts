@@ -8,11 +8,13 @@ import type { PendingApply } from '@/types/localSite';
 import { isSame } from '@/utils/isSame';
 import { AirWatch } from './AirWatch';
 import type { Connection, Session } from './Connection';
+import { DEADLINE_OPTION } from './expiryJob';
 import type { Goal, Outcome } from './goal';
-import { sectionKey } from './plan/operations';
+import { onlySwitchesOff, sectionKey, type Operation } from './plan/operations';
 import { markersOf } from './siteRecord';
 import type { Snapshot } from './snapshot';
 import { hasPendingChange } from './stage';
+import { named } from './uci';
 
 /** Services reload about a second after the apply, so there is nothing to see before then. */
 const FIRST_LOOK_MS = 900;
@@ -159,11 +161,18 @@ class Settling {
   /** Null when the device now holds another phone's change. */
   private unfinished(snapshot: Snapshot): Set<string> | null {
     try {
-      return new Set(this.goal.plan(snapshot).operations.map(sectionKey));
+      const { operations } = this.goal.plan(snapshot);
+      return new Set(operations.filter((operation) => !this.isLeftToExpiryJob(operation, snapshot)).map(sectionKey));
     } catch (error) {
       if (isSiteError(error)) return null;
       throw error;
     }
+  }
+
+  /** A deadline that passes during a change is no fault of the change. The device acts on it within the minute. */
+  private isLeftToExpiryJob(operation: Operation, { sections }: Snapshot): boolean {
+    const deadline = Number(named(sections, operation.config, operation.name)?.options[DEADLINE_OPTION]) * SECOND;
+    return this.seenWorking && onlySwitchesOff(operation) && deadline <= this.now();
   }
 
   private now(): number {
