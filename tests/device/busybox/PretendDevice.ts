@@ -9,7 +9,7 @@ import { text } from 'node:stream/consumers';
 const BUSYBOX = execFileSync('sh', ['-c', 'command -v busybox'], { encoding: 'utf8' }).trim();
 /** All of them are in OpenWrt's build of BusyBox, which has far fewer than Debian's. */
 const APPLETS = 'sh awk cat chmod cp cut dirname grep head ln mkdir mv rm sed sha256sum tail touch tr'.split(' ');
-const STOOD_IN = ['date', 'passwd', 'service', 'sleep', 'ubus'];
+const STOOD_IN = ['date', 'passwd', 'service', 'sleep', 'ubus', 'wifi'];
 
 const made = [];
 afterEach(() => Promise.all(made.splice(0).map((device) => device.remove())));

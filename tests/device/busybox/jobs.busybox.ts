@@ -35,9 +35,11 @@ test('release answers before it reloads, and then clears the passwords that daem
   const { device } = await prepared({});
   device.write('/var/run/hostapd-phy0.conf.prev', 'wpa_passphrase=site-wifi-pass');
   await device.run('release');
-  expect(device.calls().join()).not.toContain('config.change');
+  expect(device.calls().join()).not.toMatch(/wifi|service/);
   await device.finishWaits();
-  expect(device.calls().join('\n')).toMatch(/^sleep 2\n.*"network".*^service log restart$/ms);
+  expect(device.calls().join('\n')).toMatch(
+    /^sleep 2\nwifi down\n.*^service log restart\n.*^service network restart$/ms,
+  );
   expect(device.has('/var/run/hostapd-phy0.conf.prev')).toBe(false);
 });
 
