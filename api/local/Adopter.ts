@@ -13,7 +13,6 @@ import type { Member } from '@/types/localSite';
 import { catchUp } from './catchUp';
 import { achieve, CHANGE_PARTS, goalFor, pursue } from './goals';
 import type { LocalSite } from './LocalSite';
-import type { Monitor } from './Monitor';
 import { giveSitePassword } from './passwords';
 import { isClearOfSetup, isOn, placePhone, placePhoneOn } from './phonePlace';
 import type { Relocator } from './Relocator';
@@ -40,7 +39,6 @@ export class Adopter {
   constructor(
     private readonly site: LocalSite,
     private readonly relocator: Relocator,
-    private readonly monitor: Monitor,
   ) {}
 
   get isBusy(): boolean {
@@ -123,7 +121,6 @@ export class Adopter {
         try {
           await this.attempt(deviceId, show, beforeSettings);
           site.note(deviceId, { adoption: null });
-          this.monitor.heard(deviceId, site.seen.get(deviceId));
           this.report({ deviceId, name, state: 'done', fraction: 1, message: 'Online' });
           return ended.abort();
         } catch (error) {

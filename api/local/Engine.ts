@@ -44,7 +44,7 @@ export class Engine {
     this.journal = new JournalKeeper(site, alerts);
     this.pusher = new Pusher(site, this.relocator, this.journal);
     this.conditions = new Conditions(site, this.monitor, alerts);
-    this.adopter = new Adopter(site, this.relocator, this.monitor);
+    this.adopter = new Adopter(site, this.relocator);
     this.pairer = new Pairer(site, this.adopter, this.monitor);
     this.upkeep = new Upkeep(site);
   }

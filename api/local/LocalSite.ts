@@ -16,6 +16,8 @@ export class LocalSite {
   /** Devices that answered last time, but could not be used. */
   readonly refusals = new Map<string, 'signIn' | 'certificate'>();
   phoneAddress: string | null = null;
+  /** Told of every reply from a member, to a poll or to anything else. */
+  onAnswer?: (deviceId: string) => void;
   /** Grows with every change, so that views know when to look again. */
   version = 0;
 
@@ -119,6 +121,7 @@ export class LocalSite {
           return { ...this.member(deviceId), passwords };
         },
         this.signal,
+        () => this.onAnswer?.(deviceId),
       );
     this.connections.set(deviceId, connection);
     return connection;

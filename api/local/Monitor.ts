@@ -73,6 +73,7 @@ export class Monitor {
     private readonly review: () => void,
   ) {
     this.presence = new Presence(site.ports.clock, () => this.wentOffline(), saved?.presence);
+    site.onAnswer = (deviceId) => this.heard(deviceId);
     this.samples = saved?.samples ?? [];
     this.clientCount = saved?.clientCount ?? null;
     const document = cacheDocument(site.ports, site.id);
@@ -124,12 +125,14 @@ export class Monitor {
     this.saver.soon();
   }
 
-  /** Any reading shows that the device is there, whether or not a poll took it. */
-  heard(deviceId: string, snapshot?: Snapshot): void {
-    const watch = this.watch(deviceId);
-    watch.presence.answered();
+  /** A poll that hangs says nothing against a device that answers something else meanwhile. */
+  private heard(deviceId: string): void {
+    this.watch(deviceId).presence.answered();
     if (this.presence.answered()) this.returnedAt = this.site.now();
-    if (!snapshot) return;
+  }
+
+  private noteBoot(deviceId: string, snapshot: Snapshot): void {
+    const watch = this.watch(deviceId);
     const bootedAt = snapshot.uptime === undefined ? null : this.site.now() - snapshot.uptime * SECOND;
     // Clocks drift, so the boot must be later than the last one by a clear margin.
     if (bootedAt !== null && watch.last.bootedAt !== null && bootedAt > watch.last.bootedAt + MINUTE / 2)
@@ -171,7 +174,7 @@ export class Monitor {
     const wasLeftAlone = site.watchForWrites(deviceId);
     try {
       const reading = await site.connection(deviceId).poll();
-      this.heard(deviceId, reading.snapshot);
+      this.noteBoot(deviceId, reading.snapshot);
       this.count(watch, reading.snapshot, round);
       noteRefusal(site, deviceId, null);
       watch.answering = true;
@@ -186,7 +189,6 @@ export class Monitor {
       if (!address || site.find(deviceId)?.address !== address) return;
       watch.answering = false;
       noteRefusal(site, deviceId, error);
-      if (error.kind === 'signIn') this.heard(deviceId);
     }
     this.cancelRedraw ??= site.signal.aborted ? null : site.ports.clock.after(REDRAW_GAP_MS, () => this.redraw());
   }

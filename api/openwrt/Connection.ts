@@ -67,6 +67,7 @@ export class Connection {
     readonly ports: Pick<Ports, 'transport' | 'clock' | 'crypto'>,
     private readonly target: () => Target,
     readonly signal?: AbortSignal,
+    private readonly onAnswer?: () => void,
   ) {}
 
   async sendAll(entries: (readonly [string, UbusCall])[], timeoutMs?: number): Promise<UbusReply[]> {
@@ -77,6 +78,7 @@ export class Connection {
       timeoutMs,
     );
     this.lastAnswer = this.ports.clock.now();
+    this.onAnswer?.();
     return answers;
   }
 

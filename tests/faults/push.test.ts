@@ -25,6 +25,11 @@ test('seeded faults in every kind of change', async () => {
   expect(await runSeeds(0, 40)).toEqual([]);
 });
 
+test('a device that answers a push while its poll hangs is not taken for offline', async () => {
+  const run = { change: 'first VLAN', fault: 'app killed', index: 18, undoes: true };
+  expect(await runPush(run)).toEqual({ struck: true, violations: [] });
+});
+
 describe('the fault test itself fails', () => {
   afterEach(() => jest.restoreAllMocks());
 
