@@ -2,6 +2,7 @@
 import { runProgram } from '@/api/openwrt/locate';
 import { setRootPassword } from '@/api/openwrt/password';
 import { planRemoval } from '@/api/openwrt/plan/planDevice';
+import { markersOf } from '@/api/openwrt/siteRecord';
 import { expiryJobCalls } from '@/api/openwrt/stage';
 import { isOwned } from '@/api/openwrt/uci';
 import { validated } from '@/domain/editConfig';
@@ -53,10 +54,27 @@ export async function clearDevice(site: LocalSite, deviceId: string, leavePasswo
     if (jobRemoval.length > 0) await connection.ask(jobRemoval);
     // A prepared device clears itself, since an extender, or the phone's own access point, cannot be reached afterwards.
     if (family === 'stock') await setRootPassword(connection, password);
-    else if (!(await runProgram(connection.ask, 'release')))
+    else if (!(await release(site, deviceId)))
       throw new SiteError(
         'refused',
         'It could not clear itself. Try again, or reset it with its button and choose Forget.',
       );
   });
+}
+
+/** The reply is often lost, since the device restarts its Wi-Fi at once. Then only the device itself can tell. */
+async function release(site: LocalSite, deviceId: string): Promise<boolean> {
+  const connection = site.connection(deviceId);
+  try {
+    return await runProgram(connection.ask, 'release');
+  } catch {
+    const reading = await connection.open().catch(() => null);
+    if (reading) return markersOf(reading.snapshot.sections).length === 0;
+    // For as long as it stays a member, it must not be left without the password.
+    site.note(deviceId, { needsSitePassword: true });
+    throw new SiteError(
+      'unreachable',
+      'It stopped answering while it cleared itself. Remove it again if it comes back online, or forget it if it does not.',
+    );
+  }
 }

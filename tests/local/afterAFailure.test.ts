@@ -156,3 +156,12 @@ test('a phone that lost its secure store asks for the password, then reads the p
     ].sort(),
   );
 });
+
+test('a removal whose reply is lost is seen to have worked, and nothing is written back', async () => {
+  const owner = await openShop();
+  owner.lab.fault = ({ body }) => (body.includes('lanward/release') ? { lose: 'reply' } : undefined);
+  await owner.run(owner.api.removeDevice(owner.device('floor').id));
+  await owner.watch(30);
+  expect(owner.device('floor')).toBeUndefined();
+  expect(JSON.stringify(owner.lab.device('floor').savedFiles())).not.toContain('lw_');
+});
