@@ -6,16 +6,16 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { AwakeWhileBusy } from '@/components/AwakeWhileBusy';
+import { AwakeWhileBusy } from '@/components/shell/AwakeWhileBusy';
 import { ChangeHost } from '@/components/change/ChangeHost';
-import { Coverable } from '@/components/Coverable';
-import { SiteGuard } from '@/components/SiteGuard';
-import { ToastHost } from '@/components/ToastHost';
+import { Coverable } from '@/components/overlays/Coverable';
+import { SiteGuard } from '@/components/shell/SiteGuard';
+import { ToastHost } from '@/components/overlays/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
 import { colors } from '@/constants/theme';
 import { currentSite, resumeLastSite } from '@/store/openSite';
 
-export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
 // Otherwise the first list of devices waits for it. If this fails, each icon tries again.

@@ -1,16 +1,16 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import { useCallback, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { BlankState } from '@/components/BlankState';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Header } from '@/components/Header';
-import { Loading } from '@/components/Loading';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { SegmentedBar } from '@/components/SegmentedBar';
+import { AppText } from '@/components/display/AppText';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { Loading } from '@/components/states/Loading';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { SegmentedBar } from '@/components/controls/SegmentedBar';
 import { AppRanking } from '@/components/usage/AppRanking';
-import { useLoad } from '@/components/useLoad';
+import { useLoad } from '@/components/hooks/useLoad';
 import { useSiteApi } from '@/store/openSite';
 import { USAGE_WINDOWS, type UsageWindow } from '@/types/usage';
 

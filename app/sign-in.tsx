@@ -1,15 +1,15 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Header } from '@/components/Header';
-import { goBack, goToSite, goToSiteList } from '@/components/navigation';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/fields/Field';
+import { Header } from '@/components/layout/Header';
+import { goBack, goToSite, goToSiteList } from '@/components/shell/navigation';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
 import { ForgottenPassword } from '@/components/setup/ForgottenPassword';
 import { PageIntro } from '@/components/setup/PageIntro';
-import { useTask } from '@/components/useTask';
+import { useTask } from '@/components/hooks/useTask';
 import { refreshSite, useOpenSite, useSiteApi } from '@/store/openSite';
 
 export default function SignInPage(): ReactElement {

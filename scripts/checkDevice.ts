@@ -1,16 +1,16 @@
 // Tells whether a device works with the app: adds a test network, sees it on air, and removes it again.
 import { systemClock } from '@/api/clock';
 import { probeCertificate } from '@/api/http';
-import { identify } from '@/api/local/identity';
-import { Connection } from '@/api/openwrt/Connection';
-import type { Goal } from '@/api/openwrt/goal';
+import { identify } from '@/api/openwrt/read/identity';
+import { Connection } from '@/api/openwrt/rpc/Connection';
+import type { Goal } from '@/api/openwrt/transaction/goal';
 import { planGuests } from '@/api/openwrt/plan/guests';
 import { planDevice, planRemoval, type Wanted } from '@/api/openwrt/plan/planDevice';
 import { planVlans } from '@/api/openwrt/plan/vlans';
-import type { Snapshot } from '@/api/openwrt/snapshot';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { isOwned } from '@/api/openwrt/uci';
-import { radiosOf } from '@/api/openwrt/wifi';
-import { write } from '@/api/openwrt/write';
+import { radiosOf } from '@/api/openwrt/read/wifi';
+import { write } from '@/api/openwrt/transaction/write';
 import { ROLLBACK_MS } from '@/constants/timing';
 import { localUrl, parseLocalAddress } from '@/domain/address';
 import { NEW_NETWORK } from '@/domain/networks';

@@ -38,8 +38,8 @@ const javaFiles = (folder: string): string[] =>
 mkdirSync(BUILD, { recursive: true });
 const classPath = [path.resolve(BUILD), fetchOkHttp()].join(path.delimiter);
 const compile = ['-Xlint:all,-path', '-Werror', '-cp', classPath, '-d', BUILD];
-run('javac', [...compile, ...javaFiles(`${ANDROID}/src`), ...javaFiles('tests/transport')]);
-run(process.execPath, [require.resolve('jest/bin/jest'), 'tests/transport'], {
+run('javac', [...compile, ...javaFiles(`${ANDROID}/src`), ...javaFiles('tests/modules/transport')]);
+run(process.execPath, [require.resolve('jest/bin/jest'), 'tests/modules/transport'], {
   ...process.env,
   LAN_LINK_CLASSPATH: classPath,
 });

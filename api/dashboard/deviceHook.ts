@@ -1,6 +1,6 @@
 // A script that OpenWISP's agent runs on the device, after it writes a configuration and before it reloads.
 // It does what a template cannot: a template's file replaces the whole crontab, and cannot tell which radio is which.
-import { CRONTAB_PATH, EXPIRY_CRON_LINE, EXPIRY_MARK } from '../openwrt/expiryJob';
+import { CRONTAB_PATH, EXPIRY_CRON_LINE, EXPIRY_MARK } from '../openwrt/plan/expiryJob';
 
 export const HOOK_PATH = '/etc/hotplug.d/openwisp/90-lanward';
 

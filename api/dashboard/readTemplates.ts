@@ -5,7 +5,7 @@ import type { SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import { networkSettingsSchema, type OtherNetwork, type Security } from '@/types/network';
 import { parseJson } from '@/utils/parseJson';
-import { ENCRYPTION } from '../openwrt/wifi';
+import { ENCRYPTION } from '../openwrt/read/wifi';
 import { NOTES_VERSION, sectionPrefix, TEMPLATE_NAME } from './renderTemplate';
 import type { TemplateRow } from './replies';
 import { unescapeUci } from './uciText';

@@ -4,11 +4,11 @@ import { MAIN_VLAN } from '@/constants/limits';
 import { carriedVlan, isOnAir, macFilterFor, usableBands } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
 import type { Band, WirelessNetwork } from '@/types/network';
-import { DEADLINE_OPTION } from '../openwrt/expiryJob';
-import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../openwrt/guestSections';
+import { DEADLINE_OPTION } from '../openwrt/plan/expiryJob';
+import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../openwrt/plan/guestSections';
 import { toEpochSeconds } from '../openwrt/plan/networks';
 import { OWNED_PREFIX, type UciSection } from '../openwrt/uci';
-import { ENCRYPTION } from '../openwrt/wifi';
+import { ENCRYPTION } from '../openwrt/read/wifi';
 import { BAND_OPTION, deviceHook, HOOK_PATH } from './deviceHook';
 import { escapeUci } from './uciText';
 

@@ -2,17 +2,17 @@
 import type { Stacks } from '@/api/restconf';
 import { MINUTE } from '@/constants/timing';
 import type { LocalCache, Settings } from '@/types/localSite';
-import { Adopter } from './Adopter';
+import { Adopter } from './adoption/Adopter';
 import type { AlertLog } from './AlertLog';
-import { listClients } from './clients';
+import { listClients } from './monitor/clients';
 import { Conditions } from './conditions';
-import type { Finder } from './Finder';
+import type { Finder } from './adoption/Finder';
 import { JournalKeeper } from './JournalKeeper';
 import type { LocalSite } from './LocalSite';
-import { Monitor } from './Monitor';
-import { Pairer } from './Pairer';
+import { Monitor } from './monitor/Monitor';
+import { Pairer } from './adoption/Pairer';
 import { Pusher } from './Pusher';
-import { Relocator } from './Relocator';
+import { Relocator } from './device/Relocator';
 import { Upkeep } from './Upkeep';
 
 /** How long after an adoption the owner is taken to be still moving the phone off the setup network. */

@@ -5,8 +5,8 @@ import type { DevicePush, PushReport } from '@/types/push';
 import { isSame } from '@/utils/isSame';
 import type { AlertLog } from './AlertLog';
 import type { LocalSite } from './LocalSite';
-import { canUndo } from './nextSettings';
-import type { PreparedChange } from './planChange';
+import { canUndo } from './change/nextSettings';
+import type { PreparedChange } from './change/planChange';
 
 export type Verdict = Pick<DevicePush, 'state' | 'reason'>;
 

@@ -1,7 +1,7 @@
 // The state that every part of a local site shares: its stored data, a connection for each device, and what was last read.
 import { CoalescedSaver } from '@/api/CoalescedSaver';
-import { Connection } from '@/api/openwrt/Connection';
-import type { Snapshot } from '@/api/openwrt/snapshot';
+import { Connection } from '@/api/openwrt/rpc/Connection';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import type { Ports } from '@/api/ports';
 import type { SavedDocument } from '@/api/SavedDocument';
 import { linkIdOf } from '@/domain/roster';

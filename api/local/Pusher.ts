@@ -1,16 +1,16 @@
 // Takes a reviewed change to each device in turn, and finishes one that was interrupted.
-import { RIVAL_CHANGE } from '@/api/openwrt/settle';
-import { RESTART_NETWORK } from '@/api/openwrt/write';
+import { RIVAL_CHANGE } from '@/api/openwrt/transaction/settle';
+import { RESTART_NETWORK } from '@/api/openwrt/transaction/write';
 import { SiteError } from '@/types/errors';
 import type { Journal } from '@/types/localSite';
 import type { ChangePlan } from '@/types/push';
 import { isUnderWay, type JournalKeeper, type Verdict } from './JournalKeeper';
 import type { LocalSite } from './LocalSite';
-import type { SettingsChange } from './nextSettings';
-import { isOn, placePhoneOn } from './phonePlace';
-import { planChange, RANKS, type PreparedChange, type Stop } from './planChange';
+import type { SettingsChange } from './change/nextSettings';
+import { isOn, placePhoneOn } from './device/phonePlace';
+import { planChange, RANKS, type PreparedChange, type Stop } from './change/planChange';
 import { pushDevice, type Turn } from './pushDevice';
-import type { Relocator } from './Relocator';
+import type { Relocator } from './device/Relocator';
 
 const pushUnderWay = (): SiteError =>
   new SiteError('busy', 'Another change is still being sent. Wait for it to finish, then try again.');

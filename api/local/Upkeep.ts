@@ -1,10 +1,10 @@
 // Small writes that need no review: finishing what the owner has already asked for, once a device can take it.
 // It never alters a network, except to end guest access that is overdue.
-import { DEADLINE_OPTION } from '@/api/openwrt/expiryJob';
+import { DEADLINE_OPTION } from '@/api/openwrt/plan/expiryJob';
 import { PAIRING_SECTION, PAIRING_SERIAL_OPTION } from '@/api/openwrt/plan/links';
 import type { Part } from '@/api/openwrt/plan/operations';
-import { heldRosterDigest, rosterDigest } from '@/api/openwrt/siteRecord';
-import type { Snapshot } from '@/api/openwrt/snapshot';
+import { heldRosterDigest, rosterDigest } from '@/api/openwrt/read/siteRecord';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { named } from '@/api/openwrt/uci';
 import { MINUTE, SECOND } from '@/constants/timing';
 import { lacksPassphrase } from '@/domain/networks';
@@ -14,7 +14,7 @@ import { catchUp } from './catchUp';
 import { achieve, goalFor, plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';
 import { giveSitePassword } from './passwords';
-import { isClearOfSetup, isOnSetup, placePhoneOn } from './phonePlace';
+import { isClearOfSetup, isOnSetup, placePhoneOn } from './device/phonePlace';
 
 const REST_AFTER_FAILURE_MS = 2 * MINUTE;
 

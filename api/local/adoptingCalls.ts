@@ -1,12 +1,12 @@
 // The SiteApi calls that bring devices into a site.
-import { readRecord } from '@/api/openwrt/siteRecord';
+import { readRecord } from '@/api/openwrt/read/siteRecord';
 import type { SiteApi } from '@/api/SiteApi';
 import type { AdoptionProgress } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
 import { learnSecrets } from './catchUp';
 import type { Engine } from './Engine';
-import { identify } from './identity';
-import { followHost } from './Relocator';
+import { identify } from '../openwrt/read/identity';
+import { followHost } from './device/Relocator';
 
 type AdoptingCall =
   | 'discover'

@@ -1,15 +1,15 @@
 // How a device's last reading compares with the site.
-import { DEADLINE_OPTION } from '@/api/openwrt/expiryJob';
+import { DEADLINE_OPTION } from '@/api/openwrt/plan/expiryJob';
 import type { SkipReason } from '@/api/openwrt/plan/networks';
 import { onlySwitchesOff, type Operation } from '@/api/openwrt/plan/operations';
-import { markersOf } from '@/api/openwrt/siteRecord';
-import type { Snapshot } from '@/api/openwrt/snapshot';
+import { markersOf } from '@/api/openwrt/read/siteRecord';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { named } from '@/api/openwrt/uci';
-import { isForSetup, isSwitchedOn, wifiOf } from '@/api/openwrt/wifi';
+import { isForSetup, isSwitchedOn, wifiOf } from '@/api/openwrt/read/wifi';
 import { SECOND } from '@/constants/timing';
 import { standingOf, type Standing } from '@/domain/revisions';
 import type { DeviceProblem } from '@/types/device';
-import { SKIPS } from './deviceWarnings';
+import { SKIPS } from './change/deviceWarnings';
 import { oncePer } from '@/utils/oncePer';
 import { plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';

@@ -1,8 +1,8 @@
 // The devices hold the truth: what another phone wrote there becomes this phone's view too.
-import type { Reading } from '@/api/openwrt/Connection';
+import type { Reading } from '@/api/openwrt/rpc/Connection';
 import { heldLinkPassphrase, linkSsid } from '@/api/openwrt/plan/links';
 import { heldPassphrase } from '@/api/openwrt/plan/networks';
-import { markersOf, readRecord } from '@/api/openwrt/siteRecord';
+import { markersOf, readRecord } from '@/api/openwrt/read/siteRecord';
 import type { UciSection } from '@/api/openwrt/uci';
 import { lacksPassphrase } from '@/domain/networks';
 import { standingOf } from '@/domain/revisions';

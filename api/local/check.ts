@@ -1,12 +1,12 @@
 // The first step of every change: all devices are read at once, and nothing is altered.
 import { awaitWave } from '@/api/clock';
 import { noAnswer } from '@/api/http';
-import type { Reading } from '@/api/openwrt/Connection';
-import { busy } from '@/api/openwrt/stage';
+import type { Reading } from '@/api/openwrt/rpc/Connection';
+import { busy } from '@/api/openwrt/transaction/stage';
 import { isSiteError, type SiteError } from '@/types/errors';
 import { catchUp } from './catchUp';
 import type { LocalSite } from './LocalSite';
-import type { Relocator } from './Relocator';
+import type { Relocator } from './device/Relocator';
 
 export interface Checked {
   /** Each with a session that has done nothing but read, ready for one write. */

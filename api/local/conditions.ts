@@ -1,5 +1,5 @@
 // What is wrong with the site right now, as problems on devices and as alerts.
-import type { Snapshot } from '@/api/openwrt/snapshot';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
 import type { Severity } from '@/types/alert';
 import type { DeviceProblem } from '@/types/device';
@@ -8,7 +8,7 @@ import type { SiteStatus } from '@/types/status';
 import type { AlertLog } from './AlertLog';
 import { assess, problemOf } from './assess';
 import type { LocalSite } from './LocalSite';
-import type { Monitor } from './Monitor';
+import type { Monitor } from './monitor/Monitor';
 
 const REFUSALS: Record<'signIn' | 'certificate', DeviceProblem> = {
   signIn: {

@@ -1,18 +1,18 @@
 // The SiteApi calls that read or act on single devices. A switch stack has a driver of its own.
 import { awaitWave } from '@/api/clock';
 import { createDumps } from '@/api/dumps';
-import { readDetail, type CpuTicks } from '@/api/openwrt/detail';
-import { readDumpParts } from '@/api/openwrt/dumpParts';
+import { readDetail, type CpuTicks } from '@/api/openwrt/read/detail';
+import { readDumpParts } from '@/api/openwrt/read/dumpParts';
 import { blinkLights } from '@/api/openwrt/locate';
 import { isRouter } from '@/api/openwrt/plan/guests';
-import { succeeded } from '@/api/openwrt/ubus';
-import { readAppUsage } from '@/api/openwrt/usage';
+import { succeeded } from '@/api/openwrt/rpc/ubus';
+import { readAppUsage } from '@/api/openwrt/read/usage';
 import type { SiteApi } from '@/api/SiteApi';
 import { without } from '@/domain/roster';
 import { SiteError } from '@/types/errors';
 import type { Site } from '@/types/site';
 import type { Engine } from './Engine';
-import { clearDevice } from './removeDevice';
+import { clearDevice } from './adoption/removeDevice';
 import { carriesPhone } from './views';
 
 type DeviceCall =

@@ -1,12 +1,12 @@
 // The site's wishes for one device, as a goal for the write path.
-import type { Reading } from '@/api/openwrt/Connection';
-import type { Goal, Outcome } from '@/api/openwrt/goal';
+import type { Reading } from '@/api/openwrt/rpc/Connection';
+import type { Goal, Outcome } from '@/api/openwrt/transaction/goal';
 import type { Part } from '@/api/openwrt/plan/operations';
 import { planDevice, type DevicePlan, type Wanted } from '@/api/openwrt/plan/planDevice';
-import { RIVAL_CHANGE, settle } from '@/api/openwrt/settle';
-import { markersOf, readRecord } from '@/api/openwrt/siteRecord';
-import type { Snapshot } from '@/api/openwrt/snapshot';
-import { write } from '@/api/openwrt/write';
+import { RIVAL_CHANGE, settle } from '@/api/openwrt/transaction/settle';
+import { markersOf, readRecord } from '@/api/openwrt/read/siteRecord';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
+import { write } from '@/api/openwrt/transaction/write';
 import { ROLLBACK_MS } from '@/constants/timing';
 import { standingOf } from '@/domain/revisions';
 import { SiteError } from '@/types/errors';

@@ -1,5 +1,5 @@
 // Opening, creating and erasing local sites.
-import { shortId } from '@/api/openwrt/siteRecord';
+import { shortId } from '@/api/openwrt/read/siteRecord';
 import type { Ports } from '@/api/ports';
 import { eraseStacks, openStacks } from '@/api/restconf';
 import { SavedDocument } from '@/api/SavedDocument';
@@ -13,10 +13,10 @@ import { adminSchema, type SignIn, type Site, type SiteDetails } from '@/types/s
 import { toIso } from '@/utils/time';
 import { AlertLog, alertsDocument } from './AlertLog';
 import { Engine } from './Engine';
-import { Finder } from './Finder';
+import { Finder } from './adoption/Finder';
 import { LocalSite } from './LocalSite';
 import { localSiteApi } from './localSiteApi';
-import { cacheDocument } from './Monitor';
+import { cacheDocument } from './monitor/Monitor';
 
 export type { Finder };
 

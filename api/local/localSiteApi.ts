@@ -12,11 +12,11 @@ import { keepIfSame } from '@/utils/isSame';
 import { quoted } from '@/utils/text';
 import { toIso } from '@/utils/time';
 import { adoptingCalls } from './adoptingCalls';
-import { listClients } from './clients';
+import { listClients } from './monitor/clients';
 import { blockOf } from './conditions';
 import { deviceCalls } from './deviceCalls';
 import type { Engine } from './Engine';
-import { mergeOtherNetworks } from './otherNetworks';
+import { mergeOtherNetworks } from '../openwrt/read/otherNetworks';
 import { changeAdminPassword, signIn } from './passwords';
 import { listAdoptions, listDevices, openSetupOf } from './views';
 

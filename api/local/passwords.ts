@@ -1,6 +1,6 @@
 // The site's admin password. A password has no rollback, so each device's old one is kept until the new one is proved.
-import { Connection } from '@/api/openwrt/Connection';
-import { setRootPassword } from '@/api/openwrt/password';
+import { Connection } from '@/api/openwrt/rpc/Connection';
+import { setRootPassword } from '@/api/openwrt/rpc/password';
 import { validated } from '@/domain/editConfig';
 import { isSiteError, SiteError } from '@/types/errors';
 import type { DeviceNotes } from '@/types/localSite';

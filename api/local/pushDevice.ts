@@ -1,5 +1,5 @@
 // One device's turn in a push, ending in what the owner is told about it.
-import type { Goal, Outcome, Step } from '@/api/openwrt/goal';
+import type { Goal, Outcome, Step } from '@/api/openwrt/transaction/goal';
 import { REJOIN_ROLLBACK_MS, ROLLBACK_MS } from '@/constants/timing';
 import { ownerMessage } from '@/types/errors';
 import type { Journal, Settings } from '@/types/localSite';
@@ -7,8 +7,8 @@ import type { DevicePush } from '@/types/push';
 import { CHANGE_PARTS, goalFor, pursue } from './goals';
 import type { Verdict } from './JournalKeeper';
 import type { LocalSite } from './LocalSite';
-import type { Stop } from './planChange';
-import type { Relocator } from './Relocator';
+import type { Stop } from './change/planChange';
+import type { Relocator } from './device/Relocator';
 
 export interface Turn extends Partial<Stop>, Pick<Goal, 'mayApply'> {
   deviceId: string;

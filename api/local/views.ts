@@ -2,14 +2,14 @@
 import type { Device, DeviceProblem } from '@/types/device';
 import type { AdoptionProgress, OpenSetup } from '@/types/discovery';
 import { toIso } from '@/utils/time';
-import type { Adopter } from './Adopter';
+import type { Adopter } from './adoption/Adopter';
 import type { Conditions } from './conditions';
 import { hasOpenSetup } from './assess';
-import { networkToJoin } from './effects';
-import { defaultName } from './identity';
+import { networkToJoin } from '../openwrt/plan/disruption';
+import { defaultName } from '../openwrt/read/identity';
 import type { LocalSite } from './LocalSite';
-import type { Monitor } from './Monitor';
-import { isOnSetup, placePhone } from './phonePlace';
+import type { Monitor } from './monitor/Monitor';
+import { isOnSetup, placePhone } from './device/phonePlace';
 
 const adoptionState = (failure: string | null): Pick<Device, 'status' | 'problem'> =>
   failure === null ? { status: 'adopting' } : { status: 'error', problem: { kind: 'adoption', message: failure } };

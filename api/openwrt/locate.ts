@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { SiteError } from '@/types/errors';
-import type { Connection } from './Connection';
-import { execReply } from './replies';
-import { busy } from './stage';
-import { dataOf, STATUS, succeeded, type UbusCall, type UbusReader } from './ubus';
+import type { Connection } from './rpc/Connection';
+import { execReply } from './rpc/replies';
+import { busy } from './transaction/stage';
+import { dataOf, STATUS, succeeded, type UbusCall, type UbusReader } from './rpc/ubus';
 
 const BLINK_S = 15;
 const ledsReply = z.record(z.string(), z.unknown());

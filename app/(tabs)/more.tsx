@@ -6,12 +6,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
-import { goToSiteList } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { SiteHeader } from '@/components/SiteHeader';
-import { TaskTile } from '@/components/TaskTile';
-import { TileGrid } from '@/components/TileGrid';
+import { goToSiteList } from '@/components/shell/navigation';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { SiteHeader } from '@/components/layout/SiteHeader';
+import { TaskTile } from '@/components/controls/TaskTile';
+import { TileGrid } from '@/components/layout/TileGrid';
 
 export default function MoreTab(): ReactElement {
   return (

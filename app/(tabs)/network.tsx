@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { AddButton } from '@/components/AddButton';
-import { Card } from '@/components/Card';
+import { AddButton } from '@/components/controls/AddButton';
+import { Card } from '@/components/layout/Card';
 import { LastChange, UnsettledChange } from '@/components/change/LastChange';
 import { OtherNetworks } from '@/components/network/OtherNetworks';
 import { RepairNotices } from '@/components/network/RepairNotices';
 import { Vlans } from '@/components/network/Vlans';
 import { WirelessNetworks } from '@/components/network/WirelessNetworks';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
-import { SiteHeader } from '@/components/SiteHeader';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { SiteHeader } from '@/components/layout/SiteHeader';
 import { NETWORKS_MAX } from '@/constants/limits';
 import { refreshSite, useEditsDisabled, useOpenSite } from '@/store/openSite';
 

@@ -4,8 +4,8 @@ import { SiteFigures } from '@/components/overview/SiteFigures';
 import { SiteNotices } from '@/components/overview/SiteNotices';
 import { ThroughputCard } from '@/components/overview/ThroughputCard';
 import { TopApplications } from '@/components/overview/TopApplications';
-import { Screen } from '@/components/Screen';
-import { SiteHeader } from '@/components/SiteHeader';
+import { Screen } from '@/components/layout/Screen';
+import { SiteHeader } from '@/components/layout/SiteHeader';
 import { refreshSite, useSiteApi } from '@/store/openSite';
 
 export default function OverviewTab(): ReactElement {

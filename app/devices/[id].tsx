@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { DeviceView } from '@/components/deviceDetail/DeviceView';
-import { MissingPage } from '@/components/MissingPage';
+import { MissingPage } from '@/components/states/MissingPage';
 import { useOpenSite } from '@/store/openSite';
 
 export default function DevicePage(): ReactElement {

@@ -1,15 +1,15 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DeviceIcon } from '@/components/DeviceIcon';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { ExtenderEntry } from '@/components/devices/ExtenderEntry';
 import { ExtenderJoining } from '@/components/devices/ExtenderJoining';
-import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { useTask } from '@/components/useTask';
+import { Notice } from '@/components/states/Notice';
+import { Row } from '@/components/layout/Row';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useTask } from '@/components/hooks/useTask';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
 import type { ExtenderCode } from '@/types/discovery';
 

@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Card } from '@/components/Card';
+import { Card } from '@/components/layout/Card';
 import { useFormChange } from '@/components/change/useFormChange';
-import { Header } from '@/components/Header';
-import { Notice } from '@/components/Notice';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { Screen } from '@/components/Screen';
-import { SiteDetailsFields } from '@/components/SiteDetailsFields';
-import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { Header } from '@/components/layout/Header';
+import { Notice } from '@/components/states/Notice';
+import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { Screen } from '@/components/layout/Screen';
+import { SiteDetailsFields } from '@/components/fields/SiteDetailsFields';
+import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Header } from '@/components/Header';
-import { goToSite } from '@/components/navigation';
-import { Screen } from '@/components/Screen';
+import { Header } from '@/components/layout/Header';
+import { goToSite } from '@/components/shell/navigation';
+import { Screen } from '@/components/layout/Screen';
 import { PageIntro } from '@/components/setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '@/components/setup/PickAndUnlock';
 import { RecoveredSite } from '@/components/setup/RecoveredSite';

@@ -1,13 +1,13 @@
 // Where every adoption is watched. It draws only what the site remembers, so it also serves after a restart.
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { AdoptionCard } from '@/components/devices/AdoptionCard';
-import { Header } from '@/components/Header';
-import { goBack, goToSite } from '@/components/navigation';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
+import { Header } from '@/components/layout/Header';
+import { goBack, goToSite } from '@/components/shell/navigation';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { JoinNewNetwork } from '@/components/setup/JoinNewNetwork';
 import { PageIntro } from '@/components/setup/PageIntro';
 import { StepHeader } from '@/components/setup/StepHeader';

@@ -6,7 +6,7 @@ import { AdminStep, NetworkStep, SiteStep } from '@/components/setup/FormSteps';
 import { PrimaryStep } from '@/components/setup/PrimaryStep';
 import { ReviewStep } from '@/components/setup/ReviewStep';
 import { useWizard } from '@/components/setup/useWizard';
-import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 
 const PAGES = {
   connect: ConnectStep,

@@ -1,17 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { Header } from '@/components/Header';
-import { Loading } from '@/components/Loading';
-import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { Loading } from '@/components/states/Loading';
+import { Notice } from '@/components/states/Notice';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
 import { MemberSheet } from '@/components/stack/MemberSheet';
 import { cablesInWords, lookOf, type DrawnMember } from '@/components/stack/memberWords';
 import { StackDrawing } from '@/components/stack/StackDrawing';
-import { StatusBadge } from '@/components/StatusBadge';
-import { useLoad } from '@/components/useLoad';
+import { StatusBadge } from '@/components/display/StatusBadge';
+import { useLoad } from '@/components/hooks/useLoad';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
 
 export default function StackMembers(): ReactElement {

@@ -4,11 +4,11 @@ import { space } from '@/constants/theme';
 import { ruleFor, type AccessEntry, type AccessGroup } from '@/domain/accessList';
 import { reviewChange } from '@/store/changeFlow';
 import type { RuleDraft } from '@/types/client';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { StatusBadge } from '../StatusBadge';
-import { Tappable } from '../Tappable';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { StatusBadge } from '@/components/display/StatusBadge';
+import { Tappable } from '@/components/controls/Tappable';
 
 interface Props {
   entry: AccessEntry;

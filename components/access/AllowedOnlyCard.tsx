@@ -3,11 +3,11 @@ import { ruleFor, withoutRule, type AccessEntry, type AccessGroup } from '@/doma
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { countOf, listInWords } from '@/utils/text';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
-import { ToggleRow } from '../ToggleRow';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { Sheet } from '@/components/overlays/Sheet';
+import { ToggleRow } from '@/components/controls/ToggleRow';
 
 const namesOf = (entries: AccessEntry[]): string =>
   listInWords(entries.map(({ name, mac, client }) => (client?.isThisPhone ? 'This phone' : name || mac)));

@@ -7,12 +7,12 @@ import { isOnAir, lacksPassphrase } from '@/domain/networks';
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { quoted } from '@/utils/text';
-import { Button } from '../Button';
-import { Card } from '../Card';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
 import { guestState } from '../network/networkWords';
 import { ShareNetwork } from '../network/ShareNetwork';
-import { ToggleRow } from '../ToggleRow';
-import { useNow } from '../useNow';
+import { ToggleRow } from '@/components/controls/ToggleRow';
+import { useNow } from '@/components/hooks/useNow';
 import { GuestSheet } from './GuestSheet';
 
 export function GuestCard(): ReactElement {

@@ -7,13 +7,13 @@ import { suggestPassphrase } from '@/domain/suggestPassphrase';
 import { ports } from '@/platform/ports';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { networkDraftSchema, type WirelessNetwork } from '@/types/network';
-import { Button } from '../Button';
+import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
-import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
+import { FormField } from '@/components/fields/FormField';
+import { FormSheet } from '@/components/overlays/FormSheet';
 import { WifiPasswordField } from '../network/WifiPasswordField';
-import { Notice } from '../Notice';
-import { ToggleRow } from '../ToggleRow';
+import { Notice } from '@/components/states/Notice';
+import { ToggleRow } from '@/components/controls/ToggleRow';
 import { TimeLimitField, type TimeLimit } from './TimeLimitField';
 
 interface Props {

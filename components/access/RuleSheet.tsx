@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useEditsDisabled } from '@/store/openSite';
 import { ruleDraftSchema, type RuleDraft } from '@/types/client';
-import { Button } from '../Button';
+import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
-import { ChoiceChips } from '../ChoiceChips';
-import { Fact } from '../Fact';
-import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
-import { Notice } from '../Notice';
+import { ChoiceChips } from '@/components/controls/ChoiceChips';
+import { Fact } from '@/components/display/Fact';
+import { FormField } from '@/components/fields/FormField';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { Notice } from '@/components/states/Notice';
 
 const ACTIONS = [
   { value: 'block', label: 'Block' },

@@ -4,10 +4,10 @@ import { HOUR } from '@/constants/timing';
 import { endOfLimit, type QuickLimit } from '@/domain/guestAccess';
 import { DateTimePicker } from '@/platform/DateTimePicker';
 import { momentInWords } from '@/utils/format';
-import { ChoiceChips } from '../ChoiceChips';
-import { FieldFrame } from '../FieldFrame';
-import type { Option } from '../option';
-import { useNow } from '../useNow';
+import { ChoiceChips } from '@/components/controls/ChoiceChips';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import type { Option } from '@/components/controls/option';
+import { useNow } from '@/components/hooks/useNow';
 
 export type TimeLimit = QuickLimit | Date;
 

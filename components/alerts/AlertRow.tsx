@@ -4,7 +4,7 @@ import { SEVERITY_NAMES } from '@/domain/alertGroups';
 import { useOpenSite } from '@/store/openSite';
 import type { SiteAlert } from '@/types/alert';
 import { momentInWords } from '@/utils/format';
-import { Row } from '../Row';
+import { Row } from '@/components/layout/Row';
 import { SEVERITY_LOOKS } from './SeverityBadge';
 
 interface Props {

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { SEVERITY_NAMES } from '@/domain/alertGroups';
 import type { Severity } from '@/types/alert';
-import { StatusBadge } from '../StatusBadge';
+import { StatusBadge } from '@/components/display/StatusBadge';
 
 export const SEVERITY_LOOKS = {
   critical: { tone: 'danger', icon: CircleAlert },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { AppText } from '../AppText';
+import { AppText } from '@/components/display/AppText';
 
 export function ChangeList({ changes, quiet }: { changes: string[]; quiet?: boolean }): ReactElement {
   return (

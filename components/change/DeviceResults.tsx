@@ -6,11 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
 import type { DevicePush } from '@/types/push';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import type { Glyph } from '../IconSquare';
-import { Row } from '../Row';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import type { Glyph } from '@/components/display/IconSquare';
+import { Row } from '@/components/layout/Row';
 
 const PAGE = 8;
 

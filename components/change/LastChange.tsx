@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { describeOutcome, outcomeOf } from '@/domain/pushOutcome';
 import { showReport, undoLastChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
-import { StatusBadge } from '../StatusBadge';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Notice } from '@/components/states/Notice';
+import { StatusBadge } from '@/components/display/StatusBadge';
 import { ChangeList } from './ChangeList';
 import { OUTCOME_TONES } from './reportPanel';
 

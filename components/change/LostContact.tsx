@@ -3,7 +3,7 @@ import { wasKept } from '@/domain/pushOutcome';
 import { useSiteIfOpen } from '@/store/openSite';
 import type { PushReport } from '@/types/push';
 import { JoinDetails } from '../network/JoinDetails';
-import { Notice } from '../Notice';
+import { Notice } from '@/components/states/Notice';
 
 /** How to get back to a site that went silent during a change. */
 export function LostContact({ report }: { report: PushReport }): ReactElement | null {

@@ -4,11 +4,11 @@ import { space } from '@/constants/theme';
 import { REJOIN_ROLLBACK_MS, SECOND } from '@/constants/timing';
 import type { PushReport } from '@/types/push';
 import { quoted } from '@/utils/text';
-import { AppText } from '../AppText';
+import { AppText } from '@/components/display/AppText';
 import { JoinDetails } from '../network/JoinDetails';
-import { Notice } from '../Notice';
-import { ProgressBar } from '../ProgressBar';
-import { useNow } from '../useNow';
+import { Notice } from '@/components/states/Notice';
+import { ProgressBar } from '@/components/display/ProgressBar';
+import { useNow } from '@/components/hooks/useNow';
 
 export function RejoinGuide({ deadline, network }: NonNullable<PushReport['rejoin']>): ReactElement {
   const leftMs = deadline - useNow(SECOND);

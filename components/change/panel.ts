@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import type { Sheet } from '../Sheet';
+import type { Sheet } from '@/components/overlays/Sheet';
 
 /** What the change sheet shows at one stage. */
 export type Panel = Omit<ComponentProps<typeof Sheet>, 'visible'>;

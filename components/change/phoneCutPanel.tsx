@@ -1,8 +1,8 @@
 import type { PhoneCut } from '@/types/push';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
 import { JoinDetails } from '../network/JoinDetails';
-import { Notice } from '../Notice';
+import { Notice } from '@/components/states/Notice';
 import type { Panel } from './panel';
 
 export const phoneCutPanel = (cut: PhoneCut, apply: () => void, back: () => void): Panel => ({

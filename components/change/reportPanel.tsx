@@ -4,10 +4,10 @@ import { describeOutcome, devicesIn, outcomeOf, type PushOutcome } from '@/domai
 import { closeReport, reviewChange, undoLastChange } from '@/store/changeFlow';
 import type { PushReport } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
-import { Button } from '../Button';
+import { Button } from '@/components/controls/Button';
 import { SettingsButton } from '../devices/SettingsButton';
-import { Notice } from '../Notice';
-import { ProgressBar } from '../ProgressBar';
+import { Notice } from '@/components/states/Notice';
+import { ProgressBar } from '@/components/display/ProgressBar';
 import { ChangeList } from './ChangeList';
 import { DeviceResults } from './DeviceResults';
 import { LostContact } from './LostContact';

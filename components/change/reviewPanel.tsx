@@ -4,11 +4,11 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import type { ChangePlan } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Fact } from '../Fact';
-import { Notice } from '../Notice';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Fact } from '@/components/display/Fact';
+import { Notice } from '@/components/states/Notice';
 import { ChangeList } from './ChangeList';
 import type { Panel } from './panel';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FoundDashboard } from '@/api/dashboard';
-import { AppText } from '../AppText';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { AppText } from '@/components/display/AppText';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 
 interface Props {
   dashboard: FoundDashboard;

@@ -15,13 +15,13 @@ import {
 } from '@/api/dashboard';
 import { ports } from '@/platform/ports';
 import { isSiteError } from '@/types/errors';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
-import { Header } from '../Header';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
+import { Button } from '@/components/controls/Button';
+import { FormField } from '@/components/fields/FormField';
+import { Header } from '@/components/layout/Header';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
 import { PageIntro } from '../setup/PageIntro';
-import { useTask } from '../useTask';
+import { useTask } from '@/components/hooks/useTask';
 import { CertificateQuestion } from './CertificateQuestion';
 
 const formSchema = dashboardSignInSchema.extend({

@@ -7,17 +7,17 @@ import { openSite } from '@/store/openSite';
 import { listSite, useSiteList } from '@/store/siteList';
 import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 import { countOf } from '@/utils/text';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Header } from '../Header';
-import { goToSite, goToSiteList } from '../navigation';
-import { Notice } from '../Notice';
-import { Row } from '../Row';
-import { Screen } from '../Screen';
-import { ScreenList } from '../ScreenList';
-import { guessSiteDetails, SiteDetailsFields } from '../SiteDetailsFields';
-import { useTask } from '../useTask';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { goToSite, goToSiteList } from '@/components/shell/navigation';
+import { Notice } from '@/components/states/Notice';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { guessSiteDetails, SiteDetailsFields } from '@/components/fields/SiteDetailsFields';
+import { useTask } from '@/components/hooks/useTask';
 
 interface Props {
   session: DashboardSession;

@@ -7,9 +7,9 @@ import { useEditsDisabled, useSiteApi } from '@/store/openSite';
 import { showToast } from '@/store/toast';
 import type { Device } from '@/types/device';
 import { quoted } from '@/utils/text';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { useTask } from '../useTask';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/states/Notice';
+import { useTask } from '@/components/hooks/useTask';
 import { LinkCutDialog } from './LinkCutDialog';
 
 export function DeviceButtons({ device }: { device: Device }): ReactElement {

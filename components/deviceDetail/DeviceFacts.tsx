@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { useOpenSite } from '@/store/openSite';
 import type { Device } from '@/types/device';
 import { momentInWords } from '@/utils/format';
-import { Card } from '../Card';
-import { Fact } from '../Fact';
-import { useNow } from '../useNow';
+import { Card } from '@/components/layout/Card';
+import { Fact } from '@/components/display/Fact';
+import { useNow } from '@/components/hooks/useNow';
 
 export function DeviceFacts({ device }: { device: Device }): ReactElement {
   const timeZone = useOpenSite((open) => open.site.timeZone);

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useSiteApi } from '@/store/openSite';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 
 interface Props extends Omit<ComponentProps<typeof ConfirmDialog>, 'visible'> {
   deviceId: string;

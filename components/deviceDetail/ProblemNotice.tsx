@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled } from '@/store/openSite';
 import type { Device, DeviceProblem } from '@/types/device';
-import type { Action } from '../Button';
-import { Notice } from '../Notice';
+import type { Action } from '@/components/controls/Button';
+import { Notice } from '@/components/states/Notice';
 
 function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action {
   if (device.family === 'stack')

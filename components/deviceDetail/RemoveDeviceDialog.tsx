@@ -5,11 +5,11 @@ import type { Device } from '@/types/device';
 import { isSiteError } from '@/types/errors';
 import { adminPasswordSchema } from '@/types/site';
 import { quoted } from '@/utils/text';
-import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Field } from '../Field';
-import { goBack } from '../navigation';
-import { useTask } from '../useTask';
+import { Button } from '@/components/controls/Button';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Field } from '@/components/fields/Field';
+import { goBack } from '@/components/shell/navigation';
+import { useTask } from '@/components/hooks/useTask';
 import { LinkCutDialog } from './LinkCutDialog';
 
 const WHAT_REMOVING_DOES: Record<Device['family'], string> = {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { deviceNameSchema, type Device } from '@/types/device';
-import { Button } from '../Button';
+import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
-import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
+import { FormField } from '@/components/fields/FormField';
+import { FormSheet } from '@/components/overlays/FormSheet';
 
 const formSchema = z.object({ name: deviceNameSchema });
 

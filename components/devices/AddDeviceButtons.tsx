@@ -3,7 +3,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/controls/Button';
 import { space } from '@/constants/theme';
 import { useEditsDisabled, useSiteApi } from '@/store/openSite';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Sheet } from '@/components/Sheet';
-import { useTask } from '@/components/useTask';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/fields/Field';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useTask } from '@/components/hooks/useTask';
 
 interface Props {
   offerStack?: boolean;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { canAdopt } from '@/domain/setupChoices';
 import type { DeviceSearchState } from '@/store/deviceSearch';
 import type { FoundDevice } from '@/types/discovery';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
-import { DeviceBadge } from '@/components/DeviceBadge';
-import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/DeviceIcon';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { DeviceBadge } from '@/components/display/DeviceBadge';
+import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/display/DeviceIcon';
 import { space } from '@/constants/theme';
 import type { Device } from '@/types/device';
 

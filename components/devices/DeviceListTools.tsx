@@ -2,9 +2,9 @@ import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narro
 import Funnel from 'lucide-react-native/icons/funnel';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DropMenu } from '@/components/DropMenu';
-import type { Option } from '@/components/option';
-import { SearchBox } from '@/components/SearchBox';
+import { DropMenu } from '@/components/controls/DropMenu';
+import type { Option } from '@/components/controls/option';
+import { SearchBox } from '@/components/controls/SearchBox';
 import { space } from '@/constants/theme';
 import type { DeviceView } from '@/domain/deviceList';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/controls/Button';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
 import { space } from '@/constants/theme';
 import { canAdopt } from '@/domain/setupChoices';
 import { beginAdoption } from '@/store/adoptionRun';

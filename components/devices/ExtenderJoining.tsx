@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Header } from '@/components/Header';
-import { goBack } from '@/components/navigation';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Header } from '@/components/layout/Header';
+import { goBack } from '@/components/shell/navigation';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
 import type { AdoptionProgress } from '@/types/discovery';
 import { AdoptionCard } from './AdoptionCard';
 

@@ -1,11 +1,11 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { BlankState } from '@/components/BlankState';
-import { Button } from '@/components/Button';
-import { Loading } from '@/components/Loading';
-import { Notice } from '@/components/Notice';
+import { AppText } from '@/components/display/AppText';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Loading } from '@/components/states/Loading';
+import { Notice } from '@/components/states/Notice';
 import { radius, tones } from '@/constants/theme';
 import { readExtenderCode } from '@/domain/extenderCode';
 import { QrScanner } from '@/platform/QrScanner';

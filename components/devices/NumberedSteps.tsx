@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/display/AppText';
 import { radius, space, tones } from '@/constants/theme';
 
 export function NumberedSteps({ steps }: { steps: string[] }): ReactElement {

@@ -1,9 +1,9 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { ScreenList } from '@/components/ScreenList';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { colors, space } from '@/constants/theme';
 import type { DeviceSearchState } from '@/store/deviceSearch';
 import type { FoundDevice } from '@/types/discovery';

@@ -4,9 +4,9 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { LinkState } from '@/api/ports';
-import { BlankState } from '@/components/BlankState';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/states/Notice';
 import type { SearchObstacle } from '@/store/deviceSearch';
 import { SettingsButton } from './SettingsButton';
 

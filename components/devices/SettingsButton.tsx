@@ -1,9 +1,9 @@
 import Settings from 'lucide-react-native/icons/settings';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { useTask } from '@/components/useTask';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/states/Notice';
+import { useTask } from '@/components/hooks/useTask';
 import { openAppSettings, openWifiSettings } from '@/platform/systemSettings';
 
 const PAGES = {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Sheet } from '@/components/Sheet';
-import { useTask } from '@/components/useTask';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Field } from '@/components/fields/Field';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useTask } from '@/components/hooks/useTask';
 
 interface Props {
   title: string;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { copyText } from '@/platform/clipboard';
 import type { WifiJoin } from '@/types/push';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Fact } from '../Fact';
-import { Notice } from '../Notice';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Fact } from '@/components/display/Fact';
+import { Notice } from '@/components/states/Notice';
 
 /** A network's name and password, each with a Copy button. */
 export function JoinDetails({ network }: { network: WifiJoin }): ReactElement {

@@ -3,10 +3,10 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { MAIN_VLAN, VLAN_MAX } from '@/constants/limits';
 import { SECURITY_NAMES } from '@/domain/networks';
 import { BANDS, type Band, type NetworkDraft, type Security } from '@/types/network';
-import { Card } from '../Card';
-import { ChoiceChips } from '../ChoiceChips';
-import { FormField } from '../FormField';
-import { ToggleRow } from '../ToggleRow';
+import { Card } from '@/components/layout/Card';
+import { ChoiceChips } from '@/components/controls/ChoiceChips';
+import { FormField } from '@/components/fields/FormField';
+import { ToggleRow } from '@/components/controls/ToggleRow';
 import type { NetworkFormValues } from './networkFormValues';
 
 const SECURITY_HINTS: Record<Security, string> = {

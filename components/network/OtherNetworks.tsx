@@ -7,11 +7,11 @@ import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import type { OtherNetwork } from '@/types/network';
 import { listInWords } from '@/utils/text';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Row } from '../Row';
-import { Section } from '../Section';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 
 export function OtherNetworks(): ReactElement | null {
   const networks = useOpenSite((open) => open.otherNetworks);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { listInWords } from '@/utils/text';
-import { Notice } from '../Notice';
+import { Notice } from '@/components/states/Notice';
 
 const REPAIRS = [
   { kind: 'behind', many: 'They missed a change and still have older settings.', label: 'Send the change' },

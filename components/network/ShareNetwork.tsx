@@ -7,11 +7,11 @@ import { isOnAir } from '@/domain/networks';
 import { wifiQrPayload } from '@/domain/wifiQr';
 import type { WirelessNetwork } from '@/types/network';
 import { qrDrawing } from '@/utils/qrDrawing';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
-import { Sheet } from '../Sheet';
-import { useNow } from '../useNow';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/states/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useNow } from '@/components/hooks/useNow';
 import { JoinDetails } from './JoinDetails';
 
 const CODE_SIZE = 248;

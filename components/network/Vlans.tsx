@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { MAIN_VLAN, NETWORKS_MAX } from '@/constants/limits';
 import { useOpenSite } from '@/store/openSite';
 import { listInWords } from '@/utils/text';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Row } from '../Row';
-import { Section } from '../Section';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { Section } from '@/components/layout/Section';
 
 export function Vlans(): ReactElement {
   const networks = useOpenSite((open) => open.networks).filter((network) => !network.isGuest);

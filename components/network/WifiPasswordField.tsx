@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { PASSPHRASE_MAX, PASSPHRASE_MIN } from '@/constants/limits';
 import { suggestPassphrase } from '@/domain/suggestPassphrase';
 import { ports } from '@/platform/ports';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
+import { Button } from '@/components/controls/Button';
+import { FormField } from '@/components/fields/FormField';
 
 type Props<Values extends FieldValues, Output> = Omit<ComponentProps<typeof FormField<Values, Output>>, 'label'>;
 

@@ -3,7 +3,7 @@ import { carriedVlan, isOnAir, lacksPassphrase, SECURITY_NAMES, usableBands } fr
 import type { WirelessNetwork } from '@/types/network';
 import { momentInWords } from '@/utils/format';
 import { listInWords } from '@/utils/text';
-import type { BadgeLook } from '../StatusBadge';
+import type { BadgeLook } from '@/components/display/StatusBadge';
 
 export function networkBadge(network: WirelessNetwork, now: number): BadgeLook {
   if (lacksPassphrase(network)) return { label: 'Needs its password', tone: 'warning' };

@@ -3,9 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useOpenSite } from '@/store/openSite';
 import { AlertRow } from '../alerts/AlertRow';
-import { Card } from '../Card';
-import { Row } from '../Row';
-import { useNow } from '../useNow';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { useNow } from '@/components/hooks/useNow';
 
 const SHOWN = 3;
 

@@ -6,8 +6,8 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { useOpenSite } from '@/store/openSite';
 import type { Device } from '@/types/device';
-import { FigureTile } from '../FigureTile';
-import { TileGrid } from '../TileGrid';
+import { FigureTile } from '@/components/display/FigureTile';
+import { TileGrid } from '@/components/layout/TileGrid';
 
 const useDeviceCount = (status: Device['status']): number =>
   useOpenSite((open) => open.devices.filter((device) => device.status === status).length);

@@ -4,7 +4,7 @@ import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
 import { listInWords } from '@/utils/text';
 import { UnsettledChange } from '../change/LastChange';
 import { ProblemNotice } from '../deviceDetail/ProblemNotice';
-import { Notice } from '../Notice';
+import { Notice } from '@/components/states/Notice';
 
 /** What the owner must still do for this site. */
 export function SiteNotices(): ReactElement {

@@ -4,10 +4,10 @@ import { MINUTE } from '@/constants/timing';
 import { throughputRuns } from '@/domain/throughput';
 import { useOpenSite } from '@/store/openSite';
 import { momentInWords, rateInWords } from '@/utils/format';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { FigureStrip } from '../FigureStrip';
-import { useNow } from '../useNow';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { FigureStrip } from '@/components/display/FigureStrip';
+import { useNow } from '@/components/hooks/useNow';
 import { Sparkline } from './Sparkline';
 
 export function ThroughputCard(): ReactElement {

@@ -3,10 +3,10 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { MINUTE } from '@/constants/timing';
 import { useForeground } from '@/platform/useForeground';
 import { useOpenSite, useSiteApi } from '@/store/openSite';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Loading } from '../Loading';
-import { useLoad } from '../useLoad';
+import { AppText } from '@/components/display/AppText';
+import { Card } from '@/components/layout/Card';
+import { Loading } from '@/components/states/Loading';
+import { useLoad } from '@/components/hooks/useLoad';
 import { AppRanking } from '../usage/AppRanking';
 
 const SHOWN = 5;

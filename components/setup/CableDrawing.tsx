@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { AppText } from '@/components/AppText';
+import { AppText } from '@/components/display/AppText';
 import { colors, radius, space, tones } from '@/constants/theme';
 
 const DESCRIPTION = 'A cable runs from your internet router to the access point. This phone joins it over Wi-Fi.';

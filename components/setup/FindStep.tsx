@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
 import { AdoptableList } from '@/components/devices/AdoptableList';
-import { Screen } from '@/components/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { isUnused, selectionFault } from '@/domain/setupChoices';
 import { countOf } from '@/utils/text';
 import { PageIntro } from './PageIntro';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
 import { NumberedSteps } from '@/components/devices/NumberedSteps';
-import { Sheet } from '@/components/Sheet';
+import { Sheet } from '@/components/overlays/Sheet';
 import { space } from '@/constants/theme';
 
 const START_AGAIN = [

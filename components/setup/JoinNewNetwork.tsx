@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { AppText } from '@/components/display/AppText';
+import { Button } from '@/components/controls/Button';
 import { SettingsButton } from '@/components/devices/SettingsButton';
 import { JoinDetails } from '@/components/network/JoinDetails';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/components/Screen';
-import { useTask } from '@/components/useTask';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { useTask } from '@/components/hooks/useTask';
 import { useSiteApi } from '@/store/openSite';
 import type { WifiJoin } from '@/types/push';
 import { quoted } from '@/utils/text';

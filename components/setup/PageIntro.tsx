@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/AppText';
-import { IconSquare, type Glyph } from '@/components/IconSquare';
+import { AppText } from '@/components/display/AppText';
+import { IconSquare, type Glyph } from '@/components/display/IconSquare';
 import { space } from '@/constants/theme';
 
 interface Props {

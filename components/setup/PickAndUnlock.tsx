@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { DeviceFinder } from '@/api/SiteApi';
-import { Card } from '@/components/Card';
-import { DeviceIcon } from '@/components/DeviceIcon';
+import { Card } from '@/components/layout/Card';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { foundCaption } from '@/components/devices/FoundCard';
 import { SearchResults } from '@/components/devices/SearchResults';
 import { UnlockSheet } from '@/components/devices/UnlockSheet';
 import { useDeviceSearch } from '@/components/devices/useDeviceSearch';
-import { Row } from '@/components/Row';
+import { Row } from '@/components/layout/Row';
 import { canAdopt } from '@/domain/setupChoices';
 import { findListed } from '@/store/siteList';
 import { showToast } from '@/store/toast';

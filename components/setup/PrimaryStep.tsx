@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DeviceIcon } from '@/components/DeviceIcon';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { foundCaption } from '@/components/devices/FoundCard';
-import { Row } from '@/components/Row';
-import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
 import { primaryChoices } from '@/domain/setupChoices';
 import { pickedDevices } from '@/store/deviceSearch';
 import { PageIntro } from './PageIntro';

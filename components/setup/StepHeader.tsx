@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Header } from '@/components/Header';
+import { Header } from '@/components/layout/Header';
 import { colors, space } from '@/constants/theme';
 import { WIZARD_STEPS, type WizardStep } from './useWizard';
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDeviceSearch } from '@/components/devices/useDeviceSearch';
-import { guessSiteDetails } from '@/components/SiteDetailsFields';
+import { guessSiteDetails } from '@/components/fields/SiteDetailsFields';
 import { NEW_NETWORK } from '@/domain/networks';
 import { adoptionOrder } from '@/domain/setupChoices';
 import { pickedDevices, type DeviceSearchState } from '@/store/deviceSearch';

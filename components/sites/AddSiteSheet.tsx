@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Card } from '../Card';
-import { Row } from '../Row';
-import { Sheet } from '../Sheet';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { Sheet } from '@/components/overlays/Sheet';
 import { WAYS_TO_ADD } from './waysToAdd';
 
 export function AddSiteSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {

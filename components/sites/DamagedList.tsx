@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { loadSiteList, startNewList } from '@/store/siteList';
-import { BlankState } from '../BlankState';
-import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { useTask } from '../useTask';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { useTask } from '@/components/hooks/useTask';
 
 export function DamagedList({ fault }: { fault: string }): ReactElement {
   const [asking, setAsking] = useState(false);

@@ -3,8 +3,8 @@ import { removeSite } from '@/store/openSite';
 import { showToast } from '@/store/toast';
 import type { Site } from '@/types/site';
 import { quoted } from '@/utils/text';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { useTask } from '../useTask';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { useTask } from '@/components/hooks/useTask';
 
 const WAY_BACK = {
   local: 'To manage it again, you will need its admin password: choose “Open an existing site” while on its Wi-Fi.',

@@ -6,12 +6,12 @@ import { openSite } from '@/store/openSite';
 import type { SiteEntry } from '@/store/siteList';
 import { countOf } from '@/utils/text';
 import { SeverityBadge } from '../alerts/SeverityBadge';
-import { Card } from '../Card';
-import { goToSite } from '../navigation';
-import { Notice } from '../Notice';
-import { RoundButton } from '../RoundButton';
-import { Row } from '../Row';
-import { useTask } from '../useTask';
+import { Card } from '@/components/layout/Card';
+import { goToSite } from '@/components/shell/navigation';
+import { Notice } from '@/components/states/Notice';
+import { RoundButton } from '@/components/controls/RoundButton';
+import { Row } from '@/components/layout/Row';
+import { useTask } from '@/components/hooks/useTask';
 import { MODE_LOOKS } from './modeLooks';
 import { RemoveSiteDialog } from './RemoveSiteDialog';
 

@@ -3,10 +3,10 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BlankState } from '../BlankState';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Row } from '../Row';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
 import { WAYS_TO_ADD } from './waysToAdd';
 
 const { setUp, dashboard, existing } = WAYS_TO_ADD;

@@ -6,10 +6,10 @@ import { STACK_PRIORITY_MAX, STACK_UNITS_MAX } from '@/constants/limits';
 import { useSiteApi } from '@/store/openSite';
 import { isSiteError, ownerMessage } from '@/types/errors';
 import { stackEditSchema } from '@/types/stack';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
-import { FormSheet } from '../FormSheet';
-import { Notice } from '../Notice';
+import { Button } from '@/components/controls/Button';
+import { FormField } from '@/components/fields/FormField';
+import { FormSheet } from '@/components/overlays/FormSheet';
+import { Notice } from '@/components/states/Notice';
 import type { DrawnMember } from './memberWords';
 
 const typedNumber = z.string().transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));

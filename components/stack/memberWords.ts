@@ -1,5 +1,5 @@
 import type { StackMember, SwitchStack } from '@/types/stack';
-import type { BadgeLook } from '../StatusBadge';
+import type { BadgeLook } from '@/components/display/StatusBadge';
 
 export type DrawnMember = SwitchStack['members'][number];
 

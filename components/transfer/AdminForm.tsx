@@ -8,13 +8,13 @@ import type { SiteApi } from '@/api/SiteApi';
 import { ADMIN_PASSWORD_MIN } from '@/constants/limits';
 import { adminSchema, type SignIn } from '@/types/site';
 import { quoted } from '@/utils/text';
-import { Button } from '../Button';
-import { FormField } from '../FormField';
-import { Header } from '../Header';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
+import { Button } from '@/components/controls/Button';
+import { FormField } from '@/components/fields/FormField';
+import { Header } from '@/components/layout/Header';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
 import { PageIntro } from '../setup/PageIntro';
-import { useTask } from '../useTask';
+import { useTask } from '@/components/hooks/useTask';
 
 const existingSchema = z.object({
   username: z.string().trim(),

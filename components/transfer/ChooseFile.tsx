@@ -4,12 +4,12 @@ import { checkSiteFileSize, readSiteFile } from '@/domain/siteFile';
 import { pickTextFile } from '@/platform/pickTextFile';
 import { SiteError } from '@/types/errors';
 import type { SiteFile } from '@/types/siteFile';
-import { BlankState } from '../BlankState';
-import { Button } from '../Button';
-import { Header } from '../Header';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
-import { useTask } from '../useTask';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Header } from '@/components/layout/Header';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { useTask } from '@/components/hooks/useTask';
 
 export function ChooseFile({ onRead }: { onRead: (file: SiteFile) => void }): ReactElement {
   const choosing = useTask(async () => {

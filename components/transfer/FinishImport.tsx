@@ -10,17 +10,17 @@ import { applyImport, type SiteImport } from '@/store/siteImport';
 import { showToast } from '@/store/toast';
 import { networkDraftSchema, type NetworkDraft } from '@/types/network';
 import { quoted } from '@/utils/text';
-import { AppText } from '../AppText';
-import { BlankState } from '../BlankState';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { Header } from '../Header';
-import { goToSite } from '../navigation';
+import { AppText } from '@/components/display/AppText';
+import { BlankState } from '@/components/states/BlankState';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { Header } from '@/components/layout/Header';
+import { goToSite } from '@/components/shell/navigation';
 import { WifiPasswordField } from '../network/WifiPasswordField';
-import { Notice } from '../Notice';
-import { Screen } from '../Screen';
-import { useDiscardGuard } from '../useDiscardGuard';
-import { useTask } from '../useTask';
+import { Notice } from '@/components/states/Notice';
+import { Screen } from '@/components/layout/Screen';
+import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
+import { useTask } from '@/components/hooks/useTask';
 
 const formSchema = z.object({ networks: z.array(networkDraftSchema) });
 

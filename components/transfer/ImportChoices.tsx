@@ -6,14 +6,14 @@ import { currentSite, useSiteIfOpen } from '@/store/openSite';
 import { attachesDashboard, createImportedSite, type SiteImport } from '@/store/siteImport';
 import type { SiteFile } from '@/types/siteFile';
 import { countOf, listInWords, quoted } from '@/utils/text';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { Fact } from '../Fact';
-import { Header } from '../Header';
-import { Row } from '../Row';
-import { Screen } from '../Screen';
-import { useTask } from '../useTask';
+import { Button } from '@/components/controls/Button';
+import { Card } from '@/components/layout/Card';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Fact } from '@/components/display/Fact';
+import { Header } from '@/components/layout/Header';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { useTask } from '@/components/hooks/useTask';
 
 interface Props {
   file: SiteFile;

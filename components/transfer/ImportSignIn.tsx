@@ -6,13 +6,13 @@ import { useSiteIfOpen } from '@/store/openSite';
 import { attachesDashboard, importIntoListed, undoImportedSite, type SiteImport } from '@/store/siteImport';
 import { DashboardSignIn } from '../dashboard/DashboardSignIn';
 import { SitePicker } from '../dashboard/SitePicker';
-import { Header } from '../Header';
-import { goBack, goToSiteList } from '../navigation';
-import { Screen } from '../Screen';
+import { Header } from '@/components/layout/Header';
+import { goBack, goToSiteList } from '@/components/shell/navigation';
+import { Screen } from '@/components/layout/Screen';
 import { PageIntro } from '../setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '../setup/PickAndUnlock';
 import { RecoveredSite } from '../setup/RecoveredSite';
-import { useDiscardGuard } from '../useDiscardGuard';
+import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { AdminForm } from './AdminForm';
 
 interface Props {

@@ -4,8 +4,8 @@ import { space } from '@/constants/theme';
 import type { AppUsage } from '@/types/usage';
 import { bytesInWords } from '@/utils/format';
 import { sumOf } from '@/utils/sumOf';
-import { AppText } from '../AppText';
-import { ProgressBar } from '../ProgressBar';
+import { AppText } from '@/components/display/AppText';
+import { ProgressBar } from '@/components/display/ProgressBar';
 
 interface Props {
   /** Most bytes first. Shares are of all of these, however few are shown. */

@@ -1,4 +1,4 @@
-import { CRONTAB_PATH, EXPIRY_CRON_LINE } from '@/api/openwrt/expiryJob';
+import { CRONTAB_PATH, EXPIRY_CRON_LINE } from '@/api/openwrt/plan/expiryJob';
 import { labWith } from '../lab/support';
 import { describeJobs } from './jobCases';
 

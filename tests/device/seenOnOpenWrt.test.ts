@@ -1,8 +1,8 @@
 // Behaviour of OpenWrt's own software on virtual radios that the app once got wrong.
-import { Connection } from '@/api/openwrt/Connection';
-import { judgeAir } from '@/api/openwrt/onAir';
+import { Connection } from '@/api/openwrt/rpc/Connection';
+import { judgeAir } from '@/api/openwrt/read/onAir';
 import { providerShop } from '@/lab';
-import { extenderCodeOf, onAir, openShop, SHOP_ADMIN, SHOP_WIFI } from '../local/shop';
+import { extenderCodeOf, onAir, openShop, SHOP_ADMIN, SHOP_WIFI } from '../api/local/shop';
 
 test('an extender takes changes although its link stops telling its encryption after a reload', async () => {
   const owner = await openShop();

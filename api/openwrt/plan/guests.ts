@@ -1,7 +1,7 @@
 import { inSameSubnet } from '@/domain/address';
-import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../guestSections';
-import type { LiveInterfaces } from '../replies';
-import type { Snapshot } from '../snapshot';
+import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from './guestSections';
+import type { LiveInterfaces } from '../rpc/replies';
+import type { Snapshot } from '../read/snapshot';
 import { isOwned, named, ofType, text, words, type UciSection } from '../uci';
 
 const zoneOf = (held: UciSection[], network: string): string =>

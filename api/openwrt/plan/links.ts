@@ -1,10 +1,10 @@
 // Extenders reach the wired access points over one WDS hop. A short-lived pairing network brings a new one in.
 import type { Member } from '@/types/localSite';
 import type { Band } from '@/types/network';
-import { DEADLINE_OPTION } from '../expiryJob';
-import type { Snapshot } from '../snapshot';
+import { DEADLINE_OPTION } from './expiryJob';
+import type { Snapshot } from '../read/snapshot';
 import { named, text, type UciOptions, type UciSection } from '../uci';
-import { bandOf, UPLINK_SECTION, wifiOf } from '../wifi';
+import { bandOf, UPLINK_SECTION, wifiOf } from '../read/wifi';
 import { toEpochSeconds, usableRadios } from './networks';
 import type { Borrowed } from './operations';
 

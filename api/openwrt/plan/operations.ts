@@ -1,6 +1,6 @@
 // The smallest edits that turn what a device holds into what is wanted.
 import { isSame } from '@/utils/isSame';
-import type { UbusCall } from '../ubus';
+import type { UbusCall } from '../rpc/ubus';
 import { isOwned, text, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
 
 /** What an operation is for. A write names the parts that it may touch. */

@@ -1,9 +1,9 @@
 // A pure function of the wanted site and what one device holds. No difference, no operations.
 import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
-import { DEADLINE_OPTION, EXPIRY_MARK } from '../expiryJob';
-import { isRosterSection, rosterSections, settingsSections } from '../siteRecord';
-import type { Snapshot } from '../snapshot';
+import { DEADLINE_OPTION, EXPIRY_MARK } from './expiryJob';
+import { isRosterSection, rosterSections, settingsSections } from '../read/siteRecord';
+import type { Snapshot } from '../read/snapshot';
 import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
 import {
   DORMANT_OPTION,
@@ -15,7 +15,7 @@ import {
   servesClients,
   UPLINK_SECTION,
   wifiOf,
-} from '../wifi';
+} from '../read/wifi';
 import {
   LINK_PREFIX,
   linkSsid,

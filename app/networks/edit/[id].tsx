@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { MissingPage } from '@/components/MissingPage';
+import { MissingPage } from '@/components/states/MissingPage';
 import { NetworkForm } from '@/components/network/NetworkForm';
 import { useSiteApi } from '@/store/openSite';
 

@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { EXPIRY_CRON_LINE } from '@/api/openwrt/expiryJob';
+import { EXPIRY_CRON_LINE } from '@/api/openwrt/plan/expiryJob';
 import { describeJobs } from '../jobCases';
 import { twins } from './twins';
 

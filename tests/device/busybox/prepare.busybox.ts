@@ -1,4 +1,4 @@
-import { pairingSecrets } from '@/api/local/findExtender';
+import { pairingSecrets } from '@/api/local/adoption/findExtender';
 import { readExtenderCode } from '@/domain/extenderCode';
 import { nodeCrypto } from '@/mocks/nodePorts';
 import { settingsOf } from '../jobCases';

@@ -2,7 +2,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import cases from '../../extras/usageCases.json';
+import cases from '@/tests/api/openwrt/usageCases.json';
 
 const HEADER = 'proto\tport\tconns\trx_bytes\trx_pkts\ttx_bytes\ttx_pkts\tlayer7';
 const busybox = execFileSync('sh', ['-c', 'command -v busybox'], { encoding: 'utf8' }).trim();

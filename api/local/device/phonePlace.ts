@@ -1,0 +1,36 @@
+// Which network the phone is on. No system tells an app that without its location, so its address is matched to clients.
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
+import type { UciSection } from '@/api/openwrt/uci';
+import { isForSetup, joinedClients } from '@/api/openwrt/read/wifi';
+import type { LocalSite } from '../LocalSite';
+
+export interface PhonePlace {
+  /** Empty when no device knows the phone, so that nothing can be said of where it is. */
+  macs: string[];
+  /** A device can go on listing a phone that has roamed, so there may be several. */
+  on: { deviceId: string; wifi: UciSection }[];
+}
+
+export function placePhone(site: LocalSite, snapshots: Map<string, Snapshot> = site.seen): PhonePlace {
+  const hosts = [...snapshots.values()].flatMap((snapshot) => [...snapshot.hosts]);
+  const macs = [
+    ...new Set(hosts.filter(([, host]) => host.ipaddrs.some((ip) => ip === site.phoneAddress)).map(([mac]) => mac)),
+  ];
+  const on = [...snapshots].flatMap(([deviceId, snapshot]) =>
+    joinedClients(snapshot)
+      .filter(({ mac }) => macs.includes(mac))
+      .map(({ wifi }) => ({ deviceId, wifi })),
+  );
+  return { macs, on };
+}
+
+/** By one device's own fresh reading. */
+export const placePhoneOn = (site: LocalSite, deviceId: string, snapshot: Snapshot): PhonePlace =>
+  placePhone(site, new Map([[deviceId, snapshot]]));
+
+export const isOnSetup = (place: PhonePlace): boolean => place.on.some(({ wifi }) => isForSetup(wifi));
+
+export const isClearOfSetup = (place: PhonePlace): boolean => place.macs.length > 0 && !isOnSetup(place);
+
+export const isOn = (place: PhonePlace, deviceId: string): boolean =>
+  place.on.some((link) => link.deviceId === deviceId);

@@ -1,0 +1,142 @@
+// Who a planned change disconnects, and whether this phone is among them.
+import { DEADLINE_OPTION } from './expiryJob';
+import { isSectionOf } from './networks';
+import { afterOperations, changedOptions } from './operations';
+import type { DevicePlan } from './planDevice';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
+import { text, words, type UciSection } from '@/api/openwrt/uci';
+import { clientNetworks, isSwitchedOn, joinedClients, securityOf, wifiOf } from '@/api/openwrt/read/wifi';
+import { MAIN_VLAN } from '@/constants/limits';
+import { admits, isOnAir, lacksPassphrase } from '@/domain/networks';
+import type { SiteConfig } from '@/types/config';
+import type { Journal } from '@/types/localSite';
+import type { WirelessNetwork } from '@/types/network';
+import type { PhoneCut, WifiJoin } from '@/types/push';
+import { quoted } from '@/utils/text';
+import type { PhonePlace } from '@/api/local/device/phonePlace';
+
+export interface Planned {
+  deviceId: string;
+  snapshot: Snapshot;
+  plan: DevicePlan;
+}
+
+const UNSEEN_BY_CLIENTS = [DEADLINE_OPTION, 'network_vlan'];
+
+function restarts({ operations, restartsNetwork }: DevicePlan, wifi: UciSection): boolean {
+  return (
+    restartsNetwork ||
+    operations.some(
+      (operation) =>
+        operation.config === 'wireless' &&
+        [wifi.name, wifi.options.device].includes(operation.name) &&
+        (operation.action !== 'edit' ||
+          changedOptions(operation).some((option) => !UNSEEN_BY_CLIENTS.includes(option))),
+    )
+  );
+}
+
+export const droppedClients = (planned: Planned[]): Set<string> =>
+  new Set(
+    planned.flatMap(({ snapshot, plan }) =>
+      joinedClients(snapshot)
+        .filter(({ wifi }) => restarts(plan, wifi))
+        .map(({ mac }) => mac),
+    ),
+  );
+
+const letsIn = ({ options }: UciSection, mac: string): boolean =>
+  !options.macfilter || words(options.maclist).includes(mac) === (options.macfilter === 'allow');
+
+/** The sections on which a client of `wifi` would find the same name and key afterwards. */
+function successorsOf({ snapshot, plan }: Planned, wifi: UciSection): UciSection[] {
+  const after = afterOperations(
+    snapshot.sections.filter(({ config }) => config === 'wireless'),
+    plan.operations.filter(({ config }) => config === 'wireless'),
+  );
+  const looksLike = (other: UciSection): string =>
+    [securityOf(other), ...['ssid', 'key', 'network'].map((option) => text(other.options[option]))].join('\n');
+  return wifiOf(after).filter((other) => isSwitchedOn(after, other) && looksLike(other) === looksLike(wifi));
+}
+
+/** Clients that will need a new passphrase or kind of security, and so may not come back by themselves. */
+export function clientsToWatch(
+  planned: Planned[],
+  before: SiteConfig,
+  after: SiteConfig,
+  phone: PhonePlace,
+): Journal['watchedClients'] {
+  const rekeyed = before.networks.filter((old) =>
+    after.networks.some(
+      ({ id, enabled, security, passphrase }) =>
+        id === old.id && enabled && (security !== old.security || passphrase !== old.passphrase),
+    ),
+  );
+  const nameOf = (mac: string): string =>
+    after.clientRules.find((rule) => rule.mac === mac)?.note ||
+    planned.map(({ snapshot }) => snapshot.hosts.get(mac)?.name).find(Boolean) ||
+    mac;
+  const clients = planned
+    .flatMap(({ snapshot }) => joinedClients(snapshot))
+    .filter(({ wifi }) => rekeyed.some((network) => isSectionOf(network, wifi)));
+  return [...new Set(clients.map(({ mac }) => mac))]
+    .filter((mac) => !phone.macs.includes(mac))
+    .map((mac) => ({ mac, name: nameOf(mac) }));
+}
+
+/** A network from which the phone can reach the devices, `preferred` if that one will do. */
+export function networkToJoin(
+  config: SiteConfig,
+  phone: PhonePlace,
+  now: number,
+  preferred?: UciSection,
+): WifiJoin | null {
+  const open = config.networks.filter(
+    (network) =>
+      isOnAir(network, now) &&
+      !network.isGuest &&
+      !lacksPassphrase(network) &&
+      (phone.macs.length === 0 || phone.macs.some((mac) => admits(config, network, mac))),
+  );
+  const isMain = (network: WirelessNetwork): boolean => network.vlan === MAIN_VLAN;
+  const isPreferred = (network: WirelessNetwork): boolean => preferred !== undefined && isSectionOf(network, preferred);
+  const chosen = open.filter(isMain).find(isPreferred) ?? open.find(isMain) ?? open.find(isPreferred);
+  return chosen ? { ssid: chosen.ssid, security: chosen.security, passphrase: chosen.passphrase } : null;
+}
+
+export function phoneCutBy(planned: Planned[], phone: PhonePlace, after: SiteConfig, now: number): PhoneCut | null {
+  const certain = phone.macs.length > 0;
+  for (const device of planned) {
+    const suspects = certain
+      ? phone.on.filter(({ deviceId }) => deviceId === device.deviceId).map(({ wifi }) => wifi)
+      : clientNetworks(device.snapshot)
+          .map(({ wifi }) => wifi)
+          .filter(({ options }) => !options.bridge_isolate);
+    for (const wifi of suspects.filter((suspect) => restarts(device.plan, suspect))) {
+      const successors = successorsOf(device, wifi);
+      // With the phone's address unknown, any client that is newly shut out could be the phone.
+      const macs = certain
+        ? phone.macs
+        : joinedClients(device.snapshot)
+            .map(({ mac }) => mac)
+            .filter((mac) => letsIn(wifi, mac));
+      if (successors.some((other) => macs.every((mac) => letsIn(other, mac)))) continue;
+      const rejoin = networkToJoin(after, phone, now, wifi);
+      return {
+        certain,
+        rejoin,
+        message: describeCut(quoted(text(wifi.options.ssid)), certain, successors.length > 0, rejoin),
+      };
+    }
+  }
+  return null;
+}
+
+function describeCut(name: string, certain: boolean, isBlocked: boolean, rejoin: WifiJoin | null): string {
+  const cause = certain
+    ? `This phone is on ${name}, and this change ${isBlocked ? 'blocks' : 'disconnects'} it.`
+    : `This phone may be on ${name}. If it is, this change ${isBlocked ? 'may block' : 'disconnects'} it.`;
+  return rejoin
+    ? `${cause} Join ${quoted(rejoin.ssid)} within 3 minutes, or the access point goes back to its old settings.`
+    : `${cause} No Wi-Fi of this site will be left for it, so the change is kept only if the phone gets back another way within 3 minutes.`;
+}

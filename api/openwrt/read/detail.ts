@@ -1,0 +1,69 @@
+import { redactText } from '@/domain/redact';
+import type { DeviceDetail } from '@/types/device';
+import { toIso } from '@/utils/time';
+import { LOG_CALLS, toLog } from './log';
+import { fileReply, infoReply, portsReply } from '../rpc/replies';
+import type { Snapshot } from './snapshot';
+import { dataOf, type UbusReader } from '../rpc/ubus';
+import { isTrue, text } from '../uci';
+import { bandOf, joinedClients, radiosOf, wifiOf } from './wifi';
+
+const EVENTS_MAX = 30;
+
+export interface CpuTicks {
+  busy: number;
+  all: number;
+}
+
+function toTicks(stat: string | undefined): CpuTicks | undefined {
+  const ticks = stat?.split('\n')[0]?.trim().split(/\s+/).slice(1, 9).map(Number);
+  if (!ticks || ticks.length < 5) return undefined;
+  const all = ticks.reduce((sum, count) => sum + count, 0);
+  const [, , , idle = 0, waiting = 0] = ticks;
+  return { all, busy: all - idle - waiting };
+}
+
+/** CPU use is measured since `earlier`, or since the device started. Stock devices do not let it be read. */
+export async function readDetail(
+  ask: UbusReader,
+  snapshot: Snapshot,
+  secrets: string[],
+  earlier?: CpuTicks,
+): Promise<{ detail: DeviceDetail; ticks: CpuTicks | undefined }> {
+  const [info, stat, ports, ...log] = await ask([
+    ['system', 'info'],
+    ['file', 'read', { path: '/proc/stat' }],
+    ['luci', 'getBuiltinEthernetPorts'],
+    ...LOG_CALLS,
+  ]);
+  const { uptime = null, memory } = dataOf(info, infoReply) ?? {};
+  const ticks = toTicks(dataOf(stat, fileReply)?.data);
+  const since = ticks && earlier && earlier.all < ticks.all ? earlier : { busy: 0, all: 0 };
+  const keys = [...secrets, ...wifiOf(snapshot.sections).map(({ options }) => text(options.key))].filter(Boolean);
+  const clients = joinedClients(snapshot);
+
+  const detail: DeviceDetail = {
+    uptimeSeconds: uptime,
+    cpuPercent: ticks?.all
+      ? Math.max(0, Math.round((100 * (ticks.busy - since.busy)) / (ticks.all - since.all)))
+      : null,
+    memory: memory ? { totalBytes: memory.total, usedBytes: memory.total - (memory.available ?? memory.free) } : null,
+    ports: (dataOf(ports, portsReply)?.result ?? []).map(({ device }) => {
+      const { carrier = false, speed = 0 } = snapshot.links[device]?.link ?? {};
+      return { name: device, up: carrier, speedMbps: carrier && speed > 0 ? speed : null };
+    }),
+    radios: radiosOf(snapshot.sections).map((radio) => ({
+      name: radio.name,
+      band: bandOf(radio),
+      channel: snapshot.radios[radio.name]?.iwinfo?.channel ?? null,
+      on: !isTrue(radio.options.disabled) && (snapshot.radios[radio.name]?.interfaces.length ?? 0) > 0,
+      clients: clients.filter(({ wifi }) => wifi.options.device === radio.name).length,
+    })),
+    events: toLog(log)
+      .slice(-EVENTS_MAX)
+      .map(({ time, message }) => ({ time: time === null ? null : toIso(time), message: redactText(message, keys) }))
+      .filter(({ message }) => message !== '')
+      .reverse(),
+  };
+  return { detail, ticks };
+}

@@ -1,0 +1,161 @@
+// Everything that the app knows of a device, read in one request.
+import { noAnswer } from '@/api/http';
+import { SiteError } from '@/types/errors';
+import { CRONTAB_PATH } from '../plan/expiryJob';
+import * as replies from '../rpc/replies';
+import { dataOf, STATUS, succeeded, type UbusCall, type UbusReply } from '../rpc/ubus';
+import { CONFIGS, named, text, type ConfigName, type UciSection } from '../uci';
+
+export interface Station {
+  mac: string;
+  ifname: string;
+  idleMs: number;
+}
+
+export interface Snapshot {
+  sections: UciSection[];
+  /** The reading session holds edits that are not saved. */
+  hasDraft: boolean;
+  radios: replies.LiveRadios;
+  links: replies.LiveLinks;
+  interfaces: replies.LiveInterfaces | undefined;
+  stations: Station[];
+  hosts: Map<string, { name?: string; ipaddrs: string[] }>;
+  mac: string;
+  model: string;
+  hostname: string;
+  firmware: string;
+  uptime: number | undefined;
+  supportsWpa3: boolean;
+  /** Guests need the firewall and the DHCP server, which plain access points often have switched off. */
+  routesGuests: boolean;
+  /** Undefined when it could not be read. */
+  crontab: string | undefined;
+}
+
+const uciGet = (config: ConfigName, type?: string): UbusCall => ['uci', 'get', { config, type }];
+const service = (name: string): UbusCall => ['rc', 'list', { name, skip_running_check: true }];
+
+const ON_AIR = {
+  network: uciGet('network'),
+  wireless: uciGet('wireless'),
+  luci: uciGet('luci', 'lanward_change'),
+  changes: ['uci', 'changes'],
+  radios: ['luci-rpc', 'getWirelessDevices'],
+  links: ['luci-rpc', 'getNetworkDevices'],
+  interfaces: ['network.interface', 'dump'],
+} satisfies Record<string, UbusCall>;
+
+const STATUS_CALLS = {
+  ...ON_AIR,
+  dhcp: uciGet('dhcp'),
+  firewall: uciGet('firewall'),
+  identity: uciGet('luci', 'lanward_device'),
+  roster: uciGet('luci', 'lanward_roster'),
+  board: ['system', 'board'],
+  boardFile: ['luci-rpc', 'getBoardJSON'],
+  info: ['system', 'info'],
+  hosts: ['luci-rpc', 'getHostHints'],
+} satisfies Record<string, UbusCall>;
+
+const WHOLE = {
+  ...STATUS_CALLS,
+  luci: uciGet('luci'),
+  system: uciGet('system'),
+  rpcd: uciGet('rpcd'),
+  features: ['luci', 'getFeatures'],
+  firewallService: service('firewall'),
+  dhcpService: service('dnsmasq'),
+  crontab: ['file', 'read', { path: CRONTAB_PATH }],
+} satisfies Record<string, UbusCall>;
+
+/** "status" leaves out the site record, which is large, and what changes only with an upgrade. */
+const DEPTHS = { onAir: ON_AIR, status: STATUS_CALLS, whole: WHOLE };
+export type Depth = keyof typeof DEPTHS;
+
+export const stationCalls = (ifnames: string[]): UbusCall[] =>
+  ifnames.map((device) => ['iwinfo', 'assoclist', { device }]);
+
+export const snapshotCalls = (depth: Depth, ifnames: string[]): UbusCall[] => [
+  ...Object.values(DEPTHS[depth]),
+  ...stationCalls(ifnames),
+];
+
+export const toStations = (answers: UbusReply[], ifnames: string[]): Station[] =>
+  ifnames.flatMap((ifname, index) =>
+    (dataOf(answers[index], replies.stationsReply)?.results ?? [])
+      .filter((station) => station.authorized !== false)
+      .map((station) => ({ mac: station.mac.toLowerCase(), ifname, idleMs: station.inactive ?? 0 })),
+  );
+
+export function toSections(config: ConfigName, reply: UbusReply | undefined): UciSection[] {
+  const values = dataOf(reply, replies.uciConfigReply)?.values;
+  if (!values) {
+    // A config that failed to read must never look like an empty one. Only rpcd is not granted on every device.
+    if (!reply || reply.status === STATUS.notFound || config === 'rpcd') return [];
+    if (reply.status !== STATUS.denied) throw noAnswer();
+    throw new SiteError(
+      'unsupported',
+      `It does not let the app read its ${config} settings. Install the full LuCI on it.`,
+    );
+  }
+  return Object.entries(values)
+    .sort(([, one], [, other]) => (one['.index'] ?? 0) - (other['.index'] ?? 0))
+    .map(([name, { '.type': type, '.name': _name, '.index': _index, '.anonymous': _anonymous, ...options }]) => ({
+      config,
+      name,
+      type,
+      options,
+    }));
+}
+
+/** `earlier` supplies what a shallow read leaves out. */
+export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[], earlier?: Snapshot): Snapshot {
+  const keys = Object.keys(DEPTHS[depth]);
+  const reply = (key: keyof typeof WHOLE): UbusReply | undefined => answers[keys.indexOf(key)];
+  const isEnabled = (key: keyof typeof WHOLE): boolean =>
+    // A device that cannot list its services is taken to run the default ones.
+    !succeeded(reply(key)) ||
+    Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
+
+  const sections = [
+    ...CONFIGS.flatMap((config) => toSections(config, reply(config))),
+    ...(depth === 'status' ? [...toSections('luci', reply('identity')), ...toSections('luci', reply('roster'))] : []),
+  ];
+  const links = dataOf(reply('links'), replies.linksReply) ?? {};
+  const board = dataOf(reply('board'), replies.boardReply);
+  const crontabIsEmpty = [STATUS.notFound, STATUS.noData].some((status) => status === reply('crontab')?.status);
+  return {
+    sections,
+    hasDraft: Object.keys(dataOf(reply('changes'), replies.changesReply)?.changes ?? {}).length > 0,
+    radios: dataOf(reply('radios'), replies.radiosReply) ?? {},
+    links,
+    interfaces: dataOf(reply('interfaces'), replies.interfacesReply)?.interface,
+    stations: toStations(answers.slice(keys.length), ifnames),
+    hosts: new Map(
+      Object.entries(dataOf(reply('hosts'), replies.hostsReply) ?? {}).map(([mac, host]) => [
+        mac.toLowerCase(),
+        { ...host, name: host.name?.replace(/\.lan$/, '') },
+      ]),
+    ),
+    mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
+    model: board?.model ?? 'OpenWrt device',
+    hostname: board?.hostname ?? '',
+    firmware: `OpenWrt ${board?.release?.version ?? ''}`.trim(),
+    uptime: dataOf(reply('info'), replies.infoReply)?.uptime,
+    ...(depth === 'whole' || !earlier
+      ? {
+          supportsWpa3: dataOf(reply('features'), replies.featuresReply)?.hostapd?.sae ?? true,
+          routesGuests: isEnabled('firewallService') && isEnabled('dhcpService'),
+          crontab: crontabIsEmpty ? '' : dataOf(reply('crontab'), replies.fileReply)?.data,
+        }
+      : { supportsWpa3: earlier.supportsWpa3, routesGuests: earlier.routesGuests, crontab: earlier.crontab }),
+  };
+}
+
+/** OpenWrt has no serial number, so a device is known by the id from its preparation, its label or its LAN bridge. */
+function macOf(sections: UciSection[], label: string | undefined, links: replies.LiveLinks): string {
+  const prepared = text(named(sections, 'luci', 'lanward_device')?.options.id);
+  const lan = text(named(sections, 'network', 'lan')?.options.device) || 'br-lan';
+  return (prepared || label || links[lan.replace(/\.\d+$/, '')]?.mac || links[lan]?.mac || '').toLowerCase();
+}

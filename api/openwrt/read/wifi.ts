@@ -1,0 +1,75 @@
+// Reading a device's radios and Wi-Fi sections, whoever wrote them.
+import type { Band, Security } from '@/types/network';
+import { oncePer } from '@/utils/oncePer';
+import type { LiveInterface } from '../rpc/replies';
+import type { Snapshot } from './snapshot';
+import { isTrue, named, ofType, text, words, type UciSection } from '../uci';
+
+export const SETUP_SECTION = 'lanward_setup';
+export const UPLINK_SECTION = 'lanward_uplink';
+
+export const ENCRYPTION: Record<Security, string> = { wpa2: 'psk2', wpa3: 'sae', open: 'none' };
+
+const BAND_NAMES: Record<string, Band> = { '2g': '2.4', '5g': '5', '6g': '6', '11b': '2.4', '11g': '2.4', '11a': '5' };
+
+export const radiosOf = (sections: UciSection[]): UciSection[] => ofType(sections, 'wireless', 'wifi-device');
+
+export const wifiOf = (sections: UciSection[]): UciSection[] => ofType(sections, 'wireless', 'wifi-iface');
+
+export const bandOf = (radio: UciSection): Band | null =>
+  BAND_NAMES[text(radio.options.band ?? radio.options.hwmode)] ?? null;
+
+/** A Wi-Fi 7 network spans several radios. */
+export const radiosUnder = (sections: UciSection[], wifi: UciSection): UciSection[] =>
+  words(wifi.options.device).flatMap((name) => named(sections, 'wireless', name) ?? []);
+
+export const isSwitchedOn = (sections: UciSection[], wifi: UciSection): boolean =>
+  !isTrue(wifi.options.disabled) && radiosUnder(sections, wifi).some((radio) => !isTrue(radio.options.disabled));
+
+/** Extender links carry their clients' traffic a second time, so they are neither networks nor clients. */
+export const servesClients = ({ options }: UciSection): boolean =>
+  text(options.mode ?? 'ap') === 'ap' && !isTrue(options.wds);
+
+/** Marks someone else's network that was silent until the app switched its radio on. */
+export const DORMANT_OPTION = 'lanward_dormant';
+
+export const isKeptDormant = ({ options }: UciSection): boolean =>
+  DORMANT_OPTION in options && isTrue(options.disabled);
+
+export const isFactoryDefault = ({ name, options }: UciSection): boolean =>
+  name.startsWith('default_radio') && options.ssid === 'OpenWrt' && text(options.encryption ?? 'none') === 'none';
+
+/** A network that is there only to reach the device before it is adopted. */
+export const isForSetup = (wifi: UciSection): boolean => wifi.name === SETUP_SECTION || isFactoryDefault(wifi);
+
+export function securityOf({ options }: UciSection): Security | null {
+  const encryption = text(options.encryption ?? 'none').replace(/\+(ccmp|aes)$/, '');
+  return (Object.keys(ENCRYPTION) as Security[]).find((security) => ENCRYPTION[security] === encryption) ?? null;
+}
+
+/** 24.10 calls an anonymous section by its position. */
+export const liveNamesOf = ({ sections }: Snapshot, wifi: UciSection): string[] => [
+  wifi.name,
+  `@wifi-iface[${wifiOf(sections).indexOf(wifi)}]`,
+];
+
+export function liveInterfaceOf(snapshot: Snapshot, wifi: UciSection): LiveInterface | undefined {
+  const names = liveNamesOf(snapshot, wifi);
+  return words(wifi.options.device)
+    .flatMap((radio) => snapshot.radios[radio]?.interfaces ?? [])
+    .find((live) => names.includes(live.section));
+}
+
+/** The switched-on networks that clients join, each with its running interface's name. */
+export const clientNetworks = oncePer((snapshot: Snapshot): { wifi: UciSection; ifname: string }[] =>
+  wifiOf(snapshot.sections)
+    .filter((wifi) => servesClients(wifi) && isSwitchedOn(snapshot.sections, wifi))
+    .map((wifi) => ({ wifi, ifname: liveInterfaceOf(snapshot, wifi)?.ifname ?? text(wifi.options.ifname) }))
+    .filter(({ ifname }) => ifname !== ''),
+);
+
+export const joinedClients = oncePer((snapshot: Snapshot): { wifi: UciSection; mac: string; idleMs: number }[] =>
+  clientNetworks(snapshot).flatMap(({ wifi, ifname }) =>
+    snapshot.stations.filter((station) => station.ifname === ifname).map(({ mac, idleMs }) => ({ wifi, mac, idleMs })),
+  ),
+);

@@ -1,0 +1,201 @@
+// Sessions with one device. The pin is checked in every handshake, so a password reaches only that device.
+import { createHttp, noAnswer } from '@/api/http';
+import type { Ports } from '@/api/ports';
+import { REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
+import { localUrl } from '@/domain/address';
+import { SiteError } from '@/types/errors';
+import { loginReply, zonesReply } from './replies';
+import { snapshotCalls, stationCalls, toSnapshot, toStations, type Depth, type Snapshot } from '../read/snapshot';
+import {
+  dataOf,
+  NO_SESSION,
+  sendBatch,
+  STATUS,
+  succeeded,
+  type UbusCall,
+  type UbusReader,
+  type UbusReply,
+} from './ubus';
+import { clientNetworks } from '../read/wifi';
+
+export interface Target {
+  address: string;
+  pin: string;
+  /** Empty until the device has been read. */
+  mac: string;
+  /** Tried in order. */
+  passwords: string[];
+}
+
+export interface Session {
+  id: string;
+  /** Its idle timeout, which each sign-in picks at random. */
+  mark: number;
+  /** While a change awaits confirmation, rpcd answers root's sign-in with that change's session. */
+  handedOver: boolean;
+  canRollBack: boolean;
+  /** It was opened just after the device accepted a confirmation. */
+  followsConfirm: boolean;
+}
+
+export interface Reading {
+  session: Session;
+  snapshot: Snapshot;
+}
+
+/** Well above the longest rollback window, since an expired session can confirm nothing. */
+const SHORTEST_SESSION_S = 900;
+const SESSION_MARKS = 2048;
+const QUICKEST_TIMEOUT_MS = 5 * SECOND;
+
+export const loginCall = (password: string, timeout: number, username = 'root'): UbusCall => [
+  'session',
+  'login',
+  { username, password, timeout },
+];
+
+export class Connection {
+  lastAnswer = 0;
+  /** Short, because a request that hangs while the Wi-Fi restarts delays the confirmation. Longer on a slow device. */
+  quickTimeoutMs = QUICKEST_TIMEOUT_MS;
+  zoneRules: Map<string, string> | undefined;
+  private lastWhole: Snapshot | undefined;
+  private ifnames: string[] = [];
+  private pollSession: Session | null = null;
+
+  constructor(
+    readonly ports: Pick<Ports, 'transport' | 'clock' | 'crypto'>,
+    private readonly target: () => Target,
+    readonly signal?: AbortSignal,
+    private readonly onAnswer?: () => void,
+  ) {}
+
+  async sendAll(entries: (readonly [string, UbusCall])[], timeoutMs?: number): Promise<UbusReply[]> {
+    const { address, pin } = this.target();
+    const answers = await sendBatch(
+      createHttp(this.ports, localUrl(address), { pin }, this.signal),
+      entries,
+      timeoutMs,
+    );
+    this.lastAnswer = this.ports.clock.now();
+    this.onAnswer?.();
+    return answers;
+  }
+
+  send(session: Session, calls: UbusCall[], timeoutMs?: number): Promise<UbusReply[]> {
+    return this.sendAll(
+      calls.map((call) => [session.id, call]),
+      timeoutMs,
+    );
+  }
+
+  /** Confirms the change of `confirming` just before, in the same request. */
+  async signIn(timeoutMs?: number, confirming?: Session): Promise<Session> {
+    const [high = 0, low = 0] = this.ports.crypto.randomBytes(2);
+    const mark = SHORTEST_SESSION_S + ((high * 256 + low) % SESSION_MARKS);
+    const confirm = confirming ? [[confirming.id, ['uci', 'confirm']] as const] : [];
+    for (const password of new Set(this.target().passwords)) {
+      const answers = await this.sendAll([...confirm, [NO_SESSION, loginCall(password, mark)]], timeoutMs);
+      const reply = answers.at(-1);
+      const login = dataOf(reply, loginReply);
+      if (login) {
+        const canRollBack = login.acls?.ubus?.uci?.includes('rollback') ?? false;
+        return {
+          id: login.ubus_rpc_session,
+          mark: login.timeout,
+          handedOver: login.timeout !== mark,
+          canRollBack,
+          followsConfirm: confirm.length > 0 && succeeded(answers[0]),
+        };
+      }
+      // Anything else means that rpcd is still starting.
+      if (reply?.status !== STATUS.denied) throw noAnswer();
+    }
+    // Sessions outlive a change of password, and the polls must learn of it too.
+    this.pollSession = null;
+    throw new SiteError('signIn', 'It did not accept the admin password. Sign in again with the right one.');
+  }
+
+  /** Reads under `session`, then runs `then` in the same request. Null when the session has ended. */
+  async read(
+    session: Session,
+    depth: Depth,
+    { then = [], timeoutMs }: { then?: UbusCall[]; timeoutMs?: number } = {},
+  ): Promise<{ snapshot: Snapshot; answers: UbusReply[] } | null> {
+    const ifnames = depth === 'onAir' ? [] : this.ifnames;
+    const calls = snapshotCalls(depth, ifnames);
+    const sentAt = this.ports.clock.now();
+    const answers = await this.send(session, [...calls, ...then], timeoutMs);
+    if (depth === 'whole')
+      this.quickTimeoutMs = Math.min(Math.max(QUICKEST_TIMEOUT_MS, 3 * (this.lastAnswer - sentAt)), REQUEST_TIMEOUT_MS);
+    if (answers[0]?.status === STATUS.noAccess) return null;
+    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole);
+    const { mac } = this.target();
+    if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && snapshot.mac !== mac)
+      throw new SiteError(
+        'certificate',
+        'Another device is answering with its certificate. Reset that device, then adopt it.',
+      );
+    if (depth === 'whole') this.lastWhole = snapshot;
+    this.ifnames = clientNetworks(snapshot).map(({ ifname }) => ifname);
+    return { snapshot, answers: answers.slice(calls.length) };
+  }
+
+  /** A new session and all that the device holds. */
+  async open(timeoutMs?: number, signedIn?: Session): Promise<Reading> {
+    const session = signedIn ?? (await this.signIn(timeoutMs));
+    const snapshot = await this.readWithClients(session, 'whole');
+    if (!snapshot) throw noAnswer();
+    return { session, snapshot };
+  }
+
+  /** One request while the session lasts. It signs in again, once and silently, after a reboot. */
+  poll(): Promise<Reading> {
+    return this.withPollSession(async (session) => {
+      const snapshot = await this.readWithClients(session, this.lastWhole ? 'status' : 'whole');
+      return snapshot && { session, snapshot };
+    });
+  }
+
+  /** For calls that change no configuration. */
+  readonly ask: UbusReader = (calls) =>
+    this.withPollSession(async (session) => {
+      const [alive, ...answers] = await this.send(session, [['session', 'access'], ...calls]);
+      return alive?.status === STATUS.noAccess ? null : answers;
+    });
+
+  /** Hands over a session that will never write, which saves the next poll a sign-in. */
+  keepForPolls(session: Session): void {
+    this.pollSession = session.handedOver ? null : session;
+  }
+
+  async loadZoneRules(session: Session): Promise<void> {
+    const [reply] = await this.send(session, [['luci', 'getTimezones']]);
+    const zones = Object.entries(dataOf(reply, zonesReply) ?? {});
+    // 24.10 writes "America/New York".
+    this.zoneRules = new Map(zones.map(([name, { tzstring }]) => [name.replaceAll(' ', '_'), tzstring]));
+  }
+
+  private async withPollSession<Result>(work: (session: Session) => Promise<Result | null>): Promise<Result> {
+    const kept = this.pollSession && (await work(this.pollSession));
+    if (kept) return kept;
+    this.pollSession = null;
+    const session = await this.signIn();
+    this.keepForPolls(session);
+    const result = await work(session);
+    if (!result) throw noAnswer();
+    return result;
+  }
+
+  /** Clients are listed by interface, so one that is new since the last read takes a second request. */
+  private async readWithClients(session: Session, depth: Depth): Promise<Snapshot | null> {
+    const asked = this.ifnames;
+    const snapshot = (await this.read(session, depth))?.snapshot;
+    const missed = this.ifnames.filter((ifname) => !asked.includes(ifname));
+    if (!snapshot || missed.length === 0) return snapshot ?? null;
+    return {
+      ...snapshot,
+      stations: [...snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)],
+    };
+  }
+}
