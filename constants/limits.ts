@@ -18,3 +18,5 @@ export const SCAN_ADDRESSES_MAX = 1024;
 export const SITE_FILE_MAX_BYTES = 5 * 1024 * 1024;
 export const DUMP_MAX_BYTES = 200 * 1024 * 1024;
 export const REPLY_MAX_BYTES = 32 * 1024 * 1024;
+export const SPELLS_MAX = 7;
+export const CLIENT_NAMES_MAX = 500;

@@ -1,11 +1,11 @@
 // The wanted site after an edit. Both modes and the fake share these rules.
 import type { z } from 'zod';
-import { NETWORKS_MAX, RULES_MAX } from '@/constants/limits';
-import { ruleDraftSchema, type ClientRule, type RuleDraft } from '@/types/client';
+import { CLIENT_NAMES_MAX, NETWORKS_MAX, RULES_MAX } from '@/constants/limits';
+import { clientNameSchema, ruleDraftSchema, type ClientName, type ClientRule, type RuleDraft } from '@/types/client';
 import type { ConfigEdit, GuestAccess, NetworkEdit, SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import { networkDraftSchema, networkSettingsSchema, type NetworkDraft, type WirelessNetwork } from '@/types/network';
-import { siteDetailsSchema } from '@/types/site';
+import { siteDetailsSchema, type SiteDetails } from '@/types/site';
 import { quoted } from '@/utils/text';
 import { isSame } from '@/utils/isSame';
 import { lacksPassphrase, NEW_NETWORK } from './networks';
@@ -31,6 +31,8 @@ export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditCo
     throw new SiteError('refused', `A site holds at most ${NETWORKS_MAX} Wi-Fi networks. Delete one first.`);
   if (edited.clientRules.length > RULES_MAX)
     throw new SiteError('refused', `A site holds at most ${RULES_MAX} rules. Delete one first.`);
+  if ((edited.clientNames?.length ?? 0) > CLIENT_NAMES_MAX)
+    throw new SiteError('refused', `A site holds at most ${CLIENT_NAMES_MAX} names. Clear one first.`);
   if (edited.allowedOnly && !edited.clientRules.some((rule) => rule.action === 'allow'))
     throw new SiteError(
       'refused',
@@ -45,7 +47,7 @@ export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditCo
 
 /** A new site's configuration. An imported one starts without its passphrases. */
 export function draftConfig(
-  draft: Required<Omit<Extract<ConfigEdit, { kind: 'replace' }>, 'kind'>>,
+  draft: Omit<Extract<ConfigEdit, { kind: 'replace' }>, 'kind'> & { details: SiteDetails },
   context: EditContext,
 ): SiteConfig {
   const empty = { details: draft.details, networks: [], clientRules: [], allowedOnly: false };
@@ -62,6 +64,10 @@ function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): 
       return withRules(config, [edit.rule], context);
     case 'deleteRule':
       return { ...config, clientRules: config.clientRules.filter((rule) => rule.mac !== edit.mac) };
+    case 'nameClient': {
+      const { clientNames = [], ...rest } = config;
+      return { ...rest, ...toNames([...clientNames, edit]) };
+    }
     case 'setAllowedOnly':
       return { ...withRules(config, edit.allow ?? [], context), allowedOnly: edit.allowedOnly };
     case 'setGuest':
@@ -80,6 +86,7 @@ function applyEdit(config: SiteConfig, edit: ConfigEdit, context: EditContext): 
           context,
         ),
         allowedOnly: edit.allowedOnly,
+        ...toNames(edit.clientNames ?? []),
       };
   }
 }
@@ -89,14 +96,22 @@ function withRules(config: SiteConfig, added: RuleDraft[], context: EditContext)
   return { ...config, clientRules: toRules([...config.clientRules, ...valid], context) };
 }
 
-/** One rule per address, the last one winning, in address order. */
-function toRules(drafts: RuleDraft[], { siteId }: EditContext): ClientRule[] {
-  const byMac = new Map(drafts.map(({ mac, action, note }) => [mac, { id: mac, siteId, mac, action, note }]));
-  return [...byMac.values()].sort((one, other) => (one.mac < other.mac ? -1 : 1));
+/** The last one wins, and they come in address order. */
+const onePerMac = <Entry extends { mac: string }>(entries: Entry[]): Entry[] =>
+  [...new Map(entries.map((entry) => [entry.mac, entry])).values()].sort((one, other) =>
+    one.mac < other.mac ? -1 : 1,
+  );
+
+const toRules = (drafts: RuleDraft[], { siteId }: EditContext): ClientRule[] =>
+  onePerMac(drafts).map(({ mac, action, note }) => ({ id: mac, siteId, mac, action, note }));
+
+function toNames(drafts: ClientName[]): Pick<SiteConfig, 'clientNames'> {
+  const clientNames = onePerMac(drafts.map((draft) => validated(clientNameSchema, draft))).filter(({ name }) => name);
+  return clientNames.length > 0 ? { clientNames } : {};
 }
 
 function toNetwork(draft: NetworkDraft, id: string, context: EditContext): WirelessNetwork {
-  const { guestUntil, ...valid } =
+  const { guestUntil, openingHours, keptApart, ...valid } =
     context.mayLackPassphrase && lacksPassphrase(draft)
       ? { ...validated(networkSettingsSchema, draft), passphrase: '' }
       : validated(networkDraftSchema, draft);
@@ -106,6 +121,8 @@ function toNetwork(draft: NetworkDraft, id: string, context: EditContext): Wirel
     siteId: context.siteId,
     passphrase: valid.security === 'open' ? '' : valid.passphrase,
     ...(valid.isGuest && guestUntil ? { guestUntil } : {}),
+    ...(valid.isGuest && openingHours ? { openingHours } : {}),
+    ...(!valid.isGuest && keptApart ? { keptApart } : {}),
   };
 }
 
@@ -128,8 +145,12 @@ function saveNetwork(config: SiteConfig, { draft, existing }: NetworkEdit, conte
   return { ...config, networks };
 }
 
-function guestEdit(config: SiteConfig, { enabled, until, create }: GuestAccess): NetworkEdit {
-  const access = { enabled, guestUntil: (enabled && until) || undefined };
+function guestEdit(config: SiteConfig, { enabled, until, openingHours, create }: GuestAccess): NetworkEdit {
+  const access = {
+    enabled,
+    guestUntil: (enabled && until) || undefined,
+    ...(openingHours === undefined ? {} : { openingHours: openingHours ?? undefined }),
+  };
   const guest = config.networks.find((network) => network.isGuest);
   if (guest) return { draft: { ...guest, ...access }, existing: { id: guest.id, opened: guest } };
   return { draft: { ...NEW_NETWORK, ...create, ...access, isGuest: true } };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { RULE_NOTE_MAX } from '@/constants/limits';
 import { macSchema, plainText, wordFrom } from './fields';
+import type { Band } from './network';
 
 export const ruleDraftSchema = z.object({
   // One address that hostapd refuses silences every network on the radio.
@@ -17,6 +18,10 @@ export type RuleDraft = z.infer<typeof ruleDraftSchema>;
 export const clientRuleSchema = ruleDraftSchema.extend({ id: z.string(), siteId: z.string() });
 export type ClientRule = z.infer<typeof clientRuleSchema>;
 
+/** What the owner calls a client. It needs no rule, and outlives one. */
+export const clientNameSchema = z.object({ mac: macSchema, name: plainText('a name', RULE_NOTE_MAX) });
+export type ClientName = z.infer<typeof clientNameSchema>;
+
 export interface WifiClient {
   mac: string;
   name: string | null;
@@ -24,4 +29,7 @@ export interface WifiClient {
   ssid: string;
   deviceId: string | null;
   isThisPhone: boolean;
+  band?: Band;
+  /** As its access point hears it. */
+  signalDbm?: number;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { clientRuleSchema, type RuleDraft } from './client';
+import { clientNameSchema, clientRuleSchema, type ClientName, type RuleDraft } from './client';
 import { wirelessNetworkSchema, type NetworkDraft } from './network';
+import type { OpeningHours } from './openingHours';
 import { siteDetailsSchema, type SiteDetails } from './site';
 
 /** What the owner wants of a site, in either mode. */
@@ -10,6 +11,8 @@ export const siteConfigSchema = z.object({
   clientRules: z.array(clientRuleSchema),
   /** Only clients with an allow rule may join. Never applies to guests or extender links. */
   allowedOnly: z.boolean(),
+  /** In address order, and absent when there are none. */
+  clientNames: z.array(clientNameSchema).optional(),
 });
 export type SiteConfig = z.infer<typeof siteConfigSchema>;
 
@@ -23,6 +26,8 @@ export interface GuestAccess {
   enabled: boolean;
   /** Null for no time limit. */
   until: string | null;
+  /** Null for all hours. Absent leaves them as they are. */
+  openingHours?: OpeningHours | null;
   /** Needed only when the site has no guest network yet. */
   create?: Pick<NetworkDraft, 'ssid' | 'security' | 'passphrase'>;
 }
@@ -33,6 +38,8 @@ export type ConfigEdit =
   | { kind: 'deleteNetwork'; id: string }
   | { kind: 'setRule'; rule: RuleDraft }
   | { kind: 'deleteRule'; mac: string }
+  /** An empty name forgets it. */
+  | ({ kind: 'nameClient' } & ClientName)
   /** `allow` adds rules in the same change, so that those clients are never shut out in between. */
   | { kind: 'setAllowedOnly'; allowedOnly: boolean; allow?: RuleDraft[] }
   | ({ kind: 'setGuest' } & GuestAccess)
@@ -43,6 +50,7 @@ export type ConfigEdit =
       networks: NetworkDraft[];
       clientRules: RuleDraft[];
       allowedOnly: boolean;
+      clientNames?: ClientName[];
     };
 
 export type SiteChange =

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAIN_VLAN, PASSPHRASE_MAX, PASSPHRASE_MIN, SSID_MAX_BYTES, VLAN_MAX } from '@/constants/limits';
 import { byteLength } from '@/utils/text';
 import { hasControlCharacter, instantSchema, wordFrom } from './fields';
+import { openingHoursSchema } from './openingHours';
 
 export const BANDS = ['2.4', '5', '6'] as const;
 export type Band = (typeof BANDS)[number];
@@ -42,6 +43,10 @@ export const networkSettingsSchema = z.object({
   enabled: z.boolean({ error: 'Use true or false.' }),
   isGuest: z.boolean({ error: 'Use true or false.' }),
   guestUntil: instantSchema.optional(),
+  /** Guests only. Absent means at all hours. `guestUntil` overrides it. */
+  openingHours: openingHoursSchema.optional(),
+  /** Its clients reach each other and the internet, and nothing else. Lanward picks the VLAN if a draft leaves it at 1. */
+  keptApart: z.boolean({ error: 'Use true or false.' }).optional(),
 });
 
 export const networkDraftSchema = networkSettingsSchema
