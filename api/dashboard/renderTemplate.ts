@@ -1,14 +1,12 @@
 // A site's networks as one OpenWISP template, so that a change reaches the dashboard whole or not at all.
 // Its sections are plain uci, which lets them be the ones that local mode writes.
 import { MAIN_VLAN } from '@/constants/limits';
-import { carriedVlan, isOnAir, macFilterFor, usableBands } from '@/domain/networks';
+import { carriedVlan, usableBands } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
 import type { Band, WirelessNetwork } from '@/types/network';
-import { DEADLINE_OPTION } from '../openwrt/plan/expiryJob';
-import { GUEST_SUBNETS, GUEST_WIFI_OPTIONS, guestSections } from '../openwrt/plan/guestSections';
-import { toEpochSeconds } from '../openwrt/plan/networks';
+import { GUEST_SUBNETS, guestSections } from '../openwrt/plan/guestSections';
+import { wifiOptions } from '../openwrt/plan/wifiOptions';
 import { OWNED_PREFIX, type UciSection } from '../openwrt/uci';
-import { ENCRYPTION } from '../openwrt/read/wifi';
 import { BAND_OPTION, deviceHook, HOOK_PATH } from './deviceHook';
 import { escapeUci } from './uciText';
 
@@ -16,10 +14,10 @@ export const TEMPLATE_NAME = 'Lanward site';
 export const NOTES_VERSION = 1;
 
 /** The usual order of radios. The device's hook corrects it. */
-const RADIOS: Record<Band, { device: string; band: string }> = {
-  '2.4': { device: 'radio0', band: '2g' },
-  '5': { device: 'radio1', band: '5g' },
-  '6': { device: 'radio2', band: '6g' },
+const RADIOS: Record<Band, { name: string; position: number; band: string }> = {
+  '2.4': { name: 'radio0', position: 0, band: '2g' },
+  '5': { name: 'radio1', position: 1, band: '5g' },
+  '6': { name: 'radio2', position: 2, band: '6g' },
 };
 
 /** An administrator can override these for a device or an organization. */
@@ -36,26 +34,17 @@ export const sectionPrefix = (networkId: string): string => `${OWNED_PREFIX}${ne
 const vlanInterface = (vlan: number): string => (vlan === MAIN_VLAN ? 'lan' : `${OWNED_PREFIX}vlan${vlan}`);
 
 function wifiSections(config: SiteConfig, network: WirelessNetwork, now: number): UciSection[] {
-  const filter = macFilterFor(config, network);
-  return usableBands(network).map((band) => ({
-    config: 'wireless',
-    name: `${sectionPrefix(network.id)}${RADIOS[band].band}`,
-    type: 'wifi-iface',
-    options: {
-      device: RADIOS[band].device,
-      [BAND_OPTION]: RADIOS[band].band,
-      mode: 'ap',
-      ssid: escapeUci(network.ssid),
-      encryption: ENCRYPTION[network.security],
-      ...(network.security === 'open' ? {} : { key: escapeUci(network.passphrase) }),
-      ...(network.security === 'wpa3' ? { ieee80211w: '2' } : {}),
-      ...(network.isGuest ? GUEST_WIFI_OPTIONS : { network: vlanInterface(network.vlan) }),
-      ...(filter ? { macfilter: filter.mode, maclist: filter.macs } : {}),
-      ...(network.guestUntil ? { [DEADLINE_OPTION]: toEpochSeconds(Date.parse(network.guestUntil)) } : {}),
-      // Always written, since the agent keeps what the expiry job set unless told otherwise.
-      disabled: isOnAir(network, now) ? '0' : '1',
-    },
-  }));
+  const escaped = { ...network, ssid: escapeUci(network.ssid), passphrase: escapeUci(network.passphrase) };
+  return usableBands(network).map((band) => {
+    const radio = RADIOS[band];
+    const options = wifiOptions(config, escaped, { radio, attachTo: vlanInterface(network.vlan) }, now);
+    return {
+      config: 'wireless',
+      name: `${sectionPrefix(network.id)}${radio.band}`,
+      type: 'wifi-iface',
+      options: { ...options, [BAND_OPTION]: radio.band },
+    };
+  });
 }
 
 /** A bridge of its own beside the main one, whose settings stay as they are. */

@@ -5,7 +5,8 @@ import { DEADLINE_OPTION } from './expiryJob';
 import type { Snapshot } from '../read/snapshot';
 import { named, text, type UciOptions, type UciSection } from '../uci';
 import { bandOf, UPLINK_SECTION, wifiOf } from '../read/wifi';
-import { toEpochSeconds, usableRadios } from './networks';
+import { usableRadios } from './networks';
+import { toEpochSeconds } from './wifiOptions';
 import type { Borrowed } from './operations';
 
 export const PAIRING_SECTION = 'lw_pair';

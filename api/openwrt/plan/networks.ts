@@ -1,18 +1,16 @@
 // The site's networks as sections: one for each radio of a chosen band.
 import { MAIN_VLAN } from '@/constants/limits';
-import { SECOND } from '@/constants/timing';
-import { carriedVlan, isOnAir, macFilterFor, usableBands } from '@/domain/networks';
+import { carriedVlan, usableBands } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
 import type { WirelessNetwork } from '@/types/network';
-import { DEADLINE_OPTION } from './expiryJob';
-import { GUEST_WIFI_OPTIONS } from './guestSections';
 import { shortId } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import { isOwned, text, type UciSection } from '../uci';
-import { bandOf, ENCRYPTION, radiosOf, wifiOf } from '../read/wifi';
+import { bandOf, radiosOf, wifiOf } from '../read/wifi';
 import { planGuests } from './guests';
 import type { Operation } from './operations';
 import { planVlans } from './vlans';
+import { wifiOptions } from './wifiOptions';
 
 export type SkipReason = 'wpa3' | 'vlan' | 'guests' | 'band' | 'passphrase';
 
@@ -24,8 +22,6 @@ export interface NetworksPlan {
   skipped: { networkId: string; reason: SkipReason }[];
 }
 
-/** A fixed interface name keeps one network's change from restarting the others. WDS leaves room for 9 characters. */
-const ifnamePrefix = (network: WirelessNetwork): string => `lw${shortId(network.id, 6)}`;
 const sectionPrefix = (network: WirelessNetwork): string => `lw_wifi_${shortId(network.id)}_`;
 
 export const isSectionOf = (network: WirelessNetwork, wifi: UciSection): boolean =>
@@ -33,8 +29,6 @@ export const isSectionOf = (network: WirelessNetwork, wifi: UciSection): boolean
 
 export const heldPassphrase = (held: UciSection[], network: WirelessNetwork): string =>
   text(wifiOf(held).find((wifi) => isSectionOf(network, wifi))?.options.key);
-
-export const toEpochSeconds = (time: number): string => String(Math.ceil(time / SECOND));
 
 /** Leaves out a radio that the device has given up on, unless it already holds networks of ours. */
 export function usableRadios({ sections, radios }: Snapshot): (UciSection & { position: number })[] {
@@ -79,26 +73,13 @@ export function planNetworks(snapshot: Snapshot, config: SiteConfig, now: number
     if (reason) plan.skipped.push({ networkId: network.id, reason });
     if (reason || attachTo === undefined) continue;
 
-    const filter = macFilterFor(config, network);
     hasGuests ||= network.isGuest && chosen.length > 0;
     for (const radio of chosen) {
-      const options = {
-        device: radio.name,
-        ifname: `${ifnamePrefix(network)}${radio.position}`,
-        mode: 'ap',
-        ssid: network.ssid,
-        encryption: ENCRYPTION[network.security],
-        ...(network.security === 'open' ? {} : { key }),
-        ...(network.isGuest ? GUEST_WIFI_OPTIONS : { network: attachTo }),
-        ...(filter ? { macfilter: filter.mode, maclist: filter.macs } : {}),
-        ...(network.guestUntil ? { [DEADLINE_OPTION]: toEpochSeconds(Date.parse(network.guestUntil)) } : {}),
-        disabled: isOnAir(network, now) ? '0' : '1',
-      };
       plan.sections.push({
         config: 'wireless',
         name: `${sectionPrefix(network)}${radio.position}`,
         type: 'wifi-iface',
-        options,
+        options: wifiOptions(config, { ...network, passphrase: key }, { radio, attachTo }, now),
       });
     }
   }
