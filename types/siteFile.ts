@@ -1,15 +1,18 @@
 // The site file as it is read: the forms' own rules, and only the fields that an import uses.
 import { z } from 'zod';
-import { NETWORKS_MAX, SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { NETWORKS_MAX, RULES_MAX, SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
 import { toIso } from '@/utils/time';
 import { ruleDraftSchema } from './client';
 import { deviceTypeSchema } from './device';
 import { instantSchema } from './fields';
-import { networkDraftSchema, networkSettingsSchema } from './network';
+import { BANDS, networkDraftSchema, networkSettingsSchema, type Band } from './network';
 import { siteDetailsSchema, siteSchema } from './site';
 import { stackMemberSchema } from './stack';
 
 export const SITE_FILE_VERSION = 1;
+
+/** Far more than a dashboard's largest site. */
+const DEVICES_MAX = 10_000;
 
 /** Lets a network pass the form's rules before its real passphrase is known. Never saved or sent. */
 export const STAND_IN_PASSPHRASE = 'not known yet';
@@ -32,16 +35,22 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<z.infer<z.Z
   return z.preprocess(respell, z.object(shape, { error: 'This part is missing or damaged.' }));
 }
 
-const listOf = <Item>(item: z.ZodType<Item>): z.ZodArray<z.ZodType<Item>> =>
-  z.array(item, { error: 'This list is missing or damaged.' });
+/** Counts the entries before it looks at any, since a fault apiece in a long list would use up the phone's memory. */
+const listOf = <Item>(item: z.ZodType<Item>, most: number, tooMany: string): z.ZodType<Item[]> =>
+  z
+    .custom<unknown[]>(Array.isArray, { error: 'This list is missing or damaged.', abort: true })
+    .refine((entries) => entries.length <= most, { error: tooMany, abort: true })
+    .pipe(z.array(item));
 
 /** 5, "5" and "5 GHz" are the same band. */
-const respellBands = (bands: unknown): unknown =>
-  Array.isArray(bands)
-    ? bands.map((band: unknown) =>
-        typeof band === 'string' || typeof band === 'number' ? `${band}`.replace(/\s|ghz/gi, '') : band,
-      )
-    : bands;
+const respellBand = (band: unknown): unknown =>
+  typeof band === 'string' || typeof band === 'number' ? `${band}`.replace(/\s|ghz/gi, '') : band;
+
+const bandsSchema = listOf(
+  z.unknown().transform(respellBand),
+  BANDS.length,
+  'Use each of "2.4", "5" and "6" at most once.',
+).pipe(networkSettingsSchema.shape.bands as z.ZodType<Band[], unknown[]>);
 
 /** A space may stand for the T, and an offset may lack its colon. A time with no zone is ambiguous, so it is refused. */
 const respellTime = (time: unknown): unknown =>
@@ -55,7 +64,7 @@ const respellTime = (time: unknown): unknown =>
 
 const networkSchema = entry({
   ...networkSettingsSchema.shape,
-  bands: z.preprocess(respellBands, networkSettingsSchema.shape.bands),
+  bands: bandsSchema,
   guestUntil: z
     .preprocess(
       respellTime,
@@ -69,8 +78,12 @@ const networkSchema = entry({
   for (const { path, message } of faults.error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
 });
 
-const networksSchema = listOf(networkSchema).superRefine((networks, context) => {
-  const names = networks.slice(0, NETWORKS_MAX).map(({ ssid }) => ssid);
+const networksSchema = listOf(
+  networkSchema,
+  NETWORKS_MAX,
+  `A site holds at most ${NETWORKS_MAX} Wi-Fi networks.`,
+).superRefine((networks, context) => {
+  const names = networks.map(({ ssid }) => ssid);
   const index = names.findIndex((name, at) => names.indexOf(name) !== at);
   if (index >= 0)
     context.addIssue({ code: 'custom', path: [index, 'ssid'], message: 'An earlier network has this name.' });
@@ -78,6 +91,8 @@ const networksSchema = listOf(networkSchema).superRefine((networks, context) => 
 
 const rulesSchema = listOf(
   entry({ ...ruleDraftSchema.shape, note: ruleDraftSchema.shape.note.default('') }),
+  RULES_MAX,
+  `A site holds at most ${RULES_MAX} rules.`,
 ).superRefine((rules, context) => {
   const actions = new Map(rules.map(({ mac, action }) => [mac, action]));
   const index = rules.findIndex(({ mac, action }) => actions.get(mac) !== action);
@@ -89,18 +104,32 @@ const rulesSchema = listOf(
     });
 });
 
-const stackSchema = listOf(entry(stackMemberSchema.shape))
-  .max(SITE_STACK_UNITS_MAX, `A site holds at most ${SITE_STACK_UNITS_MAX} stacked switches.`)
-  .refine(
-    (members) => new Set(members.map(({ deviceId, unit }) => `${unit} ${deviceId}`)).size === members.length,
-    `A stack holds at most ${STACK_UNITS_MAX} switches, each with its own unit number.`,
-  );
+const stackSchema = listOf(
+  entry(stackMemberSchema.shape),
+  SITE_STACK_UNITS_MAX,
+  `A site holds at most ${SITE_STACK_UNITS_MAX} stacked switches.`,
+).refine(
+  (members) => new Set(members.map(({ deviceId, unit }) => `${unit} ${deviceId}`)).size === members.length,
+  `A stack holds at most ${STACK_UNITS_MAX} switches, each with its own unit number.`,
+);
 
 export const fileVersionSchema = entry({ formatVersion: z.number().int().min(1) });
 
 export const siteFileSchema = entry({
-  site: entry({ ...siteDetailsSchema.shape, mode: siteSchema.shape.mode }),
-  devices: listOf(entry({ type: deviceTypeSchema })).default([]),
+  site: entry({
+    ...siteDetailsSchema.shape,
+    mode: siteSchema.shape.mode,
+    dashboardSiteId: z
+      .string({ error: 'Use the id that was exported, or leave it out.' })
+      .trim()
+      .toLowerCase()
+      .optional(),
+  }),
+  devices: listOf(
+    entry({ type: deviceTypeSchema }),
+    DEVICES_MAX,
+    `A file holds at most ${DEVICES_MAX} devices.`,
+  ).default([]),
   networks: networksSchema,
   clientRules: rulesSchema,
   allowedOnly: z.boolean({ error: 'Use true or false.' }).default(false),

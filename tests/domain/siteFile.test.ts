@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { readSiteFile, withKnownPassphrases, writeSiteFile } from '@/domain/siteFile';
@@ -85,6 +86,19 @@ test.each([
   ],
 ])('%s is refused with the cause', (_, text, cause) => {
   expect(() => readSiteFile(text)).toThrow(cause);
+});
+
+test.each([
+  ['rules', (file) => (file.clientRules = '@'), 'at most 500 rules'],
+  ['devices', (file) => (file.devices = '@'), 'at most 10000 devices'],
+  ['networks', (file) => (file.networks = '@'), 'at most 8 Wi-Fi networks'],
+  ['bands', (file) => (file.networks[0].bands = '@'), 'Network 1, "bands"'],
+  ['stack members', (file) => (file.stack = '@'), 'at most 16 stacked'],
+])('4.8 MB of empty %s are refused within a 256 MB heap', (_, mark, cause) => {
+  const input = edited(mark).replace('"@"', `[${'{},'.repeat(1_600_000)}{}]`);
+  const script = `try { require('./domain/siteFile.ts').readSiteFile(fs.readFileSync(0, 'utf8')) } catch (error) { console.log(error.message) }`;
+  const flags = ['--max-old-space-size=256', '--require', 'tsx/cjs', '--eval', script];
+  expect(execFileSync(process.execPath, flags, { input, encoding: 'utf8' })).toContain(cause);
 });
 
 test('a network keeps the passphrase that the site knows for its name', () => {
