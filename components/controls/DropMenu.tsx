@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { AppText } from '@/components/display/AppText';
+import { useAndroidBack } from '@/components/hooks/useAndroidBack';
 import type { Option } from './option';
 import { Tappable } from './Tappable';
 
@@ -20,6 +21,8 @@ interface Props<Value extends string> {
 export function DropMenu<Value extends string>(props: Props<Value>): ReactElement {
   const { label, icon: Icon, options, value, onChange } = props;
   const [open, setOpen] = useState(false);
+  // Paper's menu closes on Back but lets the press through, which would also leave the tab.
+  useAndroidBack(() => setOpen(false), open);
   const chosen = options.find((option) => option.value === value)?.label;
   const button = (
     <Tappable

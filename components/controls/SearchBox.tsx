@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { bareInput, colors, radius, sizes, space } from '@/constants/theme';
+import { useTypedText } from '@/components/hooks/useTypedText';
 import { RoundButton } from './RoundButton';
 
 interface Props {
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChangeText }: Props): ReactElement {
+  const text = useTypedText({ value, onChangeText });
   return (
     <View style={styles.box}>
       <Search size={20} color={colors.secondText} />
@@ -21,8 +23,7 @@ export function SearchBox({ label, value, onChangeText }: Props): ReactElement {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.hint}
-        value={value}
-        onChangeText={onChangeText}
+        {...text}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

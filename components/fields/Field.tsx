@@ -6,6 +6,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { bareInput, colors, inputBox, radius, sizes, space, tones } from '@/constants/theme';
 import { FieldFrame, type FieldWords } from './FieldFrame';
 import { RoundButton } from '@/components/controls/RoundButton';
+import { useTypedText } from '@/components/hooks/useTypedText';
 
 export interface FieldProps extends FieldWords, Omit<TextInputProps, 'style'> {
   /** Hides the text, with a button that reveals it. */
@@ -26,6 +27,7 @@ export function Field(props: FieldProps): ReactElement {
   const { label, hint, error, secret, startRevealed = false, tall, icon: Icon, ...input } = props;
   const [revealed, setRevealed] = useState(startRevealed);
   const [focused, setFocused] = useState(false);
+  const text = useTypedText(input);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={[styles.box, tall && styles.tall, focused && styles.focused, error ? styles.wrong : null]}>
@@ -42,6 +44,7 @@ export function Field(props: FieldProps): ReactElement {
           keyboardType={secret ? SECRET_KEYBOARD : undefined}
           placeholderTextColor={colors.hint}
           {...input}
+          {...text}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);

@@ -1,17 +1,10 @@
 // Paper's Modal is not used: on iOS its surface ignores a maximum height, which pushes a long sheet's buttons off screen.
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Coverable } from './Coverable';
 import { useAndroidBack } from '@/components/hooks/useAndroidBack';
 
@@ -29,13 +22,13 @@ export function Overlay({ label, onClose, place, style, children }: Props): Reac
   const { top, bottom } = useSafeAreaInsets();
   const clearance = { paddingTop: top + space.xl, paddingBottom: place === 'center' ? bottom + space.xl : 0 };
   useAndroidBack(onClose);
-  // KeyboardAvoidingView does not hear of a keyboard that is already up, which would then cover the panel.
+  // The field that had the keyboard is behind the scrim now.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <Coverable covers>
-        <KeyboardAvoidingView accessibilityViewIsModal behavior="padding" style={styles.scrim}>
+        <AboveKeyboard accessibilityViewIsModal style={styles.scrim}>
           <View style={[styles.fill, clearance, { justifyContent: place }]}>
             <Pressable accessible={false} tabIndex={-1} onPress={() => onClose?.()} style={StyleSheet.absoluteFill} />
             <View
@@ -49,14 +42,14 @@ export function Overlay({ label, onClose, place, style, children }: Props): Reac
               {children}
             </View>
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </Coverable>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   fill: { flex: 1 },
   panel: { flexShrink: 1, alignSelf: 'center', backgroundColor: colors.card },
 });

@@ -76,7 +76,7 @@ test('the app starts on the last site, and iOS picks a country on a wheel in a s
   expect(screen.getByRole('button', { name: /^Time zone: Oslo/ })).toBeOnTheScreen();
 });
 
-test('a sheet puts away the keyboard that would cover it', async () => {
+test('a sheet puts away the keyboard of the field behind it', async () => {
   await startApp();
   act(() => router.push('/settings/details'));
   await settle();
