@@ -8,8 +8,10 @@ const AWAY_AFTER_MS = 1.5 * POLL_INTERVAL_MS;
 export class Presence {
   lastSeen: number | null;
   offline: boolean;
+  /** On the clock that cannot jump. */
+  answeredAt = -Infinity;
   private unanswered = 0;
-  private askedAt = 0;
+  private askedAt = -Infinity;
   private cancelTimer: (() => void) | null = null;
 
   constructor(
@@ -24,12 +26,12 @@ export class Presence {
   /** Call for every poll, even one that is skipped because the last still hangs. */
   asked(): void {
     // Android holds the timer back meanwhile, and would run it before this poll could be answered.
-    if (this.clock.now() - this.askedAt > AWAY_AFTER_MS) this.stop();
-    this.askedAt = this.clock.now();
+    if (this.clock.elapsed() - this.askedAt > AWAY_AFTER_MS) this.stop();
+    this.askedAt = this.clock.elapsed();
     this.unanswered += 1;
     if (this.offline || this.cancelTimer) return;
     // Time spent with the app closed is not a missed poll.
-    const silentFor = Math.min(this.clock.now() - (this.lastSeen ?? 0), POLL_INTERVAL_MS);
+    const silentFor = Math.min(this.clock.elapsed() - this.answeredAt, POLL_INTERVAL_MS);
     this.cancelTimer = this.clock.after(OFFLINE_AFTER_MS - silentFor, () => {
       this.offline = this.unanswered > 1;
       this.stop();
@@ -43,6 +45,7 @@ export class Presence {
     this.stop();
     this.offline = false;
     this.lastSeen = this.clock.now();
+    this.answeredAt = this.clock.elapsed();
     return wasOffline;
   }
 

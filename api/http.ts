@@ -19,9 +19,9 @@ function toSiteError(error: unknown): SiteError {
     return new SiteError(
       'certificate',
       'Its certificate is not the one that this phone trusts, so nothing was sent to it.',
-    );
+    ).because(code);
   if (code === 'ERR_TOO_LARGE') return new SiteError('refused', 'Its reply was too large to read. Try fewer devices.');
-  return noAnswer();
+  return noAnswer().because(code === 'ERR_UNREACHABLE' ? code : 'the transport failed');
 }
 
 /** The limit runs on the injected clock, and holds even if the transport never settles. */
@@ -34,7 +34,7 @@ function limited<Result>(
   return withDeadline(clock, timeoutMs, outer, (signal) => {
     return new Promise((resolve, reject) => {
       if (signal.aborted) return reject(noAnswer());
-      const giveUp = (): void => reject(noAnswer());
+      const giveUp = (): void => reject(noAnswer().because('timed out or cancelled'));
       signal.addEventListener('abort', giveUp);
       send(signal)
         .finally(() => signal.removeEventListener('abort', giveUp))

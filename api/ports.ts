@@ -1,4 +1,5 @@
 // What api/ needs from the outside world. A phone, the preview and the tests each hand in their own.
+import type { DiagnosticLog } from './diagnostics';
 
 export interface TransportRequest {
   /** Always https. Redirects are not followed. */
@@ -64,7 +65,10 @@ export interface FileStore {
 }
 
 export interface Clock {
+  /** The time of day, which may be wrong and can jump. */
   now(): number;
+  /** Milliseconds from any start. It never jumps, so every wait uses it. */
+  elapsed(): number;
   /** Returns a function that cancels the timer. */
   after(delayMs: number, callback: () => void): () => void;
 }
@@ -87,4 +91,7 @@ export interface Ports {
   files: FileStore;
   clock: Clock;
   crypto: CryptoSource;
+  log: DiagnosticLog;
+  /** What a site's history calls this phone. */
+  phoneName: string;
 }

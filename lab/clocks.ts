@@ -58,6 +58,7 @@ export function createManualClock(startAt = Date.UTC(2027, 0, 11, 9)): ManualClo
 
   return {
     now: () => now,
+    elapsed: () => now - startAt,
     after: (delayMs, callback) => queue.add(now + Math.max(0, delayMs), callback),
     async advance(durationMs) {
       const endAt = now + durationMs;
@@ -95,6 +96,7 @@ export function createRealTimeClock(): RealTimeClock {
 
   return {
     now,
+    elapsed: () => performance.now() + aheadMs,
     after(delayMs, callback) {
       const cancel = queue.add(now() + Math.max(0, delayMs), callback);
       setAlarm();

@@ -1,5 +1,6 @@
 // The app's ports under Node, for tests, benchmarks and the device check.
 import { createHash, randomBytes } from 'node:crypto';
+import { createDiagnosticLog } from '@/api/diagnostics';
 import type { CryptoSource, KeyValueStore, Ports } from '@/api/ports';
 import type { Lab, LabPhone } from '@/lab';
 
@@ -42,6 +43,8 @@ export function memoryPorts(network: Pick<Ports, 'transport' | 'mdns' | 'link' |
   return {
     ...network,
     crypto: nodeCrypto(seed),
+    log: createDiagnosticLog(network.clock),
+    phoneName: 'A computer',
     storage: memoryStore(),
     secrets: memoryStore(),
     writtenFiles,
@@ -49,5 +52,7 @@ export function memoryPorts(network: Pick<Ports, 'transport' | 'mdns' | 'link' |
   };
 }
 
-export const labPorts = (lab: Lab, phone: LabPhone = lab.phone, seed: string = phone.name): MemoryPorts =>
-  memoryPorts({ transport: phone.transport, mdns: phone.mdns, link: phone.link, clock: lab.clock }, seed);
+export const labPorts = (lab: Lab, phone: LabPhone = lab.phone, seed: string = phone.name): MemoryPorts => ({
+  ...memoryPorts({ transport: phone.transport, mdns: phone.mdns, link: phone.link, clock: lab.clock }, seed),
+  phoneName: phone.name,
+});

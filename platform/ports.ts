@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { systemClock } from '@/api/clock';
+import { createDiagnosticLog } from '@/api/diagnostics';
 import type { Ports } from '@/api/ports';
 import { files } from './files';
 import { link } from './link';
@@ -15,6 +17,8 @@ export const ports: Ports = {
   secrets,
   files,
   clock: systemClock,
+  log: createDiagnosticLog(systemClock),
+  phoneName: Constants.deviceName ?? 'A phone',
   storage: {
     get: (key) => AsyncStorage.getItem(key),
     set: (key, value) => AsyncStorage.setItem(key, value),

@@ -13,6 +13,9 @@ export type SiteErrorKind =
 
 /** Its message is for the owner, ends with a next step, and never holds a secret. */
 export class SiteError extends Error {
+  /** For the diagnostic log: the call or code behind it. */
+  diagnosis?: string;
+
   constructor(
     readonly kind: SiteErrorKind,
     message: string,
@@ -20,6 +23,11 @@ export class SiteError extends Error {
   ) {
     super(message);
     this.name = 'SiteError';
+  }
+
+  because(diagnosis: string): this {
+    this.diagnosis = diagnosis;
+    return this;
   }
 }
 

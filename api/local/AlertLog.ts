@@ -28,7 +28,10 @@ export class AlertLog {
     this.alerts = saved?.alerts ?? [];
     this.ongoing = new Set(saved?.ongoing);
     const document = alertsDocument(site.ports, site.id);
-    this.saver = new CoalescedSaver(() => document.save({ alerts: this.alerts, ongoing: [...this.ongoing] }));
+    this.saver = new CoalescedSaver(
+      () => document.save({ alerts: this.alerts, ongoing: [...this.ongoing] }),
+      site.ports.log,
+    );
   }
 
   raise(draft: AlertDraft): void {

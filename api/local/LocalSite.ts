@@ -33,7 +33,7 @@ export class LocalSite {
     document: SavedDocument<LocalSiteData>,
     public data: LocalSiteData,
   ) {
-    this.saver = new CoalescedSaver(() => document.save(this.data));
+    this.saver = new CoalescedSaver(() => document.save(this.data), ports.log);
   }
 
   get settings(): Settings {

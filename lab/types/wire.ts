@@ -2,6 +2,7 @@
 
 export interface LabClock {
   now(): number;
+  elapsed(): number;
   /** Returns a function that cancels the timer. */
   after(delayMs: number, callback: () => void): () => void;
 }

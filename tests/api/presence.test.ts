@@ -6,7 +6,7 @@ test('a poll that was lost as the owner left the app does not make a device offl
   let now = 0;
   const after = (delayMs, callback) => (timers.set(callback, now + delayMs), () => timers.delete(callback));
   const runDueTimers = () => [...timers].forEach(([callback, dueAt]) => dueAt <= now && callback());
-  const presence = new Presence({ now: () => now, after }, () => {});
+  const presence = new Presence({ now: () => now, elapsed: () => now, after }, () => {});
   const pollAt = (seconds: number) => {
     now = seconds * 1000;
     presence.asked();

@@ -77,7 +77,7 @@ export class Monitor {
     this.samples = saved?.samples ?? [];
     this.clientCount = saved?.clientCount ?? null;
     const document = cacheDocument(site.ports, site.id);
-    this.saver = new CoalescedSaver(() => document.save(this.toCache()));
+    this.saver = new CoalescedSaver(() => document.save(this.toCache()), site.ports.log);
   }
 
   watch(deviceId: string): Watch {

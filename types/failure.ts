@@ -1,0 +1,42 @@
+// Why a write to a device was not made, or not kept. `domain/failureWords.ts` has the owner's words for each.
+import { z } from 'zod';
+
+export const FAILURE_CODES = [
+  // Before anything was applied.
+  'unreachable',
+  'busy',
+  'rival', // it holds another phone's change that this one did not build on
+  'notAccepted',
+  'cleared', // it no longer holds the site
+  'lacksKey', // it needs a Wi-Fi password that this phone does not know
+  'unsettled', // an earlier change to it is still unverified
+  // The change never went to it.
+  'failedElsewhere',
+  'stopped',
+  'missed', // it was unverified when the others changed
+  // Applied, then undone.
+  'notOnAir',
+  'keyRefused',
+  'radioRefused',
+  'radarNeverEnded',
+  'notReached',
+  'notKept',
+  'undoneWithSite',
+  'withdrawn',
+  // It may hold either.
+  'contactLost',
+  'phoneNotBack',
+  'appClosed',
+  'notRestored',
+  /** Anything else. `message` has the words of the error that was raised. */
+  'other',
+] as const;
+
+export const failureSchema = z.object({
+  code: z.enum(FAILURE_CODES),
+  /** The networks that it is about. */
+  ssids: z.array(z.string()).optional(),
+  message: z.string().optional(),
+});
+export type Failure = z.infer<typeof failureSchema>;
+export type FailureCode = Failure['code'];
