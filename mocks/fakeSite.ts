@@ -4,10 +4,12 @@ import { namedWrites } from '@/api/namedWrites';
 import type { SiteApi } from '@/api/SiteApi';
 import { unsupported, withoutAdoption, withoutStacks } from '@/api/unsupported';
 import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import type { Device } from '@/types/device';
 import { SiteError } from '@/types/errors';
 import type { OtherNetwork } from '@/types/network';
 import type { PushReport } from '@/types/push';
 import type { SiteStatus } from '@/types/status';
+import { keepIfSame } from '@/utils/isSame';
 import { toIso } from '@/utils/time';
 import { FAKE_ADMIN, FAKE_ALERTS, FAKE_CLIENTS, FAKE_DETAIL, FAKE_DEVICES, FAKE_SITE } from './fakeData';
 import { FakeWrites } from './fakeWrites';
@@ -24,6 +26,7 @@ interface FakeFaults {
 
 const MISSED_POLLS_MAX = OFFLINE_AFTER_MS / POLL_INTERVAL_MS;
 const NO_OTHER_NETWORKS: OtherNetwork[] = [];
+const LOGIN = { username: FAKE_ADMIN.username, editable: false };
 const FIXED = 'These devices cannot do that.';
 
 export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): SiteApi & { faults: FakeFaults } {
@@ -60,19 +63,20 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
   async function getStatus(): Promise<SiteStatus> {
     const answered = await answers();
     const now = toIso(clock.now());
-    devices = devices.map((device) => {
+    const polled = devices.map((device): Device => {
       const missed = answered && !isDropped(device.id) ? 0 : (missedPolls.get(device.id) ?? 0) + 1;
       missedPolls.set(device.id, missed);
       const lastSeen = missed === 0 ? now : device.lastSeen;
       return { ...device, lastSeen, status: missed < MISSED_POLLS_MAX ? 'online' : 'offline' };
     });
+    devices = keepIfSame(devices, polled);
     polls += 1;
-    status = {
+    status = keepIfSame(status, {
       ...status,
       clientCount: answered ? FAKE_CLIENTS.length : status.clientCount,
       offlineSince: devices.every((device) => device.status === 'offline') ? (status.offlineSince ?? now) : null,
       blocked: faults.refuseSignIn ? 'signIn' : null,
-    };
+    });
     notify();
     return status;
   }
@@ -104,7 +108,7 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
     ...withoutStacks(FIXED),
     ...namedWrites((change) => request(() => writes.plan(change, clock.now()))),
     getSite: () => FAKE_SITE,
-    getLogin: () => ({ username: FAKE_ADMIN.username, editable: false }),
+    getLogin: () => LOGIN,
     async signIn({ password }) {
       if (password !== FAKE_ADMIN.password) throw new SiteError('signIn', 'That password is wrong. Try again.');
       faults.refuseSignIn = false;

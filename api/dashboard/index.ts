@@ -89,7 +89,6 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     reboot: async (deviceId) => void (await runCommand(state, deviceId, { type: 'reboot', input: null })),
     removeDevice: (deviceId) => removeDevice(state, deviceId),
     forgetDevice: (deviceId) => forgetDevice(state, deviceId),
-    getLogin: () => ({ username: state.login.username, editable: true }),
     signIn: (signIn) => state.signIn(signIn),
     onChange: (listener) => state.onChange(listener),
     close,

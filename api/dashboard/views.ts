@@ -6,11 +6,17 @@ import type { SiteState } from './SiteState';
 
 type ListGetter = 'getDevices' | 'getClients' | 'getAlerts' | 'getWirelessNetworks' | 'getOtherNetworks';
 
-export function createViews(state: SiteState): Pick<SiteApi, 'getSite' | 'getConfig' | 'getLastStatus' | ListGetter> {
+export function createViews(
+  state: SiteState,
+): Pick<SiteApi, 'getSite' | 'getConfig' | 'getLastStatus' | 'getLogin' | ListGetter> {
   return {
     getSite: state.view(
       ({ config }) => [config.details],
       (details) => ({ ...state.site, ...details }),
+    ),
+    getLogin: state.view(
+      () => [state.login.username],
+      (username) => ({ username, editable: true }),
     ),
     getConfig: () => state.data.config,
     getWirelessNetworks: () => state.data.config.networks,

@@ -17,6 +17,35 @@ export interface ContractSite {
 const DRAFT = { ...NEW_NETWORK, ssid: 'Contract café', passphrase: String.raw`a"b#c;d\e'f` };
 const MAC = '00:00:5e:00:53:c7';
 
+const GETTERS = [
+  ...['getSite', 'getLastStatus', 'getDevices', 'getClients', 'getAlerts', 'getConfig', 'getLogin'],
+  ...['getWirelessNetworks', 'getOtherNetworks', 'getPush', 'getAdoptions', 'getOpenSetup', 'getStackMembers'],
+];
+
+/** With arguments that change nothing, and reach no address, where the call is supported. */
+const CALLS_BY_ABILITY = {
+  adoption: {
+    discover: [{ onFound() {}, signal: AbortSignal.abort() }],
+    findByAddress: ['no address'],
+    unlock: ['unknown', ''],
+    blink: ['unknown'],
+    adopt: [[]],
+    addExtender: [{ serial: '', pairingCode: '' }],
+    joinExisting: ['unknown'],
+    retryAdoption: ['unknown'],
+    closeSetupNetworks: [],
+  },
+  stacks: {
+    addStack: ['no address', { username: 'admin', password: '' }],
+    getStack: ['unknown'],
+    setStackMember: ['unknown', '', { priority: 1 }],
+  },
+  appUsage: { getAppUsage: ['24h'] },
+  locate: { locate: ['unknown'] },
+  adminPassword: { changeAdminPassword: ['short'] },
+  serverAlerts: {},
+};
+
 export function describeSiteApi(version: string, openSite: () => Promise<ContractSite>) {
   describe(`SiteApi contract: ${version}`, () => {
     let site: ContractSite;
@@ -51,12 +80,15 @@ export function describeSiteApi(version: string, openSite: () => Promise<Contrac
       for (const device of api.getDevices()) expect(deviceSchema.parse(device).siteId).toBe(api.getSite().id);
     });
 
-    test('getters return the same object until something changes', () => {
-      const getters = [
-        ...['getSite', 'getLastStatus', 'getDevices', 'getClients', 'getAlerts', 'getConfig'],
-        ...['getWirelessNetworks', 'getOtherNetworks', 'getPush', 'getAdoptions', 'getOpenSetup', 'getStackMembers'],
-      ];
-      expect(getters.filter((getter) => api[getter]() !== api[getter]())).toEqual([]);
+    test('across a poll, a getter returns another object exactly when its data has changed', async () => {
+      await apply(api.saveWirelessNetwork({ draft: DRAFT }));
+      await settle(api.getStatus());
+      const before = GETTERS.map((getter) => [getter, api[getter](), JSON.stringify(api[getter]())]);
+      await settle(api.getStatus());
+      const wrong = before.filter(
+        ([getter, object, text]) => (api[getter]() === object) !== (JSON.stringify(api[getter]()) === text),
+      );
+      expect(wrong.map(([getter]) => getter)).toEqual([]);
     });
 
     test('planning changes nothing, and never quotes the password', async () => {
@@ -134,17 +166,15 @@ export function describeSiteApi(version: string, openSite: () => Promise<Contrac
       expect((await settle(api.getStatus())).blocked).toBeNull();
     });
 
-    test('calls outside its abilities reject as unsupported', async () => {
-      const calls = {
-        adoption: () => api.adopt([]),
-        stacks: () => api.getStack(api.getDevices()[0].id),
-        appUsage: () => api.getAppUsage('24h'),
-        locate: () => api.locate(api.getDevices()[0].id),
-        adminPassword: () => api.changeAdminPassword('another-password'),
-      };
-      expect(Object.keys(api.abilities)).toEqual(expect.arrayContaining(Object.keys(calls)));
-      for (const [ability, call] of Object.entries(calls))
-        if (!api.abilities[ability]) await expect(settle(call())).rejects.toMatchObject({ kind: 'unsupported' });
+    test('a call rejects as unsupported exactly when it is outside the site’s abilities', async () => {
+      expect(Object.keys(api.abilities).sort()).toEqual(Object.keys(CALLS_BY_ABILITY).sort());
+      const wrong = [];
+      for (const [ability, calls] of Object.entries(CALLS_BY_ABILITY))
+        for (const [call, args] of Object.entries(calls)) {
+          const kind = await settle(api[call](...args)).catch((error) => error.kind ?? Promise.reject(error));
+          if ((kind === 'unsupported') === api.abilities[ability]) wrong.push(call);
+        }
+      expect(wrong).toEqual([]);
     });
   });
 }
