@@ -2,6 +2,7 @@ import { MAIN_VLAN } from '@/constants/limits';
 import type { SiteConfig } from '@/types/config';
 import type { Band, NetworkDraft, Security, WirelessNetwork } from '@/types/network';
 import { oncePer } from '@/utils/oncePer';
+import { isOpenAt } from './openingHours';
 
 export const NEW_NETWORK: NetworkDraft = {
   ssid: '',
@@ -15,9 +16,16 @@ export const NEW_NETWORK: NetworkDraft = {
 
 export const SECURITY_NAMES: Record<Security, string> = { wpa2: 'WPA2', wpa3: 'WPA3', open: 'Open' };
 
-/** Guest access ends by itself, with no change to `enabled`. */
+/** Guest access ends by itself, with no change to `enabled`. Opening hours play no part here. */
 export const isOnAir = (network: Pick<NetworkDraft, 'enabled' | 'guestUntil'>, now: number): boolean =>
   network.enabled && (!network.guestUntil || now < Date.parse(network.guestUntil));
+
+/** On, and within its opening hours. */
+export const isBroadcast = (
+  network: Pick<NetworkDraft, 'enabled' | 'guestUntil' | 'openingHours'>,
+  now: number,
+  timeZone: string,
+): boolean => isOnAir(network, now) && isOpenAt(network.openingHours, now, timeZone);
 
 export const lacksPassphrase = (network: Pick<NetworkDraft, 'security' | 'passphrase'>): boolean =>
   network.security !== 'open' && network.passphrase === '';

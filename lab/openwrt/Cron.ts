@@ -1,9 +1,10 @@
 // The lab runs no shell: it knows the expiry line by its trailing mark, and does what that line does.
 import type { Device } from './Device';
-import { textOf } from './uci/package';
+import { wallClock } from './rpc/timeZones';
+import { ofType, textOf } from './uci/package';
 
 const MINUTE_MS = 60_000;
-const EXPIRY_LINE = /^\* \* \* \* \* .* # lanward-expiry\n/m;
+const EXPIRY_LINE = /^\* \* \* \* \* [^#\n]* # lanward-expiry\n/m;
 
 export class Cron {
   running = false;
@@ -16,7 +17,9 @@ export class Cron {
     this.stop();
     const crontab = this.device.files.get('/etc/crontabs/root') ?? '';
     this.running = crontab !== '';
-    if (EXPIRY_LINE.test(crontab)) this.waitForNextMinute();
+    const line = EXPIRY_LINE.exec(crontab)?.[0];
+    // The first release's line knows only deadlines.
+    if (line) this.waitForNextMinute(line.includes('lanward_hours'));
   }
 
   stop(): void {
@@ -24,22 +27,31 @@ export class Cron {
     this.running = false;
   }
 
-  private waitForNextMinute(): void {
+  private waitForNextMinute(keepsHours: boolean): void {
     this.cancelTick = this.device.after(MINUTE_MS - (this.device.now() % MINUTE_MS), () => {
-      this.endExpiredNetworks();
-      this.waitForNextMinute();
+      this.switchNetworks(keepsHours);
+      this.waitForNextMinute(keepsHours);
     });
   }
 
-  private endExpiredNetworks(): void {
+  /** As `date +%u%H%M` prints it. */
+  private weekdayAndTime(): number {
+    const [system] = ofType(this.device.flash.read('system'), 'system');
+    const wall = wallClock(system ? textOf(system, 'timezone') : '', this.device.now());
+    return (wall.getUTCDay() || 7) * 10_000 + wall.getUTCHours() * 100 + wall.getUTCMinutes();
+  }
+
+  private switchNetworks(keepsHours: boolean): void {
     const { flash, netifd } = this.device;
-    const expired = [...flash.read('wireless').values()].filter((section) => {
-      const deadline = textOf(section, 'lanward_until');
-      return (
-        /^\d+$/.test(deadline) && Number(deadline) * 1000 <= this.device.now() && textOf(section, 'disabled') !== '1'
-      );
+    const due = [...flash.read('wireless').values()].flatMap((section) => {
+      const [deadline, edges] = [textOf(section, 'lanward_until'), keepsHours ? textOf(section, 'lanward_hours') : ''];
+      const wasOff = textOf(section, 'disabled') === '1';
+      const at = edges ? this.weekdayAndTime() : 0;
+      const isClosed = edges ? edges.split(' ').filter((edge) => Number(edge) <= at).length % 2 === 0 : wasOff;
+      const off = isClosed || (/^\d+$/.test(deadline) && Number(deadline) * 1000 <= this.device.now());
+      return off === wasOff ? [] : [{ name: section.name, disabled: off ? '1' : '0' }];
     });
-    for (const { name } of expired) flash.edit('wireless', name, { disabled: '1' });
-    if (expired.length > 0) netifd.reload();
+    for (const { name, disabled } of due) flash.edit('wireless', name, { disabled });
+    if (due.length > 0) netifd.reload();
   }
 }

@@ -64,6 +64,26 @@ const EXPIRIES = [
   },
 ];
 
+const WEEKDAYS_NINE_TO_FIVE = '10900 11700 20900 21700 30900 31700 40900 41700 50900 51700';
+const SUNDAY_NIGHT = '10000 10200 72200 80000';
+
+/** A device in London. `at` is in UTC: 11 January 2027 is a Monday, and summer time starts on 28 March. */
+const OPENINGS = [
+  { name: 'opens on the minute', at: '01-11T09:00', was: '1', becomes: '0' },
+  { name: 'stays closed a minute before', at: '01-11T08:59', was: '1', becomes: '1' },
+  { name: 'stays open to the last minute', at: '01-11T16:59', was: '0', becomes: '0' },
+  { name: 'closes on the minute', at: '01-11T17:00', was: '0', becomes: '1' },
+  { name: 'stays closed on a day off', at: '01-09T12:00', was: '1', becomes: '1' },
+  { name: 'opens late after a power cut', at: '01-12T13:08', was: '1', becomes: '0' },
+  { name: 'opens by summer time', at: '03-29T08:00', was: '1', becomes: '0' },
+  { name: 'opens late on Sunday', hours: SUNDAY_NIGHT, at: '01-10T23:59', was: '1', becomes: '0' },
+  { name: 'stays open into Monday', hours: SUNDAY_NIGHT, at: '01-11T00:00', was: '0', becomes: '0' },
+  { name: 'closes early on Monday', hours: SUNDAY_NIGHT, at: '01-11T02:00', was: '0', becomes: '1' },
+  { name: 'does not open after a time limit', at: '01-11T09:00', until: -60, was: '1', becomes: '1' },
+  { name: 'closes in hours at a time limit', at: '01-11T12:00', until: 0, was: '0', becomes: '1' },
+  { name: 'opens before a time limit', at: '01-11T09:00', until: 60, was: '1', becomes: '0' },
+];
+
 /** `prepared(spec)` gives a freshly prepared device, and the few controls that differ between the two. */
 export function describeJobs(prepared) {
   const edit = (device, edits) => edits.forEach((change) => device.editAsLuci(...change));
@@ -110,6 +130,23 @@ export function describeJobs(prepared) {
     for (const name of ended) expected.wireless[name].disabled = '1';
 
     expect(await runExpiryLine()).toEqual({ reloaded: ended.length > 0 });
+    expect(settingsOf(device)).toEqual(expected);
+  });
+
+  test.each(OPENINGS)('with opening hours, the line $name', async ({ hours, at, until, was, becomes }) => {
+    const { device, runExpiryLine } = await prepared({});
+    const minute = Date.parse(`2027-${at}:00Z`) / 1000;
+    const [system] = Object.entries(device.saved('system')).find(([, section]) => section['.type'] === 'system');
+    const limit = until === undefined ? {} : { lanward_until: `${minute + until}` };
+    edit(device, [
+      ['system', system, { timezone: 'GMT0BST,M3.5.0/1,M10.5.0' }],
+      wifi('lw_staff', { disabled: '1' }),
+      wifi('lw_guests', { lanward_hours: hours ?? WEEKDAYS_NINE_TO_FIVE, disabled: was, ...limit }),
+    ]);
+    const expected = settingsOf(device);
+    expected.wireless.lw_guests.disabled = becomes;
+
+    expect(await runExpiryLine(minute)).toEqual({ reloaded: was !== becomes });
     expect(settingsOf(device)).toEqual(expected);
   });
 }

@@ -14,8 +14,9 @@ describeJobs(async (spec) => {
     setPassword: (password) => (device.password = password),
     announced: () => device.preparation.announced,
     isBlinking: () => device.blinking,
-    async runExpiryLine() {
+    async runExpiryLine(minute = nextMinute) {
       await clock.advance(10_000);
+      device.clockBehindMs = (nextMinute - minute) * 1000;
       const reload = jest.spyOn(device.netifd, 'reload');
       device.files.set(CRONTAB_PATH, `${EXPIRY_CRON_LINE}\n`);
       device.cron.restart();

@@ -1,5 +1,5 @@
 // Who a planned change disconnects, and whether this phone is among them.
-import { DEADLINE_OPTION } from './expiryJob';
+import { DEADLINE_OPTION, HOURS_OPTION } from './expiryJob';
 import { isSectionOf } from './networks';
 import { afterOperations, changedOptions } from './operations';
 import type { DevicePlan } from './planDevice';
@@ -21,7 +21,7 @@ export interface Planned {
   plan: DevicePlan;
 }
 
-const UNSEEN_BY_CLIENTS = [DEADLINE_OPTION, 'network_vlan'];
+const UNSEEN_BY_CLIENTS = [DEADLINE_OPTION, HOURS_OPTION, 'network_vlan'];
 
 function restarts({ operations, restartsNetwork }: DevicePlan, wifi: UciSection): boolean {
   return (

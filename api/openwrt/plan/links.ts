@@ -1,12 +1,11 @@
 // Extenders reach the wired access points over one WDS hop. A short-lived pairing network brings a new one in.
 import type { Member } from '@/types/localSite';
 import type { Band } from '@/types/network';
-import { DEADLINE_OPTION } from './expiryJob';
+import { DEADLINE_OPTION, toEpochSeconds } from './expiryJob';
 import type { Snapshot } from '../read/snapshot';
 import { named, text, type UciOptions, type UciSection } from '../uci';
 import { bandOf, UPLINK_SECTION, wifiOf } from '../read/wifi';
 import { usableRadios } from './networks';
-import { toEpochSeconds } from './wifiOptions';
 import type { Borrowed } from './operations';
 
 export const PAIRING_SECTION = 'lw_pair';

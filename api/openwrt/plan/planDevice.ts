@@ -1,7 +1,7 @@
 // A pure function of the wanted site and what one device holds. No difference, no operations.
 import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
-import { DEADLINE_OPTION, EXPIRY_MARK } from './expiryJob';
+import { EXPIRY_MARK, isTimed } from './expiryJob';
 import { isRosterSection, rosterSections, settingsSections } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
@@ -34,6 +34,7 @@ import {
   type Operation,
   type Part,
 } from './operations';
+import { zoneRuleFor } from './zoneRule';
 
 export interface Wanted {
   settings: Settings;
@@ -79,7 +80,7 @@ export function planDevice(
     ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : []),
   ];
   const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
-  const hasDeadline = onAir.some(({ options }) => DEADLINE_OPTION in options);
+  const hasDeadline = onAir.some(isTimed);
 
   // The record can be hundreds of sections, so it is built only for a write that may touch it.
   const owned = [
@@ -173,7 +174,7 @@ function systemOptions(
   const [section] = ofType(held, 'system', 'system');
   if (!section) return [];
   const { timeZone } = settings.config.details;
-  const zoneRule = zoneRules?.get(timeZone) ?? section.options.timezone;
+  const zoneRule = (zoneRules && zoneRuleFor(timeZone, zoneRules)) ?? section.options.timezone;
   const record = (option: string, value: Borrowed['value']): Borrowed => ({ part: 'record', section, option, value });
   return [
     { part: 'roster', section, option: 'description', value: member.name },

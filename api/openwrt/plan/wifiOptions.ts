@@ -1,12 +1,11 @@
 // One network on one radio, as local mode writes it and as a dashboard's template holds it.
-import { SECOND } from '@/constants/timing';
-import { isOnAir, macFilterFor } from '@/domain/networks';
+import { macFilterFor } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
 import type { WirelessNetwork } from '@/types/network';
 import { shortId } from '../read/siteRecord';
 import { ENCRYPTION } from '../read/wifi';
 import type { UciOptions } from '../uci';
-import { DEADLINE_OPTION } from './expiryJob';
+import { timedOptions } from './expiryJob';
 import { GUEST_WIFI_OPTIONS } from './guestSections';
 
 interface Placement {
@@ -14,8 +13,6 @@ interface Placement {
   /** The interface that carries the network. Guests have their own. */
   attachTo: string;
 }
-
-export const toEpochSeconds = (time: number): string => String(Math.ceil(time / SECOND));
 
 export function wifiOptions(
   config: SiteConfig,
@@ -34,8 +31,6 @@ export function wifiOptions(
     ...(network.security === 'open' ? {} : { key: network.passphrase }),
     ...(network.isGuest ? GUEST_WIFI_OPTIONS : { network: attachTo }),
     ...(filter ? { macfilter: filter.mode, maclist: filter.macs } : {}),
-    ...(network.guestUntil ? { [DEADLINE_OPTION]: toEpochSeconds(Date.parse(network.guestUntil)) } : {}),
-    // Always written, so that it replaces what the expiry job has set.
-    disabled: isOnAir(network, now) ? '0' : '1',
+    ...timedOptions(network, now, config.details.timeZone),
   };
 }

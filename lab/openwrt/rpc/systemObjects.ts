@@ -2,7 +2,7 @@
 import type { Device } from '../Device';
 import { ofType, textOf } from '../uci/package';
 import { asText, asWhole, INVALID_ARGUMENT, NOT_FOUND, OK, type Method, type UbusObjects } from './call';
-import { offsetOf, timeZoneTable } from './timeZones';
+import { timeZoneTable, wallClock } from './timeZones';
 
 const FIRMWARE = {
   '24.10': { version: '24.10.2', revision: 'r28739-d9340319c6', kernel: '6.6.93' },
@@ -39,7 +39,7 @@ function systemObject(device: Device): UbusObjects[string] {
       },
     }),
     info: () => ({
-      localtime: Math.floor(device.now() / 1000) + offsetOf(setting('timezone')),
+      localtime: Math.floor(wallClock(setting('timezone'), device.now()).getTime() / 1000),
       uptime: Math.floor(device.uptimeMs / 1000),
       load: [5280, 3168, 1024],
       memory: {

@@ -21,9 +21,10 @@ async function prepared(spec) {
     announced: () =>
       Object.fromEntries(JSON.parse(device.read('/etc/umdns/lanward.json')).lanward.txt.map((txt) => txt.split('='))),
     isBlinking: () => device.read(`${LIGHT}/trigger`) === 'timer\n',
-    async runExpiryLine() {
-      device.write('/now', `${NEXT_MINUTE}\n`);
-      await device.shell('-c', EXPIRY_CRON_LINE.replace('* * * * * ', ''));
+    async runExpiryLine(minute = NEXT_MINUTE) {
+      device.write('/now', `${minute}\n`);
+      // cron cuts a line at its first "#".
+      await device.shell('-c', EXPIRY_CRON_LINE.replace('* * * * * ', '').split('#')[0]);
       return { reloaded: device.calls().includes('ubus call network reload') };
     },
   };
