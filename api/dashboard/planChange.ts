@@ -48,11 +48,8 @@ export async function planChange(state: SiteState, change: SiteChange): Promise<
       const plan = toPlan(state, rows.length > 0 ? [`Send the site’s settings to ${names} again.`] : [], rows);
       return { plan, work: { kind: 'resend', continuesPush: change.kind === 'retry' } };
     }
-    case 'undo': {
-      const undo = state.data.push?.undo;
-      if (!undo) throw new SiteError('refused', 'There is no change to undo.');
-      return 'config' in undo ? planEdit(state, () => undo.config) : planRename(state, undo.deviceId, undo.name);
-    }
+    case 'undo':
+      return planUndo(state);
     default: {
       const newId = (): string => toHex(crypto.randomBytes(4));
       return planEdit(state, (config) =>
@@ -60,6 +57,21 @@ export async function planChange(state: SiteState, change: SiteChange): Promise<
       );
     }
   }
+}
+
+async function planUndo(state: SiteState): Promise<Planned> {
+  const undo = state.data.push?.undo;
+  if (!undo) throw new SiteError('refused', 'There is no change to undo.');
+  const planned = await ('config' in undo
+    ? planEdit(state, () => undo.config)
+    : planRename(state, undo.deviceId, undo.name));
+  // Judged by what this plan has just read, since a poll may be late.
+  const { work } = planned;
+  if (isSame(work.kind === 'edit' ? work.before : work.kind === 'rename' && work.from, undo.left)) return planned;
+  throw new SiteError(
+    'refused',
+    'The site has been changed since. Check its settings, and make the change again if you need it.',
+  );
 }
 
 async function planRename(state: SiteState, deviceId: string, name: string): Promise<Planned> {
@@ -103,7 +115,8 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
     ...warnAbout(before, after),
     leftOut && `This will not reach ${leftOut}: the dashboard does not give them the template “${TEMPLATE_NAME}”.`,
     offline && `Offline now: ${offline}. The change waits on the dashboard until then.`,
-    editedThere && `This also replaces edits made to the template “${TEMPLATE_NAME}” on the dashboard.`,
+    editedThere &&
+      `This also replaces edits made to the template “${TEMPLATE_NAME}”, on the dashboard or by another version of Lanward.`,
     taken && `Another template also has a network called ${quoted(taken.ssid)}, so both would be on air.`,
     unruled && `Rules do not apply on ${unruled}, which Lanward does not manage.`,
     !isSame(before.details, after.details) &&

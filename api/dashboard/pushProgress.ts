@@ -1,9 +1,10 @@
 // How each device stands with the last push. The dashboard saves at once, and devices pick the change up later.
 import { MINUTE } from '@/constants/timing';
 import type { PushReport } from '@/types/push';
+import { isSame } from '@/utils/isSame';
 import { isInService } from './devices';
 import type { DeviceRow } from './replies';
-import type { SavedPush } from './savedSite';
+import type { SavedPush, SavedSite } from './savedSite';
 import type { SiteState } from './SiteState';
 
 type SentDevice = SavedPush['devices'][number];
@@ -45,13 +46,21 @@ export function settlePush(state: SiteState, rows: DeviceRow[]): void {
   state.update({ push: { ...push, devices } });
 }
 
-export const toReport = (push: SavedPush, running: boolean): PushReport => ({
+/** Undo puts back a whole earlier state, so it would wipe out whatever someone else has changed since. */
+export function canUndo({ push, config, deviceRows }: SavedSite): boolean {
+  const undo = push?.undo;
+  if (!undo) return false;
+  if ('config' in undo) return isSame(config, undo.left);
+  return deviceRows.some(({ id, name }) => id === undo.deviceId && name === undo.left);
+}
+
+export const toReport = (push: SavedPush, running: boolean, undoable: boolean): PushReport => ({
   id: push.id,
   changes: push.changes,
   running,
   devices: push.devices.map(({ deviceId, name, state, reason }) => ({ deviceId, name, state, reason })),
   rejoin: null,
   missingClients: [],
-  canUndo: !running && push.undo !== null,
+  canUndo: !running && undoable,
   dismissed: push.dismissed,
 });

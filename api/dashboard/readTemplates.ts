@@ -49,7 +49,10 @@ export const ownTemplate = (templates: TemplateRow[]): TemplateRow | undefined =
   templates.find((template) => template.name === TEMPLATE_NAME);
 
 /** Name, security and password come from what devices get, so that an edit on the dashboard shows. */
-export function readOwnTemplate(template: TemplateRow | undefined, siteId: string): SharedConfig {
+export function readOwnTemplate(
+  template: Pick<TemplateRow, 'notes' | 'config'> | undefined,
+  siteId: string,
+): SharedConfig {
   if (!template) return { networks: [], clientRules: [], allowedOnly: false };
   const notes = notesSchema.safeParse(parseJson(template.notes)).data;
   if (!notes)

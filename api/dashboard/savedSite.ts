@@ -11,9 +11,10 @@ import { SavedDocument } from '../SavedDocument';
 import { readingSchema } from './readings';
 import { deviceRow } from './replies';
 
+/** `left` is what the push left, since Undo is refused once that has changed. Version 1 did not keep it. */
 const undoSchema = z.union([
-  z.object({ config: siteConfigSchema }),
-  z.object({ deviceId: z.string(), name: z.string() }),
+  z.object({ config: siteConfigSchema, left: siteConfigSchema.optional() }),
+  z.object({ deviceId: z.string(), name: z.string(), left: z.string().optional() }),
 ]);
 
 const savedPushSchema = z.object({

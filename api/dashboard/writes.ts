@@ -9,7 +9,8 @@ import type { SiteApi } from '../SiteApi';
 import { devicePath, resendConfig } from './deviceActions';
 import { readDevices } from './devices';
 import { planChange, type Work } from './planChange';
-import { settlePush, toReport, WAITING } from './pushProgress';
+import { canUndo, settlePush, toReport, WAITING } from './pushProgress';
+import { readOwnTemplate } from './readTemplates';
 import { TEMPLATE_NAME, type TemplateBody } from './renderTemplate';
 import { OPENWRT_BACKEND, type TemplateRow } from './replies';
 import type { SavedPush } from './savedSite';
@@ -62,14 +63,19 @@ async function send(state: SiteState, plan: ChangePlan, work: Work): Promise<Sav
 
   if (work.kind === 'edit') {
     if (work.body) await saveTemplate(state, work.read, work.body);
-    state.update({ config: work.after });
-    return { ...push, undo: { config: work.before } };
+    // As the next poll will read it, so that only a real edit differs from it.
+    const left = { ...work.after, ...readOwnTemplate(work.body ?? work.read, state.site.id) };
+    state.update({ config: left });
+    return { ...push, undo: { config: work.before, left } };
   }
   if (work.kind === 'rename') {
     const refused = new SiteError('field', 'The dashboard refused that name. Choose a different one.', 'name');
     const faults = { 400: refused, 422: refused };
     await state.client.send(devicePath(work.deviceId), { method: 'patch', body: { name: work.to }, faults });
-    return { ...push, undo: { deviceId: work.deviceId, name: work.from } };
+    state.update({
+      deviceRows: state.data.deviceRows.map((row) => (row.id === work.deviceId ? { ...row, name: work.to } : row)),
+    });
+    return { ...push, undo: { deviceId: work.deviceId, name: work.from, left: work.to } };
   }
   for (const device of devices)
     await resendConfig(state, device.deviceId).catch((error: unknown) => {
@@ -103,7 +109,7 @@ export function createWrites(state: SiteState): Writes {
       await state.save();
       // The dashboard has the change, so losing sight of it here is no failure.
       await watchUntilQueued(state).catch(() => undefined);
-      return toReport(state.data.push ?? push, false);
+      return toReport(state.data.push ?? push, false, canUndo(state.data));
     } catch (error) {
       latest = null;
       throw error;
@@ -130,8 +136,8 @@ export function createWrites(state: SiteState): Writes {
       return latest.report;
     },
     getPush: state.view(
-      ({ push, pushing }) => [push, pushing && push?.id === latest?.planId],
-      (push, running) => push && toReport(push, running),
+      (data) => [data.push, data.pushing && data.push?.id === latest?.planId, canUndo(data)],
+      (push, running, undoable) => push && toReport(push, running, undoable),
     ),
     dismissPush() {
       const { push } = state.data;

@@ -1,6 +1,7 @@
 import { openDashboardSite } from '@/api/dashboard';
 import { DashboardClient } from '@/api/dashboard/DashboardClient';
 import type { World } from '.';
+import { connect, memoryPhone } from '../bench';
 import { handMadeTemplate, SHOP } from './rendering';
 
 export function pushTests(world: World) {
@@ -55,6 +56,31 @@ export function pushTests(world: World) {
     await saveShop();
     await expect(world.settle(world.api.push(late))).rejects.toMatchObject({ kind: 'refused' });
     expect(world.api.getWirelessNetworks()).toMatchObject([SHOP]);
+  });
+
+  test('Undo puts back this phone’s change, and is refused once a colleague has edited the site', async () => {
+    const { api, apply, poll, settle } = world;
+    await saveShop();
+    await apply(api.saveWirelessNetwork({ draft: { ...SHOP, ssid: 'Second', isGuest: true } }));
+    await poll();
+    expect(api.getPush().canUndo).toBe(true);
+    await apply(api.plan({ kind: 'undo' }));
+    expect(api.getWirelessNetworks()).toMatchObject([SHOP]);
+
+    await apply(api.saveWirelessNetwork({ draft: { ...SHOP, ssid: 'Third' } }));
+    const colleague = await connect({ ...world, phone: memoryPhone(world.phone.ports) });
+    await colleague.apply(colleague.api.setClientRule({ mac: '00:00:5e:00:53:aa', action: 'block', note: '' }));
+    await colleague.api.close();
+    await expect(settle(api.plan({ kind: 'undo' }))).rejects.toThrow('has been changed since');
+    expect(api.getPush().canUndo).toBe(false);
+  });
+
+  test('a rename is not undone over a colleague’s', async () => {
+    const { id: deviceId } = await world.enrol('Kitchen');
+    const report = await world.apply(world.api.plan({ kind: 'renameDevice', deviceId, name: 'Pantry' }));
+    expect(report.canUndo).toBe(true);
+    await world.raw(`controller/device/${deviceId}/`, 'PATCH', { name: 'Larder' });
+    await expect(world.settle(world.api.plan({ kind: 'undo' }))).rejects.toThrow('has been changed since');
   });
 
   test('a device that the dashboard keeps the template from is named, and never shown as ok', async () => {
