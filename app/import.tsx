@@ -11,11 +11,14 @@ export default function ImportSite(): ReactElement {
   const [job, setJob] = useState<SiteImport | null>(null);
   const [signedIn, setSignedIn] = useState(false);
 
+  function finish(ready: SiteImport): void {
+    setJob(ready);
+    setSignedIn(true);
+  }
+
   if (!file) return <ChooseFile onRead={setFile} />;
   if (!job) return <ImportChoices file={file} onBack={() => setFile(null)} onConfirmed={setJob} />;
   if (!signedIn)
-    return (
-      <ImportSignIn job={job} onBack={() => setJob(null)} onSignedIn={() => setSignedIn(true)} onRedirected={setJob} />
-    );
+    return <ImportSignIn job={job} onBack={() => setJob(null)} onSignedIn={finish} onRedirected={setJob} />;
   return <FinishImport job={job} />;
 }

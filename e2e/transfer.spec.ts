@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { addDashboard, DASHBOARD_ADDRESS, DASHBOARD_LOGIN } from '@/lab/dashboard';
+import { addDashboard, DASHBOARD_ADDRESS, DASHBOARD_LOGIN, type LabDashboard } from '@/lab/dashboard';
 import { SHOP_ADMIN, SHOP_WIFI } from '@/mocks/labSite';
 import { expect, expectAccessible, test } from './support';
 
@@ -128,29 +128,99 @@ test('replacing a site asks for its password, and pushes nothing before a review
   expect(lab.device('router').savedFiles()).toEqual(before);
 });
 
-test('going back from the password leaves no half-imported site', async ({ page, launch }) => {
-  await launch({ site: { devices: ['router'] }, path: '/more' });
-  await press(page, 'Import site');
+test('an import that is left partway, by going back or by a restart, leaves no site behind', async ({
+  page,
+  launch,
+}) => {
+  await launch({ site: { devices: ['router'] }, path: '/import' });
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
   await chooseFile(page, SAMPLE);
-  await confirm(page, 'Different equipment', 'Import');
-  await expect(page.getByLabel('Admin password')).toBeVisible();
+  await confirm(page, 'The same equipment', 'Import');
+  await expect(page.getByText('Pick one of your devices')).toBeVisible();
+  expect(await stored()).not.toContain('Café');
   await press(page, 'Back');
-  await expect(page.getByText('Replace “Corner Shop”')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Café');
+  await confirm(page, 'Different equipment', 'Import');
+  await page.getByLabel('Admin password').fill('another admin password');
+  await press(page, 'Continue');
+  await expect(page.getByLabel('Wi-Fi password for Café Staff')).toBeVisible();
+  expect(await stored()).not.toContain('Café');
 });
 
-test('a dashboard’s file is imported by signing in to the dashboard', async ({ page, launch }) => {
-  await launch({ path: '/import', before: ({ lab }) => addDashboard(lab) });
-  await chooseFile(page, SAMPLE.replace('"local"', '"dashboard"'));
-  await confirm(page, 'The same equipment', 'Import');
-  await page.getByLabel('Dashboard address').fill(DASHBOARD_ADDRESS);
-  await page.getByLabel('Username').fill(DASHBOARD_LOGIN.username);
-  await page.getByLabel('Password', { exact: true }).fill(DASHBOARD_LOGIN.password);
-  await press(page, 'Sign in');
-  await press(page, /^Trust/);
-  await press(page, 'Harbour Cafe', 'checkbox');
-  await press(page, 'Attach 1 site');
+test('an import for other equipment keeps the typed passwords, and offers no Undo that would drop them', async ({
+  page,
+  launch,
+}) => {
+  await launch({ path: '/import' });
+  await chooseFile(page, SAMPLE);
+  await confirm(page, 'Different equipment', 'Import');
+  await page.getByLabel('Admin password').fill('another admin password');
+  await press(page, 'Continue');
   await page.getByLabel('Wi-Fi password for Café Staff').fill('staff wifi password');
-  await press(page, 'Review changes');
-  await expect(page.getByText('Add “Café Staff”')).toBeVisible();
+  await press(page, 'Finish import');
+  await press(page, 'Network', 'tab');
+  await expect(page.getByText('Café Staff').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Undo/ })).toHaveCount(0);
+  await expect(page.getByText(/needs (its|a) password/i)).toHaveCount(0);
+});
+
+test.describe('a dashboard’s file', () => {
+  let dashboard: LabDashboard;
+  const before = ({ lab }) => void (dashboard = addDashboard(lab));
+
+  function fileOf(dashboardSiteId) {
+    const file = JSON.parse(SAMPLE);
+    return JSON.stringify({ ...file, site: { ...file.site, name: 'Books', mode: 'dashboard', dashboardSiteId } });
+  }
+
+  async function importBySigningIn(page, text, isKnown = false) {
+    await chooseFile(page, text);
+    await confirm(page, 'The same equipment', 'Import');
+    await page.getByLabel('Dashboard address').fill(DASHBOARD_ADDRESS);
+    await page.getByLabel('Username').fill(DASHBOARD_LOGIN.username);
+    await page.getByLabel('Password', { exact: true }).fill(DASHBOARD_LOGIN.password);
+    await press(page, 'Sign in');
+    if (!isKnown) await press(page, /^Trust/);
+  }
+
+  test('goes to the site whose id it holds, on a fresh phone and on one that has the site', async ({
+    page,
+    launch,
+  }) => {
+    const { stepUntil } = await launch({ path: '/import', before });
+    await importBySigningIn(page, fileOf(dashboard.books.id));
+    await page.getByLabel('Wi-Fi password for Café Staff').fill('staff wifi password');
+    await press(page, 'Review changes');
+    await expect(page.getByRole('dialog').getByText('Hill Street Books', { exact: true })).toBeVisible();
+    await expectAccessible(page);
+    await press(page, 'Apply');
+    await stepUntil(page.getByRole('tab', { name: 'Overview' }));
+    const changed = () => dashboard.controller.templates.filter(({ name }) => name === 'Lanward site');
+    expect(changed()).toMatchObject([{ organization: dashboard.books.id }]);
+    await press(page, 'Close');
+
+    await press(page, 'More', 'tab');
+    await press(page, 'Import site');
+    await importBySigningIn(page, fileOf(dashboard.books.id).replace('Old tablet', 'Lost tablet'), true);
+    await expect(page.getByText('“Books” has every Wi-Fi password')).toBeVisible();
+    await press(page, 'Review changes');
+    await expect(page.getByText('Block Lost tablet')).toBeVisible();
+    const listed = await page.evaluate(() => localStorage.getItem('lanward.sites'));
+    expect(listed.split(dashboard.books.id)).toHaveLength(2);
+  });
+
+  test('goes nowhere when the user does not manage its site', async ({ page, launch }) => {
+    await launch({ path: '/import', before });
+    await importBySigningIn(page, fileOf(dashboard.controller.organizations[2].id));
+    await expect(page.getByText('This user does not manage “Books”')).toBeVisible();
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(DASHBOARD_ADDRESS);
+  });
+
+  test('with no id goes to the one site that the owner picks', async ({ page, launch }) => {
+    await launch({ path: '/import', before });
+    await importBySigningIn(page, fileOf(undefined));
+    await press(page, 'Hill Street Books', 'radio');
+    await press(page, 'Harbour Cafe', 'radio');
+    await press(page, 'Attach 1 site');
+    await expect(page.getByText('This file is from “Books”, and goes into “Harbour Cafe”.')).toBeVisible();
+  });
 });

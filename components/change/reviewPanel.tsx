@@ -1,7 +1,9 @@
 import Router from 'lucide-react-native/icons/router';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { useSiteIfOpen } from '@/store/openSite';
 import type { ChangePlan } from '@/types/push';
 import { countOf, listInWords } from '@/utils/text';
 import { AppText } from '@/components/display/AppText';
@@ -31,6 +33,7 @@ function effectOnPhone({ phoneCut, clientsDropped }: ChangePlan): string {
 
 function Review({ plan, undoes }: Props): ReactElement {
   const { changes, devices, warnings, clientsDropped } = plan;
+  const siteName = useSiteIfOpen((open) => open?.site.name ?? '');
   const namesWith = (reason: string | null): string =>
     listInWords(devices.filter(({ unavailable }) => unavailable === reason).map(({ name }) => name));
   const reasons = [...new Set(devices.flatMap(({ unavailable }) => unavailable ?? []))];
@@ -45,6 +48,7 @@ function Review({ plan, undoes }: Props): ReactElement {
         <Notice key={reason} tone="warning" title={`${namesWith(reason)} cannot take it now`} message={reason} />
       ))}
       <Card>
+        <Fact icon={Store} label="Site" value={siteName} />
         <Fact icon={Router} label="Goes to" value={namesWith(null) || 'No device for now'} />
         <Fact
           icon={Users}

@@ -29,10 +29,12 @@ const formSchema = dashboardSignInSchema.extend({
 });
 
 interface Props {
-  onSignedIn: (session: DashboardSession) => void;
+  /** If it rejects, the reason shows under the form. */
+  onSignedIn: (session: DashboardSession) => void | Promise<void>;
+  onBack?: () => void;
 }
 
-export function DashboardSignIn({ onSignedIn }: Props): ReactElement {
+export function DashboardSignIn({ onSignedIn, onBack }: Props): ReactElement {
   const { control, handleSubmit, getValues, setError, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: '', username: '', password: '' },
@@ -45,7 +47,7 @@ export function DashboardSignIn({ onSignedIn }: Props): ReactElement {
     try {
       const found = await findDashboard(ports, values.address);
       if (found.needsConsent && (found.url !== accepted?.url || found.pin !== accepted.pin)) return setAsking(found);
-      onSignedIn(await signInToDashboard(ports, found, values));
+      await onSignedIn(await signInToDashboard(ports, found, values));
     } catch (error) {
       if (!isSiteError(error, 'field')) throw error;
       setError('address', { message: error.message }, { shouldFocus: true });
@@ -60,7 +62,7 @@ export function DashboardSignIn({ onSignedIn }: Props): ReactElement {
   }
 
   return (
-    <Screen white header={<Header title="Connect" />}>
+    <Screen white header={<Header title="Connect" onBack={onBack} />}>
       <PageIntro
         icon={Server}
         title="Your dashboard"

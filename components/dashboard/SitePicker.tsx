@@ -23,10 +23,12 @@ interface Props {
   session: DashboardSession;
   onBack: () => void;
   /** Runs once the first attached site is open. */
-  onAttached?: () => void;
+  onAttached?: () => void | Promise<void>;
+  /** For a site file that does not say which site it is from. */
+  onlyOne?: boolean;
 }
 
-export function SitePicker({ session, onBack, onAttached = goToSite }: Props): ReactElement {
+export function SitePicker({ session, onBack, onAttached = goToSite, onlyOne }: Props): ReactElement {
   const { organizations, target } = session;
   // As it was on arrival, so that rows do not change under the user while sites are being added.
   const [listedIds] = useState(() =>
@@ -46,11 +48,14 @@ export function SitePicker({ session, onBack, onAttached = goToSite }: Props): R
     const sites = await attachDashboardSites(ports, session, chosen, place);
     for (const site of sites) await listSite(site);
     if (sites[0]) await openSite(sites[0]);
-    onAttached();
+    await onAttached();
   });
   const toggle = (id: string): void =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
 
+  const guidance = onlyOne
+    ? 'The file does not say which site it is from. Choose it here, or if it is on this phone, open it and import with Replace.'
+    : 'Choose the sites to manage from this phone. Attaching changes nothing on the dashboard.';
   const footer =
     offered.length === 0 ? (
       <Button large label="Go to my sites" onPress={goToSiteList} />
@@ -73,9 +78,7 @@ export function SitePicker({ session, onBack, onAttached = goToSite }: Props): R
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <AppText variant="secondary">
-            {offered.length > 0
-              ? 'Choose the sites to manage from this phone. Attaching changes nothing on the dashboard.'
-              : 'Every site that this user manages is already on this phone.'}
+            {offered.length > 0 ? guidance : 'Every site that this user manages is already on this phone.'}
           </AppText>
         }
         renderItem={({ item: { id, name } }) => (
@@ -83,7 +86,12 @@ export function SitePicker({ session, onBack, onAttached = goToSite }: Props): R
             {listedIds.includes(id) ? (
               <Row title={name} caption="Already on this phone" />
             ) : (
-              <Row title={name} checked={chosen.includes(id)} onPress={() => toggle(id)} />
+              <Row
+                single={onlyOne}
+                title={name}
+                checked={chosen.includes(id)}
+                onPress={() => (onlyOne ? setChosen([id]) : toggle(id))}
+              />
             )}
           </Card>
         )}

@@ -22,21 +22,22 @@ const existingSchema = z.object({
 });
 
 interface Props {
-  api: SiteApi;
-  /** The site has no admin yet, so this chooses one. */
-  isNew?: boolean;
+  siteName: string;
+  /** Absent for a site that has no admin yet, for which this chooses one. */
+  login?: ReturnType<SiteApi['getLogin']>;
   onBack: () => void;
-  onSignedIn: () => void;
+  /** If it rejects, the reason shows above the fields. */
+  onSubmit: (signIn: SignIn) => void | Promise<void>;
 }
 
-export function AdminForm({ api, isNew, onBack, onSignedIn }: Props): ReactElement {
-  const login = api.getLogin();
-  const name = quoted(api.getSite().name);
+export function AdminForm({ siteName, login, onBack, onSubmit }: Props): ReactElement {
+  const isNew = !login;
+  const name = quoted(siteName);
   const { control, handleSubmit } = useForm<SignIn>({
     resolver: zodResolver(isNew ? adminSchema : existingSchema),
-    defaultValues: { username: isNew ? 'admin' : login.username, password: '' },
+    defaultValues: { username: login?.username ?? 'admin', password: '' },
   });
-  const signingIn = useTask((signIn: SignIn) => api.signIn(signIn).then(onSignedIn));
+  const signingIn = useTask(async (signIn: SignIn) => onSubmit(signIn));
   const submit = (): void => void handleSubmit((signIn) => signingIn.run(signIn))();
   return (
     <Screen
@@ -48,7 +49,7 @@ export function AdminForm({ api, isNew, onBack, onSignedIn }: Props): ReactEleme
         title="Admin sign-in"
         message={
           isNew
-            ? `${name} is imported. A site file holds no passwords, so choose one for its new equipment.`
+            ? `A site file holds no passwords, so choose one for the new equipment of ${name}.`
             : `Enter the admin password that ${name} has now.`
         }
       />

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { lacksPassphrase } from '@/domain/networks';
 import { withKnownPassphrases } from '@/domain/siteFile';
-import { useSiteApi } from '@/store/openSite';
+import { useSiteIfOpen } from '@/store/openSite';
 import { applyImport, type SiteImport } from '@/store/siteImport';
 import { showToast } from '@/store/toast';
 import { networkDraftSchema, type NetworkDraft } from '@/types/network';
@@ -15,7 +15,7 @@ import { BlankState } from '@/components/states/BlankState';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
-import { goToSite } from '@/components/shell/navigation';
+import { goBack, goToSite } from '@/components/shell/navigation';
 import { WifiPasswordField } from '../network/WifiPasswordField';
 import { Notice } from '@/components/states/Notice';
 import { Screen } from '@/components/layout/Screen';
@@ -26,33 +26,41 @@ const formSchema = z.object({ networks: z.array(networkDraftSchema) });
 
 /** Asks for the Wi-Fi passwords that the site does not have, then hands the change to the review. */
 export function FinishImport({ job }: { job: SiteImport }): ReactElement {
-  const api = useSiteApi();
-  const [networks] = useState(() => withKnownPassphrases(job.file.networks, api.getWirelessNetworks()));
+  const { file, newAdmin } = job;
+  // A new site takes no password from the one that happens to be open.
+  const target = useSiteIfOpen((open) => (newAdmin ? null : open));
+  const siteName = target?.site.name ?? file.site.name;
+  const [networks] = useState(() => withKnownPassphrases(file.networks, target?.networks ?? []));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { networks },
   });
-  const guard = useDiscardGuard(formState.isDirty);
-  const reviewed = job.replace || job.sameEquipment;
+  const guard = useDiscardGuard(formState.isDirty || newAdmin !== undefined);
 
   const applying = useTask(async (drafts: NetworkDraft[]) => {
-    if (!(await applyImport(api, job, drafts))) return;
-    if (!reviewed) showToast('Imported. Add its equipment from the Devices tab.');
+    if (!(await applyImport(job, drafts))) return;
+    if (newAdmin) showToast('Imported. Add its equipment from the Devices tab.');
     guard.leave(goToSite);
   });
 
   return (
     <Screen
-      header={<Header title="Import site" onBack={goToSite} />}
+      header={<Header title="Import site" onBack={newAdmin ? goBack : goToSite} />}
       footer={
         <Button
           large
-          label={reviewed ? 'Review changes' : 'Finish import'}
+          label={newAdmin ? 'Finish import' : 'Review changes'}
           onPress={handleSubmit((values) => applying.run(values.networks))}
           busy={applying.busy}
         />
       }
     >
+      {siteName !== file.site.name && (
+        <Notice
+          tone="warning"
+          message={`This file is from ${quoted(file.site.name)}, and goes into ${quoted(siteName)}.`}
+        />
+      )}
       {networks.some(lacksPassphrase) ? (
         <AppText tone="neutral">
           Enter a Wi-Fi password for each network below. With the one that it had before, phones and tills rejoin by
@@ -62,7 +70,7 @@ export function FinishImport({ job }: { job: SiteImport }): ReactElement {
         <BlankState
           icon={CircleCheck}
           title="Ready to import"
-          message={`${quoted(api.getSite().name)} has every Wi-Fi password that the file needs.`}
+          message={`${quoted(siteName)} has every Wi-Fi password that the file needs.`}
         />
       )}
       <Notice tone="danger" message={applying.error} />

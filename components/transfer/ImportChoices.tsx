@@ -2,8 +2,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactElement } from 'react';
 import { contentsInWords } from '@/domain/siteFile';
-import { currentSite, useSiteIfOpen } from '@/store/openSite';
-import { attachesDashboard, createImportedSite, type SiteImport } from '@/store/siteImport';
+import { useSiteIfOpen } from '@/store/openSite';
+import { isFromAnotherSite, type SiteImport } from '@/store/siteImport';
 import type { SiteFile } from '@/types/siteFile';
 import { countOf, listInWords, quoted } from '@/utils/text';
 import { Button } from '@/components/controls/Button';
@@ -13,7 +13,6 @@ import { Fact } from '@/components/display/Fact';
 import { Header } from '@/components/layout/Header';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import { useTask } from '@/components/hooks/useTask';
 
 interface Props {
   file: SiteFile;
@@ -33,20 +32,16 @@ export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElemen
   const openName = useSiteIfOpen((open) => open?.site.name);
   const unreachable = useSiteIfOpen((open) => Boolean(open?.status.offlineSince));
   const [replace, setReplace] = useState(false);
-  const [sameEquipment, setSameEquipment] = useState<boolean | null>(null);
+  const [equipment, setEquipment] = useState<'same' | 'different' | null>(null);
   const [asking, setAsking] = useState(false);
   const [same, different] = EQUIPMENT_CAPTIONS[replace ? 'replace' : 'new'];
-
-  const starting = useTask(async () => {
-    const job = { file, replace, sameEquipment: sameEquipment === true, cameFrom: currentSite()?.site };
-    if (!replace && !attachesDashboard(job)) await createImportedSite(file);
-    onConfirmed(job);
-  });
+  const cannotBeSame = useSiteIfOpen((open) => replace && open !== null && isFromAnotherSite(file, open.site));
+  const chosen = cannotBeSame && equipment === 'same' ? null : equipment;
 
   return (
     <Screen
       header={<Header title="Import site" onBack={onBack} />}
-      footer={<Button large label="Continue" disabled={sameEquipment === null} onPress={() => setAsking(true)} />}
+      footer={<Button large label="Continue" disabled={chosen === null} onPress={() => setAsking(true)} />}
     >
       <Card title={file.site.name}>
         <Fact
@@ -79,17 +74,18 @@ export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElemen
         <Row
           single
           title="The same equipment"
-          caption={same}
-          checked={sameEquipment === true}
-          onPress={() => setSameEquipment(true)}
+          caption={cannotBeSame ? 'This file is from another site.' : same}
+          disabled={cannotBeSame}
+          checked={chosen === 'same'}
+          onPress={() => setEquipment('same')}
         />
         <Row
           single
           divider
           title="Different equipment"
           caption={different}
-          checked={sameEquipment === false}
-          onPress={() => setSameEquipment(false)}
+          checked={chosen === 'different'}
+          onPress={() => setEquipment('different')}
         />
       </Card>
       <ConfirmDialog
@@ -98,9 +94,7 @@ export function ImportChoices({ file, onBack, onConfirmed }: Props): ReactElemen
         title={replace ? `Replace ${quoted(openName ?? '')}?` : `Add ${quoted(file.site.name)} as a new site?`}
         message={`${replace ? 'Its networks and rules give way to' : 'It gets'} the file’s ${contentsInWords(file)}. Nothing is sent to a device until you have reviewed it.`}
         confirmLabel={replace ? 'Replace' : 'Import'}
-        busy={starting.busy}
-        error={starting.error}
-        onConfirm={starting.run}
+        onConfirm={() => onConfirmed({ file, replace, sameEquipment: chosen === 'same' })}
         onCancel={() => setAsking(false)}
       />
     </Screen>

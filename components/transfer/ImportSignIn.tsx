@@ -1,34 +1,50 @@
 // A file holds no password, so every import asks afresh, in the way that suits where it goes.
 import { useState, type ReactElement } from 'react';
 import type { DashboardSession } from '@/api/dashboard';
-import type { SiteApi } from '@/api/SiteApi';
-import { useSiteIfOpen } from '@/store/openSite';
-import { attachesDashboard, importIntoListed, undoImportedSite, type SiteImport } from '@/store/siteImport';
+import { newFinder, recoverSite } from '@/store/newSite';
+import { openSite, refreshSite, useSiteIfOpen } from '@/store/openSite';
+import { openExportedSite, type SiteImport } from '@/store/siteImport';
 import { DashboardSignIn } from '../dashboard/DashboardSignIn';
 import { SitePicker } from '../dashboard/SitePicker';
 import { Header } from '@/components/layout/Header';
-import { goBack, goToSiteList } from '@/components/shell/navigation';
 import { Screen } from '@/components/layout/Screen';
 import { PageIntro } from '../setup/PageIntro';
 import { PickAndUnlock, type SiteHolder } from '../setup/PickAndUnlock';
 import { RecoveredSite } from '../setup/RecoveredSite';
-import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { AdminForm } from './AdminForm';
 
 interface Props {
   job: SiteImport;
   onBack: () => void;
-  onSignedIn: () => void;
+  onSignedIn: (job: SiteImport) => void;
+  /** The equipment belongs to a site that this phone has, so the file goes into that one and not into a twin. */
   onRedirected: (job: SiteImport) => void;
 }
 
-function AttachDashboard({ onSignedIn }: Pick<Props, 'onSignedIn'>): ReactElement {
+function JoinDashboard({ job, onBack, onSignedIn }: Props): ReactElement {
   const [session, setSession] = useState<DashboardSession | null>(null);
-  if (!session) return <DashboardSignIn onSignedIn={setSession} />;
-  return <SitePicker session={session} onBack={() => setSession(null)} onAttached={onSignedIn} />;
+  const done = (): void => onSignedIn(job);
+  if (session)
+    return (
+      <SitePicker
+        onlyOne
+        session={session}
+        onBack={() => setSession(null)}
+        onAttached={() => refreshSite().then(done)}
+      />
+    );
+  return (
+    <DashboardSignIn
+      onBack={onBack}
+      onSignedIn={(signedIn) =>
+        job.file.site.dashboardSiteId ? openExportedSite(signedIn, job.file).then(done) : setSession(signedIn)
+      }
+    />
+  );
 }
 
-function JoinEquipment({ api, job, onBack, onSignedIn, onRedirected }: Props & { api: SiteApi }): ReactElement {
+function JoinEquipment({ job, onBack, onSignedIn, onRedirected }: Props): ReactElement {
+  const [finder] = useState(newFinder);
   const [holder, setHolder] = useState<SiteHolder | null>(null);
   if (holder)
     return (
@@ -37,15 +53,15 @@ function JoinEquipment({ api, job, onBack, onSignedIn, onRedirected }: Props & {
         onBack={() => setHolder(null)}
         onOpen={() =>
           holder.listed
-            ? importIntoListed(api, job, holder.listed).then(onRedirected)
-            : api.joinExisting(holder.id).then(onSignedIn)
+            ? openSite(holder.listed).then(() => onRedirected({ ...job, replace: true }))
+            : recoverSite(finder, holder.id, holder.site.details).then(() => onSignedIn(job))
         }
       />
     );
   return (
     <Screen scroll={false} header={<Header title="Import site" onBack={onBack} />}>
       <PickAndUnlock
-        finder={api}
+        finder={finder}
         onUnlocked={setHolder}
         intro={
           <PageIntro
@@ -58,24 +74,25 @@ function JoinEquipment({ api, job, onBack, onSignedIn, onRedirected }: Props & {
   );
 }
 
-/** Going back, by any means, undoes the new site. If that fails, it is in the list, where it can be removed. */
-function NewSiteSignIn(props: Props & { api: SiteApi }): ReactElement {
-  const { api, job, onBack, onSignedIn } = props;
-  const guard = useDiscardGuard(true, undo);
-
-  function undo(): void {
-    undoImportedSite(api, job).then(onBack, () => guard.leave(goToSiteList));
-  }
-
-  if (job.sameEquipment) return <JoinEquipment {...props} onBack={goBack} />;
-  return <AdminForm isNew api={api} onBack={goBack} onSignedIn={onSignedIn} />;
-}
-
-export function ImportSignIn(props: Props): ReactElement | null {
+export function ImportSignIn(props: Props): ReactElement {
   const { job, onBack, onSignedIn } = props;
   const api = useSiteIfOpen((open) => open?.api);
-  if (attachesDashboard(job)) return <AttachDashboard onSignedIn={onSignedIn} />;
-  if (!api) return null;
-  if (job.replace) return <AdminForm api={api} onBack={onBack} onSignedIn={onSignedIn} />;
-  return <NewSiteSignIn {...props} api={api} />;
+  if (job.replace && api)
+    return (
+      <AdminForm
+        siteName={api.getSite().name}
+        login={api.getLogin()}
+        onBack={onBack}
+        onSubmit={(signIn) => api.signIn(signIn).then(() => onSignedIn(job))}
+      />
+    );
+  if (job.sameEquipment)
+    return job.file.site.mode === 'dashboard' ? <JoinDashboard {...props} /> : <JoinEquipment {...props} />;
+  return (
+    <AdminForm
+      siteName={job.file.site.name}
+      onBack={onBack}
+      onSubmit={(newAdmin) => onSignedIn({ ...job, newAdmin })}
+    />
+  );
 }
