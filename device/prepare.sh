@@ -7,19 +7,10 @@ here=$(dirname "$0")
 . "$here/programs/common.sh"
 
 USAGE='Usage: prepare.sh ap|router|extender|switch [--serial SERIAL] [--secret SETUP_PASSWORD_OR_PAIRING_CODE]'
-USAGE_CRON_LINE='*/10 * * * * /usr/libexec/lanward/usage record # lanward-usage'
-# Kept through a firmware upgrade, as /etc/config and the crontab are.
-KEPT='/usr/libexec/lanward /etc/lanward /etc/umdns/lanward.json /usr/share/rpcd/acl.d/lanward.json /etc/init.d/lanward
-/etc/rc.d/S79lanward /etc/hotplug.d/iface/90-lanward /lib/upgrade/keep.d/lanward'
 
 fail() {
 	echo "$1" >&2
 	exit 1
-}
-
-# is_word TEXT CHARACTERS SHORTEST LONGEST
-is_word() {
-	[ "$(printf %s "$1" | tr -dc "$2")" = "$1" ] && [ ${#1} -ge "$3" ] && [ ${#1} -le "$4" ]
 }
 
 read_arguments() {
@@ -105,26 +96,6 @@ load_label() {
 	[ "$role" = "$wanted" ] || fail "This device was prepared as \"$role\". Reset it to prepare it as \"$wanted\"."
 }
 
-# copy MODE FILE DESTINATION
-copy() {
-	mkdir -p "$root${3%/*}" && cp "$2" "$root$3" && chmod "$1" "$root$3" && return
-	fail "Could not write $3. The device's storage may be full."
-}
-
-install_files() {
-	local program crontab=$root/etc/crontabs/root
-	for program in "$here"/programs/*; do copy 755 "$program" "/usr/libexec/lanward/${program##*/}"; done
-	copy 644 "$here/acl.json" /usr/share/rpcd/acl.d/lanward.json
-	copy 755 "$here/hooks/boot" /etc/init.d/lanward
-	copy 644 "$here/hooks/link-up" /etc/hotplug.d/iface/90-lanward
-	mkdir -p "$root/etc/rc.d" "$root/etc/crontabs" "$root/lib/upgrade/keep.d"
-	ln -sf ../init.d/lanward "$root/etc/rc.d/S79lanward"
-	echo "$KEPT" | tr ' ' '\n' >"$root/lib/upgrade/keep.d/lanward"
-	touch "$crontab"
-	[ -z "$(tail -c 1 "$crontab")" ] || echo >>"$crontab"
-	grep -q '# lanward-usage$' "$crontab" || echo "$USAGE_CRON_LINE" >>"$crontab"
-}
-
 take_address_from_router() {
 	local option
 	uci set network.lan.proto=dhcp
@@ -197,7 +168,7 @@ if [ -z "$prepared" ]; then
 	make_label
 fi
 load_label
-install_files
+sh "$here/install.sh" || fail "Could not install the helpers. The device's storage may be full."
 [ -n "$prepared" ] || write_settings || fail "Could not save the settings. The device's storage may be full."
 "$programs/announce"
 if is_running; then

@@ -1,10 +1,27 @@
 # shellcheck disable=SC2034,SC2154
-# What preparing and releasing a device have in common. Tests set LANWARD_ROOT to a pretend device's folder.
+# What the scripts have in common. Tests set LANWARD_ROOT to a pretend device's folder.
 
 root=${LANWARD_ROOT:-}
 programs=$root/usr/libexec/lanward
 # Sets version, role, serial and secret (the setup Wi-Fi's password, or the pairing code). No grant can read it.
 label_file=$root/etc/lanward/label
+crontab=$root/etc/crontabs/root
+rpcd_files=$root/var/run/rpcd
+# The guard's copy of the settings. No backup or firmware upgrade keeps it, so neither can bring an old one back.
+undo=$root/etc/lanward-undo
+# All that the helpers can add. The programs come last, so that a removal that is cut short can be run again.
+INSTALLED='/etc/rc.d/S09lanward-undo /etc/init.d/lanward-undo /etc/rc.d/S79lanward /etc/init.d/lanward /etc/lanward
+/etc/hotplug.d/iface/90-lanward /etc/umdns/lanward.json /usr/share/rpcd/acl.d/lanward.json /lib/upgrade/keep.d/lanward
+/usr/libexec/lanward'
+
+is_prepared() {
+	[ -s "$label_file" ]
+}
+
+# is_word TEXT CHARACTERS SHORTEST LONGEST
+is_word() {
+	[ "$(printf %s "$1" | tr -dc "$2")" = "$1" ] && [ ${#1} -ge "$3" ] && [ ${#1} -le "$4" ]
+}
 
 # sections_of CONFIG TYPE
 sections_of() {
@@ -105,6 +122,21 @@ set_extender_password() {
 reload_services_of() {
 	local config
 	for config; do ubus call service event "{\"type\":\"config.change\",\"data\":{\"package\":\"$config\"}}"; done
+}
+
+# The log holds them, and so do the Wi-Fi daemons' old files and the drafts of changes that were rolled back. The files
+# of a radio that serves only the owner's own networks stay.
+forget_wifi_passwords() {
+	local file
+	for file in "$root"/var/run/hostapd-*.conf* "$root"/var/run/wpa_supplicant-*.conf* "$rpcd_files"/uci-*/wireless; do
+		case $file in
+		*/hostapd-*.conf) grep -Eqs '^(interface|bss)=lw' "$file" ;;
+		*/wpa_supplicant-*) is_prepared ;;
+		*/wireless) grep -Eqs 'lw_|lanward_' "$file" ;;
+		esac && rm -f "$file"
+	done
+	rm -f "$root"/var/run/hostapd-lw*
+	service log restart
 }
 
 # later SECONDS COMMAND: lets the caller's reply or SSH session end first.

@@ -8,8 +8,9 @@ import { text } from 'node:stream/consumers';
 
 const BUSYBOX = execFileSync('sh', ['-c', 'command -v busybox'], { encoding: 'utf8' }).trim();
 /** All of them are in OpenWrt's build of BusyBox, which has far fewer than Debian's. */
-const APPLETS = 'sh awk cat chmod cp cut dirname grep head ln mkdir mv rm sed sha256sum tail touch tr'.split(' ');
-const STOOD_IN = ['date', 'passwd', 'service', 'sleep', 'ubus', 'wifi'];
+const APPLETS =
+  'sh awk cat chmod cmp cp cut dirname grep head ln mkdir mktemp mv rm rmdir sed sha256sum tail touch tr'.split(' ');
+const STOOD_IN = ['date', 'passwd', 'service', 'sleep', 'sync', 'ubus', 'wifi'];
 
 const made = [];
 afterEach(() => Promise.all(made.splice(0).map((device) => device.remove())));
@@ -78,7 +79,7 @@ export class PretendDevice {
 
   /** Resolves when the command has answered. What it left in the background waits for `finishWaits`. */
   async shell(...args) {
-    const env = { PATH: join(this.root, 'bin'), LANWARD_ROOT: this.root, BUSYBOX };
+    const env = { PATH: join(this.root, 'bin'), LANWARD_ROOT: this.root, TMPDIR: join(this.root, 'tmp'), BUSYBOX };
     const child = spawn(BUSYBOX, ['sh', ...args], { env, stdio: ['ignore', 'pipe', 'pipe', 'pipe'] });
     // Background work inherits the fourth pipe, so it closes when the last of that has ended.
     this.running.push(text(child.stdio[3]));
@@ -87,7 +88,10 @@ export class PretendDevice {
   }
 
   prepare = (...args) => this.shell('device/prepare.sh', ...args);
-  run = (program) => this.shell(join(this.root, 'usr/libexec/lanward', program));
+  run = (program, ...args) => this.shell(join(this.root, 'usr/libexec/lanward', program), ...args);
+  /** A line of the crontab, cut where cron cuts it. */
+  runCronLine = (line) =>
+    this.shell('-c', line.replace(/^(\S+ ){5}|#.*/g, '').replaceAll('/etc/', `${this.root}/etc/`));
 
   async finishWaits() {
     this.write('/awake', '');

@@ -23,8 +23,7 @@ async function prepared(spec) {
     isBlinking: () => device.read(`${LIGHT}/trigger`) === 'timer\n',
     async runExpiryLine(minute = NEXT_MINUTE) {
       device.write('/now', `${minute}\n`);
-      // cron cuts a line at its first "#".
-      await device.shell('-c', EXPIRY_CRON_LINE.replace('* * * * * ', '').split('#')[0]);
+      await device.runCronLine(EXPIRY_CRON_LINE);
       return { reloaded: device.calls().includes('ubus call network reload') };
     },
   };
