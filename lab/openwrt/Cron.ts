@@ -1,25 +1,32 @@
-// The lab runs no shell: it knows the expiry line by its trailing mark, and does what that line does.
+// The lab runs no shell: it knows each of the app's lines by its trailing mark, and does what that line does.
 import type { Device } from './Device';
+import { ONCE_MARK, runUploadedJob } from './helpers/uploadedJob';
 import { wallClock } from './rpc/timeZones';
 import { ofType, textOf } from './uci/package';
 
 const MINUTE_MS = 60_000;
-const EXPIRY_LINE = /^\* \* \* \* \* [^#\n]* # lanward-expiry\n/m;
+const CRONTAB_PATH = '/etc/crontabs/root';
+const APPS_LINES = /^\* \* \* \* \* [^#\n]* # lanward-(expiry|once)\n/gm;
+/** At any lower level, each run of a job is a line in the log. */
+const QUIET_LEVEL = 9;
 
 export class Cron {
   running = false;
+  private logLevel = 0;
   private cancelTick: (() => void) | null = null;
 
   constructor(private readonly device: Device) {}
 
-  /** The crontab is read only now, and an empty one leaves cron stopped. */
+  private get crontab(): string {
+    return this.device.files.get(CRONTAB_PATH) ?? '';
+  }
+
+  /** New lines and the log level are read only now, and an empty crontab leaves cron stopped. */
   restart(): void {
     this.stop();
-    const crontab = this.device.files.get('/etc/crontabs/root') ?? '';
-    this.running = crontab !== '';
-    const line = EXPIRY_LINE.exec(crontab)?.[0];
-    // The first release's line knows only deadlines.
-    if (line) this.waitForNextMinute(line.includes('lanward_hours'));
+    this.running = this.crontab !== '';
+    this.logLevel = Number(textOf(ofType(this.device.flash.read('system'), 'system')[0], 'cronloglevel'));
+    this.waitForNextMinute(this.crontab.match(APPS_LINES) ?? []);
   }
 
   stop(): void {
@@ -27,11 +34,28 @@ export class Cron {
     this.running = false;
   }
 
-  private waitForNextMinute(keepsHours: boolean): void {
+  /** As the helpers do it: a crontab that is left empty is deleted, and cron stops. */
+  removeLine(mark: string): void {
+    const rest = this.crontab.split(/(?<=\n)/).filter((line) => line !== '' && !line.endsWith(`${mark}\n`));
+    if (rest.length > 0) return void this.device.files.set(CRONTAB_PATH, rest.join(''));
+    this.device.files.delete(CRONTAB_PATH);
+    this.stop();
+  }
+
+  private waitForNextMinute(loaded: string[]): void {
+    if (loaded.length === 0) return;
     this.cancelTick = this.device.after(MINUTE_MS - (this.device.now() % MINUTE_MS), () => {
-      this.switchNetworks(keepsHours);
-      this.waitForNextMinute(keepsHours);
+      const lines = loaded.filter((line) => this.crontab.includes(line));
+      for (const line of lines) this.run(line);
+      this.waitForNextMinute(lines);
     });
+  }
+
+  private run(line: string): void {
+    if (this.logLevel < QUIET_LEVEL) this.device.log(`crond[1650]: USER root pid 2210 cmd ${line.slice(10, 60)}`);
+    if (line.includes(ONCE_MARK)) runUploadedJob(this.device);
+    // The first release's line knows only deadlines.
+    else this.switchNetworks(line.includes('lanward_hours'));
   }
 
   /** As `date +%u%H%M` prints it. */

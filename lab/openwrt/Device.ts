@@ -6,6 +6,7 @@ import type {
   AirNetwork,
   DeviceLabel,
   DeviceSpec,
+  GrantFile,
   GuestReach,
   LabDevice,
   Program,
@@ -16,13 +17,14 @@ import { startUsage, USAGE_PROGRAM } from '../usage/usageProgram';
 import { wait } from '../wait';
 import { describeBoard, type Board } from './board';
 import { Cron } from './Cron';
+import { Helpers } from './helpers/Helpers';
 import { guestReach } from './network/guestReach';
 import { Netifd } from './network/Netifd';
 import { Preparation } from './Preparation';
 import { Applier } from './rpc/Applier';
 import type { UbusObjects } from './rpc/call';
 import { answerHttp } from './rpc/endpoint';
-import { installedGrants } from './rpc/grants';
+import { luciGrants } from './rpc/grants';
 import { ubusObjects } from './rpc/objects';
 import { Sessions } from './rpc/Sessions';
 import { stockConfigs } from './stockConfigs';
@@ -50,8 +52,10 @@ export class Device extends Host implements LabDevice {
   readonly netifd: Netifd;
   readonly applier = new Applier(this);
   readonly cron = new Cron(this);
+  readonly helpers = new Helpers(this);
   readonly systemLog = new SystemLog(() => this.now());
   readonly files = new Map<string, string>();
+  readonly missingFolders = new Set<string>();
   readonly programs: Map<string, Program>;
   readonly passwordsReceived: string[] = [];
   readonly refusedSsids = new Set<string>();
@@ -60,6 +64,7 @@ export class Device extends Host implements LabDevice {
   password: string | null;
   cabled: boolean;
   clockBehindMs = 0;
+  lacksRoom = false;
   private readonly factoryFiles: Map<string, Package>;
   private readonly objects: UbusObjects;
   private readonly timers = new Set<() => void>();
@@ -85,10 +90,11 @@ export class Device extends Host implements LabDevice {
     this.password = spec.password ?? this.preparation?.firstPassword ?? null;
     this.cabled = this.board.type !== 'extender';
     const { release } = this.board;
-    const grants = spec.grants ?? installedGrants(release, this.preparation !== null);
+    const grants = (): GrantFile => spec.grants ?? { ...luciGrants(release), ...this.helpers.grants() };
     this.sessions = new Sessions(world.clock, grants, release === '24.10');
     this.netifd = new Netifd(this);
     this.programs = new Map([...stockPrograms(this), ...(this.preparation?.programs() ?? [])]);
+    this.helpers.reset();
     this.objects = ubusObjects(this);
     this.poweredAt = world.clock.now() - UPTIME_AT_START_MS;
     world.air.broadcasters.push(this.netifd);
@@ -117,7 +123,7 @@ export class Device extends Host implements LabDevice {
 
   get blinking(): boolean {
     const bySetting = ofType(this.flash.read('system'), 'led').some((led) => textOf(led, 'trigger') === 'timer');
-    return this.powered && (bySetting || this.world.clock.now() < (this.preparation?.blinkingUntil ?? 0));
+    return this.powered && (bySetting || this.world.clock.now() < this.helpers.blinkingUntil);
   }
 
   get makesLoop(): boolean {
@@ -215,6 +221,7 @@ export class Device extends Host implements LabDevice {
   override powerOn(): void {
     if (this.powered) return;
     super.powerOn();
+    this.helpers.guard.boot();
     this.poweredAt = this.world.clock.now();
     this.after(this.world.bootMs, () => this.startServices(false));
   }
@@ -227,6 +234,7 @@ export class Device extends Host implements LabDevice {
   factoryReset(): void {
     for (const [config, sections] of this.factoryFiles) this.flash.write(config, sections);
     this.files.clear();
+    this.helpers.reset();
     this.preparation?.installFiles();
     this.password = this.preparation?.firstPassword ?? null;
     this.replaceCertificate();

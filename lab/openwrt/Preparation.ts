@@ -7,7 +7,6 @@ import { vlansOn } from './network/layout';
 import type { Flash } from './uci/Flash';
 import { ofType, textOf } from './uci/package';
 
-const LOCATE_MS = 30_000;
 const RELEASE_DELAY_MS = 2000;
 const LOG_RESTART_MS = 17_000;
 const ORIGINAL_PREFIX = 'lanward_was_';
@@ -34,7 +33,6 @@ export class Preparation {
   readonly label: DeviceLabel;
   /** The TXT record, which follows uci only when `announce` runs. */
   announced: Record<string, string> = {};
-  blinkingUntil = 0;
 
   constructor(private readonly device: Device) {
     this.label = labelFor(device.board);
@@ -71,7 +69,6 @@ export class Preparation {
   programs(): [path: string, program: Program][] {
     const jobs = {
       announce: () => this.announce(),
-      locate: () => (this.blinkingUntil = this.device.world.clock.now() + LOCATE_MS),
       release: () => this.release(),
     };
     return Object.entries(jobs).map(([name, job]) => [
@@ -120,6 +117,7 @@ export class Preparation {
   private release(): void {
     const { device } = this;
     const { flash } = device;
+    device.helpers.guard.copy = null;
     for (const [config, sections] of [...flash.packages]) {
       for (const { name, options } of sections.values()) {
         for (const [option, original] of options) {

@@ -47,6 +47,8 @@ export interface DeviceSpec {
   type?: 'ap' | 'extender' | 'switch';
   /** Default true. A stock device has LuCI's grants only, and announces nothing. */
   prepared?: boolean;
+  /** The version of its helpers: 0 for none, 1 for the first release's. Default: the latest if it is prepared. */
+  helpers?: number;
   /** Has a WAN port and serves DHCP. */
   router?: boolean;
   /** Default "24.10". */
@@ -138,6 +140,12 @@ export interface LabDevice extends LabHost {
   readonly refusedSsids: Set<string>;
   /** By path. Those under /tmp go at a restart. */
   readonly files: Map<string, string>;
+  /** Folders that a write finds absent. */
+  readonly missingFolders: Set<string>;
+  /** Its flash has no room for the helpers, or for their copy of the settings. */
+  lacksRoom: boolean;
+  /** The version is 0 while it has none. */
+  readonly helpers: { readonly version: number };
   /** What `file exec` can run, by path, where the grants allow it. */
   readonly programs: Map<string, Program>;
 

@@ -20,17 +20,18 @@ export class Sessions {
 
   constructor(
     private readonly clock: LabClock,
-    private readonly grantFile: GrantFile,
+    /** Read at each sign-in. */
+    private readonly grantFile: () => GrantFile,
     /** On 24.10 the timer is 32 bits of milliseconds. */
     private readonly overflows: boolean,
   ) {
-    const grants = grantsFor(grantFile, ['unauthenticated'], []);
+    const grants = grantsFor(grantFile(), ['unauthenticated'], []);
     this.anonymous = { id: '0'.repeat(32), username: '', grants, timeout: 0, drafts: new Map(), expiresAt: Infinity };
   }
 
   create(username: string, read: string[], write: string[], timeout: number): Session {
     for (const { id } of this.open.values()) this.find(id);
-    const grants = grantsFor(this.grantFile, read, write);
+    const grants = grantsFor(this.grantFile(), read, write);
     const id = randomUUID().replaceAll('-', '');
     const session: Session = { id, username, grants, timeout, drafts: new Map(), expiresAt: 0 };
     this.open.set(id, session);
@@ -49,6 +50,12 @@ export class Sessions {
   renew(session: Session): void {
     const idleMs = session.timeout * 1000;
     session.expiresAt = idleMs === 0 ? Infinity : this.clock.now() + (this.overflows ? idleMs | 0 : idleMs);
+  }
+
+  /** The configs that any session has staged a change to. */
+  stagedConfigs(): string[] {
+    const drafts = [...this.open.values()].flatMap((session) => [...session.drafts]);
+    return drafts.filter(([, { changes }]) => changes.length > 0).map(([config]) => config);
   }
 
   clear(): void {

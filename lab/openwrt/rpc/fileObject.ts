@@ -29,8 +29,22 @@ export function fileObject(device: Device): Record<string, Method> {
       if (typeof args.path !== 'string' || data === undefined) return INVALID_ARGUMENT;
       const path = posix.normalize(args.path);
       if (!allows(grants, 'file', path, 'write')) return DENIED;
+      if (device.missingFolders.has(posix.dirname(path))) return NOT_FOUND;
       device.files.set(path, (args.append === true ? (device.files.get(path) ?? '') : '') + data);
       return OK;
+    },
+    list(args, { grants }) {
+      if (typeof args.path !== 'string') return INVALID_ARGUMENT;
+      const folder = posix.normalize(args.path);
+      if (!allows(grants, 'file', folder, 'list')) return DENIED;
+      const inside = [...device.files].filter(([path]) => posix.dirname(path) === folder);
+      const entries = inside.map(([path, text]) => ({ name: posix.basename(path), type: 'file', size: text.length }));
+      return entries.length > 0 ? { entries } : NOT_FOUND;
+    },
+    remove({ path }, { grants }) {
+      if (typeof path !== 'string') return INVALID_ARGUMENT;
+      if (!allows(grants, 'file', posix.normalize(path), 'write')) return DENIED;
+      return device.files.delete(posix.normalize(path)) ? OK : NOT_FOUND;
     },
     exec(args, { grants }) {
       const command = asText(args.command);

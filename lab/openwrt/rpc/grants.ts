@@ -1,4 +1,3 @@
-import preparedGrants from '../../../device/acl.json';
 import type { GrantFile, Release } from '../../types/equipment';
 
 /** Scope, then object or path, then methods or modes: the `acls` of a sign-in. */
@@ -7,7 +6,7 @@ export type Grants = Record<string, Record<string, string[]>>;
 const CONFIGS = ['dhcp', 'dropbear', 'firewall', 'luci', 'network', 'system', 'uhttpd', 'wireless'];
 
 /** What LuCI's own files grant. It varies between point releases, so this is the least that each release gives. */
-function luciGrants(release: Release): GrantFile {
+export function luciGrants(release: Release): GrantFile {
   const newer = release === '25.12';
   return {
     unauthenticated: { read: { ubus: { session: ['access', 'login'], luci: ['getFeatures'] } } },
@@ -26,6 +25,7 @@ function luciGrants(release: Release): GrantFile {
         },
         uci: CONFIGS,
         file: {
+          '/*': ['list'],
           '/etc/board.json': ['read'],
           '/etc/crontabs/root': ['read'],
           '/bin/dmesg -r': ['exec'],
@@ -41,16 +41,15 @@ function luciGrants(release: Release): GrantFile {
           system: ['reboot'],
         },
         uci: CONFIGS,
-        file: { '/etc/crontabs/root': ['write'], '/etc/init.d/cron reload': ['exec'] },
+        file: {
+          '/etc/crontabs/root': ['write'],
+          '/etc/luci-uploads/*': ['write'],
+          '/etc/init.d/cron reload': ['exec'],
+        },
       },
     },
   };
 }
-
-export const installedGrants = (release: Release, prepared: boolean): GrantFile => ({
-  ...luciGrants(release),
-  ...(prepared && preparedGrants),
-});
 
 function fits(pattern: string, text: string): boolean {
   if (!pattern.endsWith('*')) return pattern === text;
