@@ -21,7 +21,7 @@ export async function signIn(lab, device) {
   }
   session = (await call('session', 'login', { username: 'root', password: device.password ?? '', timeout: 3600 }))
     .ubus_rpc_session;
-  return call;
+  return Object.assign(call, { session });
 }
 
 /** One device behind the provider's router, whose Wi-Fi the phone is on. */
