@@ -125,7 +125,7 @@ export class Preparation {
           const restored = original === NO_ORIGINAL ? null : original;
           flash.edit(config, name, { [option]: null, [option.slice(ORIGINAL_PREFIX.length)]: restored });
         }
-        if (name.startsWith('lw_')) flash.edit(config, name, null);
+        if (/^(lw_|lanward_probe)/.test(name)) flash.edit(config, name, null);
       }
     }
     this.openFirstLink(flash);

@@ -35,6 +35,15 @@ const RELEASES = [
     edits: [['wireless', 'mine', { note: 'ours', lanward_was_note: `it's "$HOME" * \\n` }]],
   },
   {
+    name: 'gives a list back as a list, and removes a probe that was left behind',
+    spec: {},
+    owners: [['dhcp', 'mine', { interface: ['lan', 'till'] }, 'dnsmasq']],
+    edits: [
+      ['dhcp', 'mine', { interface: ['lan', 'till', 'lw_guest'], lanward_was_interface: ['lan', 'till'] }],
+      ['network', 'lanward_probe20', { device: 'br-lan.20', proto: 'dhcp' }, 'interface'],
+    ],
+  },
+  {
     name: 'sends an extender back to its pairing network, with no cable in the bridge',
     spec: { type: 'extender' },
     edits: [
