@@ -1,6 +1,6 @@
 // How a device's last reading compares with the site.
 import { DEADLINE_OPTION } from '@/api/openwrt/plan/expiryJob';
-import type { SkipReason } from '@/api/openwrt/plan/networks';
+import type { SkipReason } from '@/types/skip';
 import { onlySwitchesOff, type Operation } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
@@ -9,7 +9,7 @@ import { isForSetup, isSwitchedOn, wifiOf } from '@/api/openwrt/read/wifi';
 import { SECOND } from '@/constants/timing';
 import { standingOf, type Standing } from '@/domain/revisions';
 import type { DeviceProblem } from '@/types/device';
-import { SKIPS } from './change/deviceWarnings';
+import { SKIPS } from '@/domain/skipWords';
 import { oncePer } from '@/utils/oncePer';
 import { plannerFor } from './goals';
 import type { LocalSite } from './LocalSite';

@@ -4,7 +4,7 @@ import { createDumps } from '@/api/dumps';
 import { readDetail, type CpuTicks } from '@/api/openwrt/read/detail';
 import { readDumpParts } from '@/api/openwrt/read/dumpParts';
 import { blinkLights } from '@/api/openwrt/locate';
-import { isRouter } from '@/api/openwrt/plan/guests';
+import { layoutOf } from '@/api/openwrt/read/layout';
 import { succeeded } from '@/api/openwrt/rpc/ubus';
 import { readAppUsage } from '@/api/openwrt/read/usage';
 import type { SiteApi } from '@/api/SiteApi';
@@ -89,7 +89,7 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
           const snapshot = site.seen.get(id) ?? (await connection.poll().catch(() => null))?.snapshot;
           const read: typeof connection.ask = (calls) =>
             awaitWave(site.ports.clock, position).then(() => connection.ask(calls));
-          return { name, isRouter: isRouter(snapshot?.sections ?? []), read };
+          return { name, isRouter: snapshot !== undefined && layoutOf(snapshot).isRouter, read };
         });
       return readAppUsage(await Promise.all(sources), window, site.id, site.now());
     },

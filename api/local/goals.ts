@@ -3,6 +3,7 @@ import type { Reading } from '@/api/openwrt/rpc/Connection';
 import type { Goal, Outcome } from '@/api/openwrt/transaction/goal';
 import type { Part } from '@/api/openwrt/plan/operations';
 import { planDevice, type DevicePlan, type Wanted } from '@/api/openwrt/plan/planDevice';
+import { publicRangesOf } from '@/api/openwrt/plan/serving';
 import { RIVAL_CHANGE, settle } from '@/api/openwrt/transaction/settle';
 import { markersOf, readRecord } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
@@ -30,6 +31,10 @@ export function plannerFor(
     member,
     linkPassphrase: site.linkPassphrase,
     pairing: null,
+    // A poll's check for drift has no use for them.
+    publicRanges: wishes.parts.includes('tidy')
+      ? [...new Set([...site.seen.values()].flatMap(publicRangesOf))].sort()
+      : [],
     ...wishes,
   };
   return (snapshot, now = site.now()) => planDevice(snapshot, wanted, now, site.connection(deviceId).zoneRules);

@@ -1,5 +1,5 @@
 // What the owner should know about a change that follows from this site's devices.
-import type { SkipReason } from '@/api/openwrt/plan/networks';
+import { SKIPS } from '@/domain/skipWords';
 import { SiteError } from '@/types/errors';
 import type { WirelessNetwork } from '@/types/network';
 import { isSame } from '@/utils/isSame';
@@ -8,22 +8,6 @@ import type { Planned } from '@/api/openwrt/plan/disruption';
 import type { LocalSite } from '../LocalSite';
 import type { Intent, SettingsChange } from './nextSettings';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
-
-export const SKIPS: Record<SkipReason, { field: string; cause: string; next: string }> = {
-  wpa3: { field: 'security', cause: 'cannot do WPA3', next: 'Choose WPA2.' },
-  vlan: { field: 'vlan', cause: 'cannot carry VLANs safely', next: 'Use VLAN 1.' },
-  band: { field: 'bands', cause: 'cannot use the chosen bands', next: 'Choose another band.' },
-  guests: {
-    field: 'isGuest',
-    cause: 'cannot keep guests apart',
-    next: 'Switch its firewall and DHCP service on in LuCI.',
-  },
-  passphrase: {
-    field: 'passphrase',
-    cause: 'cannot be given a password that this phone does not know',
-    next: 'Edit the network and enter it.',
-  },
-};
 
 /** A network that no access point can carry is refused against its field. One that some cannot is warned of. */
 export function deviceWarnings(

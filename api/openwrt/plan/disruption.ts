@@ -29,7 +29,8 @@ function restarts({ operations, restartsNetwork }: DevicePlan, wifi: UciSection)
     operations.some(
       (operation) =>
         operation.config === 'wireless' &&
-        [wifi.name, wifi.options.device].includes(operation.name) &&
+        // A new first network restarts its radio.
+        (operation.action === 'moveFirst' || [wifi.name, wifi.options.device].includes(operation.name)) &&
         (operation.action !== 'edit' ||
           changedOptions(operation).some((option) => !UNSEEN_BY_CLIENTS.includes(option))),
     )

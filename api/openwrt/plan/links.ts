@@ -1,11 +1,13 @@
 // Extenders reach the wired access points over one WDS hop. A short-lived pairing network brings a new one in.
+import { VLAN_MAX } from '@/constants/limits';
 import type { Member } from '@/types/localSite';
 import type { Band } from '@/types/network';
 import { DEADLINE_OPTION, toEpochSeconds } from './expiryJob';
 import type { Snapshot } from '../read/snapshot';
 import { named, text, type UciOptions, type UciSection } from '../uci';
-import { bandOf, UPLINK_SECTION, wifiOf } from '../read/wifi';
-import { usableRadios } from './networks';
+import { layoutOf } from '../read/layout';
+import { usableRadios } from '../read/radios';
+import { UPLINK_SECTION, wifiOf } from '../read/wifi';
 import type { Borrowed } from './operations';
 
 export const PAIRING_SECTION = 'lw_pair';
@@ -29,12 +31,16 @@ export interface LinkNetwork {
 export const linkSsid = (linkId: string): string => `link-${linkId}`;
 
 export const radioFor = (snapshot: Snapshot, band: Band | undefined): UciSection | undefined =>
-  usableRadios(snapshot).find((radio) => bandOf(radio) === band);
+  usableRadios(snapshot).find((radio) => radio.band === band);
 
 export const heldLinkPassphrase = (held: UciSection[], ssid: string): string =>
   text(wifiOf(held).find(({ options }) => options.ssid === ssid)?.options.key);
 
-const tagged = (vlans: number[]): string[] => vlans.map((vlan) => `${vlan}:t`);
+/** Once a link has a list it keeps one, if only of a VLAN that nothing uses. See linkOrder.ts. */
+function vlanList(held: UciSection | undefined, vlans: number[]): UciOptions {
+  const listed = vlans.length === 0 && held?.options.network_vlan ? [VLAN_MAX] : vlans;
+  return listed.length > 0 ? { network_vlan: listed.map((vlan) => `${vlan}:t`) } : {};
+}
 
 /** Always SAE: a WPA2 handshake would let a listener guess the short pairing code offline. */
 function wdsSection(name: string, radio: UciSection, options: UciOptions): UciSection {
@@ -43,7 +49,6 @@ function wdsSection(name: string, radio: UciSection, options: UciOptions): UciSe
     ifname: name.replace('_', ''),
     mode: 'ap',
     wds: '1',
-    network: 'lan',
     encryption: 'sae',
     disabled: '0',
   };
@@ -56,16 +61,19 @@ export function parentSections(
   pairing: PairingNetwork | null,
   vlans: number[],
 ): UciSection[] {
-  if (!snapshot.supportsWpa3) return [];
+  const network = layoutOf(snapshot).main?.name;
+  if (!snapshot.supportsWpa3 || !network) return [];
   const key = link.passphrase || heldLinkPassphrase(snapshot.sections, link.ssid);
   const links = link.bands.flatMap((band) => {
     const radio = radioFor(snapshot, band);
-    const options = { ssid: link.ssid, key, ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}) };
-    return radio && key ? [wdsSection(`${LINK_PREFIX}${band[0]}`, radio, options)] : [];
+    const name = `${LINK_PREFIX}${band[0]}`;
+    const options = { network, ssid: link.ssid, key, ...vlanList(named(snapshot.sections, 'wireless', name), vlans) };
+    return radio && key ? [wdsSection(name, radio, options)] : [];
   });
   const pairingRadio = radioFor(snapshot, '2.4');
   if (!pairing || !pairingRadio) return links;
   const options = {
+    network,
     ssid: pairing.ssid,
     key: pairing.passphrase,
     maxassoc: '1',
@@ -85,7 +93,7 @@ export function uplinkOptions(snapshot: Snapshot, member: Member, link: LinkNetw
     device: radio.name,
     ssid: link.ssid,
     key,
-    ...(vlans.length > 0 ? { network_vlan: tagged(vlans) } : {}),
+    ...vlanList(section, vlans),
   };
   return Object.entries(options).map(([option, value]) => ({ part: 'settings', section, option, value }));
 }

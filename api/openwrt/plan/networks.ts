@@ -3,24 +3,38 @@ import { MAIN_VLAN } from '@/constants/limits';
 import { carriedVlan, usableBands } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
 import type { WirelessNetwork } from '@/types/network';
+import type { SkipReason } from '@/types/skip';
+import { layoutOf } from '../read/layout';
+import { usableRadios, type Radio } from '../read/radios';
 import { shortId } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
-import { isOwned, text, type UciSection } from '../uci';
-import { bandOf, radiosOf, wifiOf } from '../read/wifi';
-import { planGuests } from './guests';
+import { wifiOf } from '../read/wifi';
+import { text, type UciSection } from '../uci';
+import { originalOf, withExtras } from './extras';
+import { GUEST, GUEST_BRIDGE, GUEST_POOL_OPTIONS, GUEST_SUBNETS, guestBridgeSections } from './guestSections';
 import type { Operation } from './operations';
+import { freeSubnet, planServed, servingObstacle } from './serving';
 import { planVlans } from './vlans';
 import { wifiOptions } from './wifiOptions';
 
-export type SkipReason = 'wpa3' | 'vlan' | 'guests' | 'band' | 'passphrase';
+export interface NetworksWish {
+  config: SiteConfig;
+  /** The names of this device's own networks that ours replace. */
+  takenOver: string[];
+  /** Public addresses of the site's equipment, which guests must not reach. */
+  publicRanges: string[];
+}
 
 export interface NetworksPlan {
   sections: UciSection[];
   conversion: Operation[];
-  /** The VLANs that this device carries. */
+  /** The VLANs that this device's bridge carries. */
   vlans: number[];
   skipped: { networkId: string; reason: SkipReason }[];
 }
+
+/** The interface that a network attaches to, or why there is none. */
+type Carrier = { attachTo: string; reason?: undefined } | { reason: SkipReason };
 
 const sectionPrefix = (network: WirelessNetwork): string => `lw_wifi_${shortId(network.id)}_`;
 
@@ -30,59 +44,68 @@ export const isSectionOf = (network: WirelessNetwork, wifi: UciSection): boolean
 export const heldPassphrase = (held: UciSection[], network: WirelessNetwork): string =>
   text(wifiOf(held).find((wifi) => isSectionOf(network, wifi))?.options.key);
 
-/** Leaves out a radio that the device has given up on, unless it already holds networks of ours. */
-export function usableRadios({ sections, radios }: Snapshot): (UciSection & { position: number })[] {
-  const inUse = new Set(
-    wifiOf(sections)
-      .filter(isOwned)
-      .map((wifi) => wifi.options.device),
-  );
-  return radiosOf(sections)
-    .map((radio, position) => ({ ...radio, position }))
-    .filter(({ name }) => !radios[name]?.retry_setup_failed || inUse.has(name));
+export const radiosFor = (snapshot: Snapshot, network: WirelessNetwork): Radio[] =>
+  usableRadios(snapshot).filter(({ band }) => band !== null && usableBands(network).includes(band));
+
+function planGuests(snapshot: Snapshot, publicRanges: string[]): Carrier & { sections?: UciSection[] } {
+  const reason = servingObstacle(snapshot, GUEST_BRIDGE);
+  const subnet = freeSubnet(snapshot, GUEST, GUEST_SUBNETS);
+  if (reason || !subnet) return { reason: reason ?? 'noSubnet' };
+  const served = planServed(snapshot, { name: GUEST, subnet, publicRanges, poolOptions: GUEST_POOL_OPTIONS });
+  return { attachTo: GUEST, sections: [...guestBridgeSections(subnet), ...served] };
 }
 
-export function planNetworks(snapshot: Snapshot, config: SiteConfig, now: number): NetworksPlan {
-  const held = snapshot.sections;
-  const radios = usableRadios(snapshot);
+function radioObstacle(snapshot: Snapshot, network: WirelessNetwork): SkipReason | undefined {
+  if (radiosFor(snapshot, network).length === 0) return 'band';
+  if (network.security === 'wpa3' && !snapshot.supportsWpa3) return 'wpa3';
+  return network.security !== 'open' && network.passphrase === '' ? 'passphrase' : undefined;
+}
+
+export function planNetworks(snapshot: Snapshot, wish: NetworksWish, now: number): NetworksPlan {
+  const { config } = wish;
+  const held = wifiOf(snapshot.sections);
+  const { main } = layoutOf(snapshot);
   const vlans = [...new Set(config.networks.map(carriedVlan))]
     .filter((vlan) => vlan !== MAIN_VLAN)
     .sort((one, other) => one - other);
-  const vlanPlan = planVlans(held, vlans);
-  const guests = planGuests(snapshot);
-  const plan: NetworksPlan = {
-    sections: [...(vlanPlan?.sections ?? [])],
-    conversion: vlanPlan?.conversion ?? [],
-    vlans: vlanPlan ? vlans : [],
-    skipped: [],
-  };
+  const vlanPlan = planVlans(
+    snapshot,
+    vlans.map((vlan) => ({ vlan })),
+  );
+  const guests = config.networks.some(({ isGuest }) => isGuest) ? planGuests(snapshot, wish.publicRanges) : undefined;
+  function carrierOf({ isGuest, vlan }: WirelessNetwork): Carrier {
+    if (isGuest && guests) return guests;
+    const attachTo = vlan === MAIN_VLAN ? main?.name : vlanPlan.interfaces.get(vlan);
+    return attachTo ? { attachTo } : { reason: vlanPlan.refused.get(vlan) ?? 'layout' };
+  }
 
-  let hasGuests = false;
-  for (const network of config.networks) {
-    const attachTo = carriedVlan(network) === MAIN_VLAN ? 'lan' : vlanPlan?.interfaces.get(network.vlan);
-    const key = network.passphrase || heldPassphrase(held, network);
-    const chosen = radios.filter((radio) => usableBands(network).some((band) => band === bandOf(radio)));
-    const obstacles: Record<SkipReason, boolean> = {
-      vlan: attachTo === undefined,
-      band: radios.length > 0 && chosen.length === 0,
-      wpa3: chosen.length > 0 && network.security === 'wpa3' && !snapshot.supportsWpa3,
-      guests: chosen.length > 0 && network.isGuest && !guests,
-      passphrase: chosen.length > 0 && network.security !== 'open' && key === '',
-    };
-    const reason = (Object.keys(obstacles) as SkipReason[]).find((obstacle) => obstacles[obstacle]);
-    if (reason) plan.skipped.push({ networkId: network.id, reason });
-    if (reason || attachTo === undefined) continue;
+  const wifi: UciSection[] = [];
+  const skipped: NetworksPlan['skipped'] = [];
+  const hasRadios = usableRadios(snapshot).length > 0;
+  for (const wanted of config.networks) {
+    const network = { ...wanted, passphrase: wanted.passphrase || heldPassphrase(held, wanted) };
+    const carrier = carrierOf(network);
+    // All that concerns a switch is whether it can pass a VLAN on.
+    const reason = hasRadios
+      ? (carrier.reason ?? radioObstacle(snapshot, network))
+      : vlanPlan.refused.get(carriedVlan(network));
+    if (reason) skipped.push({ networkId: network.id, reason });
+    if (reason || carrier.reason) continue;
 
-    hasGuests ||= network.isGuest && chosen.length > 0;
-    for (const radio of chosen) {
-      plan.sections.push({
-        config: 'wireless',
-        name: `${sectionPrefix(network)}${radio.position}`,
-        type: 'wifi-iface',
-        options: wifiOptions(config, { ...network, passphrase: key }, { radio, attachTo }, now),
-      });
+    const ours = held.filter((section) => isSectionOf(network, section));
+    const originals = originalOf(held, network, ours, wish.takenOver);
+    for (const radio of radiosFor(snapshot, network)) {
+      const name = `${sectionPrefix(network)}${radio.position}`;
+      const options = wifiOptions(config, network, { radio, attachTo: carrier.attachTo }, now);
+      const old = ours.find((section) => section.name === name);
+      wifi.push({ config: 'wireless', name, type: 'wifi-iface', options: withExtras(options, old, originals) });
     }
   }
-  if (hasGuests && guests) plan.sections.push(...guests);
-  return plan;
+  const guestSections = wifi.some(({ options }) => options.network === GUEST) ? (guests?.sections ?? []) : [];
+  return {
+    sections: [...vlanPlan.sections, ...wifi, ...guestSections],
+    conversion: vlanPlan.conversion,
+    vlans: vlanPlan.bridged,
+    skipped,
+  };
 }

@@ -1,7 +1,7 @@
 // The smallest edits that turn what a device holds into what is wanted.
 import { isSame } from '@/utils/isSame';
 import type { UbusCall } from '../rpc/ubus';
-import { isOwned, text, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
+import { isOwned, OWNED_PREFIX, text, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
 
 /** What an operation is for. A write names the parts that it may touch. */
 export type Part =
@@ -11,12 +11,13 @@ export type Part =
   | 'links' // the network that extenders join
   | 'pairing'
   | 'setup' // closing setup networks
-  | 'tidy'; // giving back borrowed options
+  | 'tidy'; // giving back borrowed options, and whatever else is no drift while it waits for the next change
 
 export type Operation = { part: Part; config: ConfigName; name: string } & (
   | { action: 'add'; type: string; set: UciOptions }
   | { action: 'edit'; set: UciOptions; unset: string[] }
   | { action: 'delete' }
+  | { action: 'moveFirst' }
 );
 
 /** An option of someone else's section that the app needs to hold another value. */
@@ -75,6 +76,13 @@ export function ownersValue({ options }: UciSection, option: string): UciValue |
   return value === WAS_ABSENT ? undefined : value;
 }
 
+/** From a list that the app has only added to, its entries are taken out, which keeps what the owner has added since. */
+function valueToGiveBack(section: UciSection, option: string): UciValue | undefined {
+  const list = section.options[option];
+  const theirs = Array.isArray(list) ? list.filter((entry) => !entry.startsWith(OWNED_PREFIX)) : [];
+  return theirs.length > 0 && theirs.length !== list?.length ? theirs : ownersValue(section, option);
+}
+
 export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Operation[] {
   const key = (section: UciSection, option: string): string => `${sectionKey(section)}.${option}`;
   const byKey = new Map(wanted.map((borrowed) => [key(borrowed.section, borrowed.option), borrowed]));
@@ -91,7 +99,7 @@ export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Ope
       .map((name) => name.slice(WAS.length))
       .filter((option) => !byKey.has(key(section, option)))
       .map((option): Operation => {
-        const value = ownersValue(section, option);
+        const value = valueToGiveBack(section, option);
         const place = { part: 'tidy', config: section.config, name: section.name, action: 'edit' } as const;
         return value === undefined
           ? { ...place, set: {}, unset: [WAS + option, ...(option in section.options ? [option] : [])] }
@@ -103,7 +111,7 @@ export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Ope
 
 /** What the device will hold afterwards. */
 export function afterOperations(held: UciSection[], operations: Operation[]): UciSection[] {
-  const sections = new Map(held.map((section) => [sectionKey(section), section]));
+  let sections = new Map(held.map((section) => [sectionKey(section), section]));
   for (const operation of operations) {
     const key = sectionKey(operation);
     const old = sections.get(key);
@@ -115,7 +123,8 @@ export function afterOperations(held: UciSection[], operations: Operation[]): Uc
         type: operation.type,
         options: operation.set,
       });
-    else if (old) {
+    else if (old && operation.action === 'moveFirst') sections = new Map([[key, old], ...sections]);
+    else if (old && operation.action === 'edit') {
       const kept = Object.entries(old.options).filter(([option]) => !operation.unset.includes(option));
       sections.set(key, { ...old, options: { ...Object.fromEntries(kept), ...operation.set } });
     }
@@ -128,6 +137,7 @@ export function toCalls(operation: Operation): UbusCall[] {
   if (operation.action === 'add')
     return [['uci', 'add', { config, type: operation.type, name: section, values: operation.set }]];
   if (operation.action === 'delete') return [['uci', 'delete', { config, section }]];
+  if (operation.action === 'moveFirst') return [['uci', 'order', { config, sections: [section] }]];
   const calls: UbusCall[] = [];
   if (Object.keys(operation.set).length > 0) calls.push(['uci', 'set', { config, section, values: operation.set }]);
   if (operation.unset.length > 0) calls.push(['uci', 'delete', { config, section, options: operation.unset }]);

@@ -25,6 +25,8 @@ import {
   type LinkNetwork,
   type PairingNetwork,
 } from './links';
+import { linkOrderOperations, vacatesLinkPosition } from './linkOrder';
+import { listeningOptions } from './serving';
 import { planNetworks, type NetworksPlan } from './networks';
 import {
   borrowingOperations,
@@ -43,6 +45,8 @@ export interface Wanted {
   linkPassphrase: string;
   pairing: PairingNetwork | null;
   parts: Part[];
+  /** Public addresses of the site's equipment, as far as this phone knows them. */
+  publicRanges?: string[];
 }
 
 export interface DevicePlan {
@@ -61,6 +65,21 @@ function partOf({ config, name }: UciSection): Part {
   return name.startsWith(LINK_PREFIX) ? 'links' : 'settings';
 }
 
+/** What follows the site's public address or a second way out, and options that the first release did not write. */
+const REFINING_SECTION = /^lw_\w+_(public|out\d+|nat\d+)$/;
+const REFINING_OPTIONS = ['dhcpv4', 'force', 'ipv6'];
+
+/** A device that lacks only these has not been changed by anyone, so they are no drift and go with the next change. */
+function markRefinement(operation: Operation): Operation {
+  const isRefinement =
+    operation.config === 'firewall'
+      ? REFINING_SECTION.test(operation.name)
+      : operation.action === 'edit' && changedOptions(operation).every((option) => REFINING_OPTIONS.includes(option));
+  return isRefinement && operation.config !== 'wireless' && operation.part === 'settings'
+    ? { ...operation, part: 'tidy' }
+    : operation;
+}
+
 export function planDevice(
   snapshot: Snapshot,
   wanted: Wanted,
@@ -69,7 +88,9 @@ export function planDevice(
 ): DevicePlan {
   const { settings, roster, member, parts } = wanted;
   const held = snapshot.sections;
-  const networks = planNetworks(snapshot, settings.config, now);
+  const takenOver = settings.takenOver.filter(({ deviceId }) => deviceId === member.id).map(({ ssid }) => ssid);
+  const { publicRanges = [] } = wanted;
+  const networks = planNetworks(snapshot, { config: settings.config, takenOver, publicRanges }, now);
   const link: LinkNetwork = {
     ssid: linkSsid(linkIdOf(roster)),
     passphrase: wanted.linkPassphrase,
@@ -91,15 +112,18 @@ export function planDevice(
   const borrowed = [
     ...uplink,
     ...radioOptions(held, onAir, uplink, settings.config.details.country),
-    ...replacedNetworks(held, wanted),
+    ...replacedNetworks(held, takenOver),
+    ...listeningOptions(snapshot, onAir),
     ...systemOptions(held, wanted, hasDeadline || snapshot.crontab?.includes(EXPIRY_MARK) === true, zoneRules),
   ];
-  const operations = [
+  const isAllowed = ({ part }: Operation): boolean => parts.includes(part);
+  const edits = [
     ...networks.conversion,
-    ...ownedOperations(held, owned, partOf),
+    ...ownedOperations(held, owned, partOf).map(markRefinement),
     ...borrowingOperations(held, borrowed),
     ...closeSetup(held),
-  ].filter(({ part }) => parts.includes(part));
+  ].filter(isAllowed);
+  const operations = [...edits, ...linkOrderOperations(snapshot, edits).filter(isAllowed)];
 
   // A parent applies an extender's VLAN list only when the extender reconnects.
   const retagsUplink = (operation: Operation): boolean =>
@@ -107,18 +131,19 @@ export function planDevice(
   return {
     operations,
     skipped: networks.skipped,
-    restartsNetwork: operations.some((operation) => networks.conversion.includes(operation) || retagsUplink(operation)),
+    restartsNetwork:
+      operations.some((operation) => networks.conversion.includes(operation) || retagsUplink(operation)) ||
+      vacatesLinkPosition(snapshot, operations),
     needsExpiryJob: hasDeadline && operations.some(({ config }) => config === 'wireless'),
   };
 }
 
 /** Takes away every section of the app's and gives back every borrowed option. */
-export const planRemoval = ({ sections: held }: Snapshot): DevicePlan => ({
-  operations: [...ownedOperations(held, [], partOf), ...borrowingOperations(held, [])],
-  skipped: [],
-  restartsNetwork: false,
-  needsExpiryJob: false,
-});
+export function planRemoval(snapshot: Snapshot): DevicePlan {
+  const held = snapshot.sections;
+  const operations = [...ownedOperations(held, [], partOf), ...borrowingOperations(held, [])];
+  return { operations, skipped: [], restartsNetwork: vacatesLinkPosition(snapshot, operations), needsExpiryJob: false };
+}
 
 function adminLogin({ settings, member }: Wanted): UciSection[] {
   if (member.family !== 'prepared' || settings.adminName === 'root') return [];
@@ -156,8 +181,7 @@ function radioOptions(held: UciSection[], onAir: UciSection[], uplink: Borrowed[
   });
 }
 
-function replacedNetworks(held: UciSection[], { settings, member }: Wanted): Borrowed[] {
-  const ssids = settings.takenOver.filter(({ deviceId }) => deviceId === member.id).map(({ ssid }) => ssid);
+function replacedNetworks(held: UciSection[], ssids: string[]): Borrowed[] {
   return wifiOf(held)
     .filter((wifi) => !isOwned(wifi) && servesClients(wifi) && ssids.includes(text(wifi.options.ssid)))
     .map((section) => ({ part: 'settings', section, option: 'disabled', value: '1' }));

@@ -1,70 +1,119 @@
-// Carrying VLANs on the LAN bridge, beside any that the owner has made.
-import { named, ofType, text, words, type UciSection } from '../uci';
+// Carrying VLANs on the bridge of the shop's network, beside any that the owner has made.
+import { MAIN_VLAN } from '@/constants/limits';
+import type { SkipReason } from '@/types/skip';
+import { layoutOf } from '../read/layout';
+import type { Snapshot } from '../read/snapshot';
+import { filterFor, portEntries, portName, wiringOf, type Attachment, type Bridge } from '../read/wiring';
+import { isOwned, isTrue, ofType, OWNED_PREFIX, type UciOptions, type UciSection } from '../uci';
 import type { Operation } from './operations';
+
+export interface VlanWish {
+  vlan: number;
+  /** False keeps it off the cables, for a VLAN that no other device carries. */
+  tagsCables?: boolean;
+  /** For an interface of ours that needs an address there. */
+  addressing?: UciOptions;
+}
 
 export interface VlanPlan {
   /** The interface that Wi-Fi on each VLAN attaches to. */
   interfaces: Map<number, string>;
+  /** Why each of the others cannot be carried. */
+  refused: Map<number, SkipReason>;
+  /** The VLANs that are tagged on the shop's bridge, and so can cross an extender's link. */
+  bridged: number[];
   sections: UciSection[];
   /** Turns a plain bridge into one that filters VLANs. Done once, and kept. */
   conversion: Operation[];
 }
 
-/** Null where VLANs cannot be carried safely: swconfig switches, old-style bridges, or tags on an unfiltered bridge. */
-export function planVlans(held: UciSection[], vlans: number[]): VlanPlan | null {
-  const bridgeName = text(named(held, 'network', 'lan')?.options.device).replace(/\.\d+$/, '');
-  const bridge = ofType(held, 'network', 'device').find(
-    ({ options }) => options.name === bridgeName && options.type === 'bridge',
+export const vlanInterface = (vlan: number): string => `${OWNED_PREFIX}v${vlan}`;
+
+/** False for swconfig switches, old-style bridges, ports that are tagged already, and tags on an unfiltered bridge. */
+function canFilter(snapshot: Snapshot, bridge: Bridge): boolean {
+  const { attachments, tagOf } = wiringOf(snapshot.sections);
+  if (bridge.isOldStyle || ofType(snapshot.sections, 'network', 'switch').length > 0) return false;
+  if (bridge.ports.some(tagOf)) return false;
+  const unusual = [...attachments.filter(({ vlan }) => vlan !== undefined), ...layoutOf(snapshot).wan];
+  return bridge.filters.length > 0 || !unusual.some((one) => one.bridge === bridge);
+}
+
+/** Only those that carry the shop's network, which leaves out the provider's. */
+function portsToTag(snapshot: Snapshot, bridge: Bridge): string[] {
+  const { main, management, wan } = layoutOf(snapshot);
+  const carriers = [main, management].flatMap((one) => (one?.bridge === bridge && !wan.includes(one) ? [one] : []));
+  const carrying = new Set(carriers.flatMap(portEntries).map(portName));
+  return [...new Set([...bridge.ports.filter((port) => carrying.has(port)), ...carrying])];
+}
+
+/** The owner's interface on a VLAN, or why it cannot be joined. Undefined where the owner has none. */
+function ownersCarrier(snapshot: Snapshot, bridge: Bridge, vlan: number): Attachment | SkipReason | undefined {
+  const { attachments, tagOf } = wiringOf(snapshot.sections);
+  const { main, wan } = layoutOf(snapshot);
+  const ports = portsToTag(snapshot, bridge);
+  // A VLAN device on a port takes those frames before the bridge sees them.
+  const takesFrames = (device: string): boolean =>
+    tagOf(device)?.vlan === vlan && ports.includes(tagOf(device)?.parent ?? '');
+  const theirs = attachments.filter(({ section }) => !isOwned(section));
+  const onPort = theirs.filter((one) => portEntries(one).map(portName).some(takesFrames));
+  const carriers = onPort.length > 0 ? onPort : theirs.filter((one) => one.bridge === bridge && one.vlan === vlan);
+  if (carriers.some((one) => wan.includes(one))) return 'providersVlan';
+  const carrier = carriers.find((one) => one === main) ?? carriers.find((one) => one.bridge);
+  if (carrier) return carrier;
+  const isDeclared = ofType(snapshot.sections, 'network', 'device').some(({ options }) =>
+    takesFrames(String(options.name)),
   );
-  if (!bridge || ofType(held, 'network', 'switch').length > 0) return null;
+  const isKeptFromDevice = !isTrue(filterFor(bridge, vlan)?.options.local ?? '1');
+  return carriers.length > 0 || isDeclared || isKeptFromDevice ? 'vlanInUse' : undefined;
+}
 
-  const interfaces = ofType(held, 'network', 'interface');
-  const filters = ofType(held, 'network', 'bridge-vlan').filter(({ options }) => options.device === bridgeName);
-  const isPlain = filters.length === 0;
-  if (isPlain && interfaces.some(({ options }) => text(options.device).startsWith(`${bridgeName}.`))) return null;
+const filterOptions = (bridge: Bridge, vlan: number, ports: string[], suffix: string): UciOptions => ({
+  device: bridge.name,
+  vlan: String(vlan),
+  ...(ports.length > 0 ? { ports: ports.map((port) => `${port}:${suffix}`) } : {}),
+});
 
-  const listedPorts = [bridge, ...filters.filter(({ name }) => !name.startsWith('lw_'))].flatMap(({ options }) =>
-    words(options.ports),
-  );
-  const ports = [...new Set(listedPorts.map((port) => port.replace(/:.*/, '')))];
-  const filter = (vlan: number, suffix: string): UciSection['options'] => ({
-    device: bridgeName,
-    vlan: String(vlan),
-    ...(ports.length > 0 ? { ports: ports.map((port) => `${port}:${suffix}`) } : {}),
-  });
+function conversionOf(snapshot: Snapshot, bridge: Bridge): Operation[] {
+  const place = { part: 'settings', config: 'network' } as const;
+  const set = filterOptions(bridge, MAIN_VLAN, bridge.ports, 'u*');
+  // An address left on the bare bridge goes dead as soon as it filters.
+  const moves = wiringOf(snapshot.sections)
+    .attachments.filter(({ device }) => device === bridge.name)
+    .map(({ name }): Operation => ({
+      ...place,
+      name,
+      action: 'edit',
+      set: { device: `${bridge.name}.${MAIN_VLAN}` },
+      unset: [],
+    }));
+  return [{ ...place, name: 'lanward_vlan1', action: 'add', type: 'bridge-vlan', set }, ...moves];
+}
 
-  const plan: VlanPlan = { interfaces: new Map(), sections: [], conversion: [] };
-  for (const vlan of vlans) {
-    const device = `${bridgeName}.${vlan}`;
-    const filterName = filters.find(({ options }) => options.vlan === String(vlan))?.name ?? `lw_vlan${vlan}`;
-    const interfaceName = interfaces.find(({ options }) => options.device === device)?.name ?? `lw_v${vlan}`;
-    plan.interfaces.set(vlan, interfaceName);
-    if (filterName === `lw_vlan${vlan}`)
-      plan.sections.push({ config: 'network', name: filterName, type: 'bridge-vlan', options: filter(vlan, 't') });
-    if (interfaceName === `lw_v${vlan}`)
-      plan.sections.push({
-        config: 'network',
-        name: interfaceName,
-        type: 'interface',
-        options: { proto: 'none', device },
-      });
+export function planVlans(snapshot: Snapshot, wishes: VlanWish[]): VlanPlan {
+  const plan: VlanPlan = { interfaces: new Map(), refused: new Map(), bridged: [], sections: [], conversion: [] };
+  const bridge = layoutOf(snapshot).main?.bridge;
+  for (const { vlan, tagsCables = true, addressing } of wishes) {
+    const carrier = bridge ? ownersCarrier(snapshot, bridge, vlan) : 'layout';
+    if (typeof carrier === 'object' && carrier.bridge !== bridge) plan.interfaces.set(vlan, carrier.name);
+    else if (typeof carrier === 'string') plan.refused.set(vlan, carrier);
+    else if (!bridge || !canFilter(snapshot, bridge)) plan.refused.set(vlan, 'vlan');
+    else {
+      const name = carrier?.name ?? vlanInterface(vlan);
+      plan.interfaces.set(vlan, name);
+      // The shop's own VLAN crosses a link untagged.
+      if (!carrier || carrier !== layoutOf(snapshot).main) plan.bridged.push(vlan);
+      const filter = filterFor(bridge, vlan);
+      if (!filter || isOwned(filter)) {
+        const options = filterOptions(bridge, vlan, tagsCables ? portsToTag(snapshot, bridge) : [], 't');
+        plan.sections.push({ config: 'network', name: `lw_vlan${vlan}`, type: 'bridge-vlan', options });
+      }
+      if (!carrier) {
+        // Without "ipv6", a device whose firewall is stopped shows its admin page on a link-local address.
+        const options = { proto: 'none', ...addressing, device: `${bridge.name}.${vlan}`, ipv6: '0' };
+        plan.sections.push({ config: 'network', name, type: 'interface', options });
+      }
+    }
   }
-
-  if (isPlain && vlans.length > 0) {
-    const place = { part: 'settings', config: 'network' } as const;
-    plan.conversion = [
-      { ...place, name: 'lanward_vlan1', action: 'add', type: 'bridge-vlan', set: filter(1, 'u*') },
-      // An address left on the bare bridge goes dead as soon as it filters.
-      ...interfaces
-        .filter(({ options }) => options.device === bridgeName)
-        .map(({ name }): Operation => ({
-          ...place,
-          name,
-          action: 'edit',
-          set: { device: `${bridgeName}.1` },
-          unset: [],
-        })),
-    ];
-  }
+  if (bridge?.filters.length === 0 && plan.bridged.length > 0) plan.conversion = conversionOf(snapshot, bridge);
   return plan;
 }

@@ -6,7 +6,8 @@ import { fileReply, infoReply, portsReply } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
 import { dataOf, type UbusReader } from '../rpc/ubus';
 import { isTrue, text } from '../uci';
-import { bandOf, joinedClients, radiosOf, wifiOf } from './wifi';
+import { readRadios } from './radios';
+import { joinedClients, wifiOf } from './wifi';
 
 const EVENTS_MAX = 30;
 
@@ -52,9 +53,9 @@ export async function readDetail(
       const { carrier = false, speed = 0 } = snapshot.links[device]?.link ?? {};
       return { name: device, up: carrier, speedMbps: carrier && speed > 0 ? speed : null };
     }),
-    radios: radiosOf(snapshot.sections).map((radio) => ({
+    radios: readRadios(snapshot).map((radio) => ({
       name: radio.name,
-      band: bandOf(radio),
+      band: radio.band,
       channel: snapshot.radios[radio.name]?.iwinfo?.channel ?? null,
       on: !isTrue(radio.options.disabled) && (snapshot.radios[radio.name]?.interfaces.length ?? 0) > 0,
       clients: clients.filter(({ wifi }) => wifi.options.device === radio.name).length,

@@ -4,7 +4,8 @@
 import type { LiveInterface } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
 import { isOwned, isTrue, ofType, OWNED_PREFIX, text, words, type UciSection } from '../uci';
-import { bandOf, isSwitchedOn, liveInterfaceOf, liveNamesOf, radiosOf, radiosUnder, wifiOf } from './wifi';
+import { readRadios } from './radios';
+import { isSwitchedOn, liveInterfaceOf, liveNamesOf, radiosOf, wifiOf } from './wifi';
 
 export type AirVerdict =
   | { state: 'live' }
@@ -36,7 +37,7 @@ export function judgeAir(snapshot: Snapshot, excused: string[] = []): AirVerdict
   const silent = expected.filter((wifi) => !isBroadcasting(snapshot, wifi));
   if (silent.length === 0) return { state: 'live' };
   const mayBeRadar = silent.every((wifi) =>
-    radiosUnder(snapshot.sections, wifi).some((radio) => bandOf(radio) === '5'),
+    readRadios(snapshot).some(({ name, band }) => band === '5' && words(wifi.options.device).includes(name)),
   );
   return { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))], mayBeRadar };
 }

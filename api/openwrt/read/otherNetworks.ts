@@ -1,8 +1,10 @@
 // Networks that the app did not make. They are listed, and touched only if the owner takes one over.
 import { ownersValue } from '@/api/openwrt/plan/operations';
 import type { Snapshot } from './snapshot';
-import { isOwned, isTrue, named, text, type UciSection } from '@/api/openwrt/uci';
-import { bandOf, isForSetup, isKeptDormant, isSwitchedOn, securityOf, wifiOf } from './wifi';
+import { isOwned, isTrue, text, type UciSection } from '@/api/openwrt/uci';
+import { layoutOf } from './layout';
+import { bandUnder } from './radios';
+import { isForSetup, isKeptDormant, isSwitchedOn, securityOf, wifiOf } from './wifi';
 import { NEW_NETWORK } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import { networkDraftSchema, type NetworkDraft, type OtherNetwork } from '@/types/network';
@@ -20,19 +22,22 @@ const othersOn = oncePer(({ sections }: Snapshot): UciSection[] => {
   );
 });
 
-function plainDraft({ sections }: Snapshot, wifi: UciSection): NetworkDraft | undefined {
+function plainDraft(snapshot: Snapshot, wifi: UciSection): NetworkDraft | undefined {
   const { options } = wifi;
-  const radio = named(sections, 'wireless', text(options.device));
   const isPlain =
-    text(options.network) === 'lan' && !options.maclist && !SPECIAL_OPTIONS.some((option) => isTrue(options[option]));
+    text(options.network) === layoutOf(snapshot).main?.name &&
+    !options.maclist &&
+    !SPECIAL_OPTIONS.some((option) => isTrue(options[option]));
   const draft = {
     ...NEW_NETWORK,
     ssid: options.ssid,
     security: securityOf(wifi),
     passphrase: text(options.key),
-    bands: [radio && bandOf(radio)],
+    bands: [bandUnder(snapshot, wifi)],
   };
-  return isPlain ? networkDraftSchema.safeParse({ ...draft, enabled: isSwitchedOn(sections, wifi) }).data : undefined;
+  return isPlain
+    ? networkDraftSchema.safeParse({ ...draft, enabled: isSwitchedOn(snapshot.sections, wifi) }).data
+    : undefined;
 }
 
 export const otherNetworksOn = (deviceId: string, snapshot: Snapshot): OtherNetwork[] =>

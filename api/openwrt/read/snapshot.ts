@@ -5,6 +5,7 @@ import { CRONTAB_PATH } from '../plan/expiryJob';
 import * as replies from '../rpc/replies';
 import { dataOf, STATUS, succeeded, type UbusCall, type UbusReply } from '../rpc/ubus';
 import { CONFIGS, named, text, type ConfigName, type UciSection } from '../uci';
+import { wiringOf } from './wiring';
 
 export interface Station {
   mac: string;
@@ -21,14 +22,16 @@ export interface Snapshot {
   interfaces: replies.LiveInterfaces | undefined;
   stations: Station[];
   hosts: Map<string, { name?: string; ipaddrs: string[] }>;
+  /** The IP address at which it was reached. */
+  address: string;
   mac: string;
   model: string;
   hostname: string;
   firmware: string;
   uptime: number | undefined;
   supportsWpa3: boolean;
-  /** Guests need the firewall and the DHCP server, which plain access points often have switched off. */
-  routesGuests: boolean;
+  /** Which are set to start. Plain access points often have them off. Undefined where services may not be listed. */
+  services: Record<'firewall' | 'dnsmasq' | 'odhcpd', boolean> | undefined;
   /** Undefined when it could not be read. */
   crontab: string | undefined;
 }
@@ -65,7 +68,8 @@ const WHOLE = {
   rpcd: uciGet('rpcd'),
   features: ['luci', 'getFeatures'],
   firewallService: service('firewall'),
-  dhcpService: service('dnsmasq'),
+  dnsmasqService: service('dnsmasq'),
+  odhcpdService: service('odhcpd'),
   crontab: ['file', 'read', { path: CRONTAB_PATH }],
 } satisfies Record<string, UbusCall>;
 
@@ -110,12 +114,16 @@ export function toSections(config: ConfigName, reply: UbusReply | undefined): Uc
 }
 
 /** `earlier` supplies what a shallow read leaves out. */
-export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[], earlier?: Snapshot): Snapshot {
+export function toSnapshot(
+  answers: UbusReply[],
+  depth: Depth,
+  ifnames: string[],
+  earlier?: Snapshot,
+  address = '',
+): Snapshot {
   const keys = Object.keys(DEPTHS[depth]);
   const reply = (key: keyof typeof WHOLE): UbusReply | undefined => answers[keys.indexOf(key)];
   const isEnabled = (key: keyof typeof WHOLE): boolean =>
-    // A device that cannot list its services is taken to run the default ones.
-    !succeeded(reply(key)) ||
     Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
 
   const sections = [
@@ -138,6 +146,7 @@ export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[]
         { ...host, name: host.name?.replace(/\.lan$/, '') },
       ]),
     ),
+    address: address.replace(/:\d+$/, ''),
     mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
     model: board?.model ?? 'OpenWrt device',
     hostname: board?.hostname ?? '',
@@ -146,16 +155,30 @@ export function toSnapshot(answers: UbusReply[], depth: Depth, ifnames: string[]
     ...(depth === 'whole' || !earlier
       ? {
           supportsWpa3: dataOf(reply('features'), replies.featuresReply)?.hostapd?.sae ?? true,
-          routesGuests: isEnabled('firewallService') && isEnabled('dhcpService'),
+          services: succeeded(reply('firewallService'))
+            ? {
+                firewall: isEnabled('firewallService'),
+                dnsmasq: isEnabled('dnsmasqService'),
+                odhcpd: isEnabled('odhcpdService'),
+              }
+            : undefined,
           crontab: crontabIsEmpty ? '' : dataOf(reply('crontab'), replies.fileReply)?.data,
         }
-      : { supportsWpa3: earlier.supportsWpa3, routesGuests: earlier.routesGuests, crontab: earlier.crontab }),
+      : { supportsWpa3: earlier.supportsWpa3, services: earlier.services, crontab: earlier.crontab }),
   };
 }
 
-/** OpenWrt has no serial number, so a device is known by the id from its preparation, its label or its LAN bridge. */
+/** OpenWrt has no serial number, so a device is known by the id from its preparation, its label or its first bridge. */
 function macOf(sections: UciSection[], label: string | undefined, links: replies.LiveLinks): string {
   const prepared = text(named(sections, 'luci', 'lanward_device')?.options.id);
-  const lan = text(named(sections, 'network', 'lan')?.options.device) || 'br-lan';
-  return (prepared || label || links[lan.replace(/\.\d+$/, '')]?.mac || links[lan]?.mac || '').toLowerCase();
+  const { attachments } = wiringOf(sections);
+  const devices = [
+    ...attachments.flatMap(({ bridge }) => bridge?.name ?? []),
+    ...attachments.map(({ device }) => device),
+  ];
+  return (prepared || label || devices.map((name) => links[name]?.mac).find(Boolean) || '').toLowerCase();
 }
+
+/** An owner who rearranges the bridges has not swapped the device. */
+export const hasMac = (snapshot: Snapshot, mac: string): boolean =>
+  snapshot.mac === mac || Object.values(snapshot.links).some((link) => link.mac?.toLowerCase() === mac);

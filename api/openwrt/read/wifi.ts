@@ -1,5 +1,5 @@
 // Reading a device's radios and Wi-Fi sections, whoever wrote them.
-import type { Band, Security } from '@/types/network';
+import type { Security } from '@/types/network';
 import { oncePer } from '@/utils/oncePer';
 import type { LiveInterface } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
@@ -10,14 +10,9 @@ export const UPLINK_SECTION = 'lanward_uplink';
 
 export const ENCRYPTION: Record<Security, string> = { wpa2: 'psk2', wpa3: 'sae', open: 'none' };
 
-const BAND_NAMES: Record<string, Band> = { '2g': '2.4', '5g': '5', '6g': '6', '11b': '2.4', '11g': '2.4', '11a': '5' };
-
 export const radiosOf = (sections: UciSection[]): UciSection[] => ofType(sections, 'wireless', 'wifi-device');
 
 export const wifiOf = (sections: UciSection[]): UciSection[] => ofType(sections, 'wireless', 'wifi-iface');
-
-export const bandOf = (radio: UciSection): Band | null =>
-  BAND_NAMES[text(radio.options.band ?? radio.options.hwmode)] ?? null;
 
 /** A Wi-Fi 7 network spans several radios. */
 export const radiosUnder = (sections: UciSection[], wifi: UciSection): UciSection[] =>

@@ -5,7 +5,15 @@ import { REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { loginReply, zonesReply } from './replies';
-import { snapshotCalls, stationCalls, toSnapshot, toStations, type Depth, type Snapshot } from '../read/snapshot';
+import {
+  hasMac,
+  snapshotCalls,
+  stationCalls,
+  toSnapshot,
+  toStations,
+  type Depth,
+  type Snapshot,
+} from '../read/snapshot';
 import {
   dataOf,
   NO_SESSION,
@@ -129,9 +137,9 @@ export class Connection {
     if (depth === 'whole')
       this.quickTimeoutMs = Math.min(Math.max(QUICKEST_TIMEOUT_MS, 3 * (this.lastAnswer - sentAt)), REQUEST_TIMEOUT_MS);
     if (answers[0]?.status === STATUS.noAccess) return null;
-    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole);
-    const { mac } = this.target();
-    if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && snapshot.mac !== mac)
+    const { mac, address } = this.target();
+    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole, address);
+    if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && !hasMac(snapshot, mac))
       throw new SiteError(
         'certificate',
         'Another device is answering with its certificate. Reset that device, then adopt it.',

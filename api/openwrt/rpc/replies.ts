@@ -47,7 +47,15 @@ export const radiosReply = z.record(
     retry_setup_failed: z.boolean().optional(),
     config: z.object({ country: z.string().optional() }).optional(),
     interfaces: z.array(liveInterface).default([]),
-    iwinfo: z.object({ channel: z.number().optional() }).optional(),
+    iwinfo: z
+      .object({
+        channel: z.number().optional(),
+        frequency: z.number().optional(),
+        phy: z.string().optional(),
+        hwmodes: z.array(z.string()).optional(),
+        hardware: z.object({ name: z.string().optional() }).optional(),
+      })
+      .optional(),
   }),
 );
 export type LiveRadios = z.infer<typeof radiosReply>;
@@ -68,7 +76,12 @@ export const interfacesReply = z.object({
   interface: z.array(
     z.object({
       interface: z.string(),
-      route: z.array(z.object({ target: z.string(), mask: z.number() })).default([]),
+      up: z.boolean().optional(),
+      l3_device: z.string().optional(),
+      route: z.array(z.object({ target: z.string(), mask: z.number(), nexthop: z.string().optional() })).default([]),
+      'dns-server': z.array(z.string()).default([]),
+      /** What a lease offered and the interface was told not to use. */
+      inactive: z.object({ 'dns-server': z.array(z.string()).default([]) }).optional(),
       'ipv4-address': z.array(z.object({ address: z.string(), mask: z.number() })).default([]),
     }),
   ),
@@ -99,11 +112,14 @@ export const infoReply = z.object({
 
 export const featuresReply = z.object({ hostapd: z.object({ sae: z.boolean().optional() }).optional() });
 
-export const serviceReply = z.record(z.string(), z.object({ enabled: z.boolean().optional() }));
+export const serviceReply = z.record(
+  z.string(),
+  z.object({ enabled: z.boolean().optional(), running: z.boolean().optional() }),
+);
 
 export const fileReply = z.object({ data: z.string() });
 
-export const execReply = z.object({ code: z.number(), stdout: z.string().default('') });
+export const execReply = z.object({ code: z.number(), stdout: z.string().default(''), stderr: z.string().default('') });
 
 export const zonesReply = z.record(z.string(), z.object({ tzstring: z.string() }));
 
