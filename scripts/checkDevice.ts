@@ -4,7 +4,8 @@ import { probeCertificate } from '@/api/http';
 import { identify } from '@/api/openwrt/read/identity';
 import { Connection } from '@/api/openwrt/rpc/Connection';
 import type { Goal } from '@/api/openwrt/transaction/goal';
-import { planGuests } from '@/api/openwrt/plan/guests';
+import { GUEST_BRIDGE } from '@/api/openwrt/plan/guestSections';
+import { servingObstacle } from '@/api/openwrt/plan/serving';
 import { planDevice, planRemoval, type Wanted } from '@/api/openwrt/plan/planDevice';
 import { planVlans } from '@/api/openwrt/plan/vlans';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
@@ -56,9 +57,9 @@ function describe(snapshot: Snapshot): void {
   console.log(`${model}, ${snapshot.firmware}, ${family === 'prepared' ? 'prepared' : 'not prepared'}.`);
   const hasRadios = radiosOf(snapshot.sections).length > 0;
   if (hasRadios && !snapshot.supportsWpa3) console.log('It lacks WPA3, and so cannot serve extenders either.');
-  if (hasRadios && !planGuests(snapshot))
-    console.log('It lacks a running firewall or DHCP service, so it cannot carry a guest network.');
-  if (!planVlans(snapshot.sections, []))
+  const obstacle = hasRadios ? servingObstacle(snapshot, GUEST_BRIDGE) : undefined;
+  if (obstacle) console.log(`It cannot carry a guest network: it ${SKIPS[obstacle].cause}.`);
+  if (planVlans(snapshot, [{ vlan: VLAN_MAX }]).refused.size > 0)
     console.log('It lacks a bridge that can filter VLANs, so it carries the main network only.');
 }
 
