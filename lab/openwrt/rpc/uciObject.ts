@@ -105,6 +105,14 @@ const remove: ConfigMethod = (args, sections, draft) => {
   return draft.changes.length > staged ? OK : NOT_FOUND;
 };
 
+const order: ConfigMethod = (args, sections, draft) => {
+  const names = asTexts(args.sections);
+  if (!names) return INVALID_ARGUMENT;
+  const known = names.filter((name) => sections.has(name));
+  known.forEach((name, position) => draft.stage(['order', name, String(position)]));
+  return known.length === names.length ? OK : NOT_FOUND;
+};
+
 export function uciObject(device: Device): Record<string, Method> {
   const onConfig =
     (mode: 'read' | 'write', method: ConfigMethod): Method =>
@@ -125,6 +133,7 @@ export function uciObject(device: Device): Record<string, Method> {
     add: onConfig('write', add),
     set: onConfig('write', set),
     delete: onConfig('write', remove),
+    order: onConfig('write', order),
     changes(args, session) {
       if (asText(args.config) !== undefined) return changesOfOne(args, session);
       const staged = [...session.drafts].filter(([, { changes }]) => changes.length > 0);

@@ -14,6 +14,7 @@ export type Package = ReadonlyMap<string, Section>;
 export type Change =
   | [op: 'add' | 'set', section: string, type: string]
   | [op: 'set' | 'list-add', section: string, option: string, value: string]
+  | [op: 'order', section: string, position: string]
   | [op: 'remove', section: string, option?: string];
 
 /** A null name makes an anonymous section. */
@@ -45,9 +46,17 @@ export const fromDrafts = (drafts: SectionDraft[]): Package =>
     })),
   );
 
+function move(sections: Map<string, Section>, section: Section, position: number): void {
+  const all = [...sections.values()].filter((other) => other !== section);
+  all.splice(position, 0, section);
+  sections.clear();
+  for (const one of all) sections.set(one.name, one);
+}
+
 export function applyChange(sections: Map<string, Section>, change: Change): void {
   const [op, name, option] = change;
   const section = sections.get(name);
+  if (op === 'order') return section && move(sections, section, Number(option));
   if (op === 'remove' && option === undefined) return void sections.delete(name);
   if (op !== 'remove' && change.length === 3) {
     sections.set(name, { name, anonymous: op === 'add', options: new Map(), ...section, type: change[2] });
