@@ -7,7 +7,7 @@ import type { Band, WirelessNetwork } from '@/types/network';
 import { GUEST_SUBNETS, guestSections } from '../openwrt/plan/guestSections';
 import { wifiOptions } from '../openwrt/plan/wifiOptions';
 import { OWNED_PREFIX, type UciSection } from '../openwrt/uci';
-import { BAND_OPTION, deviceHook, HOOK_PATH } from './deviceHook';
+import { BAND_OPTION, DEVICE_HOOK, HOOK_PATH } from './deviceHook';
 import { escapeUci } from './uciText';
 
 export const TEMPLATE_NAME = 'Lanward site';
@@ -77,8 +77,7 @@ export function renderTemplate(config: SiteConfig, now: number): TemplateBody {
     ...[...new Set(networks.map(carriedVlan))].filter((vlan) => vlan !== MAIN_VLAN).flatMap(vlanSections),
     ...(networks.some((network) => network.isGuest) ? guestSectionsForAnyUplink() : []),
   ];
-  const hook = deviceHook(networks.some((network) => network.guestUntil));
-  const packages: TemplateBody['config'] = { files: [{ path: HOOK_PATH, mode: '0644', contents: hook }] };
+  const packages: TemplateBody['config'] = { files: [{ path: HOOK_PATH, mode: '0644', contents: DEVICE_HOOK }] };
   for (const { config: file, name, type, options } of sections)
     (packages[file] ??= []).push({ config_name: type, config_value: name, ...options });
   const notes = JSON.stringify({
