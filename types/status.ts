@@ -11,6 +11,8 @@ export interface SiteStatus {
   blocked: 'signIn' | 'certificate' | null;
   /** Why a dashboard that answers will not show all of the site, and what to do next. */
   refusal?: string;
+  /** Why an empty list of alerts may not mean that all is well, and what to do next. */
+  alertsInDoubt?: string;
   /** When the figures were measured, where that can be long before the poll (dashboard mode). */
   measuredAt: string | null;
 }

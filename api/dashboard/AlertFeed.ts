@@ -40,6 +40,7 @@ export class AlertFeed {
       return known === null || times.every((time) => time >= known);
     });
     this.readUpTo = newest;
+    this.state.update({ neverAlerted: this.alerts.size === 0 });
     await this.followUnread(known === null);
     this.publish();
   }

@@ -45,7 +45,10 @@ function waitInWords(seconds: number): string {
   return `in ${seconds > 3600 ? countOf(Math.ceil(seconds / 3600), 'hour') : countOf(Math.ceil(seconds / 60), 'minute')}`;
 }
 
-function usualFault({ status, headers }: AxiosResponse, path: string): SiteError {
+/** A list refuses to be filtered by an organization that the user does not manage. */
+const namesOrganization = (query: Query = {}): boolean => 'organization' in query || 'device__organization' in query;
+
+function usualFault({ status, headers }: AxiosResponse, path: string, query?: Query): SiteError {
   if (status === 401) return new SiteError('signIn', 'The dashboard no longer accepts this sign-in. Sign in again.');
   if (status === 403)
     return new SiteError(
@@ -58,6 +61,11 @@ function usualFault({ status, headers }: AxiosResponse, path: string): SiteError
     const wait = waitInWords(Number(headers['retry-after']));
     return new SiteError('busy', `The dashboard’s limit on ${limited} has been reached. Try again ${wait}.`);
   }
+  if (status === 400 && namesOrganization(query))
+    return new SiteError(
+      'refused',
+      'This user no longer manages this site, so what shows here is out of date. Ask the dashboard’s administrator, or remove the site from this phone.',
+    );
   if (status === 400 || status === 422)
     return new SiteError('refused', 'The dashboard refused those settings. Check them, or ask its administrator.');
   if (status >= 500)
@@ -65,9 +73,12 @@ function usualFault({ status, headers }: AxiosResponse, path: string): SiteError
   return notOpenWisp();
 }
 
+const withoutIds = (path: string): string => path.replace(/[0-9a-f-]{36}/g, ':id');
+
+/** Every failed call goes into the diagnostic log here, whatever its caller then makes of it. */
 export class DashboardClient {
   constructor(
-    private readonly ports: Pick<Ports, 'transport' | 'clock'>,
+    private readonly ports: Pick<Ports, 'transport' | 'clock' | 'log'>,
     private readonly target: DashboardTarget,
     private readonly token: string | null,
     private readonly signal?: AbortSignal,
@@ -76,9 +87,11 @@ export class DashboardClient {
   async send(path: string, { method, query, body, faults }: Call = {}): Promise<unknown> {
     const { url, pin } = this.target;
     const headers = { Accept: 'application/json', ...(this.token ? { Authorization: `Bearer ${this.token}` } : {}) };
+    const call = `dashboard: ${method ?? 'get'} ${withoutIds(path)}`;
     const reply = await createHttp(this.ports, `${url}/api/v1/`, pin ? { pin } : 'public', this.signal)
       .request({ url: path, method, params: query, data: body, headers })
       .catch((error: unknown) => {
+        if (!this.signal?.aborted) this.ports.log.note(call, error);
         if (isSiteError(error, 'certificate')) throw certificateChanged();
         if (isSiteError(error, 'refused')) throw error;
         throw new SiteError(
@@ -86,14 +99,16 @@ export class DashboardClient {
           'The dashboard did not answer. Check its address, and that this phone has internet or is on its VPN.',
         );
       });
-    if (reply.status >= 300) throw faults?.[reply.status] ?? usualFault(reply, path);
-    return reply.data;
+    if (reply.status < 300) return reply.data;
+    this.ports.log.note(`${call} answered ${reply.status}`);
+    throw faults?.[reply.status] ?? usualFault(reply, path, query);
   }
 
   async read<Reply>(schema: z.ZodType<Reply>, path: string, call?: Call): Promise<Reply> {
     const parsed = schema.safeParse(await this.send(path, call));
-    if (!parsed.success) throw notOpenWisp();
-    return parsed.data;
+    if (parsed.success) return parsed.data;
+    this.noteUnreadable(path);
+    throw notOpenWisp();
   }
 
   async count(path: string, query: Query): Promise<number> {
@@ -117,6 +132,7 @@ export class DashboardClient {
       );
       if (!reply) return;
       const rows = reply.results.flatMap((row) => schema.safeParse(row).data ?? []);
+      if (rows.length < reply.results.length) this.noteUnreadable(path);
       if (onPage({ count: reply.count, rows }) === false || !reply.next) return;
     }
   }
@@ -125,6 +141,10 @@ export class DashboardClient {
     const all: Row[] = [];
     await this.eachPage(schema, path, query, ({ rows }) => void all.push(...rows));
     return all;
+  }
+
+  private noteUnreadable(path: string): void {
+    this.ports.log.note(`dashboard: unreadable reply from ${withoutIds(path)}`);
   }
 }
 

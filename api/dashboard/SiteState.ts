@@ -1,9 +1,11 @@
 // One open dashboard site: what is known of it, who is listening, and the signed-in client that its parts share.
 import { ALERTS_MAX } from '@/constants/limits';
+import type { SiteAlert } from '@/types/alert';
 import type { WifiClient } from '@/types/client';
 import { SiteError } from '@/types/errors';
 import type { SignIn, Site } from '@/types/site';
 import { isSame, keepIfSame } from '@/utils/isSame';
+import { createChangeSignal } from '../changeSignal';
 import type { Ports } from '../ports';
 import type { SavedDocument } from '../SavedDocument';
 import { signInToDashboard } from './connect';
@@ -12,6 +14,7 @@ import { keepLogin, loadLogins, type DashboardLogin } from './logins';
 import { ownTemplate, passphrasesIn, readOtherNetworks, readOwnTemplate } from './readTemplates';
 import { templateRow, type TemplateRow } from './replies';
 import type { SavedSite } from './savedSite';
+import { toStoredAlerts } from './storedAlerts';
 import { escapeUci } from './uciText';
 
 export interface SiteData extends SavedSite {
@@ -20,6 +23,8 @@ export interface SiteData extends SavedSite {
   offline: boolean;
   blocked: 'signIn' | 'certificate' | null;
   refusal?: string;
+  /** The dashboard has no alert for this user, of any site. */
+  neverAlerted?: boolean;
   pushing: boolean;
 }
 
@@ -27,10 +32,11 @@ export class SiteState {
   data: SiteData;
   login: DashboardLogin = { username: '', token: '' };
   readonly closing = new AbortController();
+  readonly changes = createChangeSignal();
   readonly organizationId: string;
   private target: DashboardTarget;
-  private readonly listeners = new Set<() => void>();
   private readonly passphrases = new Set<string>();
+  private stored: SiteAlert[];
   private templateReads = 0;
   private unsaved = false;
 
@@ -41,6 +47,7 @@ export class SiteState {
     saved: SavedSite,
   ) {
     this.data = { ...saved, clients: [], onWifi: true, offline: false, blocked: null, pushing: false };
+    this.stored = saved.alerts;
     this.organizationId = site.dashboardSiteId ?? '';
     this.target = { url: site.dashboardUrl ?? '', pin: null };
   }
@@ -61,11 +68,7 @@ export class SiteState {
     if (changed.length === 0 || this.closing.signal.aborted) return;
     this.data = { ...this.data, ...Object.fromEntries(changed) };
     this.unsaved ||= changed.some(([part]) => part !== 'lastAnswer');
-    this.notify();
-  }
-
-  notify(): void {
-    for (const listener of [...this.listeners]) listener();
+    this.changes.raise();
   }
 
   /** A getter that works its answer out again only when one of its sources is another object. */
@@ -82,9 +85,8 @@ export class SiteState {
     };
   }
 
-  onChange(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+  storedAlerts(): SiteAlert[] {
+    return (this.stored = toStoredAlerts(this.data.alerts.slice(0, ALERTS_MAX), this.stored));
   }
 
   async save(): Promise<void> {
@@ -98,9 +100,9 @@ export class SiteState {
   }
 
   private async write(): Promise<void> {
-    const { clients: _live, alerts, ...kept } = this.data;
+    const { clients: _live, ...kept } = this.data;
     this.unsaved = false;
-    await this.document.save({ ...kept, alerts: alerts.slice(0, ALERTS_MAX) }).catch((error: unknown) => {
+    await this.document.save({ ...kept, alerts: this.storedAlerts() }).catch((error: unknown) => {
       this.unsaved = true;
       throw error;
     });

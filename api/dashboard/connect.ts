@@ -9,7 +9,7 @@ import { toIso } from '@/utils/time';
 import { probeCertificate } from '../http';
 import type { Ports } from '../ports';
 import { parseDashboardAddress } from './address';
-import { DashboardClient, notOpenWisp, type DashboardTarget } from './DashboardClient';
+import { DashboardClient, isGone, notOpenWisp, type DashboardTarget } from './DashboardClient';
 import { keepLogin, loadLogins, renewLogin, type DashboardLogin } from './logins';
 import { organizationRow, tokenReply } from './replies';
 
@@ -30,15 +30,30 @@ export interface DashboardSession {
   organizations: { id: string; name: string }[];
 }
 
+/** A Docker install signs users in only at its API address, but answers for devices at its web address too. */
+async function explainMissingSignIn(ports: Ports, target: DashboardTarget): Promise<SiteError> {
+  const answer = await new DashboardClient(ports, target, null)
+    .send('monitoring/device/')
+    .catch((error: unknown) => error);
+  if (!isSiteError(answer, 'signIn')) return notOpenWisp();
+  const domain = /^https:\/\/[^.]+\.([^/]+\.[a-z][^/]*)/.exec(target.url)?.[1] ?? 'example.com';
+  return new SiteError(
+    'field',
+    `That is the dashboard’s web address, which has no sign-in for apps. Enter its API address, often api.${domain}. Its administrator has it as API_DOMAIN.`,
+    'address',
+  );
+}
+
 /** Sends no credentials. A dashboard that this phone knows is held to the trust that it had. */
 export async function findDashboard(ports: Ports, address: string): Promise<FoundDashboard> {
   const url = parseDashboardAddress(address);
   const known = await loadLogins(ports, url);
   const target = { url, pin: known?.pin ?? null };
   try {
-    await new DashboardClient(ports, target, null).send('users/organization/', { faults: { 404: notOpenWisp() } });
+    await new DashboardClient(ports, target, null).send('users/organization/');
   } catch (error) {
     if (isSiteError(error, 'signIn')) return { ...target, needsConsent: false };
+    if (isGone(error)) throw await explainMissingSignIn(ports, target);
     if (known || !isSiteError(error, 'certificate')) throw error;
     return { url, pin: await probeCertificate(ports, url), needsConsent: true };
   }
@@ -54,11 +69,11 @@ export async function signInToDashboard(
   const target = { url, pin };
   const body = validated(dashboardSignInSchema, signIn);
   const wrong = new SiteError('signIn', 'The dashboard does not accept that user name and password. Check both.');
-  const { token } = await new DashboardClient(ports, target, null).read(tokenReply, 'users/token/', {
-    method: 'post',
-    body,
-    faults: { 400: wrong, 401: wrong, 404: notOpenWisp(), 405: notOpenWisp() },
-  });
+  const { token } = await new DashboardClient(ports, target, null)
+    .read(tokenReply, 'users/token/', { method: 'post', body, faults: { 400: wrong, 401: wrong, 405: notOpenWisp() } })
+    .catch(async (error: unknown) => {
+      throw isGone(error) ? await explainMissingSignIn(ports, target) : error;
+    });
   const client = new DashboardClient(ports, target, token);
   const rows = (await client.list(organizationRow, 'users/organization/')).filter((row) => row.is_active);
   if (rows.length === 0)

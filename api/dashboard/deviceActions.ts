@@ -26,10 +26,10 @@ export async function runCommand(
     'refused',
     'The dashboard has no SSH access to this device, or does not allow this command. Ask its administrator to add credentials for the device.',
   );
-  const deadline = clock.now() + COMMAND_LIMIT_MS;
+  const deadline = clock.elapsed() + COMMAND_LIMIT_MS;
   let command = await client.read(commandReply, path, { method: 'post', body, faults: { 400: noAccess } });
   while (command.status === 'in-progress') {
-    if (clock.now() > deadline)
+    if (clock.elapsed() > deadline)
       throw new SiteError(
         'refused',
         'The dashboard has queued the command but not run it yet. Check the device later.',
@@ -56,7 +56,10 @@ export async function resendConfig(state: SiteState, deviceId: string): Promise<
   await state.client.send(devicePath(deviceId), { method: 'patch', body });
 }
 
-/** The device takes minutes to give up its configuration, so a later poll does the deleting. */
+/**
+ * The device takes minutes to give up its configuration, so a later poll does the deleting. The dashboard counts any
+ * report as done, even a rollback, so nothing shows whether it worked.
+ */
 export async function removeDevice(state: SiteState, deviceId: string): Promise<void> {
   await state.client.send(`${devicePath(deviceId)}deactivate/`, { method: 'post' }).catch(unlessGone);
   state.update({ leavingIds: [...state.data.leavingIds, deviceId] });

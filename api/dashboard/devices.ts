@@ -35,7 +35,8 @@ export function toDevice(row: DeviceRow, reading: Reading | undefined, siteId: s
     ip: row.management_ip || row.last_ip,
     name: row.name,
     firmware: row.os,
-    status: failed && health !== 'offline' ? 'error' : health,
+    // One that reports a rollback has reached the dashboard, and still serves its old settings.
+    status: failed && health === 'adopting' ? 'online' : health,
     lastSeen: reading ? toIso(reading.measuredAt) : null,
     family: 'dashboard',
     ...(failed ? { problem: { kind: 'behind', message } } : {}),
@@ -87,17 +88,17 @@ function withSample(state: SiteState, readings: Reading[]): UsageSample[] {
 /** Returns one poll's share of the reading: the reports that have waited longest. */
 export function reportReader(state: SiteState): () => Promise<void> {
   const askedAt = new Map<string, number>();
-  const lastAsked = ({ id }: DeviceRow): number => askedAt.get(id) ?? 0;
+  const lastAsked = ({ id }: DeviceRow): number => askedAt.get(id) ?? -Number.MAX_SAFE_INTEGER;
   return async () => {
     const { clock } = state.ports;
     const due = state.data.deviceRows
-      .filter((row) => isInService(row) && clock.now() - lastAsked(row) >= REREAD_AFTER_MS)
+      .filter((row) => isInService(row) && clock.elapsed() - lastAsked(row) >= REREAD_AFTER_MS)
       .sort((one, other) => lastAsked(one) - lastAsked(other))
       .slice(0, REPORTS_PER_POLL);
     const fresh: Record<string, Reading> = {};
     const work = async (): Promise<void> => {
       for (let row = due.shift(); row; row = due.shift()) {
-        askedAt.set(row.id, clock.now());
+        askedAt.set(row.id, clock.elapsed());
         const report = await readReport(state, row.id).catch(unlessGone);
         const { readings, config } = state.data;
         if (report) fresh[row.id] = toReading(report, readings[row.id], config.details.timeZone, clock.now());
@@ -112,9 +113,9 @@ export function reportReader(state: SiteState): () => Promise<void> {
 
 /** Returns one poll's reading of the clients: always their count, and the long list only when it may have changed. */
 export function clientReader(state: SiteState): () => Promise<void> {
-  let listedAt = 0;
+  let listedAt = -Infinity;
   return async () => {
-    const now = state.ports.clock.now();
+    const now = state.ports.clock.elapsed();
     const query = { device__organization: state.organizationId, stop_time__isnull: true };
     const clientCount = await state.client.count('monitoring/wifi-session/', query);
     if (clientCount === state.data.clientCount && now - listedAt < REREAD_AFTER_MS) return;

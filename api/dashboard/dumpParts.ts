@@ -25,7 +25,7 @@ const dumpedMonitoring = z.object({ monitoring: z.unknown().optional(), data: z.
 export async function collectDump(state: SiteState, deviceId: string, signal: AbortSignal): Promise<DeviceDump> {
   const client = state.clientUntil(signal);
   const device = await client.read(dumpedDevice, devicePath(deviceId));
-  const alerts = state.data.alerts.filter((alert) => alert.deviceId === deviceId);
+  const alerts = state.storedAlerts().filter((alert) => alert.deviceId === deviceId);
   const dump: DeviceDump = { name: device.name, parts: { device, alerts }, skipped: {} };
 
   async function add(part: string, reading: Promise<unknown>): Promise<void> {

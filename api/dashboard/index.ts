@@ -54,7 +54,7 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
   const dumps = createDumps({
     ports,
     site: views.getSite,
-    onChange: () => state.notify(),
+    onChange: () => state.changes.raise(),
     secrets: () => state.secrets(),
     collect: (deviceId, signal) => collectDump(state, deviceId, signal),
   });
@@ -90,11 +90,11 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     removeDevice: (deviceId) => removeDevice(state, deviceId),
     forgetDevice: (deviceId) => forgetDevice(state, deviceId),
     signIn: (signIn) => state.signIn(signIn),
-    onChange: (listener) => state.onChange(listener),
+    onChange: state.changes.subscribe,
     close,
     async erase() {
       // A phone too full to save must still be able to erase.
-      await close().catch(() => undefined);
+      await close().catch(ports.log.catching('dashboard: saving a site that is being erased'));
       await eraseDashboardSite(ports, site);
     },
   };

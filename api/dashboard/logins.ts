@@ -49,7 +49,7 @@ export async function renewLogin(ports: Ports, url: string, login: DashboardLogi
 /** A token goes with its last site, and the pin with the last token. */
 export async function dropLogin(ports: Ports, url: string, siteId: string): Promise<void> {
   const document = documentFor(ports, url);
-  const logins = await document.load().catch(() => null);
+  const logins = await document.load().catch(ports.log.catching('dashboard: reading its saved sign-ins'));
   const users = withoutSites(logins?.users ?? [], [siteId]);
   await (logins && users.length > 0 ? document.save({ ...logins, users }) : document.erase());
 }

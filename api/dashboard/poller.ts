@@ -14,7 +14,7 @@ function oneAtATime(work: () => Promise<unknown>): () => Promise<unknown> {
 
 /** Returns the poll. What goes wrong shows in the site's status. */
 export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise<void> {
-  const { clock, link } = state.ports;
+  const { clock, link, log } = state.ports;
   const saved = { lastSeen: state.data.lastAnswer, offline: false };
   const presence = new Presence(clock, () => state.update({ offline: true }), saved);
   state.closing.signal.addEventListener('abort', () => presence.stop());
@@ -56,6 +56,7 @@ export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise
     const onWifi = link.read().then(({ wifi }) => state.update({ onWifi: wifi !== null }));
     const [faults] = await Promise.all([readAll().catch((error: unknown) => [error]), onWifi]);
 
+    if (!state.closing.signal.aborted) for (const fault of faults) log.note('dashboard: poll', fault);
     const stopped = faults.find((fault) => isSiteError(fault, 'signIn', 'certificate'));
     const refused = faults.find((fault) => !isSiteError(fault, 'signIn', 'certificate', 'unreachable'));
     if (stopped || refused) {
@@ -66,6 +67,6 @@ export function createPoller(state: SiteState, alerts: AlertFeed): () => Promise
       state.update({ blocked: stopped.kind === 'signIn' ? 'signIn' : 'certificate' });
     if (!stopped) state.update({ refusal: refused === undefined ? undefined : ownerMessage(refused) });
     // A save that fails is tried again by the next poll.
-    await state.save().catch(() => undefined);
+    await state.save().catch(log.catching('dashboard: saving after a poll'));
   };
 }

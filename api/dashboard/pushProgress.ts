@@ -25,6 +25,15 @@ function settled(device: SentDevice, row: DeviceRow | undefined, now: number): S
 }
 
 /**
+ * A report names no configuration, so the first after a push may be about the change before. The latest one stands,
+ * until the device is given something newer.
+ */
+function reconsidered(device: SentDevice, row: DeviceRow | undefined, now: number): SentDevice {
+  const hasMovedOn = !row || !isInService(row) || row.config?.status === 'modified';
+  return hasMovedOn ? { ...device, final: true } : settled(device, row, now);
+}
+
+/**
  * A background task marks devices "modified", so until it has run their status is still that of the change before.
  * It marks them all in one transaction: one device seen to turn proves it for the rest.
  */
@@ -36,14 +45,16 @@ export function settlePush(state: SiteState, rows: DeviceRow[]): void {
   const isMarked = ({ deviceId }: SentDevice): boolean => byId.get(deviceId)?.config?.status === 'modified';
   const taskHasRun = push.devices.some((device) => !device.queued && !device.wasModified && isMarked(device));
   const devices = push.devices.map((device) => {
+    const row = byId.get(device.deviceId);
     // A device that was behind may have reported on the change before, just ahead of the task.
     const spokeEarly = device.wasModified && isMarked(device) && now - device.sentAt < MINUTE;
-    if (device.state !== 'pending' && !spokeEarly) return device;
+    if (device.final) return device;
+    if (device.state !== 'pending' && !spokeEarly) return reconsidered(device, row, now);
     // These rows came in several pages, so only the next reading is wholly from after the task.
-    const next = settled(device, byId.get(device.deviceId), now);
-    return { ...next, queued: device.queued || taskHasRun || isMarked(device) };
+    return { ...settled(device, row, now), queued: device.queued || taskHasRun || isMarked(device) };
   });
-  state.update({ push: { ...push, devices } });
+  const isOverturned = devices.some(({ state }, index) => state === 'failed' && push.devices[index]?.state === 'ok');
+  state.update({ push: { ...push, devices, dismissed: push.dismissed && !isOverturned } });
 }
 
 /** Undo puts back a whole earlier state, so it would wipe out whatever someone else has changed since. */

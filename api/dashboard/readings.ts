@@ -34,8 +34,9 @@ export function toReading(report: DeviceReport, before: Reading | undefined, tim
   const localTime = report.general?.local_time ?? 0;
   if (before?.localTime === localTime) return before;
   const serving = report.interfaces.filter(({ wireless }) => wireless?.mode === 'access_point');
-  const rxBytes = sumOf(serving, ({ statistics }) => statistics?.tx_bytes);
-  const txBytes = sumOf(serving, ({ statistics }) => statistics?.rx_bytes);
+  // The monitoring agent has already turned an access point's counters to the clients' side.
+  const rxBytes = sumOf(serving, ({ statistics }) => statistics?.rx_bytes);
+  const txBytes = sumOf(serving, ({ statistics }) => statistics?.tx_bytes);
   const seconds = localTime - (before?.localTime ?? localTime);
   const restarted = (report.general?.uptime ?? Infinity) < seconds;
   const counted = before && seconds > 0 && !restarted && rxBytes >= before.rxBytes && txBytes >= before.txBytes;

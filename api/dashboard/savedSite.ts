@@ -20,8 +20,16 @@ const undoSchema = z.union([
 const savedPushSchema = z.object({
   id: z.string(),
   changes: z.array(z.string()),
-  /** `queued`: the dashboard was seen to hold this change for the device, so its next status speaks of it. */
-  devices: z.array(devicePushSchema.extend({ queued: z.boolean(), wasModified: z.boolean(), sentAt: z.number() })),
+  devices: z.array(
+    devicePushSchema.extend({
+      /** The dashboard was seen to hold this change for the device, so its next status may speak of it. */
+      queued: z.boolean(),
+      wasModified: z.boolean(),
+      sentAt: z.number(),
+      /** Later statuses are about something else. */
+      final: z.boolean().optional(),
+    }),
+  ),
   undo: undoSchema.nullable(),
   dismissed: z.boolean(),
 });

@@ -4,6 +4,10 @@ import type { SiteApi } from '../SiteApi';
 import { isInService, toDevice } from './devices';
 import type { SiteState } from './SiteState';
 
+/** OpenWISP tells a manager neither whether they are staff nor that alerts are withheld, so this is the only sign. */
+const NEVER_ALERTED =
+  'The dashboard has sent this user no alerts at all, and sends them only to staff. Ask its administrator to check that the user has Staff status.';
+
 type ListGetter = 'getDevices' | 'getClients' | 'getAlerts' | 'getWirelessNetworks' | 'getOtherNetworks';
 
 export function createViews(
@@ -36,10 +40,12 @@ export function createViews(
     ),
     getLastStatus: state.view(
       (data) => [data],
-      ({ clientCount, samples, offline, lastAnswer, blocked, refusal, readings }) => {
+      ({ clientCount, samples, offline, lastAnswer, blocked, refusal, neverAlerted, readings }) => {
         const newest = Math.max(0, ...Object.values(readings).map((reading) => reading.measuredAt));
         const offlineSince = offline && lastAnswer !== null ? toIso(lastAnswer) : null;
-        return { clientCount, samples, offlineSince, blocked, refusal, measuredAt: newest ? toIso(newest) : null };
+        const measuredAt = newest ? toIso(newest) : null;
+        const alertsInDoubt = neverAlerted ? NEVER_ALERTED : undefined;
+        return { clientCount, samples, offlineSince, blocked, refusal, alertsInDoubt, measuredAt };
       },
     ),
   };

@@ -28,6 +28,8 @@ const stale = (): SiteError =>
 async function saveTemplate(state: SiteState, read: TemplateRow | undefined, body: TemplateBody): Promise<void> {
   if (!isSame(await state.readTemplates(), read)) throw stale();
   const identity = { name: TEMPLATE_NAME, organization: state.organizationId, backend: OPENWRT_BACKEND };
+  const readBack = (): Promise<TemplateRow | undefined> =>
+    state.readTemplates().catch(state.ports.log.catching('dashboard: reading a saved template back'));
   const saving = read
     ? state.client.send(`controller/template/${read.id}/`, { method: 'patch', body })
     : state.client.send('controller/template/', {
@@ -39,7 +41,7 @@ async function saveTemplate(state: SiteState, read: TemplateRow | undefined, bod
   } catch (error) {
     if (!isSiteError(error, 'unreachable')) throw error;
     // Only the reply may have been lost.
-    const held = await state.readTemplates().catch(() => undefined);
+    const held = await readBack();
     if (held?.notes === body.notes && isSame(held.config, body.config)) return;
     throw new SiteError(
       'unreachable',
@@ -47,7 +49,7 @@ async function saveTemplate(state: SiteState, read: TemplateRow | undefined, bod
     );
   }
   // The change is saved even if this fails, and the next poll reads it.
-  await state.readTemplates().catch(() => undefined);
+  await readBack();
 }
 
 /** Resolves with the push as it stands once the dashboard has it. */
@@ -80,7 +82,8 @@ async function send(state: SiteState, plan: ChangePlan, work: Work): Promise<Sav
   for (const device of devices)
     await resendConfig(state, device.deviceId).catch((error: unknown) => {
       if (isSiteError(error, 'signIn', 'certificate')) throw error;
-      Object.assign(device, { state: 'failed', reason: ownerMessage(error) });
+      state.ports.log.note('dashboard: sending settings again', error);
+      Object.assign(device, { state: 'failed', reason: ownerMessage(error), final: true });
     });
   const last = state.data.push;
   if (!last || !work.continuesPush) return push;
@@ -108,7 +111,7 @@ export function createWrites(state: SiteState): Writes {
       state.update({ push });
       await state.save();
       // The dashboard has the change, so losing sight of it here is no failure.
-      await watchUntilQueued(state).catch(() => undefined);
+      await watchUntilQueued(state).catch(state.ports.log.catching('dashboard: watching a push'));
       return toReport(state.data.push ?? push, false, canUndo(state.data));
     } catch (error) {
       latest = null;

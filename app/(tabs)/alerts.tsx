@@ -28,6 +28,7 @@ export default function AlertsTab(): ReactElement {
   const { serverAlerts } = useSiteApi().abilities;
   const alerts = useOpenSite((open) => open.alerts);
   const timeZone = useOpenSite((open) => open.site.timeZone);
+  const inDoubt = useOpenSite((open) => open.status.alertsInDoubt);
   const now = useNow();
   const [grouping, setGrouping] = useState<'time' | 'severity'>('time');
 
@@ -69,7 +70,7 @@ export default function AlertsTab(): ReactElement {
           <BlankState
             icon={BellCheck}
             title="No alerts"
-            message={serverAlerts ? 'Alerts from the dashboard for this site show here.' : LOCAL_NOTE}
+            message={serverAlerts ? (inDoubt ?? 'Alerts from the dashboard for this site show here.') : LOCAL_NOTE}
           />
         }
       />

@@ -17,7 +17,7 @@ const WHAT_REMOVING_DOES: Record<Device['family'], string> = {
   stock: 'Your Wi-Fi networks and admin password are taken off it. Settings that Lanward did not make stay.',
   stack: 'Lanward stops watching it and drops its sign-in. Nothing changes on the switches.',
   dashboard:
-    'Everything that the dashboard set up on it is taken off, its Wi-Fi included. Then it is deleted from the dashboard, for everyone.',
+    'The dashboard tells it to drop its settings, Wi-Fi included, and then deletes it for everyone. Nothing confirms that it did, so it may keep your Wi-Fi passwords. Reset it before you pass it on.',
 };
 
 const isOutOfReach = ({ status, problem }: Device): boolean =>

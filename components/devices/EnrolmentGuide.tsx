@@ -13,7 +13,7 @@ import { NumberedSteps } from './NumberedSteps';
 
 const STEPS = [
   'Plug the device into the network and into power.',
-  'Install the openwisp-config and openwisp-monitoring packages on it, and give it your dashboard’s address and this site’s shared secret. The secret is in the dashboard, on the organization’s page.',
+  'Install the openwisp-config (1.1.0 or later, with merge_config left on) and openwisp-monitoring packages on it, and give it your dashboard’s address and this site’s shared secret. The secret is in the dashboard, on the organization’s page.',
   'The device enrols within a few minutes and appears below.',
 ];
 

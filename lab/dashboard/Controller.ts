@@ -18,6 +18,8 @@ export class Controller {
   /** Newest first. */
   readonly notices: Notice[] = [];
   signInsLeft = 20;
+  /** As a Docker install's web address, which serves everything but `users/`. */
+  isWebDomain = false;
   /** How long the background task takes to mark devices after a template is saved. */
   taskDelayMs = 500;
   private taskDueAt: number | null = null;
@@ -92,10 +94,14 @@ export class Controller {
     this.taskDueAt ??= this.clock.now() + this.taskDelayMs;
   }
 
+  /** A report names no configuration. While a device is being deactivated, even an error counts as done. */
   agentReports(device: ManagedDevice, status: 'applied' | 'error', reason = ''): void {
     if (!device.config) return;
-    const leaving = device.config.status === 'deactivating' && status === 'applied';
-    Object.assign(device.config, { status: leaving ? 'deactivated' : status, error_reason: reason });
+    if (device.config.status === 'deactivating') {
+      device.config.status = 'deactivated';
+      return;
+    }
+    Object.assign(device.config, { status, error_reason: reason });
     if (status === 'error') this.notify(device, 'error', 'has encountered an error in its configuration.');
   }
 

@@ -20,7 +20,8 @@ function radio(device: ManagedDevice, uptime: number): NetJson {
     name: 'phy1-ap0',
     type: 'wireless',
     up: true,
-    statistics: { rx_bytes: Math.round(traffic / 8), tx_bytes: traffic },
+    // The monitoring agent gives an access point's counters as its clients see them.
+    statistics: { rx_bytes: traffic, tx_bytes: Math.round(traffic / 8) },
     wireless: { ssid, mode: 'access_point', channel: 36, frequency: 5180, clients },
   };
 }

@@ -78,6 +78,7 @@ export function serveApi(controller: Controller, request: HostRequest): HostRepl
   const { pathname, searchParams: query } = new URL(request.path, 'https://dashboard');
   const path = pathname.replace(/^\/api\/v1\//, '');
   const body = request.body ? (JSON.parse(request.body) as NetJson) : {};
+  if (controller.isWebDomain && path.startsWith('users/')) return notFound();
   if (path === 'users/token/') return signIn(controller, body);
 
   const pattern = path.replace(ID, ':id');
@@ -86,5 +87,9 @@ export function serveApi(controller: Controller, request: HostRequest): HostRepl
   const user = controller.users.find(({ token }) => request.headers.authorization === `Bearer ${token}`);
   if (!user) return reply(401, { detail: 'Invalid token.' });
   if (!personalRoutes[pattern] && (!user.operator || user.manages.length === 0)) return forbidden();
-  return route({ controller, user, method: request.method, query, body, id: path.match(ID)?.at(-1) ?? '' });
+  const call = { controller, user, method: request.method, query, body, id: path.match(ID)?.at(-1) ?? '' };
+  const foreign = ['organization', 'device__organization'].find(
+    (filter) => query.has(filter) && !isManaged(call, query.get(filter) ?? ''),
+  );
+  return foreign ? reply(400, { [foreign]: ['Select a valid choice.'] }) : route(call);
 }

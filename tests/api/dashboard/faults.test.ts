@@ -1,7 +1,7 @@
 // What only the lab can stage: outages, a swapped certificate, a slow task, lost replies.
 import { eraseDashboardSite, findDashboard, openDashboardSite, signInToDashboard } from '@/api/dashboard';
 import { DASHBOARD_LOGIN } from '@/lab/dashboard';
-import { connect } from './bench';
+import { connect, memoryPhone } from './bench';
 import { labBench } from './labBench';
 import { SHOP } from './suites/rendering';
 
@@ -64,6 +64,74 @@ test('a permission that is withdrawn is shown, and neither signs out nor reads a
   controller.users[0].operator = true;
   await pollFor(10);
   expect(api.getLastStatus().refusal).toBeUndefined();
+});
+
+test('a manager who loses the site is told, and keeps its last devices', async () => {
+  const { api, controller, pollFor } = await open();
+  controller.users[0].manages = [controller.organizations[1]];
+  await pollFor(40);
+  expect(api.getLastStatus()).toMatchObject({
+    offlineSince: null,
+    refusal: expect.stringContaining('no longer manages'),
+  });
+  expect(api.getDevices()).toHaveLength(3);
+});
+
+test.each([true, false])(
+  'a Docker install’s web address names the API address (publicly trusted: %s)',
+  async (publiclyTrusted) => {
+    const address = 'dashboard.wifi.example';
+    const { phone, controller, settle } = labBench({ address, publiclyTrusted });
+    controller.isWebDomain = true;
+    const signingIn = findDashboard(phone.ports, address).then((found) =>
+      signInToDashboard(phone.ports, found, DASHBOARD_LOGIN),
+    );
+    await expect(settle(signingIn)).rejects.toMatchObject({
+      field: 'address',
+      message: expect.stringContaining('api.wifi.example'),
+    });
+  },
+);
+
+test('an old alert stores no retired Wi-Fi password, on the phone that set it or on one that never knew it', async () => {
+  const { api, apply, saveShop, poll, controller, counter, phone, cafe, clock, address, settle } = await open();
+  const change = (passphrase: string) => {
+    const [opened] = api.getWirelessNetworks();
+    return apply(api.saveWirelessNetwork({ draft: { ...opened, passphrase }, existing: { id: opened.id, opened } }));
+  };
+  await saveShop();
+  const old = SHOP.passphrase;
+  controller.notify(counter.device, 'error', `is not working. It refused ${old}`, clock.now(), `It said ${old}`);
+  controller.notify(counter.device, 'error', `logged this: ${old}`);
+  await change('the second one');
+  await change('the third one');
+  await poll();
+  const stranger = memoryPhone(phone.ports);
+  const fresh = await connect({ phone: stranger, address, settle });
+  await fresh.poll();
+  expect(fresh.api.getAlerts().filter(({ severity }) => severity === 'critical')).toHaveLength(2);
+  expect([...stranger.storage.values()].join()).not.toContain(old);
+
+  controller.notify(counter.device, 'warning', `refused ${old} just now`);
+  await poll();
+  await api.close();
+  const reopened = await openDashboardSite(phone.ports, cafe);
+  await settle(reopened.getStatus());
+  const { id } = reopened.requestDump([counter.id]);
+  await clock.advance(5000);
+  await reopened.close();
+  const kept = [...phone.storage.values(), ...phone.secrets.values(), phone.files.get(reopened.getDump(id).filePath)];
+  expect(kept.at(-1)).toContain('is not working.');
+  expect(kept.join()).not.toContain(old);
+});
+
+test('failures that the owner is not shown are in the diagnostic log', async () => {
+  const { lab, phone, poll } = await open();
+  lab.fault = ({ path }) => (path.includes('wifi-session') ? { lose: 'reply' } : undefined);
+  await poll();
+  expect(phone.ports.log.entries().map(({ event }) => event)).toEqual(
+    expect.arrayContaining(['dashboard: get monitoring/wifi-session/', 'dashboard: poll']),
+  );
 });
 
 test('a user who does not manage the site cannot sign in to it, and the site keeps its token', async () => {

@@ -34,8 +34,8 @@ export function monitoringTests(world: World) {
     const kitchen = await world.enrol('Kitchen');
     const at = Math.floor(world.phone.ports.clock.now() / 1000) * 1000;
     const clients = ['00:00:5e:00:53:f0', '00:00:5e:00:53:f2'];
-    const report = async (secondsAgo: number, sent: number) => {
-      await kitchen.reports(monitoringReport({ at: at - secondsAgo * 1000, sent, clients }));
+    const report = async (secondsAgo: number, downloaded: number) => {
+      await kitchen.reports(monitoringReport({ at: at - secondsAgo * 1000, downloaded, clients }));
       return (await afterRestart()).getLastStatus();
     };
     await report(400, 9_000_000);

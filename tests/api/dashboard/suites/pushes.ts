@@ -9,6 +9,12 @@ export function pushTests(world: World) {
   const states = (api = world.api) => Object.fromEntries(api.getPush().devices.map(({ name, state }) => [name, state]));
   const configOf = async ({ id }) => (await world.raw(`controller/device/${id}/`)).body.config;
 
+  async function colleagueBlocksAClient() {
+    const { api, apply } = await connect({ ...world, phone: memoryPhone(world.phone.ports) });
+    await apply(api.setClientRule({ mac: '00:00:5e:00:53:aa', action: 'block', note: '' }));
+    await api.close();
+  }
+
   test('each device is pending until it says ok or failed, and Retry reaches only the one that failed', async () => {
     const { api, counter, terrace, poll } = world;
     await saveShop();
@@ -18,7 +24,10 @@ export function pushTests(world: World) {
     await terrace.says('error', 'Configuration test failed');
     await poll();
     expect(states()).toEqual({ Counter: 'ok', Terrace: 'failed', 'Cellar-switch': 'pending' });
-    expect(api.getDevices().find(({ id }) => id === terrace.id)).toMatchObject({ status: 'error' });
+    expect(api.getDevices().find(({ id }) => id === terrace.id)).toMatchObject({
+      status: 'online',
+      problem: { kind: 'behind' },
+    });
 
     const before = await configOf(terrace);
     await world.apply(api.plan({ kind: 'retry', deviceIds: [terrace.id] }));
@@ -28,6 +37,33 @@ export function pushTests(world: World) {
     await terrace.says('applied');
     await poll();
     expect(states().Terrace).toBe('ok');
+  });
+
+  test('a report may be about the change before, so the device’s next one overturns it', async () => {
+    const { api, counter, terrace, poll } = world;
+    await saveShop();
+    await counter.says('applied');
+    await terrace.says('error', 'Configuration test failed');
+    await poll();
+    expect(states()).toMatchObject({ Counter: 'ok', Terrace: 'failed' });
+    api.dismissPush();
+    await counter.says('error', 'Configuration test failed');
+    await terrace.says('applied');
+    await poll();
+    expect(states()).toMatchObject({ Counter: 'failed', Terrace: 'ok' });
+    expect(api.getPush().dismissed).toBe(false);
+  });
+
+  test('an error in a later change is not held against this one', async () => {
+    const { counter, poll } = world;
+    await saveShop();
+    await counter.says('applied');
+    await poll();
+    await colleagueBlocksAClient();
+    await poll();
+    await counter.says('error', 'Configuration test failed');
+    await poll();
+    expect(states().Counter).toBe('ok');
   });
 
   test('a pending push is still followed after the app restarts', async () => {
@@ -68,9 +104,7 @@ export function pushTests(world: World) {
     expect(api.getWirelessNetworks()).toMatchObject([SHOP]);
 
     await apply(api.saveWirelessNetwork({ draft: { ...SHOP, ssid: 'Third' } }));
-    const colleague = await connect({ ...world, phone: memoryPhone(world.phone.ports) });
-    await colleague.apply(colleague.api.setClientRule({ mac: '00:00:5e:00:53:aa', action: 'block', note: '' }));
-    await colleague.api.close();
+    await colleagueBlocksAClient();
     await expect(settle(api.plan({ kind: 'undo' }))).rejects.toThrow('has been changed since');
     expect(api.getPush().canUndo).toBe(false);
   });
@@ -114,20 +148,23 @@ export function pushTests(world: World) {
     expect((await kitchen.files())['/etc/config/system']).toContain("hostname 'Front-desk'");
   });
 
-  test('a removed device leaves the list at once, and the dashboard once it has let go', async () => {
-    const [kitchen, dead] = [await world.enrol('Kitchen'), await world.enrol('Dead')];
-    await saveShop();
-    await kitchen.says('applied');
-    const lookUp = async ({ id }) => (await world.raw(`controller/device/${id}/`)).status;
-    await world.settle(world.api.removeDevice(kitchen.id));
-    await world.settle(world.api.forgetDevice(dead.id));
-    await world.poll();
-    expect(world.api.getDevices().map(({ name }) => name)).toEqual(['Cellar-switch', 'Counter', 'Terrace']);
-    expect([await lookUp(kitchen), await lookUp(dead)]).toEqual([200, 404]);
-    await kitchen.says('applied');
-    await world.poll();
-    expect(await lookUp(kitchen)).toBe(404);
-  });
+  test.each(['applied', 'error'] as const)(
+    'a removed device leaves the list at once, and the dashboard once it reports %s',
+    async (status) => {
+      const [kitchen, dead] = [await world.enrol('Kitchen'), await world.enrol('Dead')];
+      await saveShop();
+      await kitchen.says('applied');
+      const lookUp = async ({ id }) => (await world.raw(`controller/device/${id}/`)).status;
+      await world.settle(world.api.removeDevice(kitchen.id));
+      await world.settle(world.api.forgetDevice(dead.id));
+      await world.poll();
+      expect(world.api.getDevices().map(({ name }) => name)).toEqual(['Cellar-switch', 'Counter', 'Terrace']);
+      expect([await lookUp(kitchen), await lookUp(dead)]).toEqual([200, 404]);
+      await kitchen.says(status);
+      await world.poll();
+      expect(await lookUp(kitchen)).toBe(404);
+    },
+  );
 
   test('a restart that the dashboard cannot carry out says why', async () => {
     await expect(world.settle(world.api.reboot(world.counter.id))).rejects.toThrow('no SSH access');

@@ -1,4 +1,5 @@
 import { eraseDashboardSite, findDashboard, openDashboardSite, signInToDashboard } from '@/api/dashboard';
+import { keepLogin } from '@/api/dashboard/logins';
 import { DASHBOARD_LOGIN } from '@/lab/dashboard';
 import type { World } from '.';
 
@@ -39,14 +40,25 @@ export function signInTests(world: World) {
     await expect(signIn({ username: 'ungrouped' })).rejects.toThrow('Operator group');
   });
 
-  test('a manager who is not staff has the site with no alerts and no error, and none of the last user’s', async () => {
+  test('a manager who is not staff has the site with a notice about alerts, and none of the last user’s', async () => {
     const { api, settle, poll, counter } = world;
     expect(api.getAlerts()).not.toEqual([]);
+    expect(api.getLastStatus().alertsInDoubt).toBeUndefined();
     await settle(api.signIn({ ...DASHBOARD_LOGIN, username: 'not-staff' }));
     await counter.says('error', 'Configuration test failed');
     expect(await poll()).toMatchObject({ blocked: null, offlineSince: null, refusal: undefined });
-    expect(api.getDevices().find(({ id }) => id === counter.id).status).toBe('error');
+    expect(api.getLastStatus().alertsInDoubt).toContain('Staff status');
     expect(api.getAlerts()).toEqual([]);
+  });
+
+  test('a site that the user does not manage says so, and does not read as empty or offline', async () => {
+    const { ports } = world.phone;
+    await keepLogin(ports, world.session.target, (await signIn({ username: 'not-staff' })).login, [world.books.id]);
+    const books = await openDashboardSite(ports, world.books);
+    const refusal = expect.stringContaining('no longer manages this site');
+    expect(await world.settle(books.getStatus())).toMatchObject({ refusal, blocked: null, offlineSince: null });
+    await expect(world.settle(books.plan({ kind: 'deleteRule', mac: '' }))).rejects.toMatchObject({ message: refusal });
+    await books.close();
   });
 
   test('a bad token returns to login and is not sent again, and one sign-in mends every site', async () => {
