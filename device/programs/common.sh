@@ -140,10 +140,9 @@ forget_wifi_passwords() {
 }
 
 # later SECONDS COMMAND: lets the caller's reply or SSH session end first.
-later() {
-	(
-		trap '' HUP
-		sleep "$1"
-		"$2"
-	) </dev/null >/dev/null 2>&1 &
-}
+later() (
+	# Before the fork: rpcd never answers if the output is still open at the moment when its program exits.
+	exec </dev/null >/dev/null 2>&1
+	trap '' HUP
+	{ sleep "$1" && "$2"; } &
+)
