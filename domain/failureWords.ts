@@ -1,9 +1,7 @@
 // The owner's words for a failed write: what happened, then the next step.
 import { isSiteError, ownerMessage, SiteError, type SiteErrorKind } from '@/types/errors';
 import type { Failure, FailureCode } from '@/types/failure';
-import { listInWords, quoted } from '@/utils/text';
-
-const namesIn = ({ ssids = [] }: Failure): string => listInWords(ssids.map(quoted));
+import { namesIn, PROOF_WORDS } from './proofWords';
 
 const silent =
   (advice: string) =>
@@ -37,6 +35,7 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   undoneWithSite:
     'The change could not be finished on the other devices, so this one went back to its old settings too. Try again.',
   withdrawn: 'You undid the change, so its old settings were put back.',
+  ...PROOF_WORDS,
 
   contactLost:
     'It stopped answering, so it may have the old or the new settings. Lanward finds out as soon as it answers again.',

@@ -1,6 +1,25 @@
 // Why a write to a device was not made, or not kept. `domain/failureWords.ts` has the owner's words for each.
 import { z } from 'zod';
 
+/** What the proofs beyond being on air can find. */
+const PROOF_CODES = [
+  'noAddress',
+  'poolNotServed',
+  'otherServer',
+  'noNames',
+  'noWayOut',
+  'firewallStopped',
+  'firewallStoppedAndClosed',
+  'firewallUnseen',
+  'notKeptApart',
+  'restartRefused',
+  // The change is kept.
+  'noInternet',
+  'notCheckable',
+  'bandSkipped',
+] as const;
+export type ProofCode = (typeof PROOF_CODES)[number];
+
 export const FAILURE_CODES = [
   // Before anything was applied.
   'unreachable',
@@ -23,6 +42,7 @@ export const FAILURE_CODES = [
   'notKept',
   'undoneWithSite',
   'withdrawn',
+  ...PROOF_CODES,
   // It may hold either.
   'contactLost',
   'phoneNotBack',
@@ -36,6 +56,7 @@ export const failureSchema = z.object({
   code: z.enum(FAILURE_CODES),
   /** The networks that it is about. */
   ssids: z.array(z.string()).optional(),
+  vlan: z.number().optional(),
   message: z.string().optional(),
 });
 export type Failure = z.infer<typeof failureSchema>;

@@ -1,6 +1,7 @@
 // A pure function of the wanted site and what one device holds. No difference, no operations.
 import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
+import type { Proof } from '@/types/proof';
 import { EXPIRY_MARK, isTimed } from './expiryJob';
 import { isRosterSection, rosterSections, settingsSections } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
@@ -26,6 +27,7 @@ import {
   type PairingNetwork,
 } from './links';
 import { linkOrderOperations, vacatesLinkPosition } from './linkOrder';
+import { pathProofs } from './pathProofs';
 import { listeningOptions } from './serving';
 import { planNetworks, type NetworksPlan } from './networks';
 import {
@@ -56,6 +58,8 @@ export interface DevicePlan {
   restartsNetwork: boolean;
   /** The device will have to turn a network off by itself, so it needs the expiry job and a right clock. */
   needsExpiryJob: boolean;
+  /** What must be seen, beyond being on air, before it is confirmed. */
+  proofs?: Proof[];
 }
 
 function partOf({ config, name }: UciSection): Part {
@@ -135,6 +139,7 @@ export function planDevice(
       operations.some((operation) => networks.conversion.includes(operation) || retagsUplink(operation)) ||
       vacatesLinkPosition(snapshot, operations),
     needsExpiryJob: hasDeadline && operations.some(({ config }) => config === 'wireless'),
+    proofs: pathProofs(snapshot, onAir, operations),
   };
 }
 

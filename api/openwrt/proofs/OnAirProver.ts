@@ -1,11 +1,12 @@
 // The new settings are on air. One look proves nothing, in either direction.
 import { SECOND } from '@/constants/timing';
-import type { FailureCode } from '@/types/failure';
+import type { Failure, FailureCode } from '@/types/failure';
 import type { ProofOf } from '@/types/proof';
 import { causeOfSilence, LOG_CALLS, toLog, type SilenceCause } from '../read/log';
-import { judgeAir } from '../read/onAir';
+import { airName, judgeAir, sparableNetworks } from '../read/onAir';
 import type { Snapshot } from '../read/snapshot';
 import type { Connection, Session } from '../rpc/Connection';
+import { text } from '../uci';
 import type { Prover, Sight } from './Prover';
 
 const LOG_GAP_MS = 3 * SECOND;
@@ -13,6 +14,7 @@ const LOG_GAP_MS = 3 * SECOND;
 const LOGGED_FAILURE_MS = 10 * SECOND;
 /** Choosing a channel can take half a minute. */
 const UNEXPLAINED_FAILURE_MS = 60 * SECOND;
+const SPARABLE_BAND_MS = 20 * SECOND;
 
 const CODES: Record<'passphrase' | 'refused', FailureCode> = { passphrase: 'keyRefused', refused: 'radioRefused' };
 
@@ -55,9 +57,18 @@ export class OnAirProver implements Prover {
       if (wasRadar && this.cause !== 'radar') this.waitingSince = now;
     }
     if (this.cause === 'radar') return { state: 'radar' };
+    const skipped = this.skippedBand(snapshot, now - this.waitingSince);
+    if (skipped) return { state: 'proved', caveat: skipped };
     if (now - this.waitingSince < (this.cause ? LOGGED_FAILURE_MS : UNEXPLAINED_FAILURE_MS))
       return { state: 'waiting' };
     const ssids = verdict.state === 'silent' ? verdict.ssids : [];
     return { state: 'failed', failure: { code: this.cause ? CODES[this.cause] : 'notOnAir', ssids } };
+  }
+
+  private skippedBand(snapshot: Snapshot, waitedMs: number): Failure | undefined {
+    if (waitedMs < (this.cause ? LOGGED_FAILURE_MS : SPARABLE_BAND_MS)) return undefined;
+    const sparable = sparableNetworks(snapshot);
+    if (judgeAir(snapshot, [...this.proof.silentBefore, ...sparable.map(airName)]).state !== 'live') return undefined;
+    return { code: 'bandSkipped', ssids: [...new Set(sparable.map(({ options }) => text(options.ssid)))] };
   }
 }

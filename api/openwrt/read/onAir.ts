@@ -4,7 +4,7 @@
 import type { LiveInterface } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
 import { isOwned, isTrue, ofType, OWNED_PREFIX, text, words, type UciSection } from '../uci';
-import { readRadios } from './radios';
+import { bandUnder, readRadios } from './radios';
 import { isSwitchedOn, liveInterfaceOf, liveNamesOf, radiosOf, wifiOf } from './wifi';
 
 export type AirVerdict =
@@ -40,6 +40,15 @@ export function judgeAir(snapshot: Snapshot, excused: string[] = []): AirVerdict
     readRadios(snapshot).some(({ name, band }) => band === '5' && words(wifi.options.device).includes(name)),
   );
   return { state: 'silent', ssids: [...new Set(silent.map((wifi) => text(wifi.options.ssid)))], mayBeRadar };
+}
+
+/** A 6 GHz radio often cannot start, by law or for want of a channel. A network that has another band does without it. */
+export function sparableNetworks(snapshot: Snapshot): UciSection[] {
+  const ours = switchedOn(snapshot).filter(isOwned);
+  const isOn6 = (wifi: UciSection): boolean => bandUnder(snapshot, wifi) === '6';
+  return ours.filter(
+    (wifi) => isOn6(wifi) && ours.some((other) => !isOn6(other) && other.options.ssid === wifi.options.ssid),
+  );
 }
 
 export const silentNetworks = (snapshot: Snapshot): UciSection[] =>

@@ -26,35 +26,48 @@ export const zonesReachedFrom = (sections: UciSection[], source: UciSection | un
     ),
   );
 
-function acceptsTcp({ options }: UciSection, ports: number[]): boolean {
+type Protocol = 'tcp' | 'udp';
+
+function accepts({ options }: UciSection, protocol: Protocol, ports: number[]): boolean {
   const ranges = words(options.dest_port).map((range) => range.split(/[-:]/).map(Number));
   return (
     options.target === 'ACCEPT' &&
-    words(options.proto ?? 'tcp').some((proto) => ['tcp', 'tcpudp', 'all', 'any', '*'].includes(proto)) &&
+    words(options.proto ?? protocol).some((proto) => [protocol, 'tcpudp', 'all', 'any', '*'].includes(proto)) &&
     (ranges.length === 0 || ranges.some(([low = 0, high = low]) => ports.some((port) => low <= port && port <= high)))
   );
 }
 
-/** Whether the admin page would answer on this interface with the firewall running. */
-export function admitsAdmin(sections: UciSection[], attachment: Attachment): boolean {
+const defaultsOf = (sections: UciSection[]): UciSection['options'] =>
+  ofType(sections, 'firewall', 'defaults')[0]?.options ?? {};
+
+const rulesFrom = (sections: UciSection[], zone: UciSection | undefined): UciSection[] =>
+  inForce(sections, 'rule').filter(({ options }) => ['*', zone?.options.name].includes(text(options.src)));
+
+/** Whether the device itself would answer on this interface with the firewall running. */
+export function admits(sections: UciSection[], attachment: Attachment, protocol: Protocol, port: number): boolean {
   const zone = zoneOf(sections, attachment);
-  const policy = zone?.options.input ?? ofType(sections, 'firewall', 'defaults')[0]?.options.input;
   return (
-    policy === 'ACCEPT' ||
-    inForce(sections, 'rule').some(
-      (rule) =>
-        !rule.options.dest &&
-        ['*', zone?.options.name].includes(text(rule.options.src)) &&
-        acceptsTcp(rule, [HTTPS_PORT]),
-    )
+    (zone?.options.input ?? defaultsOf(sections).input) === 'ACCEPT' ||
+    rulesFrom(sections, zone).some((rule) => !rule.options.dest && accepts(rule, protocol, [port]))
   );
 }
+
+export const admitsAdmin = (sections: UciSection[], attachment: Attachment): boolean =>
+  admits(sections, attachment, 'tcp', HTTPS_PORT);
+
+/** Whether web traffic from a zone is let into any of `targets`. */
+export const leadsTo = (sections: UciSection[], zone: UciSection | undefined, targets: string[]): boolean =>
+  defaultsOf(sections).forward === 'ACCEPT' ||
+  [zone, ...zonesReachedFrom(sections, zone)].some((one) => targets.includes(text(one?.options.name))) ||
+  rulesFrom(sections, zone).some(
+    (rule) => ['*', ...targets].includes(text(rule.options.dest)) && accepts(rule, 'tcp', [HTTPS_PORT]),
+  );
 
 /** The owner's rules for any source, and zones that would claim `device`, are heeded before a zone of ours. */
 export function opensToAnyone(sections: UciSection[], device: string): boolean {
   const isOpening = (rule: UciSection): boolean => {
     const { src, src_ip: from, src_mac: mac, dest } = rule.options;
-    return src === '*' && !from && !mac && acceptsTcp(rule, ADMIN_PORTS) && (!dest || !rule.options.dest_ip);
+    return src === '*' && !from && !mac && accepts(rule, 'tcp', ADMIN_PORTS) && (!dest || !rule.options.dest_ip);
   };
   return (
     inForce(sections, 'rule').some(isOpening) ||

@@ -76,7 +76,7 @@ export const interfacesReply = z.object({
   interface: z.array(
     z.object({
       interface: z.string(),
-      up: z.boolean().optional(),
+      proto: z.string().optional(),
       l3_device: z.string().optional(),
       route: z.array(z.object({ target: z.string(), mask: z.number(), nexthop: z.string().optional() })).default([]),
       'dns-server': z.array(z.string()).default([]),

@@ -1,0 +1,47 @@
+// A proof whose evidence comes in its own time. Services reload after the apply, so a bad look may only be early.
+import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import type { Failure, FailureCode } from '@/types/failure';
+import type { Snapshot } from '../read/snapshot';
+import type { Connection, Session } from '../rpc/Connection';
+import type { UbusCall, UbusReader } from '../rpc/ubus';
+import type { Prover, Sight } from './Prover';
+
+export type Finding =
+  | { holds: true; caveat?: FailureCode }
+  /** It stands once it has lasted `patienceMs`, and has been seen twice. */
+  | { holds: false; code: FailureCode; patienceMs: number; isOnlyCaveat?: boolean };
+
+export type Examine = (snapshot: Snapshot, ask: UbusReader) => Finding | Promise<Finding>;
+
+export class PatientProver implements Prover {
+  private verdict: Sight | undefined;
+  private wantingSince: number | undefined;
+
+  constructor(
+    private readonly connection: Connection,
+    private readonly about: Pick<Failure, 'ssids' | 'vlan'>,
+    private readonly examine: Examine,
+  ) {}
+
+  startOver(): void {
+    this.wantingSince = undefined;
+  }
+
+  async look(session: Session, snapshot: Snapshot): Promise<Sight> {
+    if (this.verdict) return this.verdict;
+    const { clock } = this.connection.ports;
+    const startedAt = clock.elapsed();
+    const finding = await this.examine(snapshot, (calls: UbusCall[]) =>
+      this.connection.send(session, calls, REQUEST_TIMEOUT_MS),
+    );
+    const { ssids, vlan } = this.about;
+    const told = (code: FailureCode): Failure => ({ code, ssids, ...(vlan === undefined ? {} : { vlan }) });
+    if (finding.holds) return (this.verdict = { state: 'proved', caveat: finding.caveat && told(finding.caveat) });
+
+    const isFirst = this.wantingSince === undefined;
+    this.wantingSince ??= startedAt;
+    if (isFirst || clock.elapsed() - this.wantingSince < finding.patienceMs) return { state: 'waiting' };
+    if (!finding.isOnlyCaveat) return { state: 'failed', failure: told(finding.code) };
+    return (this.verdict = { state: 'proved', caveat: told(finding.code) });
+  }
+}
