@@ -1,12 +1,10 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useCameraDevice, useCameraPermission, VisionCamera } from 'react-native-vision-camera';
-import { type Barcode, CodeScanner, type TargetBarcodeFormat } from 'react-native-vision-camera-barcode-scanner';
+import { Camera, useCameraDevice, useCameraPermission, VisionCamera } from 'react-native-vision-camera';
 import { SECOND } from '@/constants/timing';
 import type { CameraAccess, QrScannerProps } from './props';
 import { useForeground } from './useForeground';
+import { useQrOutput } from './useQrOutput';
 
-// A new array on each render would restart the camera.
-const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 const OUT_OF_VIEW_MS = 2 * SECOND;
 
 /** Shows the system's prompt once, and follows a later change in Settings. */
@@ -39,24 +37,16 @@ export function QrScanner({ onScan, onFail, style }: QrScannerProps): ReactEleme
   const foreground = useForeground();
   const lastSeen = useRef(new Map<string, number>());
 
-  function report(codes: Barcode[]): void {
-    for (const { rawValue } of codes) {
-      if (!rawValue) continue;
-      const inView = Date.now() - (lastSeen.current.get(rawValue) ?? -Infinity) < OUT_OF_VIEW_MS;
-      lastSeen.current.set(rawValue, Date.now());
-      if (!inView) onScan(rawValue);
+  const output = useQrOutput((texts) => {
+    for (const text of texts) {
+      if (!text) continue;
+      const inView = Date.now() - (lastSeen.current.get(text) ?? -Infinity) < OUT_OF_VIEW_MS;
+      lastSeen.current.set(text, Date.now());
+      if (!inView) onScan(text);
     }
-  }
+  }, onFail);
 
-  // CodeScanner throws while rendering until the list of cameras has loaded.
+  // There is none until the list of cameras has loaded.
   if (!camera) return null;
-  return (
-    <CodeScanner
-      style={style}
-      isActive={foreground}
-      barcodeFormats={FORMATS}
-      onBarcodeScanned={report}
-      onError={onFail}
-    />
-  );
+  return <Camera style={style} isActive={foreground} device={camera} outputs={[output]} onError={onFail} />;
 }

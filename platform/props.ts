@@ -1,5 +1,6 @@
 // What each component and its web twin have in common.
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { CameraOutput } from 'react-native-vision-camera';
 
 export type CameraAccess = 'asking' | 'ready' | 'denied' | 'missing';
 
@@ -10,6 +11,12 @@ export interface QrScannerProps {
   onFail(): void;
   style?: StyleProp<ViewStyle>;
 }
+
+/** What the camera feeds to read QR codes. One that cannot be read as text is reported as undefined. */
+export type UseQrOutput = (
+  onCodes: (texts: (string | undefined)[]) => void,
+  onError: (error: Error) => void,
+) => CameraOutput;
 
 export interface DateTimePickerProps {
   /** For screen readers. The caller draws the visible label. */

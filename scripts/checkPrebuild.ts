@@ -27,6 +27,7 @@ function checkAndroid(): void {
   assert.deepEqual(asked, ANDROID_PERMISSIONS);
   assert.match(manifest, /android:allowBackup="false"/);
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(manifest, /TransportBackendDiscovery" tools:node="remove"/, 'The QR reader would report to Google');
   assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=100$/m);
 }
 
@@ -36,6 +37,20 @@ function checkIos(): void {
   assert.match(info, /<key>NSBonjourServices<\/key>\s*<array>\s*<string>_lanward\._tcp</);
   assert.match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.match(info, /<key>192\.168\.0\.0\/16</);
+  // iOS 27 stops an app at launch that has no scene.
+  assert.match(info, /<key>UIApplicationSceneManifest<[^]*<string>EXExpoAppSceneDelegate</);
+  assert.match(read('ios/Lanward/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+}
+
+function checkLinking(): void {
+  const list = (command: string, platform: string): string =>
+    runNode(require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json');
+  for (const platform of ['apple', 'android'])
+    assert.match(list('resolve', platform), /LanLinkModule/, `The native module is not linked for ${platform}`);
+  const withGoogleReader = ['ios', 'android'].filter((platform) =>
+    list('react-native-config', platform).includes('vision-camera-barcode-scanner'),
+  );
+  assert.deepEqual(withGoogleReader, ['android']);
 }
 
 try {
@@ -47,10 +62,7 @@ try {
   runNode(cli, 'prebuild', '--no-install', '--template', template);
   checkAndroid();
   checkIos();
-  for (const platform of ['apple', 'android']) {
-    const linked = runNode(require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json');
-    assert.match(linked, /LanLinkModule/, `The native module is not linked for ${platform}`);
-  }
+  checkLinking();
   console.log('The phone projects ask for the expected permissions, and link the native module.');
 } finally {
   rmSync(copy, { recursive: true });

@@ -1,6 +1,6 @@
-// vision-camera's own permission hook and scanner view run here. Only what needs a camera is replaced.
+// vision-camera's own hooks run here. Only what needs a camera is replaced.
 import { act, render, renderHook, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { QrScanner, useCameraAccess } from '@/platform/QrScanner';
 
 const mockPhone = { permission: '', answer: '', prompts: 0, cameras: [] as { position: string }[] };
@@ -16,25 +16,37 @@ jest.mock('../../node_modules/react-native-vision-camera/src/VisionCamera', () =
       mockPhone.prompts++;
       mockPhone.permission = mockPhone.answer;
     },
+    createObjectOutput: ({ enabledObjectTypes }) =>
+      mockCreateOutput({
+        formats: enabledObjectTypes,
+        setOnObjectsScannedCallback(report) {
+          this.see = (values) => report(values.map((value) => ({ value })));
+        },
+      }),
     createDeviceFactory: async () => ({ cameraDevices: mockPhone.cameras }),
   },
 }));
 jest.mock('react-native-vision-camera', () => ({
   ...jest.requireActual('../../node_modules/react-native-vision-camera/src/hooks/usePermission'),
+  ...jest.requireActual('../../node_modules/react-native-vision-camera/src/hooks/useObjectOutput'),
+  ...jest.requireActual('../../node_modules/react-native-vision-camera/src/isScannedObject'),
   ...jest.requireMock('../../node_modules/react-native-vision-camera/src/VisionCamera'),
   useCameraDevice: () => mockPhone.cameras.find(({ position }) => position === 'back'),
   Camera: (props: object) => mockCamera(props),
 }));
 jest.mock('../../node_modules/react-native-vision-camera-barcode-scanner/src/factory', () => ({
-  createBarcodeScannerOutput: (options: object) => mockCreateOutput(options),
+  createBarcodeScannerOutput: ({ barcodeFormats, onBarcodeScanned }) =>
+    mockCreateOutput({
+      formats: barcodeFormats,
+      see: (values) => onBarcodeScanned(values.map((rawValue) => ({ rawValue }))),
+    }),
 }));
 jest.mock('react-native-vision-camera-barcode-scanner', () =>
-  jest.requireActual('../../node_modules/react-native-vision-camera-barcode-scanner/src/views/CodeScanner'),
+  jest.requireActual('../../node_modules/react-native-vision-camera-barcode-scanner/src/useBarcodeScannerOutput'),
 );
 
 const camera = () => mockCamera.mock.lastCall![0];
-const see = (...values: (string | undefined)[]) =>
-  camera().outputs[0].onBarcodeScanned(values.map((rawValue) => ({ rawValue })));
+const see = (...values: (string | undefined)[]) => camera().outputs[0].see(values);
 
 function moveApp(state: 'active' | 'background') {
   AppState.currentState = state;
@@ -96,7 +108,9 @@ it('rests in the background without rebuilding the scanner, and reports a failur
   expect(camera().isActive).toBe(true);
   moveApp('background');
   expect(camera().isActive).toBe(false);
-  expect(mockCreateOutput.mock.calls).toEqual([[expect.objectContaining({ barcodeFormats: ['qr-code'] })]]);
+  expect(mockCreateOutput.mock.calls).toEqual([
+    [expect.objectContaining({ formats: [Platform.select({ ios: 'qr', android: 'qr-code' })] })],
+  ]);
   camera().onError(new Error('The camera is in use'));
   expect(onFail).toHaveBeenCalledTimes(1);
 });

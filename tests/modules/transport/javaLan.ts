@@ -8,7 +8,7 @@ import type { LanCall, LanRequest } from '@/modules/lan-link/types';
 
 export const javaClassPath = process.env.LAN_LINK_CLASSPATH;
 
-export function startJavaLan(rootCa: string) {
+export function startJavaLan(rootCa: string, tlsLibrary: 'SunJSSE' | 'Conscrypt' = 'SunJSSE') {
   const folder = mkdtempSync(path.join(tmpdir(), 'lan-link-'));
   const store = path.join(folder, 'roots.p12');
   execFileSync('keytool', ['-importcert', '-noprompt', '-keystore', store, '-storepass', 'for-tests'], {
@@ -16,7 +16,7 @@ export function startJavaLan(rootCa: string) {
     stdio: 'pipe',
   });
   const roots = [`-Djavax.net.ssl.trustStore=${store}`, '-Djavax.net.ssl.trustStorePassword=for-tests'];
-  const java = spawn('java', [...roots, '-cp', javaClassPath!, 'app.lanward.lanlink.Harness'], {
+  const java = spawn('java', [...roots, '-cp', javaClassPath!, 'app.lanward.lanlink.Harness', tlsLibrary], {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const waiting = new Map<number, (fields: string[]) => void>();
@@ -46,7 +46,8 @@ export function startJavaLan(rootCa: string) {
       return { status: Number(status), body: text, headers: Object.fromEntries(entries) };
     },
     cancel: async (id: number) => send('cancel', id),
-    wayTo: async (host: string, wifiAddress: string | null, prefix: number, vpn: boolean) =>
+    tlsLibrary: async () => (await ask('provider', 0))[0],
+    wayTo: async (host: string, wifiAddress: string | null, prefix: number, vpn: string) =>
       (await ask('way', 0, host, wifiAddress, prefix, vpn))[0],
     close() {
       java.stdin.end();

@@ -1,4 +1,5 @@
-// One suite for the preview's Node transport and, under `npm run test:native`, for Android's Java one.
+// One suite for the preview's Node transport and, under `npm run test:native`, for Android's Java one: on the
+// JDK's TLS library and on Conscrypt, which is Android's.
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Transport, TransportRequest } from '@/api/ports';
 import { createLanTransport } from '@/platform/lanTransport';
@@ -8,7 +9,7 @@ import { type Certificate, certificateForLoopbackAddress, deviceCertificate, sta
 
 const VERSIONS = {
   Node: (ca: string) => createNodeLan({ ca }),
-  ...(javaClassPath && { Java: startJavaLan }),
+  ...(javaClassPath && { Java: startJavaLan, 'Java on Conscrypt': (ca: string) => startJavaLan(ca, 'Conscrypt') }),
 };
 
 let device: Certificate, impostor: Certificate, publiclyTrusted: Certificate;
@@ -149,20 +150,27 @@ describe.each(Object.entries(VERSIONS))('the %s transport', (_, start) => {
   });
 });
 
-if (javaClassPath)
+if (javaClassPath) {
+  it('the run on Conscrypt does use it', async () => {
+    const java = startJavaLan(publiclyTrusted.cert, 'Conscrypt');
+    await expect(java.tlsLibrary().finally(java.close)).resolves.toBe('Conscrypt');
+  });
+
   it('Android sends private addresses over Wi-Fi, and never over mobile data', async () => {
     const java = startJavaLan(publiclyTrusted.cert);
     const cases = [
-      ['192.168.1.2', '192.168.1.50', false, 'wifi'],
-      ['10.0.9.1', '192.168.1.50', false, 'wifi'],
-      ['172.31.0.1', null, false, 'none'],
-      ['172.32.0.1', null, false, 'default'],
-      ['10.example.com', '192.168.1.50', false, 'default'],
-      ['192.168.1.2', '192.168.1.50', true, 'wifi'],
-      ['192.168.2.2', '192.168.1.50', true, 'default'],
+      ['192.168.1.2', '192.168.1.50', 'off', 'wifi'],
+      ['10.0.9.1', '192.168.1.50', 'off', 'wifi'],
+      ['172.31.0.1', null, 'off', 'none'],
+      ['172.32.0.1', null, 'off', 'default'],
+      ['10.example.com', '192.168.1.50', 'off', 'default'],
+      ['192.168.1.2', '192.168.1.50', 'bypassable', 'wifi'],
+      ['192.168.1.2', '192.168.1.50', 'strict', 'default'],
+      ['192.168.2.2', '192.168.1.50', 'bypassable', 'default'],
     ] as const;
     const ways = [];
     for (const [host, wifi, vpn] of cases) ways.push(await java.wayTo(host, wifi, 24, vpn));
     java.close();
     expect(ways).toEqual(cases.map((row) => row[3]));
   });
+}
