@@ -81,6 +81,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: sources(['app', 'components', 'platform', 'store', 'api/restconf']),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+          message: 'Record the error: .catch(log.catching(…)) or log.note(…).',
+        },
+      ],
+    },
+  },
+  {
     files: sources(WITHOUT_REACT),
     rules: {
       'no-restricted-imports': [

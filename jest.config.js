@@ -9,9 +9,14 @@ const moduleNameMapper = {
   '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
 };
 
+// Expo's preset for one system expects a Babel configuration file, which its general preset does without.
+const SOURCES = '\\.[jt]sx?$';
+const [, forExpo] = require('jest-expo/jest-preset').transform[SOURCES];
+
 const onPhone = (system, testMatch) => ({
   displayName: system,
   preset: `jest-expo/${system}`,
+  transform: { [SOURCES]: ['babel-jest', { ...forExpo, caller: { ...forExpo.caller, platform: system } }] },
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: testMatch.map((pattern) => `<rootDir>/tests/${pattern}`),
   moduleNameMapper,

@@ -90,7 +90,8 @@ interface Adopting extends DeviceFinder {
 interface DeviceActions {
   /** Whether restarting or removing this device would, or might, cut this phone's link. */
   carriesPhone(deviceId: string): boolean;
-  reboot(deviceId: string): Promise<void>;
+  /** A switch stack resolves with its answer, which may be that it declines. */
+  reboot(deviceId: string): Promise<string | void>;
   locate(deviceId: string): Promise<void>;
   /** Takes the site's settings and secrets off a device. A stock device needs a password to be left with. */
   removeDevice(deviceId: string, leavePassword?: string): Promise<void>;

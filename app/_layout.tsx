@@ -13,13 +13,14 @@ import { SiteGuard } from '@/components/shell/SiteGuard';
 import { ToastHost } from '@/components/overlays/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
 import { colors } from '@/constants/theme';
+import { log } from '@/platform/log';
 import { currentSite, resumeLastSite } from '@/store/openSite';
 
 export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 void SplashScreen.preventAutoHideAsync();
 // Otherwise the first list of devices waits for it. If this fails, each icon tries again.
-MaterialCommunityIcons.loadFont().catch(() => undefined);
+MaterialCommunityIcons.loadFont().catch(log.catching('loading icons'));
 
 export default function AppFrame(): ReactElement | null {
   const [ready, setReady] = useState(false);

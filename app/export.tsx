@@ -12,6 +12,7 @@ import { Notice } from '@/components/states/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { useTask } from '@/components/hooks/useTask';
 import { contentsInWords, writeSiteFile } from '@/domain/siteFile';
+import { log } from '@/platform/log';
 import { shareFile } from '@/platform/files';
 import { ports } from '@/platform/ports';
 import { useOpenSite } from '@/store/openSite';
@@ -24,7 +25,8 @@ export default function ExportSite(): ReactElement {
   const share = useTask(async () => {
     const now = ports.clock.now();
     const text = writeSiteFile({ site, config, devices, stack: stackMembers }, now);
-    const path = await ports.files.write(siteFileName(site, 'site', now), text).catch(() => {
+    const path = await ports.files.write(siteFileName(site, 'site', now), text).catch((error: unknown) => {
+      log.note('writing a site file', error);
       throw new SiteError('storage', 'This phone could not save the file. Free some space on it and try again.');
     });
     await shareFile(path);

@@ -28,6 +28,12 @@ export const toAddress = (ip: string, port: number): string => (port === HTTPS_P
 
 export const isLocalAddress = (address: string): boolean => isLocalIp(address.replace(/:\d{1,5}$/, ''));
 
+/** Whether an HTTPS address names something on the local network. A public name can lead there too, unseen. */
+export function isOnLocalNetwork(url: string): boolean {
+  const [, host = ''] = /^https:\/\/(\[[^\]]*\]|[^:/]*)/.exec(url) ?? [];
+  return isLocalIp(host) || /^[\w-]+$|\.(local|lan|internal|home\.arpa)$|^\[(f[cd]|fe80)/.test(host);
+}
+
 export function localUrl(address: string): string {
   if (!isLocalAddress(address))
     throw new SiteError('refused', 'That address is outside your own network. Use Discover to find the device.');

@@ -4,11 +4,26 @@ const MASK = '[removed]';
 const MATCHES_NOTHING = '(?!)';
 
 const SECRET_NAME =
-  /key|pass|secret|psk|token|credential|pincode|pairing|username|session|community|(^|_)pin$|^tls_(auth|crypt)|^r[01]kh$|^hostapd_(bss_)?options$/i;
+  /key|pass|secret|psk|token|credential|pincode|pairing|username|session|community|(^|_)pin$|^tls_(auth|crypt)|^r[01]kh$|^(hostapd_(bss_)?|pppd_)options$/i;
 
-/** hostapd logs its whole configuration when a radio starts, and quotes a key that it refuses. Neither need be ours. */
-const SECRET_LINE =
-  /data: driver=|invalid psk|(passphrase|password|psk|secret|token|key\d?)\\?["']?\s*[=:]|option \w*(key\d?|password|secret)\s/i;
+const SECRET_WORD = String.raw`(?:passphrase|passw(?:or)?d|psk|secret|token|key\d?)`;
+
+/** Lines that hold a key, which need not be one that the app knows. */
+const SECRET_LINE = new RegExp(
+  [
+    // hostapd logs its whole configuration when a radio starts, and quotes a key that it refuses.
+    'data: driver=|invalid psk',
+    String.raw`${SECRET_WORD}\\*["']?\s*[=:]`,
+    String.raw`option \w*${SECRET_WORD}\s`,
+    // netifd quotes the whole command line of a protocol that fails to start, such as PPPoE's "password", "…".
+    String.raw`${SECRET_WORD}\\*["']\s*,|notify_proto|--${SECRET_WORD}\s|pppd\b.* password \S+ `,
+  ].join('|'),
+  'i',
+);
+
+/** In a list of arguments, the secret is the one after its name. */
+const SECRET_ARGUMENT = new RegExp(`^-*${SECRET_WORD}$`, 'i');
+const LINE_BREAK_BEFORE_SECRET = new RegExp(String.raw`(${SECRET_WORD}["'],)[ \t]*\n`, 'gi');
 
 /** The user name and password in front of an address's host. */
 const LOGIN_IN_URL = /:\/\/[^\s/@]+@/g;
@@ -27,6 +42,7 @@ function patternOf(secrets: string[]): RegExp {
 
 const clean = (text: string, known: RegExp): string =>
   text
+    .replace(LINE_BREAK_BEFORE_SECRET, '$1')
     .split('\n')
     .filter((line) => !SECRET_LINE.test(line))
     .join('\n')
@@ -35,6 +51,21 @@ const clean = (text: string, known: RegExp): string =>
 
 /** For logs. Drops the lines that hold a key, so one line may come back empty. */
 export const redactText = (text: string, secrets: string[]): string => clean(text, patternOf(secrets));
+
+const LOG_LINE =
+  /\b(?:kern|user|daemon|auth|authpriv|syslog|cron|local\d)\.(?:emerg|alert|crit|err|warn|notice|info|debug) /;
+
+/** For text that is stored. A device's log may quote a password that has since been replaced, which no list holds. */
+export const withoutLogLines = (text: string): string =>
+  text
+    .split('\n')
+    .filter((line) => !LOG_LINE.test(line))
+    .join('\n');
+
+function followsSecretName(list: unknown[], at: number): boolean {
+  const name = list[at - 1];
+  return typeof name === 'string' && SECRET_ARGUMENT.test(name);
+}
 
 function keysIn(data: unknown, isSecret = false): string[] {
   if (typeof data === 'string') return isSecret && data.length >= SHORTEST_KEY ? [data] : [];
@@ -47,7 +78,7 @@ export function redactData(data: unknown, secrets: string[]): unknown {
   const known = patternOf([...secrets, ...keysIn(data)]);
   const copy = (value: unknown): unknown => {
     if (typeof value === 'string') return clean(value, known);
-    if (Array.isArray(value)) return value.map(copy);
+    if (Array.isArray(value)) return value.map((item, at) => (followsSecretName(value, at) ? MASK : copy(item)));
     if (typeof value !== 'object' || value === null) return value;
     return Object.fromEntries(
       Object.entries(value).map(([name, inner]) => [

@@ -30,6 +30,20 @@ test('acceptance 7: 30 s after a power cut the devices show offline and the bann
   await expectAccessible(page);
 });
 
+test('the banner names a refused permission or a VPN that hides the site', async ({ page, launch }) => {
+  const { lab, stepUntil } = await launch({ site: { devices: ['router'] } });
+  await expect(tile(page, 'Devices online: 1')).toBeVisible();
+  lab.phone.permission = 'denied';
+  await stepUntil(page.getByText('Local network access is off'));
+  await expect(tile(page, 'Open settings')).toBeVisible();
+  await expectAccessible(page);
+  Object.assign(lab.phone, { permission: 'granted', vpn: 'blocksLan' });
+  await stepUntil(page.getByText('VPN may be hiding the site'));
+  lab.phone.vpn = 'off';
+  await stepUntil(tile(page, 'Devices online: 1'));
+  await expect(page.getByText('VPN may be hiding the site')).toBeHidden();
+});
+
 test('a dead device raises one alert, which the site list shows until it is acknowledged', async ({ page, launch }) => {
   const { lab, stepUntil } = await launch({ site: { devices: ['router', 'switch'] } });
   await expect(tile(page, 'Devices online: 2')).toBeVisible();
@@ -48,7 +62,14 @@ test('a dead device raises one alert, which the site list shows until it is ackn
   await tap(page, /^Switch.* is offline/);
   await expect(page.getByText('Check its power and its cable.')).toBeVisible();
   await expectAccessible(page);
-  await tap(page, 'Acknowledge');
+  // A real double tap leaves time for the screen to change under the finger. The page's clock stands still meanwhile.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  const { x, y, width, height } = await tile(page, 'Acknowledge').boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await heading(page, 'Alerts').waitFor();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await expect(page).toHaveURL(/alerts$/);
+  await page.clock.resume();
   await expect(page.getByRole('button', { name: /is offline.*Acknowledged/ })).toBeVisible();
   await tap(page, 'Corner Shop: all sites');
   await expect(site).not.toContainText('Critical');

@@ -5,7 +5,7 @@ test('acceptance 9: a stack of three is drawn with one active member, and priori
   page,
   launch,
 }) => {
-  const { lab } = await launch({ site: { devices: ['router'] }, path: '/devices' });
+  const { lab, stepUntil } = await launch({ site: { devices: ['router'] }, path: '/devices' });
   const stack = addSwitchStack(lab);
   const button = (name) => page.getByRole('button', { name });
   await button('Add switch stack').click();
@@ -41,4 +41,8 @@ test('acceptance 9: a stack of three is drawn with one active member, and priori
   await expect(page.getByText('The cable between units 1 and 3 is down')).toBeVisible();
   expect(stack.units[2]).toMatchObject({ priority: 9, nextUnit: 4 });
   await expectAccessible(page);
+
+  stack.units.pop();
+  await stepUntil(() => button(/Unit 3/).isHidden(), 15);
+  await expect(drawing.locator('text')).toHaveText(['Unit 1', 'Active', 'Unit 2', 'Standby']);
 });

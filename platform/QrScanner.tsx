@@ -4,6 +4,7 @@ import { SECOND } from '@/constants/timing';
 import type { CameraAccess, QrScannerProps } from './props';
 import { useForeground } from './useForeground';
 import { useQrOutput } from './useQrOutput';
+import { log } from './log';
 
 const OUT_OF_VIEW_MS = 2 * SECOND;
 
@@ -14,16 +15,17 @@ export function useCameraAccess(): CameraAccess {
   const [hasCamera, setHasCamera] = useState<boolean | null>(null);
 
   useEffect(() => {
-    const done = (): void => setAsked(true);
-    if (!asked) requestPermission().then(done, done);
+    if (asked) return;
+    void requestPermission()
+      .catch(log.catching('asking for the camera'))
+      .then(() => setAsked(true));
   }, [asked, requestPermission]);
 
   // useCameraDevice cannot tell "still loading" from "none".
   useEffect(() => {
-    VisionCamera.createDeviceFactory().then(
-      ({ cameraDevices }) => setHasCamera(cameraDevices.some(({ position }) => position === 'back')),
-      () => setHasCamera(false),
-    );
+    void VisionCamera.createDeviceFactory()
+      .catch(log.catching('listing cameras'))
+      .then((factory) => setHasCamera(factory?.cameraDevices.some(({ position }) => position === 'back') ?? false));
   }, []);
 
   if (hasCamera === false) return 'missing';
@@ -37,6 +39,11 @@ export function QrScanner({ onScan, onFail, style }: QrScannerProps): ReactEleme
   const foreground = useForeground();
   const lastSeen = useRef(new Map<string, number>());
 
+  function fail(error: Error): void {
+    log.note('scanning', error);
+    onFail();
+  }
+
   const output = useQrOutput((texts) => {
     for (const text of texts) {
       if (!text) continue;
@@ -44,9 +51,9 @@ export function QrScanner({ onScan, onFail, style }: QrScannerProps): ReactEleme
       lastSeen.current.set(text, Date.now());
       if (!inView) onScan(text);
     }
-  }, onFail);
+  }, fail);
 
   // There is none until the list of cameras has loaded.
   if (!camera) return null;
-  return <Camera style={style} isActive={foreground} device={camera} outputs={[output]} onError={onFail} />;
+  return <Camera style={style} isActive={foreground} device={camera} outputs={[output]} onError={fail} />;
 }

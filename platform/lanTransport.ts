@@ -2,6 +2,7 @@
 import type { Transport } from '@/api/ports';
 import { REPLY_MAX_BYTES } from '@/constants/limits';
 import type { LanLink } from '@/modules/lan-link/types';
+import { log } from './log';
 
 export function createLanTransport(lan: Pick<LanLink, 'probe' | 'request' | 'cancel'>): Transport {
   let lastId = 0;
@@ -9,7 +10,7 @@ export function createLanTransport(lan: Pick<LanLink, 'probe' | 'request' | 'can
   async function cancellable<Result>(signal: AbortSignal, start: (id: number) => Promise<Result>): Promise<Result> {
     if (signal.aborted) throw Object.assign(new Error('Cancelled'), { code: 'ERR_UNREACHABLE' });
     const id = ++lastId;
-    const cancel = (): void => void lan.cancel(id).catch(() => {});
+    const cancel = (): void => void lan.cancel(id).catch(log.catching('cancelling a request'));
     signal.addEventListener('abort', cancel);
     try {
       return await start(id);

@@ -2,6 +2,7 @@
 import Zeroconf, { type Service } from 'react-native-zeroconf';
 import type { MdnsBrowser, MdnsService } from '@/api/ports';
 import { SECOND } from '@/constants/timing';
+import { log } from './log';
 
 /** Android's resolver can stall without a word, and neither system reports a changed TXT record twice. */
 const RESCAN_MS = 8 * SECOND;
@@ -13,6 +14,8 @@ let rescans: ReturnType<typeof setInterval> | undefined;
 zeroconf.on('resolved', ({ addresses = [], port, txt = {} }: Service) => {
   for (const browser of [...browsers]) browser.onService({ addresses, port, txt });
 });
+
+zeroconf.on('error', log.catching('browsing'));
 
 // Both systems end the running scan when a new one starts.
 const scan = (): void => zeroconf.scan('lanward', 'tcp', 'local.');

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues, randomUUID } from 'expo-crypto';
 import { systemClock } from '@/api/clock';
-import { createDiagnosticLog } from '@/api/diagnostics';
 import type { Ports } from '@/api/ports';
 import { files } from './files';
 import { link } from './link';
+import { log } from './log';
 import { mdns } from './mdns';
 import { secrets } from './secrets';
 import { transport } from './transport';
@@ -17,7 +17,7 @@ export const ports: Ports = {
   secrets,
   files,
   clock: systemClock,
-  log: createDiagnosticLog(systemClock),
+  log,
   phoneName: Constants.deviceName ?? 'A phone',
   storage: {
     get: (key) => AsyncStorage.getItem(key),

@@ -2,8 +2,8 @@
 import { create } from 'zustand';
 import { sleep } from '@/api/clock';
 import type { SiteApi } from '@/api/SiteApi';
+import { reportError } from '@/platform/log';
 import { ports } from '@/platform/ports';
-import { ownerMessage } from '@/types/errors';
 import { refreshSite } from './openSite';
 
 interface AdoptionRun {
@@ -25,7 +25,10 @@ export async function beginAdoption(api: SiteApi, foundIds: string[]): Promise<v
   useStore.setState({ run });
   // The next screen is drawn first: enrolling many devices takes long enough to be felt.
   await sleep(ports.clock, 0);
-  const error = await api.adopt(foundIds).then(() => null, ownerMessage);
+  const error = await api.adopt(foundIds).then(
+    () => null,
+    (cause: unknown) => reportError('adopting', cause),
+  );
   if (useStore.getState().run === run) useStore.setState({ run: { ...run, running: false, error } });
   // A poll closes the setup networks if the phone is not on one.
   await refreshSite();

@@ -3,6 +3,7 @@
 import { create } from 'zustand';
 import type { SiteApi } from '@/api/SiteApi';
 import { describeOutcome, outcomeOf, wasKept } from '@/domain/pushOutcome';
+import { log } from '@/platform/log';
 import type { SiteChange } from '@/types/config';
 import { isSiteError, ownerMessage } from '@/types/errors';
 import type { ChangePlan, PhoneCut, PushReport } from '@/types/push';
@@ -90,13 +91,14 @@ async function carryOut(api: SiteApi, request: ChangeRequest): Promise<boolean> 
 export async function reviewChange(request: ChangeRequest, options: ChangeOptions = {}): Promise<boolean> {
   const api = currentSite()?.api;
   if (!api || useChangeFlow.getState().step) {
-    Promise.resolve(request).catch(() => undefined);
+    Promise.resolve(request).catch(log.catching('planning a dropped change'));
     return false;
   }
   hideToast();
   try {
     return await carryOut(api, request);
   } catch (error) {
+    log.note('reviewing a change', error);
     closeStep();
     // The sign-in screen or the certificate warning has taken over.
     if (api.getLastStatus().blocked) return false;

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { LinkState, PhoneLink } from '@/api/ports';
 import type { DeviceFinder } from '@/api/SiteApi';
 import { canAdopt } from '@/domain/setupChoices';
+import { log } from '@/platform/log';
 import type { FoundDevice } from '@/types/discovery';
 import { isSiteError, ownerMessage } from '@/types/errors';
 
@@ -32,6 +33,7 @@ export const pickedDevices = ({ devices, picks }: Pick<DeviceSearchState, 'devic
   devices.filter((device) => canAdopt(device) && picks[device.id]);
 
 function obstacleOf(error: unknown): SearchObstacle {
+  log.note('searching for devices', error);
   const kind = isSiteError(error) ? error.kind : null;
   return kind === 'permission' || kind === 'noWifi' ? { kind } : { kind: 'failed', message: ownerMessage(error) };
 }
@@ -73,7 +75,7 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
           onFound(found);
           return null;
         }, obstacleOf);
-        const link = await phoneLink.read().catch(() => null);
+        const link = (await phoneLink.read().catch(log.catching('reading the phone’s link'))) ?? null;
         if (running === search) set({ phase: 'finished', obstacle, link });
       },
 

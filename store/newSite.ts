@@ -1,6 +1,7 @@
 // The ways to a local site that this phone does not have yet.
 import { createFinder, createLocalSite, type Finder } from '@/api/local';
 import type { SiteApi } from '@/api/SiteApi';
+import { log } from '@/platform/log';
 import { ports } from '@/platform/ports';
 import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
@@ -31,7 +32,7 @@ export async function enterNewSite(
   } catch (error) {
     await api.erase();
     // A list that cannot be saved has still let the site go.
-    await unlistSite(api.getSite().id).catch(() => undefined);
+    await unlistSite(api.getSite().id).catch(log.catching('unlisting a site'));
     throw error;
   }
 }

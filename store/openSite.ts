@@ -2,8 +2,10 @@
 import { create } from 'zustand';
 import type { SiteApi } from '@/api/SiteApi';
 import { worstOpenSeverity } from '@/domain/alertGroups';
+import { log } from '@/platform/log';
 import type { Site } from '@/types/site';
 import { connectTo, eraseSaved } from './drivers';
+import { checkPhoneObstacle } from './phoneObstacle';
 import { pollInForeground } from './polling';
 import { listSite, loadSiteList, rememberOpen, unlistSite, useSiteList } from './siteList';
 import { hideToast } from './toast';
@@ -48,9 +50,11 @@ export const useEditsDisabled = (): boolean =>
 
 /** Polls now. What goes wrong shows in the site's status. */
 export async function refreshSite(): Promise<void> {
-  await currentSite()
-    ?.api.getStatus()
-    .catch(() => undefined);
+  const api = currentSite()?.api;
+  if (!api) return;
+  // Not after the poll, which can hang for longer than the gap to the next.
+  void checkPhoneObstacle(api);
+  await api.getStatus().catch(log.catching('polling'));
 }
 
 const summarise = ({ site, devices, alerts }: OpenSite): Promise<void> =>
@@ -58,9 +62,11 @@ const summarise = ({ site, devices, alerts }: OpenSite): Promise<void> =>
 
 function mirror(api: SiteApi): void {
   const open = readSite(api);
+  const reachChanged = open.status.offlineSince !== currentSite()?.status.offlineSince;
   useStore.setState({ open });
+  if (reachChanged) void checkPhoneObstacle(api);
   // A summary that fails to save is tried again at the next change.
-  summarise(open).catch(() => undefined);
+  summarise(open).catch(log.catching('saving the site list'));
 }
 
 /** Makes this the open site, adding it to the site list if it is new. */
@@ -80,7 +86,7 @@ export async function enterSite(api: SiteApi): Promise<void> {
     stopPolling();
   };
   // Closing only saves what was last seen. A failure there must not undo the site that is now open.
-  await previous?.close().catch(() => undefined);
+  await previous?.close().catch(log.catching('closing a site'));
 }
 
 export async function openSite(site: Site): Promise<void> {
@@ -107,5 +113,5 @@ export async function resumeLastSite(): Promise<void> {
   await loadSiteList();
   const { entries, lastOpenId } = useSiteList.getState();
   const last = entries.find((entry) => entry.site.id === lastOpenId);
-  if (last) await openSite(last.site).catch(() => undefined);
+  if (last) await openSite(last.site).catch(log.catching('opening the last site'));
 }

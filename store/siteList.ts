@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { findLocalSite } from '@/api/local';
 import { SavedDocument } from '@/api/SavedDocument';
+import { log } from '@/platform/log';
 import { ports } from '@/platform/ports';
 import { SEVERITIES } from '@/types/alert';
 import { ownerMessage, SiteError } from '@/types/errors';
@@ -36,6 +37,7 @@ export async function loadSiteList(): Promise<void> {
   try {
     useSiteList.setState({ ...((await saved.load()) ?? EMPTY), fault: null });
   } catch (error) {
+    log.note('loading the site list', error);
     useSiteList.setState({ ...EMPTY, fault: ownerMessage(error) });
   }
 }

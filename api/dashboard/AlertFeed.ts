@@ -1,7 +1,7 @@
 // The dashboard's notifications as one site's alerts. The server lists a user's notifications for all sites together,
 // newest first, so they are read whole once and after that only down to the newest one already known.
 import { decodeHTML } from 'entities/decode';
-import { redactText } from '@/domain/redact';
+import { redactText, withoutLogLines } from '@/domain/redact';
 import type { Severity, SiteAlert } from '@/types/alert';
 import { toIso } from '@/utils/time';
 import { unlessGone } from './DashboardClient';
@@ -80,7 +80,7 @@ export class AlertFeed {
     const known = this.alerts.get(row.id);
     if (known && (known.acknowledged || row.unread)) return known;
     // A device's log, which may quote a key, can be part of an alert.
-    const clean = (html: string): string => redactText(htmlToText(html), this.state.secrets());
+    const clean = (html: string): string => redactText(withoutLogLines(htmlToText(html)), this.state.secrets());
     const [message = '', ...more] = clean(row.message).split('\n');
     const detail = [...more, clean(row.description)].filter((line) => line && line !== message).join('\n');
     const alert: SiteAlert = {

@@ -1,12 +1,14 @@
 // From a typed address to attached sites: check the certificate, sign in, pick.
 import { z } from 'zod';
 import { SITE_NAME_MAX } from '@/constants/limits';
+import { isOnLocalNetwork } from '@/domain/address';
 import { validated } from '@/domain/editConfig';
 import { isSiteError, SiteError } from '@/types/errors';
 import { siteDetailsSchema, type SignIn, type Site, type SiteDetails } from '@/types/site';
 import { compareNames } from '@/utils/text';
 import { toIso } from '@/utils/time';
 import { probeCertificate } from '../http';
+import { requireLocalAccess } from '../localAccess';
 import type { Ports } from '../ports';
 import { parseDashboardAddress } from './address';
 import { DashboardClient, isGone, notOpenWisp, type DashboardTarget } from './DashboardClient';
@@ -47,6 +49,7 @@ async function explainMissingSignIn(ports: Ports, target: DashboardTarget): Prom
 /** Sends no credentials. A dashboard that this phone knows is held to the trust that it had. */
 export async function findDashboard(ports: Ports, address: string): Promise<FoundDashboard> {
   const url = parseDashboardAddress(address);
+  if (isOnLocalNetwork(url)) await requireLocalAccess(ports.link);
   const known = await loadLogins(ports, url);
   const target = { url, pin: known?.pin ?? null };
   try {

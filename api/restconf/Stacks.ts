@@ -1,6 +1,5 @@
 // The switch stacks of one site. Each has its own address, certificate and sign-in, kept only on this phone.
 import { validated } from '@/domain/editConfig';
-import type { SiteAlert } from '@/types/alert';
 import { deviceNameSchema, type Device, type DeviceDetail, type DeviceProblem } from '@/types/device';
 import { isSiteError, SiteError } from '@/types/errors';
 import type { SignIn } from '@/types/site';
@@ -11,6 +10,7 @@ import type { Ports } from '../ports';
 import { Presence } from '../Presence';
 import type { SavedDocument } from '../SavedDocument';
 import { changeMember, memberToEdit, readParts, restartStack } from './actions';
+import { memberAlerts, type StackAlert } from './alerts';
 import { basicCredential, connect, type Restconf } from './client';
 import { contactStack, enrol } from './enrol';
 import { CONTAINERS, toDetail, toHardware, toStackReading } from './replies';
@@ -20,7 +20,7 @@ export interface StacksHost {
   ports: Ports;
   siteId: string;
   onChange: () => void;
-  raise: (alert: Pick<SiteAlert, 'severity' | 'message' | 'detail' | 'deviceId'>) => void;
+  raise: (alert: StackAlert) => void;
 }
 
 const PROBLEMS = {
@@ -60,7 +60,7 @@ export class Stacks {
 
   getStack = (deviceId: string): Promise<SwitchStack> =>
     this.ask(deviceId, async (restconf) => {
-      const { parts } = await readParts(restconf, ['hardware']);
+      const { parts } = await readParts(restconf, this.host.ports.log, ['hardware']);
       const { firmware, modelsBySerial } = toHardware(parts.hardware);
       if (parts.hardware) this.note(deviceId, { firmware, modelsBySerial });
       return toSwitchStack(await this.refresh(deviceId, restconf));
@@ -113,14 +113,14 @@ export class Stacks {
 
   getDeviceDetail = (deviceId: string): Promise<DeviceDetail> =>
     this.ask(deviceId, async (restconf) =>
-      toDetail((await readParts(restconf, ['hardware', 'processor', 'memory', 'ports'])).parts),
+      toDetail((await readParts(restconf, this.host.ports.log, ['hardware', 'processor', 'memory', 'ports'])).parts),
     );
 
   collectDump = async (deviceId: string, signal: AbortSignal): Promise<DeviceDump> => ({
     name: this.find(deviceId).name,
     ...(await this.ask(
       deviceId,
-      (restconf) => readParts(restconf, ['stack', 'hardware', 'processor', 'memory', 'ports']),
+      (restconf) => readParts(restconf, this.host.ports.log, ['stack', 'hardware', 'processor', 'memory', 'ports']),
       signal,
     )),
   });
@@ -128,7 +128,8 @@ export class Stacks {
   rename = async (deviceId: string, name: string): Promise<void> =>
     this.commit(this.stacksWith(deviceId, { name: validated(deviceNameSchema, name) }));
 
-  reboot = (deviceId: string): Promise<void> => this.ask(deviceId, restartStack);
+  reboot = (deviceId: string): Promise<string> =>
+    this.ask(deviceId, (restconf) => restartStack(restconf, this.host.ports.log));
 
   forget = async (deviceId: string): Promise<void> => {
     await this.commit(this.stacks.filter(({ id }) => id !== deviceId));
@@ -158,6 +159,7 @@ export class Stacks {
     try {
       return await work(connect(this.host.ports, access, signal));
     } catch (error) {
+      this.host.ports.log.note(`asking stack ${deviceId}`, error);
       if (!isSiteError(error, 'signIn', 'certificate')) throw error;
       const kind = error.kind === 'signIn' ? 'signIn' : 'certificate';
       if (this.find(deviceId).access === access) this.flag(deviceId, { kind, message: PROBLEMS[kind] });
@@ -167,9 +169,11 @@ export class Stacks {
 
   private async refresh(deviceId: string, restconf: Restconf): Promise<SavedStack> {
     const reading = toStackReading(await restconf.read(CONTAINERS.stack));
-    const stack = withReading(this.find(deviceId), reading);
+    const before = this.find(deviceId);
+    const stack = withReading(before, reading);
     const presence = this.presenceOf(stack);
     if (presence.answered()) this.host.raise({ deviceId, severity: 'info', message: `${stack.name} is back online` });
+    for (const alert of memberAlerts(before, stack)) this.host.raise(alert);
     this.note(deviceId, { ...stack, lastSeen: presence.lastSeen, offline: false, problem: undefined });
     return this.find(deviceId);
   }
@@ -205,7 +209,7 @@ export class Stacks {
     const before = this.find(deviceId);
     this.show(this.stacksWith(deviceId, change));
     if (!isSame(before, { ...this.find(deviceId), lastSeen: before.lastSeen }))
-      this.document.save(this.stacks).catch(() => undefined);
+      this.document.save(this.stacks).catch(this.host.ports.log.catching('saving the stacks'));
   }
 
   /** For what the owner asked: a failed save is reported. */

@@ -1,6 +1,7 @@
 // What can be asked of one stack.
 import { isSiteError, SiteError } from '@/types/errors';
 import type { StackEdit } from '@/types/stack';
+import type { DiagnosticLog } from '../diagnostics';
 import type { DumpParts } from '../dumps';
 import type { Restconf } from './client';
 import { CONTAINERS, toHardware } from './replies';
@@ -9,7 +10,11 @@ import type { SavedStack } from './savedStack';
 type Member = SavedStack['members'][number];
 
 /** A model that the switch lacks or hides is listed, and the rest is still read. */
-export async function readParts(restconf: Restconf, names: (keyof typeof CONTAINERS)[]): Promise<DumpParts> {
+export async function readParts(
+  restconf: Restconf,
+  log: DiagnosticLog,
+  names: (keyof typeof CONTAINERS)[],
+): Promise<DumpParts> {
   const read: DumpParts = { parts: {}, skipped: {} };
   // In turn, so that a wrong password is tried once.
   for (const name of names) {
@@ -17,6 +22,7 @@ export async function readParts(restconf: Restconf, names: (keyof typeof CONTAIN
       read.parts[name] = await restconf.read(CONTAINERS[name]);
     } catch (error) {
       if (!isSiteError(error, 'unsupported', 'refused', 'field')) throw error;
+      log.note(`reading a stack’s ${name}`, error);
       read.skipped[name] = error.message;
     }
   }
@@ -49,14 +55,21 @@ export async function changeMember(
   }
 }
 
-export async function restartStack(restconf: Restconf): Promise<void> {
-  if (toHardware(await restconf.read(CONTAINERS.hardware)).hasUnsavedSettings)
+/** Never forced, so a switch with unsaved settings declines by itself. Resolves with what the owner should know. */
+export async function restartStack(restconf: Restconf, log: DiagnosticLog): Promise<string> {
+  const { hasUnsavedSettings } = toHardware(await restconf.read(CONTAINERS.hardware));
+  if (hasUnsavedSettings)
     throw new SiteError(
       'refused',
       'The stack has unsaved settings that a restart would lose. Ask whoever changed them to save them first.',
     );
-  await restconf.run('Cisco-IOS-XE-rpc:reload', {}).catch((error: unknown) => {
+  const said = await restconf.run('Cisco-IOS-XE-rpc:reload', {}).catch((error: unknown) => {
     // It answered a moment ago, and may go down before it replies.
     if (!isSiteError(error, 'unreachable')) throw error;
+    log.note('restarting a stack', error);
+    return '';
   });
+  const doubt =
+    hasUnsavedSettings === null ? ' It may decline if it has unsaved settings, which it does not report.' : '';
+  return `The stack was asked to restart.${said}${doubt} If it is still online in two minutes, it has not restarted.`;
 }

@@ -58,7 +58,9 @@ export function connect(ports: Pick<Ports, 'transport' | 'clock'>, access: Stack
   async function send(method: string, url: string, body?: unknown): Promise<unknown> {
     const { status, data } = await http.request<unknown>({ method, url, headers, data: JSON.stringify(body) });
     if (status === 200 || status === 204) return unwrap(data);
-    throw refusal(status, quote(errorsSchema.safeParse(unwrap(data)).data?.error[0]?.['error-message']));
+    throw refusal(status, quote(errorsSchema.safeParse(unwrap(data)).data?.error[0]?.['error-message'])).because(
+      `${method} ${url}, ${status}`,
+    );
   }
 
   return {

@@ -6,6 +6,7 @@ import { isSiteError, SiteError } from '@/types/errors';
 import type { SignIn } from '@/types/site';
 import { stackSignInSchema } from '@/types/stack';
 import { probeCertificate } from '../http';
+import { requireLocalAccess } from '../localAccess';
 import type { Ports } from '../ports';
 import { readParts } from './actions';
 import { connect } from './client';
@@ -21,12 +22,18 @@ interface Contact {
 export async function contactStack(ports: Ports, typed: string, signIn: SignIn, signal: AbortSignal): Promise<Contact> {
   const address = parseLocalAddress(typed);
   const login = validated(stackSignInSchema, signIn);
+  await requireLocalAccess(ports.link);
   try {
     const access = { ...login, address, pin: await probeCertificate(ports, localUrl(address), signal) };
     const restconf = connect(ports, access, signal);
     const reading = toStackReading(await restconf.read(CONTAINERS.stack));
-    return { access, reading, hardware: toHardware((await readParts(restconf, ['hardware'])).parts.hardware) };
+    return {
+      access,
+      reading,
+      hardware: toHardware((await readParts(restconf, ports.log, ['hardware'])).parts.hardware),
+    };
   } catch (error) {
+    ports.log.note('first contact with a stack', error);
     if (isSiteError(error, 'signIn')) throw new SiteError('field', error.message, 'password');
     if (isSiteError(error, 'unsupported', 'field')) throw new SiteError('field', notAStack().message, 'address');
     throw error;

@@ -98,7 +98,7 @@ const hardwareSchema = z.object({
         'boot-time': text,
         'current-time': text,
         'last-reboot-reason': text,
-        'unsaved-config': z.boolean().catch(false),
+        'unsaved-config': z.boolean().nullable().catch(null),
       })
       .optional(),
   }),
@@ -107,7 +107,8 @@ const hardwareSchema = z.object({
 export interface Hardware extends Pick<DeviceDetail, 'uptimeSeconds' | 'events'> {
   modelsBySerial: Record<string, string>;
   firmware: string;
-  hasUnsavedSettings: boolean;
+  /** Null where the switch does not say, as before IOS XE 17.4. */
+  hasUnsavedSettings: boolean | null;
 }
 
 export function toHardware(reply: unknown): Hardware {
@@ -122,7 +123,7 @@ export function toHardware(reply: unknown): Hardware {
     firmware: version ? `IOS XE ${version}` : '',
     uptimeSeconds: uptimeMs >= 0 ? Math.round(uptimeMs / SECOND) : null,
     events: reason ? [{ time: system['boot-time'] || null, message: `Started. Reason: ${reason}` }] : [],
-    hasUnsavedSettings: system?.['unsaved-config'] ?? false,
+    hasUnsavedSettings: system?.['unsaved-config'] ?? null,
   };
 }
 

@@ -7,6 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/shell/TapShield';
 import { colors, sizes, systemFont, textStyles, tones } from '@/constants/theme';
 import { useOpenSite } from '@/store/openSite';
 
@@ -20,37 +21,41 @@ const TABS = [
 
 export default function SiteTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const barHeight = sizes.tall + 4 + bottom;
   const urgent = useOpenSite(
     ({ alerts }) => alerts.filter((alert) => !alert.acknowledged && alert.severity !== 'info').length,
   );
   const badge = urgent > 99 ? '99+' : urgent || undefined;
   return (
-    <Tabs
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.secondText,
-        tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
-        tabBarStyle: [styles.bar, { height: sizes.tall + 4 + bottom }],
-      }}
-    >
-      {TABS.map(({ name, title, Icon }) => {
-        const tabBarBadge = name === 'alerts' ? badge : undefined;
-        return (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            options={{
-              title,
-              tabBarBadge,
-              tabBarAccessibilityLabel: tabBarBadge ? `${title}, ${tabBarBadge} open` : title,
-              tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
-            }}
-          />
-        );
-      })}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: colors.accent,
+          tabBarInactiveTintColor: colors.secondText,
+          tabBarLabelStyle: styles.label,
+          tabBarBadgeStyle: styles.badge,
+          tabBarStyle: [styles.bar, { height: barHeight }],
+        }}
+      >
+        {TABS.map(({ name, title, Icon }) => {
+          const tabBarBadge = name === 'alerts' ? badge : undefined;
+          return (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              options={{
+                title,
+                tabBarBadge,
+                tabBarAccessibilityLabel: tabBarBadge ? `${title}, ${tabBarBadge} open` : title,
+                tabBarIcon: ({ color }) => <Icon size={24} color={color} />,
+              }}
+            />
+          );
+        })}
+      </Tabs>
+      <TapShield height={barHeight} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/display/AppText';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
@@ -21,6 +21,14 @@ export default function StackMembers(): ReactElement {
   const { data: stack, error, loading, reload } = useLoad(useCallback(() => api.getStack(id), [api, id]));
   const [editing, setEditing] = useState<DrawnMember | null>(null);
   const [outcome, setOutcome] = useState<string>();
+
+  // Each poll sees the members, but only a whole reading has their cables and models.
+  const polled = useOpenSite((open) => JSON.stringify([device?.status, open.stackMembers]));
+  const drawn = useRef(polled);
+  useEffect(() => {
+    if (polled !== drawn.current && device?.status === 'online') void reload();
+    drawn.current = polled;
+  }, [polled, device?.status, reload]);
 
   function closeSheet(saved?: string): void {
     setEditing(null);

@@ -10,9 +10,10 @@ import { FormField } from '@/components/fields/FormField';
 import { Header } from '@/components/layout/Header';
 import { Notice } from '@/components/states/Notice';
 import { Screen } from '@/components/layout/Screen';
+import { reportError } from '@/platform/log';
 import { useSiteApi } from '@/store/openSite';
 import { showToast } from '@/store/toast';
-import { isSiteError, ownerMessage } from '@/types/errors';
+import { isSiteError } from '@/types/errors';
 import { stackSignInSchema } from '@/types/stack';
 
 const formSchema = stackSignInSchema.extend({ address: z.string().trim().min(1, 'Enter the stack’s IP address.') });
@@ -32,7 +33,7 @@ export default function AddStack(): ReactElement {
       router.replace({ pathname: '/stacks/[id]', params: { id } });
     } catch (error) {
       const field = formSchema.keyof().safeParse(isSiteError(error) && error.field).data;
-      setError(field ?? 'root', { message: ownerMessage(error) });
+      setError(field ?? 'root', { message: reportError('adding a stack', error) });
     }
   });
 

@@ -16,6 +16,7 @@ import {
 import { ports } from '@/platform/ports';
 import { isSiteError } from '@/types/errors';
 import { Button } from '@/components/controls/Button';
+import { SettingsButton } from '@/components/devices/SettingsButton';
 import { FormField } from '@/components/fields/FormField';
 import { Header } from '@/components/layout/Header';
 import { Notice } from '@/components/states/Notice';
@@ -105,6 +106,7 @@ export function DashboardSignIn({ onSignedIn, onBack }: Props): ReactElement {
         title={isSiteError(signIn.cause, 'certificate') ? 'Connection blocked' : undefined}
         message={signIn.error}
       />
+      {isSiteError(signIn.cause, 'permission') && <SettingsButton page="app" kind="secondary" />}
       <Button large label="Sign in" onPress={submit} busy={signIn.busy} />
       {asking && <CertificateQuestion dashboard={asking} onTrust={trust} onCancel={() => setAsking(null)} />}
     </Screen>

@@ -16,6 +16,7 @@ export function DeviceButtons({ device }: { device: Device }): ReactElement {
   const api = useSiteApi();
   const disabled = useEditsDisabled() || device.status !== 'online';
   const [asking, setAsking] = useState(false);
+  const [answer, setAnswer] = useState<string>();
   const name = quoted(device.name);
 
   const locate = useTask(async () => {
@@ -23,9 +24,10 @@ export function DeviceButtons({ device }: { device: Device }): ReactElement {
     showToast(`Look for the blinking lights on ${name}.`);
   });
   const reboot = useTask(async () => {
-    await api.reboot(device.id);
+    const said = await api.reboot(device.id);
     setAsking(false);
-    showToast(`${name} is rebooting.`);
+    if (said) setAnswer(said);
+    else showToast(`${name} is rebooting.`);
   });
 
   return (
@@ -52,6 +54,7 @@ export function DeviceButtons({ device }: { device: Device }): ReactElement {
         />
       </View>
       <Notice tone="danger" message={locate.error} />
+      <Notice tone="info" message={answer} />
       {asking && (
         <LinkCutDialog
           deviceId={device.id}

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { ownerMessage } from '@/types/errors';
+import { reportError } from '@/platform/log';
 
 interface Loaded<Data> {
   /** The last good result. It stays while reloading, and after a reload fails. */
@@ -30,7 +30,7 @@ export function useLoad<Data>(load: () => Promise<Data>): Loaded<Data> {
     };
     return load().then(
       (data) => finish(data, null),
-      (cause: unknown) => finish(null, ownerMessage(cause)),
+      (cause: unknown) => finish(null, reportError('loading a screen', cause)),
     );
   }, [load]);
 

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { log } from '@/platform/log';
 import { ownerMessage } from '@/types/errors';
 
 interface Task<Args extends unknown[]> {
@@ -26,6 +27,7 @@ export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise
       await work(...args);
       return true;
     } catch (cause) {
+      log.note('an action of the owner’s', cause);
       setFailure({ cause });
       return false;
     } finally {

@@ -5,6 +5,9 @@ import { create } from 'zustand';
 
 const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+/** Whether a sheet or dialog is open. */
+export const useIsCovered = (): boolean => useLayers(({ ids }) => ids.length > 0);
+
 /** A layer of the app. A screen reader reaches only the last one that `covers`, or the rest while none does. */
 export function Coverable({ covers, children }: { covers?: boolean; children: ReactNode }): ReactElement {
   const id = useId();

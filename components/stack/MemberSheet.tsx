@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { STACK_PRIORITY_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import { reportError } from '@/platform/log';
 import { useSiteApi } from '@/store/openSite';
-import { isSiteError, ownerMessage } from '@/types/errors';
+import { isSiteError } from '@/types/errors';
 import { stackEditSchema } from '@/types/stack';
 import { Button } from '@/components/controls/Button';
 import { FormField } from '@/components/fields/FormField';
@@ -36,7 +37,7 @@ export function MemberSheet({ member, onClose }: Props): ReactElement {
   const save = handleSubmit((edit) =>
     api.setStackMember(member.deviceId, member.serial, edit).then(onClose, (error: unknown) => {
       const field = formSchema.keyof().safeParse(isSiteError(error) && error.field).data;
-      setError(field ?? 'root', { message: ownerMessage(error) });
+      setError(field ?? 'root', { message: reportError('changing a stack member', error) });
     }),
   );
 

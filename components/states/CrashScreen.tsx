@@ -1,13 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { BlankState } from './BlankState';
 import { Button } from '@/components/controls/Button';
+import { log } from '@/platform/log';
 
 /** The error's own text may quote a request, so it is neither shown nor sent anywhere. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => log.note('drawing a screen', error), [error]);
   return (
     <View style={styles.page}>
       <BlankState

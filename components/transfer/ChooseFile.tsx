@@ -1,6 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactElement } from 'react';
 import { checkSiteFileSize, readSiteFile } from '@/domain/siteFile';
+import { log } from '@/platform/log';
 import { pickTextFile } from '@/platform/pickTextFile';
 import { SiteError } from '@/types/errors';
 import type { SiteFile } from '@/types/siteFile';
@@ -16,7 +17,8 @@ export function ChooseFile({ onRead }: { onRead: (file: SiteFile) => void }): Re
     const picked = await pickTextFile();
     if (!picked) return;
     checkSiteFileSize(picked.sizeBytes);
-    const text = await picked.readText().catch(() => {
+    const text = await picked.readText().catch((error: unknown) => {
+      log.note('reading a site file', error);
       throw new SiteError('refused', 'That file could not be read as text. Choose one made by Export site.');
     });
     onRead(readSiteFile(text));

@@ -16,6 +16,8 @@ export interface StackState {
   /** The cable from the last switch to the first is broken. */
   ringOpen: boolean;
   unsavedConfig: boolean;
+  /** Releases before 17.4 do not report unsaved configuration. */
+  release: '17.3.8' | '17.15.6';
   startedAt: number;
 }
 
@@ -54,9 +56,9 @@ export const containersOf = (state: StackState, now: number): Record<string, obj
       'device-system-data': {
         'current-time': new Date(now).toISOString(),
         'boot-time': new Date(state.startedAt).toISOString(),
-        'software-version': 'Cisco IOS Software [IOSXE], Version 17.15.6, RELEASE SOFTWARE',
+        'software-version': `Cisco IOS Software [IOSXE], Version ${state.release}, RELEASE SOFTWARE`,
         'last-reboot-reason': 'Reload Command',
-        'unsaved-config': state.unsavedConfig,
+        ...(state.release !== '17.3.8' && { 'unsaved-config': state.unsavedConfig }),
       },
     },
   },

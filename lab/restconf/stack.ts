@@ -62,7 +62,10 @@ export function addSwitchStack(lab: Lab, { name = 'stack', address = STACK_ADDRE
   });
   elect(units);
 
-  function restart(): HostReply {
+  /** The model gives the reply a `result` and not its wording, so these words are the lab's own. */
+  function restart({ force }: Input): HostReply {
+    const answer = (result: string): HostReply => reply(200, { 'Cisco-IOS-XE-rpc:output': { result } });
+    if (stack.unsavedConfig && force !== true) return answer('Configuration is not saved. Reload aborted');
     clock.after(1000, () => stack.host.powerOff());
     clock.after(RESTART_MS, () => {
       for (const member of units) member.unit = member.nextUnit;
@@ -70,7 +73,7 @@ export function addSwitchStack(lab: Lab, { name = 'stack', address = STACK_ADDRE
       stack.startedAt = clock.now();
       stack.host.powerOn();
     });
-    return reply(204);
+    return answer('Reloading');
   }
 
   function handle({ method, path, headers, body }: HostRequest): HostReply {
@@ -87,13 +90,14 @@ export function addSwitchStack(lab: Lab, { name = 'stack', address = STACK_ADDRE
     const input = inputOf(body, name.replace(/:.*/, ''));
     if (!input) return failure(400, 'malformed-message');
     if (name === 'Cisco-IOS-XE-switch-rpc:switch') return changeMember(stack, input);
-    return name === 'Cisco-IOS-XE-rpc:reload' ? restart() : failure(404, 'invalid-value', 'uri keypath not found');
+    return name === 'Cisco-IOS-XE-rpc:reload' ? restart(input) : failure(404, 'invalid-value', 'uri keypath not found');
   }
 
   const stack: LabStack = {
     units,
     ringOpen: false,
     unsavedConfig: false,
+    release: '17.15.6',
     startedAt: clock.now() - 12 * DAY_MS,
     login: { ...STACK_LOGIN },
     host: lab.addHost({ name, address, handle }),

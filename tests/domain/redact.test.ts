@@ -35,9 +35,28 @@ test.each([
   ['an SNMP community', { snmpd: [{ community: '7a3f09' }] }],
   ['a SIM card’s PIN', { interfaces: [{ type: 'modem-manager', pin: '7a3f09' }] }],
   ['a key in a line of a configuration file', { error_reason: "Parse error at: option key '7a3f09" }],
+  ['a password among a command’s arguments', { command: ['pppd', 'password', '7a3f09'] }],
+  ['a password among pppd’s options', { wan: { pppd_options: 'debug password 7a3f09' } }],
   ['a login in an address', { ddns: [{ update_url: 'https://shop:7a3f09@ddns.example/update' }] }],
 ])('%s goes from a dump', (_, data) => {
   expect(JSON.stringify(redactData(data, []))).not.toContain('7a3f09');
+});
+
+const pppoe = (password) =>
+  `netifd: wan (2817): Command failed: ubus call network.interface notify_proto { "action": 1, "command": [ "pppd", "user", "shop@isp", "password", "${password}", "mtu", "1492" ] } (Permission denied)`;
+
+test.each([
+  ['as netifd logs it', pppoe],
+  ['in a line that was cut off at its start', (password) => pppoe(password).replace(/^.*"user"/, '')],
+  ['in a line that was cut off after it', (password) => `"password", "${password} [...]`],
+  ['quoted twice', (password) => JSON.stringify(JSON.stringify(['password', password]))],
+  ['with a line for each argument', (password) => JSON.stringify(['password', password], null, 2)],
+  ['in a list of processes', (password) => `/usr/sbin/pppd nodetach user shop password ${password} mtu 1492`],
+])('a PPPoE password %s goes, short or long', (_, line) => {
+  for (const password of ['7a3', '7a3f09'.repeat(12)]) {
+    expect(redactText(`link is up\n${line(password)}`, [])).toMatch(/^link is up(?![^]*7a3)/);
+    expect(JSON.stringify(redactData({ log: [{ msg: line(password) }] }, []))).not.toContain('7a3');
+  }
 });
 
 test('no known secret survives, plain or inside quoted JSON', () => {

@@ -31,6 +31,21 @@ test('nothing is sent to a self-signed dashboard before the user accepts it', as
   expect(lab.requests).toEqual([]);
 });
 
+test('a dashboard on the local network asks for access to it, and one on the internet does not', async () => {
+  const { phone, address, settle, lab } = labBench();
+  lab.phone.permission = 'denied';
+  await expect(settle(findDashboard(phone.ports, '192.168.1.40'))).rejects.toMatchObject({ kind: 'permission' });
+  expect(await settle(findDashboard(phone.ports, address))).toMatchObject({ needsConsent: true });
+});
+
+test('an old alert that quotes a device’s log is stored without it, and so without a retired password', async () => {
+  const { api, controller, counter, clock, poll } = await open();
+  const log = 'Mon Jan 11 09:00:00 2027 daemon.err openwisp: cannot apply Shop with retired-pass';
+  controller.notify(counter.device, 'error', 'has an error.', clock.now(), `<p>It was restored.</p><p>${log}</p>`);
+  await poll();
+  expect(api.getAlerts().find(({ severity }) => severity === 'critical').detail).toBe('It was restored.');
+});
+
 test('a changed certificate blocks the site and the login, and gets no request', async () => {
   const { api, host, lab, poll, phone, address, settle } = await open();
   host.replaceCertificate();

@@ -95,6 +95,34 @@ test('a restart that would lose unsaved settings is refused', async () => {
   await expect(clock.run(stacks.reboot(id))).rejects.toThrow(/unsaved/);
 });
 
+test('a switch that does not report unsaved settings is not forced, and its refusal reaches the owner', async () => {
+  const { clock, real, stacks, id, pollFor } = await shopWithStack();
+  Object.assign(real, { release: '17.3.8', unsavedConfig: true });
+  expect(await clock.run(stacks.reboot(id))).toMatch(/“Configuration is not saved. Reload aborted”.*does not report/);
+  await pollFor(40);
+  expect(stacks.getDevices()[0].status).toBe('online');
+});
+
+test('a member that drops out raises one alert, and one when it is back', async () => {
+  const { real, stacks, alerts, pollFor } = await shopWithStack();
+  const member = real.units.pop();
+  await pollFor(30);
+  expect(stacks.getStackMembers()).toHaveLength(2);
+  real.units.push(member);
+  await pollFor(30);
+  Object.assign(member, { unit: 7 });
+  await pollFor(10);
+  expect(alerts).toEqual(['Unit 3 has dropped out of Switch stack 1', 'Unit 3 has joined Switch stack 1']);
+});
+
+test('without local network access, adding a stack says so and sends nothing', async () => {
+  const { clock, lab, stacks } = await shopWithStack();
+  const before = lab.requests.length;
+  lab.phone.permission = 'denied';
+  await expect(clock.run(stacks.addStack(STACK_ADDRESS, STACK_LOGIN))).rejects.toMatchObject({ kind: 'permission' });
+  expect(lab.requests).toHaveLength(before);
+});
+
 test('a poll is one request, and an outage raises one alert each way', async () => {
   const { lab, real, stacks, alerts, pollFor } = await shopWithStack();
   const before = lab.requests.length;
