@@ -1,6 +1,7 @@
 // Draws each file under app/ as iOS and as Android would, through the app's own frame and platform wrappers.
 import 'react-native-gesture-handler/jestSetup';
 import { readdirSync } from 'node:fs';
+import { format } from 'node:util';
 import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { FAKE_ALERTS, FAKE_DEVICES } from '@/mocks/fakeData';
@@ -10,6 +11,10 @@ import { enterSite } from '@/store/openSite';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
 jest.mock('@/modules/lan-link', () => ({
   lanLink: { askPermission: async () => true, readLink: async () => ({ prefix: 0, vpn: false }) },
 }));
@@ -53,7 +58,7 @@ test('the routes are found', () => {
 test('every route is drawn, with no error or warning', async () => {
   const complaints = [];
   for (const level of ['error', 'warn'] as const)
-    jest.spyOn(console, level).mockImplementation((complaint) => complaints.push(String(complaint)));
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
   jest.useFakeTimers();
   await enterSite(siteWithEverything());
   renderRouter('app');
