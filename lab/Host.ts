@@ -1,15 +1,18 @@
 import { certificateNumber, type Certificate } from './certificates';
+import type { IpNode } from './net/types';
 import type { HostSpec, LabHost } from './types/equipment';
 import type { HostReply, HostRequest } from './types/wire';
 
 /** Anything with an address, a certificate and a power switch. */
 export abstract class Host implements LabHost {
   readonly name: string;
-  address: string;
   readonly port: number;
   readonly onInternet: boolean;
   readonly publiclyTrusted: boolean;
+  /** Null for one that is simply on the shop's network, or on the internet. */
+  readonly node: IpNode | null = null;
   powered = true;
+  private ownAddress: string;
   private certificateIndex: number;
 
   constructor(
@@ -17,7 +20,7 @@ export abstract class Host implements LabHost {
     private readonly nextCertificateIndex: () => number,
   ) {
     this.name = spec.name;
-    this.address = spec.address;
+    this.ownAddress = spec.address;
     this.port = spec.port ?? 443;
     this.onInternet = spec.onInternet ?? false;
     this.publiclyTrusted = spec.publiclyTrusted ?? false;
@@ -25,6 +28,15 @@ export abstract class Host implements LabHost {
   }
 
   abstract handle(request: HostRequest): HostReply | Promise<HostReply>;
+
+  get address(): string {
+    return this.ownAddress;
+  }
+
+  set address(address: string) {
+    this.ownAddress = address;
+    this.moved();
+  }
 
   get url(): string {
     return new URL(`https://${this.address}:${this.port}`).origin;
@@ -43,9 +55,9 @@ export abstract class Host implements LabHost {
     return this.powered;
   }
 
-  /** Traffic passes between it and the rest of the shop's network. */
-  get onLan(): boolean {
-    return this.answering;
+  /** A connection to its HTTPS port is refused at once. */
+  get refusesHttps(): boolean {
+    return false;
   }
 
   powerOff(): void {
@@ -59,6 +71,8 @@ export abstract class Host implements LabHost {
   replaceCertificate(): void {
     this.certificateIndex = this.nextCertificateIndex();
   }
+
+  protected moved(): void {}
 }
 
 export class CustomHost extends Host {

@@ -1,8 +1,9 @@
 import { Station, type Credentials, type StationIdentity } from './air/Station';
 import { directTransport } from './directTransport';
-import type { Host } from './Host';
+import { Host } from './Host';
 import { mdnsBrowser } from './mdns';
 import type { LabDevice, LabHost } from './types/equipment';
+import type { LabEndpoint } from './types/network';
 import type { LabLink, LabMdns, LabTransport } from './types/wire';
 import type { LabPhone } from './types/world';
 import type { World } from './World';
@@ -13,6 +14,7 @@ export class Phone extends Station implements LabPhone {
   readonly transport: LabTransport;
   readonly mdns: LabMdns;
   readonly link: LabLink;
+  override privateMac = true;
   mobileData = false;
   vpn: LabPhone['vpn'] = 'off';
   permission: LabPhone['permission'] = 'granted';
@@ -67,14 +69,10 @@ export class Phone extends Station implements LabPhone {
     this.atHome = true;
   }
 
-  canReach(target: LabHost): boolean {
-    const host = this.world.hosts.find((it) => it === target);
-    if (!host?.answering) return false;
-    const { beacon } = this;
-    if (host.onInternet)
-      return this.mobileData || this.atHome || (beacon !== null && beacon.segment !== 'nowhere' && beacon.owner.onLan);
-    if (this.permission === 'denied' || this.vpn === 'blocksLan' || beacon?.segment !== 'lan') return false;
-    return beacon.owner.device === target || (beacon.owner.onLan && host.onLan);
+  override canReach(target: LabEndpoint | LabHost): boolean {
+    if (target instanceof Host && target.onInternet)
+      return target.answering && (this.mobileData || this.atHome || super.canReach(target));
+    return this.permission !== 'denied' && this.vpn !== 'blocksLan' && super.canReach(target);
   }
 
   /** The host that would answer this phone there. */

@@ -2,15 +2,24 @@
 import { Air } from './air/Air';
 import { Client } from './air/Client';
 import { CustomHost, type Host } from './Host';
+import { inShopSubnet, PUBLIC_ADDRESS } from './net/addresses';
+import { CabledHost, LAN_HOST_ADDRESS, Visitor } from './net/Endpoint';
+import { Fabric } from './net/Fabric';
+import { ForeignRouter } from './net/ForeignRouter';
+import { CABLE, splice, UNTAGGED } from './net/wires';
+import { fixedAddressOf, parseConfigs } from './openwrt/board';
 import { Device, type Surroundings } from './openwrt/Device';
 import { Phone } from './Phone';
 import { addProviderRouter } from './providerRouter';
 import { serveWorld } from './serve';
-import type { DeviceSpec, HostSpec } from './types/equipment';
+import type { Band, DeviceSpec, HostSpec, LabDevice } from './types/equipment';
+import type { LabEndpoint, ServedVlan } from './types/network';
 import type { LabClock, LoggedRequest } from './types/wire';
-import type { ClientSpec, Lab, LabOptions, ServedLab } from './types/world';
+import type { ClientSpec, Lab, LabOptions, Neighbour, ServedLab } from './types/world';
 
 const FIRST_PHONE_ADDRESS = 240;
+// Visitors and cabled hosts take these ten in turn.
+const FIRST_VISITOR_ADDRESS = 130;
 
 const numberedMac = (prefix: string, number: number): string =>
   prefix + number.toString(16).padStart(4, '0').replace(/../g, ':$&');
@@ -20,24 +29,51 @@ export class World implements Lab, Surroundings {
   readonly roundTripMs: number;
   readonly reloadMs: number;
   readonly bootMs: number;
+  readonly fabric = new Fabric();
   readonly air: Air;
+  readonly lanHost = new CabledHost(this.fabric, LAN_HOST_ADDRESS, CABLE);
+  readonly publicAddress = PUBLIC_ADDRESS;
   readonly devices: Device[] = [];
   readonly hosts: Host[] = [];
   readonly clients: Client[] = [];
   readonly phones: Phone[] = [];
   readonly phone: Phone;
   readonly requests: LoggedRequest[] = [];
+  leaseMs: number;
   mdns: Lab['mdns'] = 'on';
   fault: Lab['fault'] = null;
   private certificatesIssued = 0;
+  private visitors = 0;
+  private internetUp = true;
+  private tagsPass = true;
+  private readonly vlanRouters = new Map<number, ForeignRouter>();
 
-  constructor({ clock, roundTripMs = 0, reloadMs = 1500, bootMs = 40_000 }: LabOptions) {
+  constructor({ clock, roundTripMs = 0, reloadMs = 1500, bootMs = 40_000, leaseMs = 1000 }: LabOptions) {
     this.clock = clock;
     this.roundTripMs = roundTripMs;
     this.reloadMs = reloadMs;
     this.bootMs = bootMs;
-    this.air = new Air(clock);
+    this.leaseMs = leaseMs;
+    this.air = new Air(clock, this.fabric);
     this.phone = this.addPhone('phone');
+  }
+
+  get internet(): boolean {
+    return this.internetUp;
+  }
+
+  set internet(isUp: boolean) {
+    this.internetUp = isUp;
+    this.fabric.changed();
+  }
+
+  get passesTags(): boolean {
+    return this.tagsPass;
+  }
+
+  set passesTags(passes: boolean) {
+    this.tagsPass = passes;
+    this.fabric.changed();
   }
 
   nextCertificateIndex(): number {
@@ -51,8 +87,11 @@ export class World implements Lab, Surroundings {
   }
 
   addDevice(spec: DeviceSpec): Device {
-    const address = spec.address ?? this.freeAddress(spec.router ? 1 : 2);
-    const device = new Device(this, spec, address, numberedMac('94:83:c4:a0', this.devices.length + 1));
+    const given = parseConfigs(spec);
+    const fixed = fixedAddressOf(spec, given);
+    const usable = fixed !== undefined && inShopSubnet(fixed) && this.isFree(fixed);
+    const address = spec.address ?? (usable ? fixed : this.freeAddress(spec.router ? 1 : 2));
+    const device = new Device(this, spec, given, address, numberedMac('94:83:c4:a0', this.devices.length + 1));
     this.devices.push(device);
     this.hosts.push(device);
     return device;
@@ -83,6 +122,36 @@ export class World implements Lab, Surroundings {
     return client;
   }
 
+  addCabledHost(vlan = UNTAGGED): LabEndpoint {
+    const socket = `socket${this.visitors}`;
+    this.fabric.addWires(splice([socket, UNTAGGED], [CABLE, vlan]));
+    return new CabledHost(this.fabric, this.nextVisitorAddress(), socket);
+  }
+
+  addNeighbour(neighbour: Neighbour): void {
+    this.air.neighbours.push(neighbour);
+  }
+
+  visit(device: LabDevice, ssid: string, band?: Band): LabEndpoint {
+    const beacon = this.air
+      .beacons()
+      .find((it) => it.owner.device === device && it.settings.ssid === ssid && (band ?? it.band) === it.band);
+    if (!beacon) throw new Error(`${device.name} does not have ${ssid} on air.`);
+    return new Visitor(this.fabric, this.nextVisitorAddress(), beacon);
+  }
+
+  serveVlan(vlan: number, options: ServedVlan = {}): void {
+    this.stopServingVlan(vlan);
+    const address = `10.${vlan >> 8}.${vlan & 0xff}.1`;
+    const router = new ForeignRouter(this, { ...options, name: `vlan${vlan}`, address, tag: vlan, isOn: () => true });
+    this.vlanRouters.set(vlan, router);
+    router.plugIn();
+  }
+
+  stopServingVlan(vlan: number): void {
+    this.vlanRouters.get(vlan)?.unplug();
+  }
+
   addProviderRouter(): { ssid: string; key: string } {
     return addProviderRouter(this);
   }
@@ -96,10 +165,18 @@ export class World implements Lab, Surroundings {
     return serveWorld(this);
   }
 
+  private nextVisitorAddress(): string {
+    return `192.168.1.${FIRST_VISITOR_ADDRESS + (this.visitors++ % 10)}`;
+  }
+
+  private isFree(address: string): boolean {
+    return !this.hosts.some((host) => host.address === address);
+  }
+
   private freeAddress(from: number): string {
     for (let number = from; number < FIRST_PHONE_ADDRESS; number++) {
       const address = `192.168.1.${number}`;
-      if (!this.hosts.some((host) => host.address === address)) return address;
+      if (this.isFree(address)) return address;
     }
     throw new Error('The lab has no free address left.');
   }

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { createRealTimeClock } from './clocks';
 import { readConfigFolder } from './configFolder';
 import { listenHttps } from './httpsServer';
+import { SHOP_ROUTER } from './net/addresses';
 import { World } from './World';
 
 const USAGE = 'Usage: npm run lab -- [--config DIR] [--port N]';
@@ -13,9 +14,11 @@ async function serveOneDevice(): Promise<void> {
   // npm runs scripts from the project's root, wherever it was called.
   process.chdir(process.env.INIT_CWD ?? '.');
   const configs = values.config === undefined ? {} : readConfigFolder(values.config);
-  const device = new World({ clock: createRealTimeClock() }).addDevice({ name: 'device', prepared: false, configs });
+  const lab = new World({ clock: createRealTimeClock() });
+  const device = lab.addDevice({ name: 'device', prepared: false, configs });
+  if (!device.board.router && device.address !== SHOP_ROUTER) lab.addProviderRouter();
   const { origin } = await listenHttps(device.certificate, Number(values.port), async (request) =>
-    device.onLan ? device.handle(request) : null,
+    lab.lanHost.canReach(device) ? device.handle(request) : null,
   );
   console.log(`A simulated OpenWrt device is at ${origin}/ubus (user root, no password).`);
 }

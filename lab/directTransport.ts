@@ -1,5 +1,6 @@
 // The way in that opens no socket.
 import { exchange } from './exchange';
+import type { Host } from './Host';
 import type { Phone } from './Phone';
 import type { LabTarget, LabTransport } from './types/wire';
 import { wait } from './wait';
@@ -31,10 +32,16 @@ export function directTransport(world: World, phone: Phone): LabTransport {
     });
   }
 
+  function connectTo(url: URL): Host | undefined {
+    const host = phone.hostAt(url);
+    if (host?.refusesHttps) throw failure('ERR_UNREACHABLE', 'Connection refused.');
+    return host;
+  }
+
   return {
     probe: (target) =>
       untilGivenUp(target, async () => {
-        const host = phone.hostAt(new URL(target.url));
+        const host = connectTo(new URL(target.url));
         if (!host) return null;
         await wait(world.clock, world.roundTripMs);
         return host.pin;
@@ -42,7 +49,7 @@ export function directTransport(world: World, phone: Phone): LabTransport {
     request: (request) =>
       untilGivenUp(request, async () => {
         const url = new URL(request.url);
-        const host = phone.hostAt(url);
+        const host = connectTo(url);
         if (!host) return null;
         if (request.trust === 'public') {
           if (!host.publiclyTrusted) throw failure('ERR_UNTRUSTED', 'The certificate is not trusted.');

@@ -2,5 +2,6 @@
 export * from './clocks';
 export * from './scenarios';
 export type * from './types/equipment';
+export type * from './types/network';
 export type * from './types/wire';
 export type * from './types/world';

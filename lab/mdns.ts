@@ -10,7 +10,8 @@ export function mdnsBrowser(world: World, phone: Phone): LabMdns {
   function audible(): Announcement[] {
     if (world.mdns === 'off') return [];
     return world.devices.flatMap((device) => {
-      if (!device.preparation || !phone.canReach(device)) return [];
+      // Multicast crosses no router.
+      if (!device.preparation || phone.segment !== device.shopSegment || !phone.canReach(device)) return [];
       const linkLocal = `fe80::${device.id.slice(-5).replace(':', '')}`;
       const addresses = world.mdns === 'linkLocalOnly' ? [linkLocal] : [linkLocal, device.address];
       return [{ addresses, port: 443, txt: { ...device.preparation.announced } }];

@@ -12,8 +12,8 @@ export function serveWorld(world: World): ServedLab {
       const url = new URL(target);
       const phone = world.phones.find((it) => it === asking);
       const host = phone?.hostAt(url);
-      if (closed || !phone || !host) return null;
-      const key = `${phone.mac} ${host.pin}`;
+      if (closed || !phone || !host || host.refusesHttps) return null;
+      const key = `${phone.address} ${host.pin}`;
       const server = servers.get(key) ?? listenHttps(host.certificate, 0, (it) => exchange(world, phone, host, it));
       servers.set(key, server);
       return (await server).origin + url.pathname + url.search;

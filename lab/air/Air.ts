@@ -1,4 +1,6 @@
+import type { Fabric } from '../net/Fabric';
 import type { LabClock } from '../types/wire';
+import type { Neighbour } from '../types/world';
 import type { Beacon, Broadcaster } from './Beacon';
 import type { Station } from './Station';
 
@@ -6,9 +8,13 @@ import type { Station } from './Station';
 export class Air {
   readonly broadcasters: Broadcaster[] = [];
   readonly stations = new Set<Station>();
+  readonly neighbours: Neighbour[] = [];
   private readonly searchesDue = new Set<number>();
 
-  constructor(readonly clock: LabClock) {}
+  constructor(
+    readonly clock: LabClock,
+    readonly fabric: Fabric,
+  ) {}
 
   beacons(): Beacon[] {
     return this.broadcasters.flatMap((broadcaster) => broadcaster.beacons());
@@ -16,6 +22,7 @@ export class Air {
 
   /** Stations that are on no network look again, each kind after its own delay. */
   changed(): void {
+    this.fabric.changed();
     for (const { beacon, searchMs } of this.stations) {
       if (beacon || this.searchesDue.has(searchMs)) continue;
       this.searchesDue.add(searchMs);

@@ -15,19 +15,18 @@ export interface BeaconSettings {
   /** Lower case. */
   maclist: string[];
   wds: boolean;
+  /** Its clients cannot reach each other. */
+  isolate: boolean;
+  /** Nor those of the device's other networks that have this too. */
+  bridgeIsolate: boolean;
   maxassoc: number;
   /** The tagged VLANs of a WDS link. */
   vlans: number[];
 }
 
-/** Where a client's traffic goes: the shop's main network, another subnet such as "10.77.1", or nowhere. */
-export type Segment = 'lan' | { subnet: string } | 'nowhere';
-
 export interface Broadcaster {
   readonly device: LabDevice | null;
-  readonly onLan: boolean;
   beacons(): Beacon[];
-  segmentOf(beacon: Beacon): Segment;
 }
 
 /** One network on one radio. Any change to it makes a new one, which is how its clients get dropped. */
@@ -39,22 +38,20 @@ export class Beacon {
   constructor(
     readonly owner: Broadcaster,
     readonly band: Band,
+    /** Where its clients' frames enter the wiring. */
+    readonly point: string,
     public settings: BeaconSettings,
   ) {}
-
-  get segment(): Segment {
-    return this.owner.segmentOf(this);
-  }
 
   get bytes(): number {
     return [...this.stations].reduce((sum, station) => sum + station.bytes, this.pastBytes);
   }
 
   admits(station: Station, key: string): boolean {
-    const { security, joinable, macfilter, maclist, maxassoc } = this.settings;
+    const { ssid, security, joinable, macfilter, maclist, maxassoc } = this.settings;
     if (!joinable || (!this.stations.has(station) && this.stations.size >= maxassoc)) return false;
-    if (macfilter === 'deny' && maclist.includes(station.mac)) return false;
-    if (macfilter === 'allow' && !maclist.includes(station.mac)) return false;
+    if (macfilter === 'deny' && maclist.includes(station.macOn(ssid))) return false;
+    if (macfilter === 'allow' && !maclist.includes(station.macOn(ssid))) return false;
     if (!station.wpa3 && (security === 'sae' || security === 'owe')) return false;
     // A client that saved a key does not fall back to an open network of the same name.
     return key === (security === 'none' || security === 'owe' ? '' : this.settings.key);

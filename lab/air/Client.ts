@@ -3,9 +3,6 @@ import type { Air } from './Air';
 import type { Beacon, Broadcaster } from './Beacon';
 import { Station, type StationIdentity } from './Station';
 
-const isBusinessNetwork = (beacon: Beacon): boolean =>
-  beacon.settings.section !== 'lanward_setup' && !beacon.settings.wds && beacon.segment === 'lan';
-
 /** A till, a printer or a laptop: it joins, stays and makes traffic. */
 export class Client extends Station {
   private readonly near: Broadcaster | undefined;
@@ -13,6 +10,7 @@ export class Client extends Station {
   constructor(air: Air, identity: StationIdentity, spec: ClientSpec) {
     super(air, identity);
     this.wpa3 = spec.wpa3 ?? true;
+    this.privateMac = spec.privateMac ?? false;
     this.wanted = spec.network ?? null;
     this.near = air.broadcasters.find(({ device }) => device === spec.near);
     this.bytesPerSecond = 15_000 * (1 + (parseInt(identity.mac.slice(-2), 16) % 9));
@@ -21,7 +19,8 @@ export class Client extends Station {
   override search(): void {
     if (this.wanted) return super.search();
     this.inRange()
-      .filter(isBusinessNetwork)
+      .filter(({ settings }) => settings.section !== 'lanward_setup' && !settings.wds)
+      .filter(({ point }) => this.fabric.segmentAt(point).isShopNetwork)
       .some(({ settings: { ssid, key } }) => this.connect({ ssid, key }));
   }
 

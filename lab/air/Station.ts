@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { Endpoint } from '../net/Endpoint';
 import type { LabDevice } from '../types/equipment';
 import type { LabStation } from '../types/world';
 import type { Air } from './Air';
@@ -15,27 +17,29 @@ export interface Credentials {
 }
 
 /** Anything that joins a network: a phone, a client or an extender's uplink. */
-export class Station implements LabStation {
+export class Station extends Endpoint implements LabStation {
   readonly name: string;
-  readonly mac: string;
-  readonly address: string;
   /** How long it takes to get back onto a network. */
   readonly searchMs: number = 2000;
   wpa3 = true;
-  beacon: Beacon | null = null;
+  privateMac = false;
+  signalDbm: number;
   joinedAt = 0;
   protected bytesPerSecond = 2000;
   /** The network that it returns to by itself. */
   protected wanted: Credentials | null = null;
   private lastOwner: Broadcaster | null = null;
+  private lastSsid: string | null = null;
+  private readonly hardwareMac: string;
 
   constructor(
     protected readonly air: Air,
     identity: StationIdentity,
   ) {
+    super(air.fabric, identity.address);
     this.name = identity.name;
-    this.mac = identity.mac;
-    this.address = identity.address;
+    this.hardwareMac = identity.mac;
+    this.signalDbm = -42 - (parseInt(identity.mac.slice(-2), 16) % 9) * 4;
     air.stations.add(this);
   }
 
@@ -44,10 +48,8 @@ export class Station implements LabStation {
     return beacon && { ssid: beacon.settings.ssid, band: beacon.band, device: beacon.owner.device };
   }
 
-  /** Differs from `address` on a guest network or a VLAN. */
-  get currentAddress(): string {
-    const segment = this.beacon?.segment;
-    return typeof segment === 'object' ? this.address.replace(/^.*(?=\.)/, segment.subnet) : this.address;
+  get mac(): string {
+    return this.lastSsid === null ? this.hardwareMac : this.macOn(this.lastSsid);
   }
 
   /** Since it joined. The rate swells and ebbs, but the total never falls. */
@@ -55,6 +57,19 @@ export class Station implements LabStation {
     const phase = parseInt(this.mac.slice(-2), 16);
     const curve = (seconds: number): number => seconds + 20 * Math.sin(seconds / 25 + phase);
     return Math.floor(this.bytesPerSecond * (curve((this.air.clock.now() - this.joinedAt) / 1000) - curve(0)));
+  }
+
+  macOn(ssid: string): string {
+    if (!this.privateMac) return this.hardwareMac;
+    const middle = createHash('md5').update(ssid).digest('hex').slice(0, 6).replace(/../g, ':$&');
+    return `${this.hardwareMac.slice(0, 2)}${middle}${this.hardwareMac.slice(-6)}`;
+  }
+
+  /** The server notes its name and MAC. */
+  takeLease(): void {
+    const lease = this.segment?.leaseFor(this.address);
+    lease?.pool.record?.(this, this.currentAddress);
+    this.heldLease = lease ?? this.heldLease;
   }
 
   join(ssid: string, key = '', device?: LabDevice): boolean {
@@ -92,6 +107,9 @@ export class Station implements LabStation {
     this.joinedAt = this.air.clock.now();
     this.lastOwner = best.owner;
     this.wanted = network;
+    if (network.ssid !== this.lastSsid) this.heldLease = null;
+    this.lastSsid = network.ssid;
+    this.takeLease();
     return true;
   }
 }

@@ -15,6 +15,8 @@ export class Uplink extends Station {
     air: Air,
     mac: string,
     private readonly band: Band,
+    /** The extender's end of the link, in the wiring. */
+    readonly ownPoint: string,
     public settings: BeaconSettings,
     private readonly onLost: () => void,
   ) {
@@ -33,8 +35,12 @@ export class Uplink extends Station {
   override drop(): void {
     if (!this.beacon) return;
     super.drop();
+    this.fabric.changed();
     this.onLost();
   }
+
+  /** It only bridges. */
+  override takeLease(): void {}
 
   close(): void {
     this.drop();

@@ -1,7 +1,8 @@
 // An OpenWrt device: flash that survives a power cut, and daemons that do not.
 import type { Air } from '../air/Air';
-import { Beacon } from '../air/Beacon';
 import { Host } from '../Host';
+import type { Fabric, Segment } from '../net/Fabric';
+import type { IpNode } from '../net/types';
 import type {
   AirNetwork,
   DeviceLabel,
@@ -12,30 +13,37 @@ import type {
   Program,
   SavedConfig,
 } from '../types/equipment';
-import type { HostReply, HostRequest, LabClock } from '../types/wire';
+import type { HostReply, HostRequest } from '../types/wire';
+import type { Lab } from '../types/world';
 import { startUsage, USAGE_PROGRAM } from '../usage/usageProgram';
 import { wait } from '../wait';
-import { describeBoard, type Board } from './board';
+import { describeBoard, type Board, type GivenFiles } from './board';
+import { guestReach, onAir } from './clientView';
 import { Cron } from './Cron';
+import { Firewall } from './firewall/Firewall';
 import { Helpers } from './helpers/Helpers';
-import { guestReach } from './network/guestReach';
+import { Cabling } from './network/Cabling';
+import { deviceNode } from './network/deviceNode';
 import { Netifd } from './network/Netifd';
 import { Preparation } from './Preparation';
 import { Applier } from './rpc/Applier';
 import type { UbusObjects } from './rpc/call';
-import { answerHttp } from './rpc/endpoint';
+import { answerHttp, notFoundPage } from './rpc/endpoint';
 import { luciGrants } from './rpc/grants';
 import { ubusObjects } from './rpc/objects';
 import { Sessions } from './rpc/Sessions';
+import { Dhcp } from './services/Dhcp';
+import { Services } from './services/Services';
+import { Time } from './services/Time';
 import { stockConfigs } from './stockConfigs';
 import { stockPrograms } from './stockPrograms';
 import { SystemLog } from './SystemLog';
 import { Flash, type Edit } from './uci/Flash';
 import { ofType, packageReply, textOf, type Package } from './uci/package';
-import { parseConfig } from './uci/parse';
 
-export interface Surroundings {
-  readonly clock: LabClock;
+export interface Surroundings extends Pick<Lab, 'clock' | 'internet' | 'passesTags' | 'leaseMs' | 'visit'> {
+  readonly fabric: Fabric;
+  readonly devices: Device[];
   readonly air: Air;
   readonly reloadMs: number;
   readonly bootMs: number;
@@ -50,6 +58,12 @@ export class Device extends Host implements LabDevice {
   readonly preparation: Preparation | null;
   readonly sessions: Sessions;
   readonly netifd: Netifd;
+  readonly cabling: Cabling;
+  readonly services: Services;
+  override readonly node: IpNode = deviceNode(this);
+  readonly firewall = new Firewall(this);
+  readonly dhcp = new Dhcp(this);
+  readonly time = new Time(this);
   readonly applier = new Applier(this);
   readonly cron = new Cron(this);
   readonly helpers = new Helpers(this);
@@ -59,45 +73,46 @@ export class Device extends Host implements LabDevice {
   readonly programs: Map<string, Program>;
   readonly passwordsReceived: string[] = [];
   readonly refusedSsids = new Set<string>();
-  /** The MACs in its ARP table. */
-  readonly neighbours = new Set<string>();
+  readonly crashes: LabDevice['crashes'] = [];
+  readonly scans: LabDevice['scans'] = [];
+  /** Its ARP table: addresses by MAC. */
+  readonly neighbours = new Map<string, string>();
   password: string | null;
-  cabled: boolean;
-  clockBehindMs = 0;
   lacksRoom = false;
   private readonly factoryFiles: Map<string, Package>;
   private readonly objects: UbusObjects;
   private readonly timers = new Set<() => void>();
+  private linkSignal = -52;
   private poweredAt: number;
   private blockedUntil = 0;
 
   constructor(
     readonly world: Surroundings,
     readonly spec: DeviceSpec,
+    given: GivenFiles,
     address: string,
     readonly id: string,
   ) {
     super({ name: spec.name, address }, () => world.nextCertificateIndex());
-    const given = Object.fromEntries(
-      Object.entries(spec.configs ?? {}).map(([name, text]) => [name, parseConfig(name, text)]),
-    );
     this.board = describeBoard(spec, id, given);
-    this.flash = new Flash({ ...stockConfigs(this.board, spec, address), ...given });
+    this.flash = new Flash(Object.assign(stockConfigs(this.board, spec, address), given), () => this.now());
     this.preparation = spec.prepared === false ? null : new Preparation(this);
     this.preparation?.writeSettings(this.flash);
     this.preparation?.installFiles();
     this.factoryFiles = new Map(this.flash.packages);
     this.password = spec.password ?? this.preparation?.firstPassword ?? null;
-    this.cabled = this.board.type !== 'extender';
     const { release } = this.board;
     const grants = (): GrantFile => spec.grants ?? { ...luciGrants(release), ...this.helpers.grants() };
-    this.sessions = new Sessions(world.clock, grants, release === '24.10');
+    this.sessions = new Sessions(world.clock, grants, release !== '25.12');
     this.netifd = new Netifd(this);
+    this.cabling = new Cabling(this);
+    this.services = new Services(this);
     this.programs = new Map([...stockPrograms(this), ...(this.preparation?.programs() ?? [])]);
     this.helpers.reset();
     this.objects = ubusObjects(this);
     this.poweredAt = world.clock.now() - UPTIME_AT_START_MS;
     world.air.broadcasters.push(this.netifd);
+    world.fabric.add(this.node);
     this.startServices(true);
   }
 
@@ -106,11 +121,65 @@ export class Device extends Host implements LabDevice {
   }
 
   override get answering(): boolean {
-    return this.netifd.hasAddress;
+    return this.services.isRunning('uhttpd') && this.netifd.interfaces.named(this.board.shopInterface)?.up === true;
   }
 
-  override get onLan(): boolean {
-    return this.netifd.onLan;
+  override get refusesHttps(): boolean {
+    return this.spec.web === 'httpOnly';
+  }
+
+  get shopSegment(): Segment {
+    return this.world.fabric.segmentAt(this.netifd.switching.pointOfInterface(this.board.shopInterface));
+  }
+
+  get cabled(): boolean {
+    return this.cabling.state.cabled;
+  }
+
+  set cabled(cabled: boolean) {
+    this.cabling.set({ cabled });
+  }
+
+  get wanCabled(): boolean {
+    return this.cabling.state.wanCabled;
+  }
+
+  set wanCabled(wanCabled: boolean) {
+    this.cabling.set({ wanCabled });
+  }
+
+  get cablePassesTags(): boolean {
+    return this.cabling.state.passesTags;
+  }
+
+  set cablePassesTags(cablePassesTags: boolean) {
+    this.cabling.set({ passesTags: cablePassesTags });
+  }
+
+  get linkSignalDbm(): number {
+    return this.linkSignal;
+  }
+
+  set linkSignalDbm(linkSignalDbm: number) {
+    this.linkSignal = linkSignalDbm;
+    for (const { uplink } of this.netifd.radios) if (uplink) uplink.signalDbm = linkSignalDbm;
+  }
+
+  get clockBehindMs(): number {
+    return this.time.behindMs;
+  }
+
+  set clockBehindMs(clockBehindMs: number) {
+    this.time.synchronised = false;
+    this.time.behindMs = clockBehindMs;
+  }
+
+  get timeSynchronised(): boolean {
+    return this.time.synchronised;
+  }
+
+  set timeSynchronised(timeSynchronised: boolean) {
+    this.time.synchronised = timeSynchronised;
   }
 
   get applyPending(): boolean {
@@ -127,7 +196,7 @@ export class Device extends Host implements LabDevice {
   }
 
   get makesLoop(): boolean {
-    return this.netifd.linkedByCable && this.netifd.linkedByRadio;
+    return this.netifd.makesLoop;
   }
 
   get uptimeMs(): number {
@@ -136,7 +205,7 @@ export class Device extends Host implements LabDevice {
 
   /** By its own clock. */
   now(): number {
-    return this.world.clock.now() - this.clockBehindMs;
+    return this.world.clock.now() - this.time.behindMs;
   }
 
   /** A timer that a power cut cancels. */
@@ -163,13 +232,14 @@ export class Device extends Host implements LabDevice {
       const txt = Object.entries(this.preparation.announced).map((entry) => entry.join('='));
       return { status: 200, headers: {}, body: JSON.stringify({ lanward: { txt } }) };
     }
+    if (this.spec.web === 'noUbus') return notFoundPage(request.path);
     const reply = answerHttp(request, this.objects, this.sessions);
     await wait(this.world.clock, this.blockedUntil - this.world.clock.now());
     return reply;
   }
 
   configChanged(config: string): void {
-    if (config === 'network' || config === 'wireless') this.netifd.reloadLater();
+    this.services.configChanged(config);
   }
 
   saved(config: string): SavedConfig {
@@ -187,15 +257,7 @@ export class Device extends Host implements LabDevice {
   }
 
   onAir(): AirNetwork[] {
-    const links = this.netifd.radios.filter(({ audible }) => audible).flatMap((radio) => radio.links);
-    return links.flatMap(({ end, plan: { ifname } }) => {
-      if (!(end instanceof Beacon)) return [];
-      const { section, ssid, security: encryption, key, network, macfilter, maclist, joinable } = end.settings;
-      const carriesTraffic = end.segment !== 'nowhere' && this.onLan;
-      const stations = [...end.stations].map(({ mac }) => mac);
-      const settings = { ssid, encryption, key, network, macfilter, maclist };
-      return [{ section, ifname, band: end.band, ...settings, joinable, carriesTraffic, stations }];
-    });
+    return onAir(this);
   }
 
   guestReach(ssid: string): GuestReach {
@@ -208,8 +270,8 @@ export class Device extends Host implements LabDevice {
 
   override powerOff(): void {
     super.powerOff();
-    this.netifd.stop();
-    this.cron.stop();
+    this.services.halt();
+    this.dhcp.given.clear();
     this.applier.forget();
     this.sessions.clear();
     this.systemLog.clear();
@@ -221,6 +283,7 @@ export class Device extends Host implements LabDevice {
   override powerOn(): void {
     if (this.powered) return;
     super.powerOn();
+    this.time.resumeFrom(this.flash.newestAt);
     this.helpers.guard.boot();
     this.poweredAt = this.world.clock.now();
     this.after(this.world.bootMs, () => this.startServices(false));
@@ -234,6 +297,7 @@ export class Device extends Host implements LabDevice {
   factoryReset(): void {
     for (const [config, sections] of this.factoryFiles) this.flash.write(config, sections);
     this.files.clear();
+    this.services.reset();
     this.helpers.reset();
     this.preparation?.installFiles();
     this.password = this.preparation?.firstPassword ?? null;
@@ -249,10 +313,14 @@ export class Device extends Host implements LabDevice {
     this.flash.failing = config ?? true;
   }
 
+  protected override moved(): void {
+    this.netifd.interfaces.changed();
+  }
+
   private startServices(alreadyOnAir: boolean): void {
     this.log('procd: - init complete -');
-    this.netifd.start(alreadyOnAir);
-    this.cron.restart();
+    this.services.boot(alreadyOnAir);
+    if (alreadyOnAir) this.time.settle();
     this.preparation?.announce();
     if (this.preparation) this.programs.set(USAGE_PROGRAM, startUsage(this, alreadyOnAir));
   }

@@ -36,7 +36,7 @@ function networkFile(board: Board, address: string): SectionDraft[] {
 }
 
 /** Wi-Fi is off when new: 24.10 says so on the radio, and 25.12 on its open network. */
-function wirelessFile({ bands, release }: Board, { inUse, channels }: DeviceSpec): SectionDraft[] {
+function wirelessFile({ bands, release, shopInterface }: Board, { inUse, channels }: DeviceSpec): SectionDraft[] {
   return bands.flatMap((band, index): SectionDraft[] => {
     const device = `radio${index}`;
     const { htmode, channel } = RADIO_DEFAULTS[band];
@@ -48,9 +48,15 @@ function wirelessFile({ bands, release }: Board, { inUse, channels }: DeviceSpec
       channel: String(channels?.[band] ?? channel),
       htmode,
     };
-    const network: SectionDraft[2] = { device, network: 'lan', mode: 'ap', ssid: 'OpenWrt', encryption: 'none' };
+    const network: SectionDraft[2] = {
+      device,
+      network: shopInterface,
+      mode: 'ap',
+      ssid: 'OpenWrt',
+      encryption: 'none',
+    };
     if (inUse && band !== '6g') Object.assign(network, { ...inUse, encryption: 'psk2' });
-    else (release === '24.10' ? radio : network).disabled = '1';
+    else (release === '25.12' ? network : radio).disabled = '1';
     return [
       [device, 'wifi-device', radio],
       [`default_${device}`, 'wifi-iface', network],
@@ -58,9 +64,9 @@ function wirelessFile({ bands, release }: Board, { inUse, channels }: DeviceSpec
   });
 }
 
-const FIREWALL_FILE: SectionDraft[] = [
+const firewallFile = ({ shopInterface }: Board): SectionDraft[] => [
   [null, 'defaults', { syn_flood: '1', input: 'REJECT', output: 'ACCEPT', forward: 'REJECT' }],
-  [null, 'zone', { name: 'lan', network: ['lan'], input: 'ACCEPT', output: 'ACCEPT', forward: 'ACCEPT' }],
+  [null, 'zone', { name: 'lan', network: [shopInterface], input: 'ACCEPT', output: 'ACCEPT', forward: 'ACCEPT' }],
   [
     null,
     'zone',
@@ -70,16 +76,28 @@ const FIREWALL_FILE: SectionDraft[] = [
   [null, 'rule', { name: 'Allow-DHCP-Renew', src: 'wan', proto: 'udp', dest_port: '68', target: 'ACCEPT' }],
 ];
 
-const dhcpFile = ({ router }: Board): SectionDraft[] => [
+const dhcpFile = ({ router, shopInterface }: Board): SectionDraft[] => [
   [null, 'dnsmasq', { domainneeded: '1', local: '/lan/', domain: 'lan', leasefile: '/tmp/dhcp.leases' }],
-  ['lan', 'dhcp', { interface: 'lan', start: '100', limit: '150', leasetime: '12h', ...(!router && { ignore: '1' }) }],
+  [
+    'lan',
+    'dhcp',
+    {
+      interface: shopInterface,
+      start: '100',
+      limit: '150',
+      leasetime: '12h',
+      dhcpv4: 'server',
+      ...(!router && { ignore: '1' }),
+    },
+  ],
   ['wan', 'dhcp', { interface: 'wan', ignore: '1' }],
+  ['odhcpd', 'odhcpd', { maindhcp: '0', leasefile: '/tmp/hosts/odhcpd' }],
 ];
 
 export function stockConfigs(board: Board, spec: DeviceSpec, address: string): Record<string, Package> {
   const files: Record<string, SectionDraft[]> = {
     network: networkFile(board, address),
-    firewall: FIREWALL_FILE,
+    firewall: firewallFile(board),
     system: [
       [null, 'system', { hostname: 'OpenWrt', timezone: 'UTC', zonename: 'UTC', log_size: '128' }],
       ['ntp', 'timeserver', { enabled: '1', server: ['0.openwrt.pool.ntp.org'] }],

@@ -1,7 +1,10 @@
+import type { LabServices, ServiceName } from './network';
 import type { HostReply, HostRequest } from './wire';
 
 export type Band = '2g' | '5g' | '6g';
-export type Release = '24.10' | '25.12';
+/** 23.05 stands for those that are too old: it acts as 24.10, and grants no `rc`. */
+export type Release = '23.05' | '24.10' | '25.12';
+export type Chip = 'MT7603E' | 'MT7628' | 'MT7915E';
 export type UciValue = string | string[];
 /** Sections by name, as `uci get` gives them: options beside `.name`, `.type`, `.anonymous` and `.index`. */
 export type SavedConfig = Record<string, Record<string, UciValue | boolean | number>>;
@@ -49,7 +52,7 @@ export interface DeviceSpec {
   prepared?: boolean;
   /** The version of its helpers: 0 for none, 1 for the first release's. Default: the latest if it is prepared. */
   helpers?: number;
-  /** Has a WAN port and serves DHCP. */
+  /** Its WAN port is on the provider's line. Default: as the given files suggest, else false. */
   router?: boolean;
   /** Default "24.10". */
   release?: Release;
@@ -62,7 +65,11 @@ export interface DeviceSpec {
   bands?: Band[];
   /** Such as `{ '5g': 52 }` for a radar check. */
   channels?: Partial<Record<Band, number>>;
-  /** Default 16. */
+  /** iwinfo names them. The two small ones carry 4 networks. Default: a radio that iwinfo cannot name. */
+  chips?: Partial<Record<Band, Chip>>;
+  /** Radios that hostapd cannot start, whatever their settings. */
+  deadBands?: Band[];
+  /** Default: the chip's limit, or 16. */
   networksPerRadio?: number;
   /** Default true. */
   wpa3?: boolean;
@@ -71,6 +78,16 @@ export interface DeviceSpec {
   inUse?: { ssid: string; key: string };
   /** The text of /etc/config files that take the place of the generated ones. */
   configs?: Record<string, string>;
+  /** The interface in `configs` that is cabled to the shop's network. Default: the one that its Wi-Fi is on, or "lan". */
+  shopInterface?: string;
+  /** Its cable goes to this port of another device, not to the shop's switch. */
+  pluggedInto?: { device: LabDevice; port: string };
+  /** Disabled, and so never started. */
+  servicesOff?: ServiceName[];
+  /** Its dnsmasq script skips a pool without `dhcpv4 'server'`, as those after 25.12 do. */
+  strictPools?: boolean;
+  /** It refuses HTTPS, or its web server has no /ubus. */
+  web?: 'httpOnly' | 'noUbus';
   /** In place of LuCI's grants and the preparation's. */
   grants?: GrantFile;
 }
@@ -99,13 +116,13 @@ export interface AirNetwork {
   maclist: string[];
   /** False when it looks healthy but its key is unusable. */
   joinable: boolean;
-  /** False when clients join and get nowhere. */
+  /** False when a client would join and get no address, or the device is cut off from the shop's network. */
   carriesTraffic: boolean;
   /** The MACs that are connected, in lower case. */
   stations: string[];
 }
 
-/** What a client of one network gets to, by the saved network, dhcp, firewall and wireless files. */
+/** What a client of one network gets to, by the running settings. */
 export interface GuestReach {
   internet: boolean;
   lan: boolean;
@@ -134,8 +151,21 @@ export interface LabDevice extends LabHost {
   readonly makesLoop: boolean;
   /** Default: true, but false on an extender. */
   cabled: boolean;
-  /** How far its own clock is behind the lab's. */
+  /** Default: true on a router. */
+  wanCabled: boolean;
+  /** False is a switch on its way to the others that drops tagged frames. */
+  cablePassesTags: boolean;
+  /** The signal of an extender's link to its parent. */
+  linkSignalDbm: number;
+  /** How far its own clock is behind the lab's. Setting it also ends `timeSynchronised`. */
   clockBehindMs: number;
+  /** NTP has answered since it started. Set it to false for a site where NTP never does. */
+  timeSynchronised: boolean;
+  readonly services: LabServices;
+  /** Each time that a daemon has died, oldest first. */
+  readonly crashes: ('netifd' | 'rpcd')[];
+  /** Each `iwinfo scan`, with how many clients lost packets to it. */
+  readonly scans: { band: Band; clients: number }[];
   /** Names that the driver refuses, which silences the radio that is given one. */
   readonly refusedSsids: Set<string>;
   /** By path. Those under /tmp go at a restart. */

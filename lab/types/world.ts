@@ -1,4 +1,5 @@
 import type { Band, DeviceSpec, HostSpec, LabDevice, LabHost } from './equipment';
+import type { LabEndpoint, ServedVlan } from './network';
 import type { Fault, LabClock, LabLink, LabMdns, LabTransport, LoggedRequest } from './wire';
 
 export interface LabOptions {
@@ -9,12 +10,19 @@ export interface LabOptions {
   reloadMs?: number;
   /** From power on to answering. Default 40,000. */
   bootMs?: number;
+  /** How long a device's DHCP client takes, on any network but the shop's. Default 1,000. */
+  leaseMs?: number;
 }
 
-export interface LabStation {
+export interface LabStation extends LabEndpoint {
   readonly name: string;
-  /** Lower case. */
+  /** Lower case, on the network that it is on or was last on. */
   readonly mac: string;
+  /** It has a different MAC on each network. Default: true for a phone. */
+  privateMac: boolean;
+  macOn(ssid: string): string;
+  /** As its access point hears it. */
+  signalDbm: number;
   /** Its address on the shop's network. */
   readonly address: string;
   /** `device` is null on the provider's router. */
@@ -28,7 +36,7 @@ export interface ClientSpec {
   name: string;
   /** Default true. */
   wpa3?: boolean;
-  /** A random MAC, as phones use. */
+  /** A random MAC for each network, as phones use. */
   privateMac?: boolean;
   /** The only device that it can hear. Default: all of them. */
   near?: LabDevice;
@@ -57,7 +65,17 @@ export interface LabPhone extends LabStation {
   leaveWifi(): void;
   /** Onto Wi-Fi elsewhere, with internet and none of the shop's equipment. */
   goHome(): void;
-  canReach(host: LabHost): boolean;
+}
+
+/** Another business's network, which only a scan shows. */
+export interface Neighbour {
+  ssid: string;
+  band: Band;
+  channel: number;
+  /** Default -70. */
+  signalDbm?: number;
+  /** The only device that hears it. Default: all of them. */
+  near?: LabDevice;
 }
 
 export interface ServedLab {
@@ -79,6 +97,15 @@ export interface Lab {
   readonly phone: LabPhone;
   /** Oldest first; the latest 10,000. */
   readonly requests: LoggedRequest[];
+  /** A cabled computer on the shop's network. */
+  readonly lanHost: LabEndpoint;
+  /** The router's address on the internet. */
+  readonly publicAddress: string;
+  /** False is an outage beyond the provider's line, which stays up. */
+  internet: boolean;
+  /** False when the shop's switch drops tagged frames. */
+  passesTags: boolean;
+  leaseMs: number;
   mdns: 'on' | 'off' | 'linkLocalOnly';
   /** Asked about every request, direct or served. */
   fault: ((request: LoggedRequest) => Fault | undefined) | null;
@@ -90,6 +117,14 @@ export interface Lab {
   /** It starts on no network. */
   addPhone(name: string): LabPhone;
   addClient(spec: ClientSpec): LabStation;
+  /** A computer on the shop's switch, which tags its frames when given a VLAN. */
+  addCabledHost(vlan?: number): LabEndpoint;
+  addNeighbour(neighbour: Neighbour): void;
+  /** A new client of a network that is on air there. It joins nothing, so no reply shows it. */
+  visit(device: LabDevice, ssid: string, band?: Band): LabEndpoint;
+  /** A router that is not the site's serves this VLAN on the shop's switch. VLAN 20 is 10.0.20.0/24. */
+  serveVlan(vlan: number, options?: ServedVlan): void;
+  stopServingVlan(vlan: number): void;
   /** The internet provider's router, at 192.168.1.1: Wi-Fi on the shop's network and an admin page, but no ubus. */
   addProviderRouter(): { ssid: string; key: string };
   /** Every network that a phone would list now, once each, with the key that opens it. */

@@ -10,9 +10,12 @@ const RECORD_EVERY_MS = 600_000;
 const MIX = { HTTPS: 0.56, QUIC: 0.29, Other: 0.06, IMAPS: 0.04, HTTP: 0.03, ESP: 0.015, DNS: 0.005 };
 
 function routedNetworks(device: Device): Beacon[] {
-  if (!device.spec.router) return device.netifd.beacons().filter(({ segment }) => typeof segment === 'object');
-  const everywhere = device.world.air.broadcasters.flatMap((broadcaster) => broadcaster.beacons());
-  return everywhere.filter(({ settings, segment }) => !settings.wds && segment !== 'nowhere');
+  const { air, fabric } = device.world;
+  const isRouted = ({ settings, point }: Beacon): boolean => {
+    const gateway = fabric.segmentAt(point).dhcpServers[0]?.server.node;
+    return !settings.wds && gateway !== undefined && (device.board.router || gateway === device.node);
+  };
+  return air.beacons().filter(isRouted);
 }
 
 /** Call at each start: the history is in memory. A device that was already up has its first record. */

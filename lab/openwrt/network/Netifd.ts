@@ -1,63 +1,61 @@
 // The network and wireless settings that are in force, which lag behind the saved ones.
-import { Beacon, type Broadcaster, type Segment } from '../../air/Beacon';
-import type { Uplink } from '../../air/Uplink';
+import { Beacon, type Broadcaster } from '../../air/Beacon';
+import { Uplink } from '../../air/Uplink';
+import { flood, toWiring, trunk, UNTAGGED, type Wire } from '../../net/wires';
 import type { Device } from '../Device';
-import { planRadio } from '../radio/plan';
+import { planRadio, type RadioPlan } from '../radio/plan';
 import { Radio } from '../radio/Radio';
 import { ofType, type Package } from '../uci/package';
-import { attachmentOf, managementInterface, staticAddress, subnetOf, taggingOn, vlansOn } from './layout';
-import type { Attachment } from './layout';
+import { Interfaces } from './Interfaces';
+import { attachmentOf, staticAddress, vlansOn } from './layout';
+import { Switching } from './switching';
 
 const RESTART_MS = 3000;
+const RESPAWN_MS = 5000;
+
+/**
+ * 24.10 tracks a radio's networks by position and never forgets a list of VLANs, so it uses freed memory once the
+ * place that had such a list no longer has one.
+ */
+const losesVlanList = (before: RadioPlan | null, after: RadioPlan | null): boolean =>
+  before?.interfaces.some(({ label, settings }, position) => {
+    const remains = after?.interfaces.some((it) => it.label === label) === true;
+    const successor = after?.interfaces[position];
+    return settings.vlans.length > 0 && (successor ? successor.settings.vlans.length === 0 : remains);
+  }) === true;
 
 export class Netifd implements Broadcaster {
   readonly radios: Radio[];
-  readonly management: string;
+  readonly interfaces: Interfaces;
   network: Package;
-  private managed: Attachment | null;
-  private readonly cableTagging: string;
-  private cablePasses = false;
-  private down = false;
+  switching: Switching;
+  down = true;
   private cancelReload: (() => void) | null = null;
   private lastIfindex = 19;
   /** Left out of the VLANs when their bridge began to filter: healthy in every reply, and passing nothing. */
-  private stranded = new WeakSet<Beacon | Uplink>();
+  private readonly stranded = new Map<Beacon | Uplink, string>();
 
   constructor(readonly device: Device) {
-    const { flash, board } = device;
+    const { flash, id, board } = device;
     this.radios = ofType(flash.read('wireless'), 'wifi-device').map(
       ({ name }, index) => new Radio(device, name, index),
     );
     this.network = flash.read('network');
-    this.management = managementInterface(this.network);
-    this.managed = attachmentOf(this.network, this.management);
-    this.cableTagging = taggingOn(this.network, this.managed, board.lanPorts[0] ?? '') ?? 'untagged';
+    this.switching = new Switching(this.network, id, board.swconfig);
+    this.interfaces = new Interfaces(device);
   }
 
   get reloading(): boolean {
     return this.down || this.cancelReload !== null || this.radios.some(({ pending }) => pending);
   }
 
-  get hasAddress(): boolean {
-    return !this.down && this.managed?.alive === true;
-  }
-
-  get linkedByCable(): boolean {
-    return this.device.cabled && this.cablePasses;
-  }
-
-  get linkedByRadio(): boolean {
-    return this.radios.some(
-      ({ uplink }) =>
-        uplink?.beacon?.segment === 'lan' &&
-        uplink.beacon.owner.onLan &&
-        uplink.settings.network === this.management &&
-        !this.stranded.has(uplink),
+  get makesLoop(): boolean {
+    const { board, cabled } = this.device;
+    const points = flood(toWiring(this.wires()), this.switching.pointOfInterface(board.shopInterface)).map(
+      ([it]) => it,
     );
-  }
-
-  get onLan(): boolean {
-    return this.device.answering && (this.linkedByCable || this.linkedByRadio);
+    const byRadio = this.radios.some(({ uplink }) => uplink?.beacon && points.includes(uplink.beacon.point));
+    return cabled && byRadio && points.includes(this.switching.point(board.cable[0]));
   }
 
   beacons(): Beacon[] {
@@ -66,32 +64,27 @@ export class Netifd implements Broadcaster {
       .flatMap(({ links }) => links.map(({ end }) => end).filter((end) => end instanceof Beacon));
   }
 
-  segmentOf(beacon: Beacon): Segment {
-    if (this.stranded.has(beacon)) return 'nowhere';
-    const name = beacon.settings.network;
-    const attachment = name === this.management ? this.managed : attachmentOf(this.network, name);
-    const address = staticAddress(this.network.get(name));
-    // An interface with no device of its own puts its address straight on the Wi-Fi.
-    if (address && attachment?.device === '') return { subnet: subnetOf(address) };
-    if (!attachment?.alive || attachment.bridge === null) return 'nowhere';
-    if (attachment.device === this.managed?.device) return 'lan';
-    if (address) return { subnet: subnetOf(address) };
-    // The lab takes it that the router tags and serves every VLAN that reaches it.
-    const { vlan } = attachment;
-    const byCable = taggingOn(this.network, attachment, this.device.board.lanPorts[0] ?? '') === String(vlan);
-    const byRadio = this.radios.some(({ uplink }) => uplink?.beacon && uplink.vlans.some((it) => it === vlan));
-    return vlan !== null && (byCable || byRadio) ? { subnet: `10.${vlan >> 8}.${vlan & 0xff}` } : 'nowhere';
+  wires(): Wire[] {
+    const wifi = this.radios
+      .flatMap(({ links }) => links)
+      .flatMap(({ end }) => {
+        if (this.stranded.has(end)) return [];
+        if (!(end instanceof Uplink)) return this.switching.wifiWires(end.point, end.settings);
+        const { beacon, ownPoint, vlans } = end;
+        const link = beacon && trunk(ownPoint, beacon.point, (tag) => tag === UNTAGGED || vlans.includes(tag));
+        return [...this.switching.wifiWires(ownPoint, end.settings), ...(link ?? [])];
+      });
+    return [...this.switching.wires, ...wifi];
   }
 
   nextIfindex(): number {
     return ++this.lastIfindex;
   }
 
-  /** procd waits before it tells a service that its file changed. */
   reloadLater(): void {
     if (this.down) return;
     this.cancelReload?.();
-    this.cancelReload = this.device.after(this.device.world.reloadMs - this.startMs, () => {
+    this.cancelReload = this.device.after(this.device.services.triggerMs, () => {
       this.cancelReload = null;
       this.reload();
     });
@@ -101,9 +94,9 @@ export class Netifd implements Broadcaster {
     if (!this.down) this.load(this.startMs);
   }
 
-  restart(): void {
+  restart(afterMs = RESTART_MS): void {
     this.stop();
-    this.cancelReload = this.device.after(RESTART_MS, () => this.start(false));
+    this.cancelReload = this.device.after(afterMs, () => this.start(false));
   }
 
   start(alreadyOnAir: boolean): void {
@@ -116,27 +109,45 @@ export class Netifd implements Broadcaster {
     this.cancelReload?.();
     this.cancelReload = null;
     this.down = true;
+    this.stranded.clear();
     for (const radio of this.radios) radio.shutDown();
+    this.interfaces.load();
   }
 
   private get startMs(): number {
-    return Math.round(this.device.world.reloadMs / 3);
+    return this.device.world.reloadMs - this.device.services.triggerMs;
   }
 
   private load(startMs: number | null): void {
-    const { flash, board } = this.device;
-    const before = this.network;
-    this.network = flash.read('network');
-    this.managed = attachmentOf(this.network, this.management);
-    this.cablePasses = taggingOn(this.network, this.managed, board.lanPorts[0] ?? '') === this.cableTagging;
-
-    const bridge = this.managed?.bridge ?? null;
-    if (vlansOn(this.network, bridge).length === 0) this.stranded = new WeakSet();
-    else if (vlansOn(before, bridge).length === 0) {
-      for (const { end } of this.radios.flatMap(({ links }) => links))
-        if (attachmentOf(this.network, end.settings.network)?.bridge === bridge) this.stranded.add(end);
-    }
+    const { device } = this;
+    const { flash, board } = device;
     const wireless = flash.read('wireless');
-    for (const radio of this.radios) radio.load(planRadio(wireless, radio.name, radio.phy, board.release), startMs);
+    const plans = this.radios.map(({ name, phy }) => planRadio(wireless, name, phy, board.release));
+    if (board.release !== '25.12' && this.radios.some(({ plan }, index) => losesVlanList(plan, plans[index] ?? null))) {
+      device.crashes.push('netifd');
+      device.log('kernel: do_page_fault(): sending SIGSEGV to netifd for invalid read access');
+      return this.restart(RESPAWN_MS);
+    }
+    this.useNetwork(flash.read('network'));
+    this.interfaces.load(startMs === null);
+    this.radios.forEach((radio, index) => radio.load(plans[index] ?? null, startMs));
+    device.dhcp.interfacesChanged();
+  }
+
+  private useNetwork(network: Package): void {
+    const before = this.network;
+    if (network === before) return;
+    const { id, board } = this.device;
+    this.network = network;
+    this.switching = new Switching(network, id, board.swconfig);
+
+    const [oldAddress, address] = [before, network].map((it) => staticAddress(it.get(board.shopInterface))?.address);
+    if (address && address !== oldAddress) this.device.address = address;
+    for (const [end, bridge] of this.stranded) if (vlansOn(network, bridge).length === 0) this.stranded.delete(end);
+    for (const { end } of this.radios.flatMap(({ links }) => links)) {
+      const bridge = attachmentOf(network, end.settings.network)?.bridge;
+      if (bridge && vlansOn(before, bridge).length === 0 && vlansOn(network, bridge).length > 0)
+        this.stranded.set(end, bridge);
+    }
   }
 }

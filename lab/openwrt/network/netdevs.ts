@@ -1,10 +1,9 @@
 // getNetworkDevices: the kernel's network devices, with their links and counters.
 import { Uplink } from '../../air/Uplink';
+import { hostIn, netmaskOf } from '../../net/addresses';
 import type { Device } from '../Device';
 import type { Radio, WifiLink } from '../radio/Radio';
 import { splitTraffic } from '../radio/replies';
-import { ofType } from '../uci/package';
-import { addressOf } from './interfaces';
 import { attachmentOf, bridgesOf } from './layout';
 
 interface Netdev {
@@ -23,7 +22,7 @@ const IDLE_BYTES_PER_MS = 0.4;
 function wifiDevices(device: Device, radio: Radio, { plan, end, mac, ifindex }: WifiLink): Netdev[] {
   // 24.10 takes a changed network out of its bridge before it stops broadcasting.
   const leaving =
-    device.board.release === '24.10' && !radio.plan?.interfaces.some((it) => it.signature === plan.signature);
+    device.board.release !== '25.12' && !radio.plan?.interfaces.some((it) => it.signature === plan.signature);
   const master =
     radio.state === 'failed' || leaving ? null : attachmentOf(device.netifd.network, plan.settings.network)?.bridge;
   const carrier = end instanceof Uplink ? end.beacon !== null : radio.audible;
@@ -46,15 +45,26 @@ const clientBytes = (device: Device): number => device.netifd.beacons().reduce((
 function listNetdevs(device: Device): Netdev[] {
   const { board, netifd } = device;
   const bridges = bridgesOf(netifd.network);
+  const masterOf = (name: string): string | undefined => [...bridges].find(([, ports]) => ports.includes(name))?.[0];
   const idleBytes = Math.floor(device.uptimeMs * IDLE_BYTES_PER_MS);
-  const inUse = board.type === 'switch' ? 3 : 1;
-  const ports = [...board.lanPorts, ...(board.wanPort ? [board.wanPort] : [])].map((name, index): Netdev => {
-    const carrier = device.cabled && (index < inUse || name === board.wanPort);
-    const master = [...bridges].find(([, members]) => members.includes(name))?.[0];
-    return { name, devtype: 'ethernet', carrier, master, bytes: carrier ? idleBytes + clientBytes(device) : 0 };
+  const inUse = board.type === 'switch' && device.cabled ? 3 : 0;
+  const ports = board.ports.map((name, index): Netdev => {
+    const carrier = index < inUse || device.cabling.hasCarrier(name);
+    return {
+      name,
+      devtype: 'ethernet',
+      carrier,
+      master: masterOf(name),
+      bytes: carrier ? idleBytes + clientBytes(device) : 0,
+    };
+  });
+  const vlanDevices = netifd.switching.vlanNetdevs.map(([name, parent]): Netdev => {
+    const carrier = bridges.has(parent) || device.cabling.hasCarrier(parent);
+    return { name, devtype: 'vlan', carrier, master: masterOf(name), bytes: idleBytes, extra: { parent } };
   });
   const members = [
     ...ports,
+    ...vlanDevices,
     ...netifd.radios.flatMap((it) => it.links.flatMap((link) => wifiDevices(device, it, link))),
   ];
   const bridgeDevices = [...bridges.keys()].map((name): Netdev => {
@@ -63,13 +73,7 @@ function listNetdevs(device: Device): Netdev[] {
     const extra = { bridge: true, ports: joined.map((it) => it.name), id, stp: false };
     return { name, devtype: 'bridge', carrier: joined.some(({ carrier }) => carrier), bytes: idleBytes, extra };
   });
-  const vlanDevices = ofType(netifd.network, 'interface').flatMap(({ name }): Netdev[] => {
-    const { device: vlanName = '', bridge, vlan, alive } = attachmentOf(netifd.network, name) ?? {};
-    return vlan && alive
-      ? [{ name: vlanName, devtype: 'vlan', carrier: true, bytes: idleBytes, extra: { parent: bridge } }]
-      : [];
-  });
-  return [{ name: 'lo', devtype: 'ethernet', carrier: true, bytes: 0 }, ...bridgeDevices, ...vlanDevices, ...members];
+  return [{ name: 'lo', devtype: 'ethernet', carrier: true, bytes: 0 }, ...bridgeDevices, ...members];
 }
 
 function counters(bytes: number, facesClients: boolean): object {
@@ -90,11 +94,6 @@ function counters(bytes: number, facesClients: boolean): object {
 }
 
 export function networkDevices(device: Device): object {
-  const { network } = device.netifd;
-  const addresses = ofType(network, 'interface').map(({ name }) => ({
-    on: attachmentOf(network, name)?.device,
-    address: addressOf(device, name),
-  }));
   const entries = listNetdevs(device).map(({ name, devtype, carrier, bytes, master, mac, ifindex, extra }, index) => {
     const [wireless, loopback, ups] = [devtype === 'wlan', name === 'lo', Number(carrier)];
     const speed = !wireless && !loopback && { speed: carrier ? 1000 : -1, duplex: carrier ? 'full' : 'unknown' };
@@ -107,9 +106,9 @@ export function networkDevices(device: Device): object {
       mtu: loopback ? 65536 : 1500,
       qlen: 1000,
       devtype,
-      ipaddrs: addresses.flatMap(({ on, address }) =>
-        on === name && address
-          ? [{ address, netmask: '255.255.255.0', broadcast: address.replace(/\d+$/, '255') }]
+      ipaddrs: device.netifd.interfaces.all.flatMap(({ netdev, address, prefix }) =>
+        netdev === name && address
+          ? [{ address, netmask: netmaskOf(prefix), broadcast: hostIn(address, prefix, 2 ** (32 - prefix) - 1) }]
           : [],
       ),
       ip6addrs: [],

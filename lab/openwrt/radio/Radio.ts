@@ -3,6 +3,7 @@ import { Beacon } from '../../air/Beacon';
 import { Uplink } from '../../air/Uplink';
 import type { Device } from '../Device';
 import { DAEMON_ERROR } from '../SystemLog';
+import { frequencyOf } from './channels';
 import { hasBadKeyLength, loggedConfiguration, needsRadarCheck, refusalOf } from './hostapd';
 import type { InterfacePlan, RadioPlan } from './plan';
 
@@ -16,9 +17,6 @@ export interface WifiLink {
   end: Beacon | Uplink;
 }
 
-export const frequencyOf = ({ band, channel }: RadioPlan): number =>
-  channel * 5 + { '2g': 2407, '5g': 5000, '6g': 5950 }[band];
-
 export class Radio {
   /** What netifd was last told, which is ahead of `links` while it is pending. */
   plan: RadioPlan | null = null;
@@ -31,7 +29,7 @@ export class Radio {
   private cancelRadarCheck: (() => void) | null = null;
 
   constructor(
-    private readonly device: Device,
+    readonly device: Device,
     readonly name: string,
     readonly index: number,
   ) {}
@@ -102,7 +100,7 @@ export class Radio {
     const first = wanted.find(({ mode }) => mode === 'ap');
     if (restarts && first) {
       device.log(`hostapd: Restart interface for phy ${this.phy}`);
-      if (device.board.release === '24.10')
+      if (device.board.release !== '25.12')
         device.log(`hostapd: Configuration file: ${loggedConfiguration(plan, first)}`);
     }
     if (first && refusal !== null) this.fail(plan, first, refusal);
@@ -127,7 +125,7 @@ export class Radio {
     const { systemLog, board } = this.device;
     systemLog.add(`hostapd: Line 113: ${refusal}`, DAEMON_ERROR);
     systemLog.add("hostapd: 1 errors found in configuration file '<inline>'", DAEMON_ERROR);
-    if (board.release === '24.10')
+    if (board.release !== '25.12')
       systemLog.add(`hostapd: Failed to set up interface with ${loggedConfiguration(plan, first)}`, DAEMON_ERROR);
     systemLog.add(`hostapd: hostapd.add_iface failed for phy ${this.phy} ifname=${first.ifname}`);
     this.state = 'failed';
@@ -170,12 +168,14 @@ export class Radio {
     // A parent knows an extender by its radio's address, not by the one on its label.
     const firstByte = (0x02 + 4 * (isStation ? 0 : 1 + (ifindex % 60))).toString(16).padStart(2, '0');
     const mac = `${firstByte}:0${this.index}${board.mac.slice(5)}`;
+    const point = netifd.switching.point(`wifi#${ifindex}`);
     const silenceNetworks = (): void => {
       for (const { end } of this.links) if (end instanceof Beacon) end.dropStations();
     };
     const end = isStation
-      ? new Uplink(world.air, mac, band, plan.settings, silenceNetworks)
-      : new Beacon(netifd, band, plan.settings);
+      ? new Uplink(world.air, mac, band, point, plan.settings, silenceNetworks)
+      : new Beacon(netifd, band, point, plan.settings);
+    if (end instanceof Uplink) end.signalDbm = this.device.linkSignalDbm;
     return { plan, ifindex, mac, end };
   }
 }

@@ -1,5 +1,7 @@
 // What hostapd refuses. All of a radio's networks share one configuration, so one bad value silences them all.
+import { CHIPS } from '../board';
 import type { Device } from '../Device';
+import { channelsIn } from './channels';
 import { usesPassphrase, type InterfacePlan, type RadioPlan } from './plan';
 
 const MAC = /^[0-9a-f]{2}(:[0-9a-f]{2}){5}$/;
@@ -36,8 +38,13 @@ export function refusalOf(radio: RadioPlan, device: Device): string | null {
   const networks = radio.interfaces.filter(({ mode }) => mode === 'ap');
   if (networks.length === 0) return null;
   if (radio.country !== '' && !/^[A-Z]{2}$/i.test(radio.country)) return `Invalid country_code '${radio.country}'`;
-  if (radio.country === '' && radio.band === '6g') return 'no channel is allowed in the world regulatory domain';
-  if (radio.interfaces.length > device.board.networksPerRadio) return 'Too many open files in system';
+  const { chips, deadBands, networksPerRadio } = device.spec;
+  const chip = chips?.[radio.band];
+  if (deadBands?.includes(radio.band)) return 'Could not select hw_mode and channel. (-3)';
+  if (!channelsIn(radio.band, radio.country).includes(radio.channel))
+    return `Frequency of channel ${radio.channel} not allowed for AP mode`;
+  if (radio.interfaces.length > (networksPerRadio ?? (chip ? CHIPS[chip].networks : 16)))
+    return 'Too many open files in system';
   return networks.map((network) => refusalOfNetwork(network, radio, device)).find((reason) => reason !== null) ?? null;
 }
 

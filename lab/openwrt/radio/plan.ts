@@ -84,6 +84,8 @@ function beaconSettings(section: Section): BeaconSettings {
     macfilter: textOf(section, 'macfilter'),
     maclist: wordsOf(section, 'maclist').map((mac) => mac.toLowerCase()),
     wds: isSet(section, 'wds'),
+    isolate: isSet(section, 'isolate'),
+    bridgeIsolate: isSet(section, 'bridge_isolate'),
     maxassoc: Number(textOf(section, 'maxassoc')) || Infinity,
     vlans: wordsOf(section, 'network_vlan').map((entry) => parseInt(entry, 10)),
   };

@@ -6,6 +6,7 @@ export const METHOD_NOT_FOUND = 3;
 export const NOT_FOUND = 4;
 export const NO_DATA = 5;
 export const DENIED = 6;
+export const TIMED_OUT = 7;
 export const TOO_LARGE = 8;
 
 export type Args = Record<string, unknown>;

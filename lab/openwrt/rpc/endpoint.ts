@@ -38,14 +38,13 @@ function outcomeOf(entry: unknown, objects: UbusObjects, sessions: Sessions): ob
   return { result: typeof answer === 'number' ? [answer] : [0, answer] };
 }
 
+const page = (status: number, body: string): HostReply => ({ status, headers: { 'content-type': 'text/html' }, body });
+
+export const notFoundPage = (path: string): HostReply =>
+  page(404, `<h1>Not Found</h1>The requested URL ${path} was not found on this server.`);
+
 export function answerHttp(request: HostRequest, objects: UbusObjects, sessions: Sessions): HostReply {
-  const page = (status: number, body: string): HostReply => ({
-    status,
-    headers: { 'content-type': 'text/html' },
-    body,
-  });
-  if (!/^\/ubus\/?(\?|$)/.test(request.path))
-    return page(404, `<h1>Not Found</h1>The requested URL ${request.path} was not found on this server.`);
+  if (!/^\/ubus\/?(\?|$)/.test(request.path)) return notFoundPage(request.path);
   if (request.method === 'GET') return page(404, '');
   if (request.method !== 'POST') return page(400, '<h1>Bad Request</h1>Invalid Request');
 

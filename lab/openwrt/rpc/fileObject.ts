@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
 import type { Device } from '../Device';
 import { asText, asTexts, DENIED, INVALID_ARGUMENT, NO_DATA, NOT_FOUND, OK, TOO_LARGE, type Method } from './call';
+import { listFolder } from './fileListing';
 import { allows } from './grants';
 
 const MAX_BYTES = 256 * 1024;
@@ -37,8 +38,7 @@ export function fileObject(device: Device): Record<string, Method> {
       if (typeof args.path !== 'string') return INVALID_ARGUMENT;
       const folder = posix.normalize(args.path);
       if (!allows(grants, 'file', folder, 'list')) return DENIED;
-      const inside = [...device.files].filter(([path]) => posix.dirname(path) === folder);
-      const entries = inside.map(([path, text]) => ({ name: posix.basename(path), type: 'file', size: text.length }));
+      const entries = listFolder(device, folder);
       return entries.length > 0 ? { entries } : NOT_FOUND;
     },
     remove({ path }, { grants }) {

@@ -7,7 +7,7 @@ const CONFIGS = ['dhcp', 'dropbear', 'firewall', 'luci', 'network', 'system', 'u
 
 /** What LuCI's own files grant. It varies between point releases, so this is the least that each release gives. */
 export function luciGrants(release: Release): GrantFile {
-  const newer = release === '25.12';
+  const [newer, hasRc] = [release === '25.12', release !== '23.05'];
   return {
     unauthenticated: { read: { ubus: { session: ['access', 'login'], luci: ['getFeatures'] } } },
     'luci-base': {
@@ -15,11 +15,11 @@ export function luciGrants(release: Release): GrantFile {
         ubus: {
           uci: ['changes', 'get'],
           file: ['list', 'read', 'stat'],
-          rc: ['list'],
+          ...(hasRc && { rc: ['list'] }),
           system: ['board', 'info'],
-          iwinfo: ['assoclist'],
-          luci: ['getTimezones', 'getLEDs', 'getBuiltinEthernetPorts'],
-          'luci-rpc': ['getBoardJSON', 'getHostHints', 'getNetworkDevices', 'getWirelessDevices'],
+          iwinfo: ['assoclist', 'freqlist', 'info', 'scan'],
+          luci: ['getTimezones', 'getLEDs', 'getBuiltinEthernetPorts', ...(newer ? ['getUnixtime'] : [])],
+          'luci-rpc': ['getBoardJSON', 'getDHCPLeases', 'getHostHints', 'getNetworkDevices', 'getWirelessDevices'],
           'network.interface': ['dump'],
           ...(newer && { log: ['read'] }),
         },
@@ -29,6 +29,9 @@ export function luciGrants(release: Release): GrantFile {
           '/etc/board.json': ['read'],
           '/etc/crontabs/root': ['read'],
           '/bin/dmesg -r': ['exec'],
+          '/bin/ping': ['exec'],
+          '/usr/bin/nslookup': ['exec'],
+          '/usr/sbin/nft --terse --json list ruleset': ['exec'],
           ...(!newer && { '/usr/libexec/syslog-wrapper': ['exec'] }),
         },
       },
@@ -37,7 +40,7 @@ export function luciGrants(release: Release): GrantFile {
           uci: ['add', 'apply', 'confirm', 'delete', 'order', 'rename', 'set'],
           file: ['exec', 'remove', 'write'],
           luci: ['setLocaltime', 'setPassword'],
-          rc: ['init'],
+          ...(hasRc && { rc: ['init'] }),
           system: ['reboot'],
         },
         uci: CONFIGS,

@@ -1,9 +1,10 @@
 // Every ubus object that the lab's devices have.
 import { boardJson } from '../board';
 import type { Device } from '../Device';
-import { hostHints, interfaceDump } from '../network/interfaces';
 import { networkDevices } from '../network/netdevs';
-import { associations, wirelessDevices } from '../radio/replies';
+import { dhcpLeases, hostHints, interfaceDump } from '../network/replies';
+import { iwinfoObject } from '../radio/iwinfo';
+import { wirelessDevices } from '../radio/replies';
 import type { UbusObjects } from './call';
 import { fileObject } from './fileObject';
 import { sessionObject } from './sessionObject';
@@ -19,9 +20,10 @@ export const ubusObjects = (device: Device): UbusObjects => ({
     getWirelessDevices: () => wirelessDevices(device),
     getNetworkDevices: () => networkDevices(device),
     getBoardJSON: () => boardJson(device.board),
+    getDHCPLeases: () => dhcpLeases(device),
     getHostHints: () => hostHints(device),
   },
-  iwinfo: { assoclist: (args) => associations(device, args.device) },
+  iwinfo: iwinfoObject(device),
   'network.interface': { dump: () => interfaceDump(device) },
   // On every real device, and granted on none.
   'rpc-sys': {},

@@ -1,15 +1,16 @@
 // The objects that describe and run the device: system, luci, rc and log.
+import type { ServiceAction } from '../../types/network';
 import type { Device } from '../Device';
 import { ofType, textOf } from '../uci/package';
 import { asText, asWhole, INVALID_ARGUMENT, NOT_FOUND, OK, type Method, type UbusObjects } from './call';
 import { timeZoneTable, wallClock } from './timeZones';
 
 const FIRMWARE = {
+  '23.05': { version: '23.05.5', revision: 'r24106-10cc5fcd00', kernel: '5.15.167' },
   '24.10': { version: '24.10.2', revision: 'r28739-d9340319c6', kernel: '6.6.93' },
   '25.12': { version: '25.12.3', revision: 'r32912-6639b15f62', kernel: '6.12.85' },
 };
-const START_ORDER: Record<string, number> = { cron: 50, dnsmasq: 19, firewall: 19, network: 20, uhttpd: 50 };
-const RC_ACTIONS = ['start', 'stop', 'restart', 'reload', 'enable', 'disable'];
+const RC_ACTIONS: ServiceAction[] = ['start', 'stop', 'restart', 'reload', 'enable', 'disable'];
 const SET_PASSWORD_MS = 1000;
 const SHUTDOWN_MS = 500;
 
@@ -76,9 +77,10 @@ function luciObject(device: Device): UbusObjects[string] {
     setLocaltime: taking(['localtime'], (args) => {
       const localtime = asWhole(args.localtime);
       if (localtime === undefined) return INVALID_ARGUMENT;
-      device.clockBehindMs += device.now() - localtime * 1000;
+      device.time.setTo(localtime * 1000);
       return { result: localtime };
     }),
+    [board.release === '25.12' ? 'getUnixtime' : 'getLocaltime']: () => ({ result: Math.floor(device.now() / 1000) }),
     getFeatures: taking([], () => {
       const wifi = device.netifd.radios.length > 0;
       const daemon = { cli: false, '11ac': true, '11ax': true, '11r': true, eap: false, mesh: false, wps: false };
@@ -97,27 +99,26 @@ function luciObject(device: Device): UbusObjects[string] {
   };
 }
 
-function rcObject(device: Device): UbusObjects[string] {
-  const services = (): [string, number][] =>
-    Object.entries(START_ORDER).filter(([name]) => device.board.type !== 'switch' || name !== 'dnsmasq');
+function rcObject({ services }: Device): UbusObjects[string] {
   return {
     list: (args) =>
       Object.fromEntries(
-        services()
-          .filter(([name]) => name === (asText(args.name) ?? name))
-          .map(([name, start]) => {
-            const running = name !== 'cron' || device.cron.running;
-            return [name, { start, enabled: true, ...(args.skip_running_check !== true && { running }) }];
+        services.names
+          .filter((name) => name === (asText(args.name) ?? name))
+          .map((name) => {
+            // The firewall has no process, so a healthy one looks the same as one that was stopped.
+            const running = name !== 'firewall' && services.isRunning(name);
+            const entry = { start: services.startPosition(name), enabled: services.isEnabled(name) };
+            return [name, args.skip_running_check === true ? entry : { ...entry, running }];
           }),
       ),
-    init({ name, action }) {
-      if (typeof name !== 'string' || typeof action !== 'string') return INVALID_ARGUMENT;
-      if (!services().some(([service]) => service === name)) return NOT_FOUND;
-      if (!RC_ACTIONS.includes(action)) return INVALID_ARGUMENT;
-      if (name === 'cron' && ['start', 'restart', 'reload'].includes(action)) device.cron.restart();
-      if (name === 'cron' && action === 'stop') device.cron.stop();
-      if (name === 'network' && action === 'restart') device.netifd.restart();
-      if (name === 'network' && action === 'reload') device.netifd.reload();
+    init(args) {
+      if (typeof args.name !== 'string' || typeof args.action !== 'string') return INVALID_ARGUMENT;
+      const name = services.names.find((it) => it === args.name);
+      const action = RC_ACTIONS.find((it) => it === args.action);
+      if (!name) return NOT_FOUND;
+      if (!action) return INVALID_ARGUMENT;
+      services.run(name, action);
       return OK;
     },
   };

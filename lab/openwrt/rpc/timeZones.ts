@@ -42,7 +42,7 @@ export function timeZoneTable(release: Release): object {
     tables.get(release) ??
     Object.fromEntries(
       ZONES.filter(({ name, countries }) => name.includes('/') && countries.length > 0).map((zone) => [
-        release === '24.10' ? zone.name.replaceAll('_', ' ') : zone.name,
+        release === '25.12' ? zone.name : zone.name.replaceAll('_', ' '),
         { tzstring: ruleOf(zone) },
       ]),
     );

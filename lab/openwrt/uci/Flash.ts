@@ -9,8 +9,24 @@ export class Flash {
   /** The file that the next apply will fail to write, or true for all of them. */
   failing: string | boolean = false;
 
-  constructor(packages: Record<string, Package>) {
+  private readonly madeAt: number;
+  private readonly writes = new Map<string, { at: number; count: number }>();
+
+  /** `now` is the device's own clock. */
+  constructor(
+    packages: Record<string, Package>,
+    private readonly now: () => number,
+  ) {
     this.packages = new Map(Object.entries(packages));
+    this.madeAt = now();
+  }
+
+  get newestAt(): number {
+    return Math.max(this.madeAt, ...[...this.writes.values()].map(({ at }) => at));
+  }
+
+  writesTo(config: string): { at: number; count: number } {
+    return this.writes.get(config) ?? { at: this.madeAt, count: 0 };
   }
 
   read(config: string): Package {
@@ -19,6 +35,7 @@ export class Flash {
 
   write(config: string, sections: Package): void {
     this.packages.set(config, toPackage(sections.values()));
+    this.writes.set(config, { at: this.now(), count: this.writesTo(config).count + 1 });
   }
 
   /** `uci set` and `uci commit` on the device itself. A null option is deleted, and a null edit deletes the section. */
