@@ -33,7 +33,7 @@ export async function exchange(
   await fault?.before?.();
   await wait(clock, world.roundTripMs / 2);
   if (fault?.lose === 'request' || !connected()) return null;
-  if (host instanceof Device) host.neighbours.set(phone.mac, phone.currentAddress);
+  if (host instanceof Device) host.neighbours.set(phone.currentAddress, phone.mac);
   const reply = await host.handle(request);
   await fault?.after?.();
   await wait(clock, world.roundTripMs / 2);

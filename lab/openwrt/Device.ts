@@ -75,7 +75,7 @@ export class Device extends Host implements LabDevice {
   readonly refusedSsids = new Set<string>();
   readonly crashes: LabDevice['crashes'] = [];
   readonly scans: LabDevice['scans'] = [];
-  /** Its ARP table: addresses by MAC. */
+  /** Its ARP table: MACs by address. */
   readonly neighbours = new Map<string, string>();
   password: string | null;
   lacksRoom = false;

@@ -40,3 +40,24 @@ export function addNetwork(device, name, values = {}) {
 }
 
 export const namesOnAir = (device) => device.onAir().map(({ ssid }) => ssid);
+
+/** A network with its own subnet, pool and firewall zone, routed out through the shop's network. */
+export function addRoutedNetwork(device, ssid, { on = 'br-guest', wifi = { isolate: '1' } } = {}) {
+  const firewall = (name, type, values) => device.editAsLuci('firewall', name, values, type);
+  const address = { proto: 'static', ipaddr: '10.77.1.1', netmask: '255.255.255.0' };
+  device.editAsLuci('network', 'bridge', { name: 'br-guest', type: 'bridge', bridge_empty: '1' }, 'device');
+  device.editAsLuci('network', 'guest', { device: on, ...address }, 'interface');
+  device.editAsLuci('dhcp', 'guest', { interface: 'guest', start: '10', limit: '240', leasetime: '1h' }, 'dhcp');
+  firewall('zone', 'zone', { name: 'guest', network: ['guest'], input: 'REJECT', forward: 'REJECT' });
+  firewall('services', 'rule', { src: 'guest', dest_port: '53 67', target: 'ACCEPT' });
+  firewall('private', 'rule', { src: 'guest', dest: '*', proto: 'all', dest_ip: ['192.168.0.0/16'], target: 'REJECT' });
+  firewall('out', 'forwarding', { src: 'guest', dest: 'lan' });
+  firewall('nat', 'nat', { name: 'guest_nat', src: 'lan', src_ip: '10.77.1.0/24', target: 'MASQUERADE' });
+  addNetwork(device, 'guest', { ssid, network: 'guest', ...wifi });
+}
+
+/** Tags a VLAN on a prepared device, with an interface named as "v20". */
+export function addVlan(device, vlan, ports = ['lan1:t']) {
+  device.editAsLuci('network', `vlan${vlan}`, { device: 'br-lan', vlan: String(vlan), ports }, 'bridge-vlan');
+  device.editAsLuci('network', `v${vlan}`, { device: `br-lan.${vlan}`, proto: 'none', ipv6: '0' }, 'interface');
+}

@@ -55,7 +55,7 @@ describe('the phone', () => {
     ['key', { key: 'second-pass-2' }],
     ['security', { encryption: 'none' }],
     ['state', { disabled: '1' }],
-    ['block list', { macfilter: 'deny', maclist: ['DA:A1:19:5E:00:01'] }],
+    ['allow list', { macfilter: 'allow', maclist: ['DA:A1:19:5E:00:01'] }],
   ])('is cut off by a change of %s, once that is on air', async (_, change) => {
     const { clock, lab, phone, router, floor } = await phoneOnShopNetwork();
     for (const device of [floor, router]) device.editAsLuci('wireless', 'lw_shop', change);

@@ -70,7 +70,7 @@ export function hostHints(device: Device): object {
   };
   for (const [mac, { name, address }] of device.dhcp.leases())
     hints[mac.toUpperCase()] = { ipaddrs: [address], ip6addrs: [], name: `${name}.lan` };
-  for (const [mac, address] of device.neighbours) {
+  for (const [address, mac] of device.neighbours) {
     const hint = (hints[mac.toUpperCase()] ??= { ipaddrs: [], ip6addrs: [] });
     if (!hint.ipaddrs.includes(address)) hint.ipaddrs.push(address);
   }

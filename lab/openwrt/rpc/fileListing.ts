@@ -2,6 +2,9 @@ import { posix } from 'node:path';
 import type { Device } from '../Device';
 import type { Package } from '../uci/package';
 
+/** dnsmasq's hook writes it when ntpd first has the time. No reply of ubus tells that. */
+const TIME_VALID_FILE = ['/tmp/state/dnsmasqsec', 'ntpd says time is valid\n'] as const;
+
 const sizes = new WeakMap<Package, number>();
 
 /** As uci writes the file. */
@@ -25,13 +28,14 @@ function entry(name: string, size: number, at: number, inode: number): object {
 }
 
 /** The entries of `file list`. A config file takes two inodes in turn, so two commits in a second can leave no trace. */
-export function listFolder({ flash, files }: Device, path: string): object[] {
+export function listFolder({ flash, files, time, services }: Device, path: string): object[] {
   const folder = path.replace(/(.)\/$/, '$1').replace(/^\/var(?=\/|$)/, '/tmp');
   const configs = (folder === '/etc/config' ? [...flash.packages] : []).map(([name, sections], index) => {
     const { at, count } = flash.writesTo(name);
     return entry(name, sizeOf(sections), at, 1000 + index * 2 + (count % 2));
   });
-  const others = [...files]
+  const isTimeValid = time.synchronised && services.names.includes('dnsmasq');
+  const others = [...files, ...(isTimeValid ? [TIME_VALID_FILE] : [])]
     .filter(([file]) => posix.dirname(file) === folder)
     .map(([file, text], index) => entry(posix.basename(file), Buffer.byteLength(text), flash.newestAt, 2000 + index));
   return [...configs, ...others];

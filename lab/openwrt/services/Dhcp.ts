@@ -57,8 +57,12 @@ export class Dhcp {
   poolOn(leg: Leg): Pool | null {
     const pool = this.pools.find((it) => it.interface === leg.name);
     if (!pool) return null;
-    const record: Pool['record'] = ({ mac, name }, address) =>
-      void this.given.set(mac, { name, address, endsAt: this.device.world.clock.now() + pool.seconds * 1000 });
+    const record: Pool['record'] = ({ mac, name }, address) => {
+      // A client keeps its address in the lab when its MAC changes, and no address has two holders.
+      if (!this.given.has(mac))
+        for (const [other, lease] of this.given) if (lease.address === address) this.given.delete(other);
+      this.given.set(mac, { name, address, endsAt: this.device.world.clock.now() + pool.seconds * 1000 });
+    };
     return { ...pool, record };
   }
 

@@ -7,28 +7,27 @@ import { lookUp } from '../programs/nslookup';
 import { wordsOf } from '../uci/package';
 import type { Service } from './Services';
 
-/** dnsmasq's hook writes it when ntpd first has the time. No reply of ubus tells. */
-const TIME_VALID_FILE = '/tmp/state/dnsmasqsec';
 const FIRST_ANSWER_MS = 2000;
 const POLL_MS = 1_024_000;
 
 export class Time implements Service {
   running = false;
   behindMs = 0;
+  private answered = false;
   private serverAnswers = true;
   private cancel: () => void = () => {};
 
   constructor(private readonly device: Device) {}
 
   get synchronised(): boolean {
-    return this.device.files.has(TIME_VALID_FILE);
+    return this.answered;
   }
 
   /** False is a site whose firewall or provider blocks NTP. */
   set synchronised(synchronised: boolean) {
     this.serverAnswers = synchronised;
     if (synchronised) this.correct();
-    else this.device.files.delete(TIME_VALID_FILE);
+    else this.answered = false;
   }
 
   start(): void {
@@ -53,6 +52,7 @@ export class Time implements Service {
 
   /** At a start the clock is moved up to the newest file under /etc. One that was set wrong on purpose stays as it was. */
   resumeFrom(newestFileAt: number): void {
+    this.answered = false;
     if (this.serverAnswers) this.behindMs = this.device.world.clock.now() - newestFileAt;
   }
 
@@ -80,7 +80,6 @@ export class Time implements Service {
 
   private correct(): void {
     this.behindMs = 0;
-    if (this.device.services.names.includes('dnsmasq'))
-      this.device.files.set(TIME_VALID_FILE, 'ntpd says time is valid\n');
+    this.answered = true;
   }
 }

@@ -33,6 +33,7 @@ describe('an extender', () => {
       extender.cabled = true;
       expect(extender.makesLoop).toBe(false);
 
+      owner.lab.serveVlan(20);
       await owner.push(owner.add({ ssid: 'Tills', vlan: 20 }));
       expect(onAir(extender, 'Tills').map(({ carriesTraffic }) => carriesTraffic)).toEqual([true, true]);
     },

@@ -130,6 +130,7 @@ test('a VLAN reaches the extender when its parent takes the change only on Retry
   await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
   owner.lab.fault = ({ host, calls }) =>
     host === 'router' && calls.includes('uci add') ? { lose: 'request' } : undefined;
+  owner.lab.serveVlan(20);
   await owner.push(owner.add({ ssid: 'Tills', vlan: 20 }));
   expect(owner.states()).toEqual({ router: 'failed', extender: 'ok' });
   owner.lab.fault = null;

@@ -131,6 +131,7 @@ test('a phone that roams during a push still has its access point changed last',
 test('the first VLAN on a plain bridge leaves the device reachable and its Wi-Fi working', async () => {
   const owner = await openShop();
   const office = owner.lab.device('office');
+  owner.lab.serveVlan(20);
   await owner.push(owner.add({ ssid: 'Tills', vlan: 20 }));
   expect(owner.states()).toEqual({ floor: 'ok', switch: 'ok', office: 'ok', router: 'ok' });
   expect(office.onAir().map(({ ssid, carriesTraffic }) => [ssid, carriesTraffic])).toEqual(

@@ -33,7 +33,7 @@ test.each([
       { forward: 'ACCEPT' },
     ],
   ],
-  ['names a gateway on its LAN', () => ['network', 'lan', { gateway: '192.168.1.1' }]],
+  ['names a gateway on its LAN', () => ['network', 'lan', { gateway: '192.168.1.254', metric: '10' }]],
 ])('guests get the internet and nothing else on a router that %s', async (_, edit) => {
   const owner = await openShop({ devices: ['router'] });
   const router = owner.lab.device('router');

@@ -22,7 +22,13 @@ const CHANGES = {
   'new network': { make: (owner) => owner.add({ ssid: 'Events' }), ...added('Events') },
   'new key': { make: (owner) => owner.edit({ passphrase: 'a-new-passphrase' }, 'Staff'), ...rekeyed('Staff') },
   'own key': { make: (owner) => owner.edit({ passphrase: 'a-new-passphrase' }), ...rekeyed(SHOP_WIFI.ssid) },
-  'first VLAN': { make: (owner) => owner.add({ ssid: 'Tills', vlan: 20 }), ...added('Tills') },
+  'first VLAN': {
+    make(owner) {
+      owner.lab.serveVlan(20);
+      return owner.add({ ssid: 'Tills', vlan: 20 });
+    },
+    ...added('Tills'),
+  },
   guests: {
     make: (owner) => ({
       kind: 'setGuest',
