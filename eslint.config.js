@@ -8,6 +8,11 @@ const SHIPPED = [...LAYERS, ...SHARED, 'platform', 'modules'];
 const TOOLING = ['lab', 'preview', 'mocks', 'bench', 'scripts', 'tests', 'e2e'];
 const WITHOUT_REACT = ['api', 'domain', 'types', 'utils'];
 
+// Inside api/local/, each row may import only the rows after it. Its top files may import them all.
+const LOCAL_ROWS = [['change', 'adoption', 'monitor'], ['reconcile'], ['device'], ['state']].map((row) =>
+  row.map((name) => `api/local/${name}`),
+);
+
 const folders = (names) => names.map((name) => `./${name}`);
 const sources = (names) => names.map((name) => `${name}/**/*.{ts,tsx}`);
 const forbid = (target, from) => ({ target: folders(target), from: folders(from) });
@@ -38,6 +43,23 @@ module.exports = defineConfig([
             forbid([...SHARED, 'platform', 'modules'], ['app', 'components', 'store']),
             forbid(SHARED, ['api', 'domain']),
             forbid(SHIPPED, TOOLING),
+            ...LOCAL_ROWS.flatMap((row, index) =>
+              row.map((folder) =>
+                forbid(
+                  [folder],
+                  LOCAL_ROWS.slice(0, index + 1)
+                    .flat()
+                    .filter((other) => other !== folder),
+                ),
+              ),
+            ),
+            { target: folders(LOCAL_ROWS.flat()), from: './api/local/*.ts' },
+            // Only state/ makes transitions, so only it changes what is stored.
+            {
+              target: ['./api/local/*.ts', ...folders(LOCAL_ROWS.slice(0, -1).flat())],
+              from: './api/local/state/transition.ts',
+            },
+            forbid(['api/openwrt', 'api/restconf', 'api/dashboard'], ['api/local']),
             forbid(['lab'], [...SHIPPED, 'mocks', 'preview']),
           ],
         },

@@ -8,6 +8,7 @@ import type { GuestAccess, NetworkEdit, SiteChange, SiteConfig } from '@/types/c
 import type { Device, DeviceDetail } from '@/types/device';
 import type { AdoptionProgress, DiscoveryOptions, ExtenderCode, FoundDevice, OpenSetup } from '@/types/discovery';
 import type { SupportDump } from '@/types/dump';
+import type { ListedChange } from '@/types/history';
 import type { OtherNetwork, WirelessNetwork } from '@/types/network';
 import type { ChangePlan, PushReport } from '@/types/push';
 import type { SignIn, Site } from '@/types/site';
@@ -23,6 +24,7 @@ export interface SiteAbilities {
   appUsage: boolean;
   locate: boolean;
   adminPassword: boolean;
+  history: boolean;
   /** Alerts come from a server that watches all the time, and show under the Time and Severity tabs. */
   serverAlerts: boolean;
 }
@@ -69,6 +71,8 @@ interface Configuring {
   /** Survives a restart of the app. The next poll carries on with an interrupted push. */
   getPush(): PushReport | null;
   dismissPush(): void;
+  /** The last 20 changes by any phone, newest first. Empty where the site's abilities leave it out. */
+  getHistory(): ListedChange[];
 }
 
 interface Adopting extends DeviceFinder {

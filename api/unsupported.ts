@@ -1,9 +1,11 @@
 import { SiteError } from '@/types/errors';
 import type { AdoptionProgress } from '@/types/discovery';
+import type { ListedChange } from '@/types/history';
 import type { StackMember } from '@/types/stack';
 import type { SiteApi } from './SiteApi';
 
 const NO_ADOPTIONS: AdoptionProgress[] = [];
+const NO_HISTORY: ListedChange[] = [];
 const NO_MEMBERS: StackMember[] = [];
 
 /** A call that this site's abilities leave out. */
@@ -31,6 +33,8 @@ export function withoutAdoption(
     getOpenSetup: () => null,
   };
 }
+
+export const withoutHistory: Pick<SiteApi, 'getHistory'> = { getHistory: () => NO_HISTORY };
 
 export function withoutStacks(
   message: string,

@@ -10,6 +10,7 @@ export const VLAN_MAX = 4094;
 export const NETWORKS_MAX = 8;
 export const RULES_MAX = 500;
 export const RULE_NOTE_MAX = 80;
+export const HISTORY_MAX = 20;
 export const ALERTS_MAX = 1000;
 export const STACK_UNITS_MAX = 8;
 export const SITE_STACK_UNITS_MAX = 16;

@@ -12,6 +12,7 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   unreachable: 'It did not answer. Check its power and cable, and that this phone is on the same network.',
   busy: 'It is in the middle of another change, from another phone or its own web page. Try again in a few minutes.',
   rival: 'Another phone changed it at the same time, so this change was not made. Check the settings, then try again.',
+  holdsOther: 'It holds a different change from another phone. Restore it from the Network tab first.',
   notAccepted: 'It did not accept the new settings, so nothing was changed. Restart it and try again.',
   cleared: 'It no longer holds this site’s settings, so nothing was sent to it. Open it under Devices.',
   lacksKey: (failure) =>

@@ -1,7 +1,7 @@
 // Whose change is the latest, when several phones write to the same devices.
 import type { Settings } from '@/types/localSite';
 
-const HISTORY_MAX = 50;
+const ANCESTORS_MAX = 50;
 
 /** Each change adds a marker of its own, so two that start from the same revision cannot hide each other. */
 export type Marker = Pick<Settings, 'recordId' | 'revision' | 'changeId'>;
@@ -17,7 +17,7 @@ export function standingOf(markers: Marker[], settings: Settings): Standing {
   if (!held) return 'behind';
   if (second || held.recordId !== settings.recordId) return 'rival';
   if (held.changeId === settings.changeId) return 'current';
-  if (settings.history.includes(held.changeId) || held.revision < settings.revision - settings.history.length)
+  if (settings.ancestors.includes(held.changeId) || held.revision < settings.revision - settings.ancestors.length)
     return 'behind';
   // Every phone breaks a tie the same way.
   const isLater =
@@ -25,13 +25,13 @@ export function standingOf(markers: Marker[], settings: Settings): Standing {
   return isLater ? 'ahead' : 'rival';
 }
 
-/** `attempted` is this phone's last change, which some device may hold even though none has confirmed it. */
-export function nextRevision(current: Settings, attempted: Settings | undefined, changeId: string): Settings {
-  const earlier = new Set([current.changeId, ...(attempted ? [attempted.changeId] : []), ...current.history]);
+/** `known` has this phone's own attempts, which some device may hold even though none has confirmed them. */
+export function nextRevision(current: Settings, known: Settings[], changeId: string): Settings {
+  const earlier = new Set([current.changeId, ...known.map((version) => version.changeId), ...current.ancestors]);
   return {
     ...current,
     changeId,
-    revision: Math.max(current.revision, attempted?.revision ?? 0) + 1,
-    history: [...earlier].slice(0, HISTORY_MAX),
+    revision: Math.max(current.revision, ...known.map(({ revision }) => revision)) + 1,
+    ancestors: [...earlier].slice(0, ANCESTORS_MAX),
   };
 }

@@ -2,7 +2,7 @@
 import { sleep, systemClock } from '@/api/clock';
 import { namedWrites } from '@/api/namedWrites';
 import type { SiteApi } from '@/api/SiteApi';
-import { unsupported, withoutAdoption, withoutStacks } from '@/api/unsupported';
+import { unsupported, withoutAdoption, withoutHistory, withoutStacks } from '@/api/unsupported';
 import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@/constants/timing';
 import type { Device } from '@/types/device';
 import { SiteError } from '@/types/errors';
@@ -102,6 +102,7 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
       appUsage: false,
       locate: false,
       adminPassword: false,
+      history: false,
       serverAlerts: false,
     },
     ...withoutAdoption(FIXED),
@@ -133,6 +134,7 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
     getWirelessNetworks: () => writes.config.networks,
     getOtherNetworks: () => NO_OTHER_NETWORKS,
     push,
+    ...withoutHistory,
     getPush: () => writes.report,
     dismissPush() {
       writes.report &&= { ...writes.report, dismissed: true };

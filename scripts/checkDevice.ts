@@ -1,5 +1,6 @@
 // Tells whether a device works with the app: adds a test network, sees it on air, and removes it again.
 import { systemClock } from '@/api/clock';
+import { createDiagnosticLog } from '@/api/diagnostics';
 import { probeCertificate } from '@/api/http';
 import { identify } from '@/api/openwrt/read/identity';
 import { Connection } from '@/api/openwrt/rpc/Connection';
@@ -15,7 +16,9 @@ import { write } from '@/api/openwrt/transaction/write';
 import { VLAN_MAX } from '@/constants/limits';
 import { ROLLBACK_MS } from '@/constants/timing';
 import { localUrl, parseLocalAddress } from '@/domain/address';
+import { failureWords } from '@/domain/failureWords';
 import { NEW_NETWORK } from '@/domain/networks';
+import { EMPTY_ROSTER } from '@/domain/roster';
 import { SKIPS } from '@/domain/skipWords';
 import { nodeCrypto } from '@/mocks/nodePorts';
 import { createNodeTransport } from '@/preview/nodeTransport';
@@ -23,7 +26,12 @@ import { isSiteError, ownerMessage, SiteError } from '@/types/errors';
 import { isSame } from '@/utils/isSame';
 import { toHex } from '@/utils/text';
 
-const ports = { transport: createNodeTransport(), clock: systemClock, crypto: nodeCrypto() };
+const ports = {
+  transport: createNodeTransport(),
+  clock: systemClock,
+  crypto: nodeCrypto(),
+  log: createDiagnosticLog(systemClock),
+};
 
 /** One network and nothing else: no site record, and the country and time zone stay as they are. */
 function testSite(snapshot: Snapshot): Wanted {
@@ -36,8 +44,18 @@ function testSite(snapshot: Snapshot): Wanted {
     allowedOnly: false,
   };
   return {
-    settings: { recordId: '', revision: 0, changeId: '', history: [], adminName: 'root', config, takenOver: [] },
-    roster: { members: [], removedIds: [] },
+    settings: {
+      recordId: '',
+      revision: 0,
+      changeId: '',
+      ancestors: [],
+      adminName: 'root',
+      config,
+      keyIds: {},
+      takenOver: [],
+      history: [],
+    },
+    roster: EMPTY_ROSTER,
     member: { ...identify(snapshot), id: '', edits: 0, pin: '', address: '' },
     linkPassphrase: '',
     pairing: null,
@@ -46,11 +64,11 @@ function testSite(snapshot: Snapshot): Wanted {
 }
 
 async function reach(connection: Connection, id: string, plan: Goal['plan']): Promise<Snapshot> {
-  const outcome = await write(connection, { id, plan, rollbackMs: ROLLBACK_MS, remember: async () => undefined });
+  const outcome = await write(connection, { id, plan, rollbackMs: ROLLBACK_MS, now: systemClock.now, timeZone: 'UTC' });
   if (outcome.result === 'kept') return outcome.snapshot;
   throw new SiteError(
     'refused',
-    'reason' in outcome ? outcome.reason : 'The change could not be verified. Run the check again.',
+    'failure' in outcome ? failureWords(outcome.failure) : 'The change could not be verified. Run the check again.',
   );
 }
 

@@ -16,6 +16,8 @@ export const deviceProblemSchema = z.object({
     'behind', // it missed a change: plan a repair
     'drift', // our settings were edited elsewhere: plan a repair
     'notOnAir', // it holds the site's settings, and is not broadcasting them: the message has the next step
+    'cleared', // it no longer holds the site: retryAdoption, or forget it
+    'notice', // the message has the next step, if there is one
     'setupOpen', // its setup network is still on air: closeSetupNetworks
   ]),
   message: z.string(),
@@ -36,7 +38,9 @@ export const deviceSchema = z.object({
   lastSeen: z.string().nullable(),
   /** "stock" is OpenWrt without preparation; "stack" is a Cisco switch stack. */
   family: z.enum(['prepared', 'stock', 'stack', 'dashboard']),
+  /** The most pressing of `problems`. Both are absent when there is none. */
   problem: deviceProblemSchema.optional(),
+  problems: z.array(deviceProblemSchema).optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;
 

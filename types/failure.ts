@@ -25,6 +25,7 @@ export const FAILURE_CODES = [
   'unreachable',
   'busy',
   'rival', // it holds another phone's change that this one did not build on
+  'holdsOther', // the same, found before the review
   'notAccepted',
   'cleared', // it no longer holds the site
   'lacksKey', // it needs a Wi-Fi password that this phone does not know

@@ -1,112 +1,109 @@
-// What a local site is made of. Settings and roster are also kept on every device; the rest is this phone's own.
+// What a phone stores of a local site, beside its copy of the site record.
 import { z } from 'zod';
-import { siteConfigSchema } from './config';
-import { deviceProblemSchema, deviceTypeSchema } from './device';
-import { BANDS, otherNetworkSchema } from './network';
-import { devicePushSchema, phoneCutSchema } from './push';
+import { failureSchema } from './failure';
+import { otherNetworkSchema } from './network';
+import { problemSchema } from './problem';
+import { proofSchema } from './proof';
+import { phoneCutSchema } from './push';
+import { rosterSchema, settingsSchema } from './siteRecord';
 import { usageSampleSchema } from './usage';
 
-export const settingsSchema = z.object({
-  /** The same on every phone, unlike the site's id. */
-  recordId: z.string(),
-  revision: z.number().int(),
-  changeId: z.string(),
-  /** Earlier changes, newest first. */
-  history: z.array(z.string()),
-  adminName: z.string(),
-  config: siteConfigSchema,
-  /** Networks made elsewhere that are switched off because one of ours replaces them. */
-  takenOver: z.array(z.object({ deviceId: z.string(), ssid: z.string() })),
-});
-export type Settings = z.infer<typeof settingsSchema>;
+export type { Member, Roster, Settings } from './siteRecord';
 
-export const memberSchema = z.object({
-  id: z.string(),
-  /** Counts edits, so that phones agree on the latest name and address. */
-  edits: z.number().int(),
-  name: z.string(),
-  type: deviceTypeSchema,
-  family: z.enum(['prepared', 'stock']),
-  model: z.string(),
-  serial: z.string(),
-  mac: z.string(),
-  pin: z.string().regex(/^[0-9a-f]{64}$/),
-  address: z.string(),
-  uplinkBand: z.enum(BANDS).optional(),
-  /** Names the network that an extender joins. A new one, with a new key, is made when the site has no extender. */
-  linkId: z.string().optional(),
-});
-export type Member = z.infer<typeof memberSchema>;
-
-export const rosterSchema = z.object({ members: z.array(memberSchema), removedIds: z.array(z.string()) });
-export type Roster = z.infer<typeof rosterSchema>;
-
-/** A change that a device has been told to apply, and whose fate is not known yet. */
+/** An apply that a device has been sent, and whose fate is not known yet. */
 export const pendingApplySchema = z.object({
   goalId: z.string(),
-  /** When the device restores its old settings. */
+  /** When the device restores its old settings by this phone's clock, and the longest that can be from now. */
   deadline: z.number(),
-  /** Set when nothing on the device would show the reload, so that only time can. */
-  holdUntil: z.number(),
+  windowMs: z.number(),
   sessionMark: z.number(),
-  reloads: z.boolean(),
   markers: z.array(z.string()),
+  /** A few of the sections that it changes in each file. */
   touched: z.array(z.string()),
-  excused: z.array(z.string()),
+  proofs: z.array(proofSchema),
 });
 export type PendingApply = z.infer<typeof pendingApplySchema>;
 
-const deviceNotesSchema = z.object({
+/** A change that a device may or may not hold. Only finding out ends it: no later change, report or Undo does. */
+const unresolvedWriteSchema = z.object({
+  changeId: z.string(),
+  /** The settings that the device held before. */
+  restoreId: z.string(),
+  /** It is confirmed only once the site has taken the change on through another device. */
+  follows: z.boolean(),
+  cutsPhone: z.boolean(),
+  /** Set once the old settings must go back, to the reason. */
+  mustRestore: failureSchema.nullable(),
+});
+export type UnresolvedWrite = z.infer<typeof unresolvedWriteSchema>;
+
+const deviceRecordSchema = z.object({
   /** Tried after the site's password. */
   otherPasswords: z.array(z.object({ password: z.string() })),
   needsSitePassword: z.boolean(),
   /** Null once adopted. */
-  adoption: z.object({ failure: z.string().nullable() }).nullable(),
+  adoption: z.object({ failure: failureSchema.nullable() }).nullable(),
   pending: pendingApplySchema.nullable(),
+  unresolved: unresolvedWriteSchema.nullable(),
 });
-export type DeviceNotes = z.infer<typeof deviceNotesSchema>;
+export type DeviceRecord = z.infer<typeof deviceRecordSchema>;
 
 const pairingSchema = z.object({
   deviceId: z.string(),
   serial: z.string(),
   pairingCode: z.string(),
   model: z.string().optional(),
-  failure: z.string().nullable(),
+  failure: failureSchema.nullable(),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
 
+/** What a push came to on one device. With "ok", `failure` says what could not be checked. */
+const verdictSchema = z.object({
+  state: z.enum(['ok', 'failed', 'unverified', 'radar']),
+  failure: failureSchema.optional(),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
+/** The last push, for its report and its Undo. Nothing that a device still needs is kept here. */
 const journalSchema = z.object({
   id: z.string(),
   changes: z.array(z.string()),
-  before: settingsSchema,
-  after: settingsSchema,
+  beforeId: z.string(),
+  afterId: z.string(),
   undoable: z.boolean(),
   dismissed: z.boolean(),
   phoneCut: phoneCutSchema.nullable(),
-  devices: z.array(devicePushSchema),
+  devices: z.array(verdictSchema.extend({ deviceId: z.string() })),
   watchedClients: z.array(z.object({ mac: z.string(), name: z.string() })),
 });
 export type Journal = z.infer<typeof journalSchema>;
 
+/** By change id: the site's settings, and those that the journal or an unresolved write refers to. */
+export const versionsSchema = z.record(z.string(), settingsSchema);
+
 export const localSiteSchema = z.object({
+  phoneId: z.string(),
   /** Empty until the owner has given it. */
   password: z.string(),
+  /** The roster's count of password changes, as of `password`. */
+  passwordChanges: z.number(),
   /** The key of the network that extenders join. Empty until one is paired. */
   link: z.object({ id: z.string(), passphrase: z.string() }),
-  settings: settingsSchema,
+  changeId: z.string(),
+  versions: versionsSchema,
   roster: rosterSchema,
-  notes: z.record(z.string(), deviceNotesSchema),
+  devices: z.record(z.string(), deviceRecordSchema),
   pairings: z.array(pairingSchema),
   journal: journalSchema.nullable(),
 });
-export type LocalSiteData = z.infer<typeof localSiteSchema>;
+export type LocalSiteData = Readonly<z.infer<typeof localSiteSchema>>;
 
 const presenceSchema = z.object({ lastSeen: z.number().nullable(), offline: z.boolean() });
 
 const lastSeenSchema = z.object({
   firmware: z.string(),
   bootedAt: z.number().nullable(),
-  problem: deviceProblemSchema.nullable(),
+  problems: z.array(problemSchema),
   otherNetworks: z.array(otherNetworkSchema),
 });
 export type LastSeen = z.infer<typeof lastSeenSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { failureSchema } from './failure';
 import { securitySchema } from './network';
 
 export const wifiJoinSchema = z.object({ ssid: z.string(), security: securitySchema, passphrase: z.string() });
@@ -35,6 +36,8 @@ export const devicePushSchema = z.object({
     'sending',
     'checking', // applied; watching for it on air
     'radar', // a radio listens for radar first: neither failure nor success
+    'held', // it works; it is confirmed once the site has taken the change on
+    'silent', // it has stopped answering
     'rejoin', // waiting for this phone to get back on the Wi-Fi
     'undoing', // it did not work; the device is restoring its old settings
     'pending', // dashboard mode: saved, and the device has not picked it up yet
@@ -42,8 +45,12 @@ export const devicePushSchema = z.object({
     'ok',
     'failed', // it holds its old settings
   ]),
-  /** Why, and what to do next. */
+  /** Why, and what to do next. With "ok", what could not be checked. */
   reason: z.string().nullable(),
+  /** The same as a code, in local mode. */
+  failure: failureSchema.optional(),
+  /** While it is silent: when it restores its old settings if it has power, in epoch milliseconds. */
+  deadline: z.number().optional(),
 });
 export type DevicePush = z.infer<typeof devicePushSchema>;
 

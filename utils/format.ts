@@ -27,3 +27,9 @@ export function momentInWords(time: string | number, timeZone: string, now: numb
   const today = formatInZone(time, timeZone, 'yyyy-MM-dd') === formatInZone(now, timeZone, 'yyyy-MM-dd');
   return formatInZone(time, timeZone, today ? 'HH:mm' : "HH:mm 'on' d MMM");
 }
+
+/** Minutes and seconds, such as 2:05. */
+export function formatCountdown(leftMs: number): string {
+  const seconds = Math.floor(leftMs / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

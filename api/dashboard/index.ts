@@ -5,7 +5,7 @@ import { createDumps } from '../dumps';
 import type { Ports } from '../ports';
 import { SavedDocument } from '../SavedDocument';
 import type { SiteAbilities, SiteApi } from '../SiteApi';
-import { unsupported, withoutAdoption, withoutStacks } from '../unsupported';
+import { unsupported, withoutAdoption, withoutHistory, withoutStacks } from '../unsupported';
 import { AlertFeed } from './AlertFeed';
 import { forgetDevice, removeDevice, runCommand } from './deviceActions';
 import { readReport } from './devices';
@@ -29,6 +29,7 @@ const ABILITIES: SiteAbilities = {
   appUsage: false,
   locate: false,
   adminPassword: false,
+  history: false,
   serverAlerts: true,
 };
 
@@ -70,6 +71,7 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     ...createWrites(state),
     ...withoutAdoption('Devices join a dashboard by themselves, once they have its address and shared secret.'),
     ...withoutStacks('OpenWISP does not manage switch stacks. Add the stack to a local site.'),
+    ...withoutHistory,
     getAppUsage: unsupported('OpenWISP does not measure application usage.'),
     locate: unsupported('OpenWISP cannot blink a device’s lights.'),
     changeAdminPassword: unsupported('Change your password on the dashboard itself.'),

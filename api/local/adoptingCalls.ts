@@ -1,10 +1,12 @@
 // The SiteApi calls that bring devices into a site.
+import { Mutex } from 'async-mutex';
 import { readRecord } from '@/api/openwrt/read/siteRecord';
 import type { SiteApi } from '@/api/SiteApi';
 import type { AdoptionProgress } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
-import { learnSecrets } from './catchUp';
-import type { Engine } from './Engine';
+import { learnKeys } from './reconcile/learn';
+import { siteJoined } from './state/learning';
+import type { Scheduler } from './Scheduler';
 import { identify } from '../openwrt/read/identity';
 import { followHost } from './device/Relocator';
 
@@ -19,8 +21,9 @@ type AdoptingCall =
   | 'joinExisting'
   | 'closeSetupNetworks';
 
-export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
-  const { site, finder, adopter, pairer } = engine;
+export function adoptingCalls(scheduler: Scheduler): Pick<SiteApi, AdoptingCall> {
+  const { site, finder, adopter, pairer } = scheduler;
+  const enrolling = new Mutex();
 
   function progressOf(deviceId: string): AdoptionProgress {
     const progress = adopter.progress.get(deviceId);
@@ -37,7 +40,7 @@ export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
   }
 
   /** A second tap on Adopt carries on with the same member. */
-  function enrol(foundId: string): string {
+  async function enrol(foundId: string): Promise<string> {
     const member = site.data.roster.members.find(({ pin }) => pin === foundId);
     if (member) return member.id;
     const { address, pin, opened } = finder.candidate(foundId);
@@ -48,14 +51,18 @@ export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
         'That device needs its password, or belongs to another site. Tap it in the list first.',
       );
     const id = site.ports.crypto.uuid();
-    adopter.enrol({ ...identify(opened.snapshot), id, name, edits: 0, address, pin }, opened.password, opened.snapshot);
+    await adopter.enrol(
+      { ...identify(opened.snapshot), id, name, edits: 0, address, pin },
+      opened.password,
+      opened.snapshot,
+    );
     return id;
   }
 
   async function adoptOne(deviceId: string): Promise<AdoptionProgress> {
     const pairing = site.data.pairings.find((one) => one.deviceId === deviceId);
     await (pairing ? pairer.pair(pairing) : adopter.adoptAll([site.member(deviceId).id]));
-    await engine.afterAdoption();
+    await scheduler.afterAdoption();
     return progressOf(deviceId);
   }
 
@@ -65,14 +72,14 @@ export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
     unlock: finder.unlock,
     blink: finder.blink,
     retryAdoption: adoptOne,
-    closeSetupNetworks: () => engine.upkeep.closeSetupNetworks(),
+    closeSetupNetworks: () => scheduler.owedWrites.closeSetupNetworks(),
 
     async adopt(foundIds) {
       requireAdmin();
       forgetFinished();
-      const deviceIds = [...new Set(foundIds)].map(enrol);
+      const deviceIds = await enrolling.runExclusive(() => Promise.all([...new Set(foundIds)].map(enrol)));
       await adopter.adoptAll(deviceIds);
-      await engine.afterAdoption();
+      await scheduler.afterAdoption();
       return deviceIds.map(progressOf);
     },
 
@@ -84,7 +91,8 @@ export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
 
     async joinExisting(foundId) {
       const candidate = finder.candidate(foundId);
-      const record = candidate.opened && readRecord(candidate.opened.snapshot.sections, site.id);
+      const snapshot = candidate.opened?.snapshot;
+      const record = snapshot && readRecord(snapshot.sections, site.id);
       if (!candidate.opened || !record)
         throw new SiteError(
           'refused',
@@ -92,10 +100,10 @@ export function adoptingCalls(engine: Engine): Pick<SiteApi, AdoptingCall> {
         );
       if (site.data.roster.members.length > 0)
         throw new SiteError('refused', 'This site already has devices. Open the other site from the site list.');
-      site.update({ ...record, password: candidate.opened.password, journal: null });
-      learnSecrets(site, candidate.opened.snapshot.sections);
+      await site.store.commit(siteJoined(record.settings, record.roster, candidate.opened.password));
+      learnKeys(site, [snapshot]);
       followHost(site, candidate);
-      await site.saved();
+      await site.store.saved();
     },
   };
 }

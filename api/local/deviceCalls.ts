@@ -8,11 +8,12 @@ import { layoutOf } from '@/api/openwrt/read/layout';
 import { succeeded } from '@/api/openwrt/rpc/ubus';
 import { readAppUsage } from '@/api/openwrt/read/usage';
 import type { SiteApi } from '@/api/SiteApi';
-import { without } from '@/domain/roster';
 import { SiteError } from '@/types/errors';
 import type { Site } from '@/types/site';
-import type { Engine } from './Engine';
+import type { Scheduler } from './Scheduler';
 import { clearDevice } from './adoption/removeDevice';
+import { quoted } from '@/utils/text';
+import { memberRemoved, pairingEnded } from './state/members';
 import { carriesPhone } from './views';
 
 type DeviceCall =
@@ -26,20 +27,20 @@ type DeviceCall =
   | 'removeDevice'
   | 'forgetDevice';
 
-export const isStack = ({ stacks }: Engine, deviceId: string): boolean =>
+export const isStack = ({ stacks }: Scheduler, deviceId: string): boolean =>
   stacks.getDevices().some(({ id }) => id === deviceId);
 
-export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, DeviceCall> {
-  const { site, stacks, monitor } = engine;
+export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<SiteApi, DeviceCall> {
+  const { site, stacks, monitor } = scheduler;
   const cpuTicks = new Map<string, CpuTicks | undefined>();
 
   function secrets(): string[] {
-    const { password, link, settings, journal, notes, pairings } = site.data;
-    const networks = [settings, journal?.before, journal?.after].flatMap((version) => version?.config.networks ?? []);
+    const { password, link, versions, devices, pairings } = site.data;
+    const networks = Object.values(versions).flatMap(({ config }) => config.networks);
     return [
       password,
       ...[link, ...networks].map(({ passphrase }) => passphrase),
-      ...Object.values(notes).flatMap(({ otherPasswords }) => otherPasswords.map((other) => other.password)),
+      ...Object.values(devices).flatMap(({ otherPasswords }) => otherPasswords.map((other) => other.password)),
       ...pairings.map(({ pairingCode }) => pairingCode),
       ...stacks.secrets(),
     ].filter(Boolean);
@@ -51,18 +52,21 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
     onChange: () => site.changed(),
     secrets,
     collect: async (deviceId, signal) =>
-      isStack(engine, deviceId)
+      isStack(scheduler, deviceId)
         ? stacks.collectDump(deviceId, signal)
         : { name: site.member(deviceId).name, ...(await readDumpParts(site.connection(deviceId).ask)) },
   });
   site.signal.addEventListener('abort', dumps.close);
 
   async function forgetDevice(deviceId: string): Promise<void> {
-    if (isStack(engine, deviceId)) return stacks.forget(deviceId);
-    engine.pairer.drop(deviceId);
-    if (site.find(deviceId)) site.update({ roster: without(site.data.roster, [deviceId]) });
-    await site.saved();
-    void engine.tend();
+    if (isStack(scheduler, deviceId)) return stacks.forget(deviceId);
+    const name = site.find(deviceId)?.name;
+    await site.store.commit(
+      name === undefined
+        ? pairingEnded(deviceId)
+        : memberRemoved(deviceId, site.historyEntry(`Remove ${quoted(name)} from the site.`)),
+    );
+    void scheduler.finishOwedWrites();
   }
 
   return {
@@ -72,7 +76,7 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
     carriesPhone: (deviceId) => carriesPhone(site, deviceId),
 
     async getDeviceDetail(deviceId) {
-      if (isStack(engine, deviceId)) return stacks.getDeviceDetail(deviceId);
+      if (isStack(scheduler, deviceId)) return stacks.getDeviceDetail(deviceId);
       const connection = site.connection(site.member(deviceId).id);
       const snapshot = site.seen.get(deviceId) ?? (await connection.poll()).snapshot;
       const { detail, ticks } = await readDetail(connection.ask, snapshot, secrets(), cpuTicks.get(deviceId));
@@ -86,7 +90,8 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
         .filter(({ family, type }) => family === 'prepared' && type !== 'switch')
         .map(async ({ id, name }, position) => {
           const connection = site.connection(id);
-          const snapshot = site.seen.get(id) ?? (await connection.poll().catch(() => null))?.snapshot;
+          const snapshot =
+            site.seen.get(id) ?? (await connection.poll().catch(site.ports.log.catching(`read ${id}`)))?.snapshot;
           const read: typeof connection.ask = (calls) =>
             awaitWave(site.ports.clock, position).then(() => connection.ask(calls));
           return { name, isRouter: snapshot !== undefined && layoutOf(snapshot).isRouter, read };
@@ -95,25 +100,28 @@ export function deviceCalls(engine: Engine, getSite: () => Site): Pick<SiteApi, 
     },
 
     async reboot(deviceId) {
-      if (isStack(engine, deviceId)) return stacks.reboot(deviceId);
+      if (isStack(scheduler, deviceId)) return stacks.reboot(deviceId);
       const connection = site.connection(site.member(deviceId).id);
-      await site.inTurn(deviceId, async () => {
+      await site.withDevice(deviceId, async () => {
         const session = await connection.signIn();
         // A restart now would make an unconfirmed change permanent.
         if (session.handedOver)
           throw new SiteError('busy', 'It is in the middle of a change. Try again in a few minutes.');
         // It often goes down before it can answer.
-        const [reply] = await connection.send(session, [['system', 'reboot']], 3000).catch(() => []);
+        const [reply] =
+          (await connection
+            .send(session, [['system', 'reboot']], 3000)
+            .catch(site.ports.log.catching('reply to a restart'))) ?? [];
         if (reply && !succeeded(reply))
           throw new SiteError('refused', 'It refused to restart. Unplug it for ten seconds instead.');
       });
     },
 
     async locate(deviceId) {
-      if (isStack(engine, deviceId))
+      if (isStack(scheduler, deviceId))
         throw new SiteError('unsupported', 'Lanward cannot blink a switch stack. Look for its serial number instead.');
       const { family } = site.member(deviceId);
-      await site.inTurn(deviceId, () => blinkLights(site.connection(deviceId), family === 'prepared'));
+      await site.withDevice(deviceId, () => blinkLights(site.connection(deviceId), family === 'prepared'));
     },
 
     async removeDevice(deviceId, leavePassword) {

@@ -1,34 +1,47 @@
 // The site as screens see it.
-import type { Device, DeviceProblem } from '@/types/device';
+import { failureWords } from '@/domain/failureWords';
+import { mergeHistories } from '@/domain/history';
+import { describeProblem } from '@/domain/problemWords';
+import type { Device } from '@/types/device';
+import type { Failure } from '@/types/failure';
+import type { ListedChange } from '@/types/history';
+import type { Problem } from '@/types/problem';
 import type { AdoptionProgress, OpenSetup } from '@/types/discovery';
 import { toIso } from '@/utils/time';
 import type { Adopter } from './adoption/Adopter';
-import type { Conditions } from './conditions';
-import { hasOpenSetup } from './assess';
+import type { DeviceProblems } from './monitor/DeviceProblems';
+import { hasOpenSetup } from './reconcile/assess';
 import { networkToJoin } from '../openwrt/plan/disruption';
 import { defaultName } from '../openwrt/read/identity';
-import type { LocalSite } from './LocalSite';
+import type { LocalSite } from './device/LocalSite';
 import type { Monitor } from './monitor/Monitor';
 import { isOnSetup, placePhone } from './device/phonePlace';
 
-const adoptionState = (failure: string | null): Pick<Device, 'status' | 'problem'> =>
-  failure === null ? { status: 'adopting' } : { status: 'error', problem: { kind: 'adoption', message: failure } };
+type State = Pick<Device, 'status' | 'problem' | 'problems'>;
 
-export function listDevices(site: LocalSite, monitor: Monitor, conditions: Conditions): Device[] {
+function stateWith(status: Device['status'], found: Problem[]): State {
+  const problems = found.map(describeProblem);
+  return problems.length > 0 ? { status, problem: problems[0], problems } : { status };
+}
+
+const adoptionState = (failure: Failure | null): State =>
+  failure ? stateWith('error', [{ code: 'adoption', detail: failureWords(failure) }]) : { status: 'adopting' };
+
+export function listDevices(site: LocalSite, monitor: Monitor, deviceProblems: DeviceProblems): Device[] {
   const { roster, pairings } = site.data;
   const members = roster.members.map(({ id, type, model, serial, mac, address, name, family }): Device => {
     const { presence, last } = monitor.watch(id);
-    const { adoption } = site.notes(id);
+    const { adoption } = site.record(id);
     const pairing = pairings.find(({ deviceId }) => deviceId === id);
-    const problem: DeviceProblem | undefined = (!adoption && conditions.problemOf(id)) || undefined;
-    const isRefusing = problem?.kind === 'signIn' || problem?.kind === 'certificate';
+    const problems = adoption ? [] : deviceProblems.of(id);
+    const isRefusing = problems[0] !== undefined && problems[0] === site.refusals.get(id);
     return {
       ...{ id, siteId: site.id, type, model, serial, mac, ip: address, name, family },
       firmware: last.firmware || (site.seen.get(id)?.firmware ?? ''),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption
         ? adoptionState((pairing ?? adoption).failure)
-        : { status: isRefusing ? 'error' : presence.offline ? 'offline' : 'online', problem }),
+        : stateWith(isRefusing ? 'error' : presence.offline ? 'offline' : 'online', problems)),
     };
   });
   const awaited = pairings
@@ -63,7 +76,7 @@ export function openSetupOf(site: LocalSite, monitor: Monitor): OpenSetup | null
     const snapshot = site.seen.get(id);
     const { last, presence } = monitor.watch(id);
     if (presence.offline && !monitor.presence.offline) return false;
-    return snapshot ? hasOpenSetup(snapshot) : last.problem?.kind === 'setupOpen';
+    return snapshot ? hasOpenSetup(snapshot) : last.problems.some(({ code }) => code === 'setupOpen');
   });
   if (!isOpen) return null;
   const phone = placePhone(site);
@@ -79,3 +92,9 @@ export function carriesPhone(site: LocalSite, deviceId: string): boolean {
     on.some((link) => link.deviceId === deviceId || (type === 'ap' && site.find(link.deviceId)?.type === 'extender'))
   );
 }
+
+export const listHistory = ({ settings, data }: LocalSite): ListedChange[] =>
+  mergeHistories(settings.history, data.roster.history).map((entry) => ({
+    ...entry,
+    byThisPhone: entry.phoneId === data.phoneId,
+  }));

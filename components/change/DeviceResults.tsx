@@ -5,12 +5,14 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Tone } from '@/constants/theme';
+import { wasNotSent } from '@/domain/failureWords';
 import type { DevicePush } from '@/types/push';
 import { AppText } from '@/components/display/AppText';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import type { Glyph } from '@/components/display/IconSquare';
 import { Row } from '@/components/layout/Row';
+import { SilenceNote } from './SilenceNote';
 
 const PAGE = 8;
 
@@ -21,6 +23,8 @@ const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyp
   sending: { words: 'Sending the settings', tone: 'info', icon: Spinner },
   checking: { words: 'Checking that it works', tone: 'info', icon: Spinner },
   radar: { words: 'Checking for radar', tone: 'info', icon: Spinner },
+  held: { words: 'Works, and waits for the rest', tone: 'info', icon: Clock },
+  silent: { words: 'Not answering', tone: 'warning', icon: Spinner },
   rejoin: { words: 'Waiting for this phone', tone: 'info', icon: Spinner },
   undoing: { words: 'Restoring its old settings', tone: 'warning', icon: Spinner },
   pending: { words: 'Not picked up yet', tone: 'info', icon: Clock },
@@ -28,6 +32,8 @@ const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyp
   ok: { words: 'Has the new settings', tone: 'accent', icon: Check },
   failed: { words: 'Failed: has its old settings', tone: 'danger', icon: X },
 };
+
+const NOT_SENT: (typeof LOOKS)['failed'] = { words: 'Not sent: has its old settings', tone: 'warning', icon: X };
 
 const isQuiet = ({ state }: DevicePush): boolean => state === 'ok' || state === 'waiting';
 
@@ -44,13 +50,14 @@ export function DeviceResults({ devices, onRetry }: Props): ReactElement | null 
     devices.length > PAGE ? [...devices.filter((device) => !isQuiet(device)), ...devices.filter(isQuiet)] : devices;
   return (
     <Card flush>
-      {ordered.slice(0, shown).map(({ deviceId, name, state, reason }, index) => {
-        const { words, tone, icon } = LOOKS[state];
+      {ordered.slice(0, shown).map(({ deviceId, name, state, reason, failure, deadline }, index) => {
+        const { words, tone, icon } = wasNotSent(failure) ? NOT_SENT : LOOKS[state];
         return (
           <Row key={deviceId} title={name} icon={icon} tone={tone} divider={index > 0}>
             <AppText variant="label" tone={tone} aria-live="polite">
               {words}
             </AppText>
+            {state === 'silent' && <SilenceNote deadline={deadline ?? 0} />}
             {reason ? <AppText variant="secondary">{reason}</AppText> : null}
             {onRetry && (state === 'failed' || state === 'pending') && (
               <View style={styles.retry}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { REJOIN_ROLLBACK_MS, SECOND } from '@/constants/timing';
 import type { PushReport } from '@/types/push';
+import { formatCountdown } from '@/utils/format';
 import { quoted } from '@/utils/text';
 import { AppText } from '@/components/display/AppText';
 import { JoinDetails } from '../network/JoinDetails';
@@ -12,13 +13,12 @@ import { useNow } from '@/components/hooks/useNow';
 
 export function RejoinGuide({ deadline, network }: NonNullable<PushReport['rejoin']>): ReactElement {
   const leftMs = deadline - useNow(SECOND);
-  const seconds = Math.floor(leftMs / SECOND);
-  if (seconds < 0)
+  if (leftMs < 0)
     return (
       <Notice
         tone="warning"
         title="Time is up"
-        message="The access point is restoring its old settings. Join the Wi-Fi as you did before, with the old name and password."
+        message="Your equipment is restoring its old settings. Join the Wi-Fi as you did before, with the old name and password."
       />
     );
   const firstStep = network
@@ -28,11 +28,11 @@ export function RejoinGuide({ deadline, network }: NonNullable<PushReport['rejoi
     <>
       <View style={styles.countdown}>
         <AppText variant="display" center role="timer">
-          {Math.floor(seconds / 60)}:{String(seconds % 60).padStart(2, '0')}
+          {formatCountdown(leftMs)}
         </AppText>
         <ProgressBar label="Time left to rejoin" fraction={leftMs / REJOIN_ROLLBACK_MS} tone="info" />
       </View>
-      <AppText>{firstStep} If time runs out, the access point goes back to its old settings by itself.</AppText>
+      <AppText>{firstStep} If time runs out, every device goes back to its old settings by itself.</AppText>
       {network && <JoinDetails network={network} />}
       {network?.passphrase ? (
         <AppText variant="secondary">

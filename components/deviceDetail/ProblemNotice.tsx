@@ -1,12 +1,22 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { problemsOf } from '@/domain/problemWords';
 import { reviewChange } from '@/store/changeFlow';
-import { useEditsDisabled } from '@/store/openSite';
+import { currentSite, useEditsDisabled } from '@/store/openSite';
+import { showToast } from '@/store/toast';
+import { ownerMessage } from '@/types/errors';
 import type { Device, DeviceProblem } from '@/types/device';
 import type { Action } from '@/components/controls/Button';
 import { Notice } from '@/components/states/Notice';
 
-function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action {
+function adoptAgain(deviceId: string): void {
+  currentSite()
+    ?.api.retryAdoption(deviceId)
+    .catch((error: unknown) => showToast(ownerMessage(error)));
+  router.push('/setup/finish');
+}
+
+function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: boolean): Action | null {
   if (device.family === 'stack')
     return {
       label: 'Connect again',
@@ -15,6 +25,10 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
   switch (kind) {
     case 'adoption':
       return { label: 'Finish adopting', onPress: () => router.push('/setup/finish') };
+    case 'cleared':
+      return { label: 'Adopt it again', disabled: editsDisabled, onPress: () => adoptAgain(device.id) };
+    case 'notice':
+      return null;
     case 'setupOpen':
       return { label: 'Finish setup', onPress: () => router.push('/setup/finish') };
     case 'certificate':
@@ -33,17 +47,16 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
   }
 }
 
-/** A device's problem with its next step. Draws nothing for a device that has none. */
-export function ProblemNotice({ device, title }: { device: Device; title?: string }): ReactElement | null {
+/** A device's problems, each with its next step. Draws nothing for a device that has none. */
+export function ProblemNotice({ device, title }: { device: Device; title?: string }): ReactElement[] {
   const editsDisabled = useEditsDisabled();
-  if (!device.problem) return null;
-  const { kind, message } = device.problem;
-  return (
+  return problemsOf(device).map(({ kind, message }) => (
     <Notice
+      key={message}
       tone={kind === 'certificate' ? 'danger' : 'warning'}
       title={title}
       message={message}
-      actions={[nextStep(device, kind, editsDisabled)]}
+      actions={[nextStep(device, kind, editsDisabled) ?? []].flat()}
     />
-  );
+  ));
 }

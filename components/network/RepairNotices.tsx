@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { problemsOf } from '@/domain/problemWords';
+import type { Device, DeviceProblem } from '@/types/device';
 import { reviewChange } from '@/store/changeFlow';
 import { useEditsDisabled, useOpenSite } from '@/store/openSite';
 import { listInWords } from '@/utils/text';
@@ -6,7 +8,7 @@ import { Notice } from '@/components/states/Notice';
 
 const REPAIRS = [
   { kind: 'behind', many: 'They missed a change and still have older settings.', label: 'Send the change' },
-  { kind: 'drift', many: 'Their Wi-Fi settings were changed outside Lanward.', label: 'Restore' },
+  { kind: 'drift', many: 'Their settings were changed outside Lanward.', label: 'Restore' },
 ] as const;
 const OFFLINE = ' Offline for now: check the power and cable, then come back here.';
 
@@ -17,7 +19,9 @@ export function RepairNotices(): ReactElement[] {
   const disabled = useEditsDisabled();
   if (pushing) return [];
   return REPAIRS.flatMap(({ kind, many, label }) => {
-    const affected = devices.filter((device) => device.problem?.kind === kind);
+    const problemOn = (device?: Device): DeviceProblem | undefined =>
+      problemsOf(device).find((one) => one.kind === kind);
+    const affected = devices.filter(problemOn);
     if (affected.length === 0) return [];
     const deviceIds = affected.filter(({ status }) => status !== 'offline').map(({ id }) => id);
     const onPress = (): void => void reviewChange({ kind: 'repair', deviceIds });
@@ -26,7 +30,7 @@ export function RepairNotices(): ReactElement[] {
         key={kind}
         tone="warning"
         title={listInWords(affected.map(({ name }) => name))}
-        message={`${affected.length > 1 ? many : affected[0]?.problem?.message}${deviceIds.length > 0 ? '' : OFFLINE}`}
+        message={`${affected.length > 1 ? many : problemOn(affected[0])?.message}${deviceIds.length > 0 ? '' : OFFLINE}`}
         actions={deviceIds.length > 0 ? [{ label, onPress, disabled }] : []}
       />
     );

@@ -13,6 +13,7 @@ jest.mock('@/platform/ports', () => ({
       },
     },
     crypto: { sha256: async () => 'abcdef0123' },
+    log: { note() {}, catching: () => () => {} },
   },
 }));
 jest.mock('@/platform/appState', () => ({

@@ -73,6 +73,6 @@ test('the record on a device gives back the site, and one from a newer app is re
     clientRules: [{ note: 'Old till' }],
   });
   expect(roster.members.map(({ type }) => type).sort()).toEqual(['ap', 'ap', 'ap', 'extender', 'switch']);
-  sections.find(({ name }) => name === 'lw_site').options.version = '2';
+  sections.find(({ name }) => name === 'lw_site').options.version = '3';
   expect(() => readRecord(sections, 'site')).toThrow('newer version');
 });

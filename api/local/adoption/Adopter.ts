@@ -1,19 +1,24 @@
 // Adoption first claims a device (pin, password), then configures it by the usual write path. Any step can be run again.
 import { onAbort, sleep } from '@/api/clock';
-import type { Goal } from '@/api/openwrt/transaction/goal';
+import type { Reading } from '@/api/openwrt/rpc/Connection';
+import type { Goal, Outcome } from '@/api/openwrt/transaction/goal';
 import { runProgram } from '@/api/openwrt/locate';
 import { acceptsOnly } from '@/api/openwrt/rpc/password';
 import type { Part } from '@/api/openwrt/plan/operations';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { ADOPTION_LIMIT_MS, EXTENDER_LIMIT_MS, REJOIN_ROLLBACK_MS, ROLLBACK_MS, SECOND } from '@/constants/timing';
-import { withMember } from '@/domain/roster';
+import { failureOf, failureWords } from '@/domain/failureWords';
 import type { AdoptionProgress } from '@/types/discovery';
-import { isSiteError, ownerMessage, SiteError } from '@/types/errors';
+import { isSiteError, SiteError } from '@/types/errors';
+import type { Failure } from '@/types/failure';
 import type { Member } from '@/types/localSite';
-import { catchUp } from '../catchUp';
-import { achieve, CHANGE_PARTS, goalFor, pursue } from '../goals';
-import type { LocalSite } from '../LocalSite';
-import { giveSitePassword } from '../passwords';
+import { quoted } from '@/utils/text';
+import { CHANGE_PARTS, goalFor } from '../device/goals';
+import { requireKept, writeOrResume } from '../device/writeDevice';
+import { learnFrom } from '../reconcile/learn';
+import { adoptionApplied, adoptionFailed, adoptionFinished, adoptionStarted, memberEnrolled } from '../state/members';
+import type { LocalSite } from '../device/LocalSite';
+import { giveSitePassword } from '../reconcile/adminPassword';
 import { isClearOfSetup, isOn, placePhone, placePhoneOn } from '../device/phonePlace';
 import type { Relocator } from '../device/Relocator';
 
@@ -46,21 +51,14 @@ export class Adopter {
   }
 
   /** Both passwords are stored before the device is told the new one. */
-  enrol(member: Member, password: string, snapshot: Snapshot): void {
-    const { site } = this;
-    const notes = {
-      otherPasswords: [{ password }],
-      needsSitePassword: true,
-      adoption: { failure: null },
-      pending: null,
-    };
-    site.update({ roster: withMember(site.data.roster, member), notes: { ...site.data.notes, [member.id]: notes } });
-    site.seen.set(member.id, snapshot);
+  async enrol(member: Member, password: string, snapshot: Snapshot): Promise<void> {
+    await this.site.store.commit(memberEnrolled(member, password));
+    this.site.seen.set(member.id, snapshot);
   }
 
   /** Devices that serve nobody yet go in parallel. The one that carries the phone waits, as its radio may restart. */
   async adoptAll(deviceIds: string[]): Promise<void> {
-    await Promise.all([this.site.saved(), this.site.refreshPhoneAddress()]);
+    await this.site.refreshPhoneAddress();
     const phone = placePhone(this.site);
     const firstTries: Promise<void>[] = [];
     const others = deviceIds
@@ -101,7 +99,7 @@ export class Adopter {
     const { name, type } = site.member(deviceId);
     const connection = site.connection(deviceId);
     const limitMs = type === 'extender' ? EXTENDER_LIMIT_MS : ADOPTION_LIMIT_MS;
-    const startedAt = site.now();
+    const startedAt = site.ports.clock.elapsed();
     const ended = new AbortController();
     let step: StepName = 'password';
     const show = (next: StepName): void => {
@@ -109,26 +107,27 @@ export class Adopter {
       if (!ended.signal.aborted)
         this.report({ deviceId, name, state: 'running', fraction: STEPS[step][0], message: STEPS[step][1] });
     };
-    const fail = (failure: string): void => {
+    const fail = (failure: Failure): void => {
       if (ended.signal.aborted || site.signal.aborted) return;
       ended.abort();
-      site.note(deviceId, { adoption: { failure } });
-      this.report({ deviceId, name, state: 'failed', fraction: STEPS[step][0], message: failure });
+      site.store.apply(adoptionFailed(deviceId, failure));
+      this.report({ deviceId, name, state: 'failed', fraction: STEPS[step][0], message: failureWords(failure) });
     };
 
     const keepTrying = async (): Promise<void> => {
       while (!ended.signal.aborted && !site.signal.aborted) {
         try {
           await this.attempt(deviceId, show, beforeSettings);
-          site.note(deviceId, { adoption: null });
+          site.store.apply(adoptionFinished(deviceId, site.historyEntry(`Add ${quoted(name)} to the site.`)));
           this.report({ deviceId, name, state: 'done', fraction: 1, message: 'Online' });
           return ended.abort();
         } catch (error) {
+          site.ports.log.note(`adopt ${deviceId} at ${step}`, error);
           onTried?.();
           const mayPass =
             isSiteError(error, 'unreachable') ||
-            (isSiteError(error, 'busy', 'certificate') && site.now() < startedAt + limitMs);
-          if (!mayPass) return fail(ownerMessage(error));
+            (isSiteError(error, 'busy', 'certificate') && site.ports.clock.elapsed() < startedAt + limitMs);
+          if (!mayPass) return fail(failureOf(error));
           if (error.kind !== 'busy') this.relocator.searchNowAndThen();
           await sleep(site.ports.clock, RETRY_GAP_MS, site.signal);
         }
@@ -141,14 +140,15 @@ export class Adopter {
         await sleep(site.ports.clock, SECOND, ended.signal);
         silentMs = connection.lastAnswer === lastAnswer ? silentMs + SECOND : 0;
       }
-      fail(`It stopped answering at the step “${STEPS[step][1]}”. Check its power and cable, then retry.`);
+      const message = `It stopped answering at the step “${STEPS[step][1]}”. Check its power and cable, then retry.`;
+      fail({ code: 'other', message });
     };
 
-    site.note(deviceId, { adoption: { failure: null } });
+    site.store.apply(adoptionStarted(deviceId));
     const stopWaiting = onAbort(site.signal, () => ended.abort());
     await Promise.race([keepTrying(), failWhenSilent()]);
     stopWaiting();
-    await site.saved().catch(() => undefined);
+    await site.store.saved().catch(site.ports.log.catching('save an adoption'));
   }
 
   private async attempt(
@@ -162,25 +162,36 @@ export class Adopter {
     const goal = (closesSetup: boolean): Goal => {
       const parts: Part[] = [...CHANGE_PARTS, 'roster', ...(closesSetup ? (['setup'] as const) : [])];
       return {
-        ...goalFor(site, deviceId, GOAL_ID, { parts }),
+        ...goalFor(site, deviceId, GOAL_ID, { parts }, { adopts: true }),
         rollbackMs: type === 'extender' ? REJOIN_ROLLBACK_MS : ROLLBACK_MS,
         setsClock: true,
-        onStep: (step) => show(step === 'unheard' ? 'checking' : step),
+        onStep: (step) => show(step === 'unheard' || step === 'proved' ? 'checking' : step),
+        remember: (pending) => site.store.commit(adoptionApplied(deviceId, pending)),
         findAgain: this.relocator.searchNowAndThen,
       };
     };
 
-    if (site.notes(deviceId).needsSitePassword) show('password');
+    const write = async (closesSetup: boolean, opened?: Reading): Promise<Outcome> => {
+      const forget = (): void => site.store.apply(adoptionApplied(deviceId, null));
+      const outcome = await writeOrResume(site, deviceId, goal(closesSetup), opened).catch((error: unknown) => {
+        forget();
+        throw error;
+      });
+      if (outcome.result !== 'unknown') forget();
+      return outcome;
+    };
+
+    if (site.record(deviceId).needsSitePassword) show('password');
     await giveSitePassword(site, deviceId);
     show('waiting');
     await beforeSettings?.();
     show('sending');
-    if (site.notes(deviceId).pending?.goalId === GOAL_ID) await pursue(site, deviceId, goal(false));
+    if (site.record(deviceId).pending?.goalId === GOAL_ID) await write(false);
 
     const reading = await connection.open();
-    catchUp(site, reading);
+    await learnFrom(site, deviceId, reading);
     await site.refreshPhoneAddress();
-    await achieve(site, deviceId, goal(isClearOfSetup(placePhoneOn(site, deviceId, reading.snapshot))), reading);
+    requireKept(await write(isClearOfSetup(placePhoneOn(site, deviceId, reading.snapshot)), reading));
     if (family === 'stock') return;
 
     show('finishing');

@@ -4,9 +4,11 @@ import { probeCertificate } from '@/api/http';
 import { readAnnouncement } from '@/api/openwrt/rpc/announcement';
 import { Connection } from '@/api/openwrt/rpc/Connection';
 import { blinkLights } from '@/api/openwrt/locate';
-import { readRecord } from '@/api/openwrt/read/siteRecord';
+import { markersOf, readRecord, requireKnownVersion } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { clientNetworks, isForSetup } from '@/api/openwrt/read/wifi';
+import { isRecordConfirmed } from '@/api/openwrt/transaction/confirm';
+import { busy } from '@/api/openwrt/transaction/stage';
 import type { Ports } from '@/api/ports';
 import type { DeviceFinder } from '@/api/SiteApi';
 import { DISCOVERY_LIMIT_MS } from '@/constants/timing';
@@ -15,7 +17,7 @@ import { deviceTypeSchema } from '@/types/device';
 import type { DiscoveryOptions, FoundDevice } from '@/types/discovery';
 import { isSiteError, SiteError } from '@/types/errors';
 import { defaultName, identify } from '@/api/openwrt/read/identity';
-import type { LocalSite } from '../LocalSite';
+import type { LocalSite } from '../device/LocalSite';
 import { followHost } from '../device/Relocator';
 import { PROBE_TIMEOUT_MS, searchHosts, type Host } from '../device/search';
 
@@ -48,6 +50,7 @@ export class Finder implements DeviceFinder {
           listed.add(host.pin);
           if (!signal.aborted) onFound(found());
         } catch (error) {
+          this.ports.log.note('meet a host', error);
           if (isSiteError(error, 'unreachable')) met.delete(host.pin);
         }
       };
@@ -168,9 +171,13 @@ export class Finder implements DeviceFinder {
   }
 
   private async open(host: Host, password: string, signal?: AbortSignal): Promise<Candidate['opened']> {
-    const { snapshot } = await this.connect(host, password, signal).open();
+    const connection = this.connect(host, password, signal);
+    const reading = await connection.open();
+    const { snapshot } = reading;
     // Raises now, and not while listing, if the record is from a newer app.
-    readRecord(snapshot.sections, '');
+    requireKnownVersion(snapshot.sections);
+    // A site is never opened from settings that may yet be undone.
+    if (markersOf(snapshot.sections).length > 0 && !(await isRecordConfirmed(connection, reading))) throw busy();
     return { password, snapshot };
   }
 

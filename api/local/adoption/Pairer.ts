@@ -1,21 +1,21 @@
 // Pairing an extender: open its pairing network, claim it there, move it to the site's link, and only then close the first.
-import { radioFor, type PairingNetwork } from '@/api/openwrt/plan/links';
+import { radioFor, uplinkSsid, type PairingNetwork } from '@/api/openwrt/plan/links';
 import type { Part } from '@/api/openwrt/plan/operations';
-import { named } from '@/api/openwrt/uci';
-import { UPLINK_SECTION } from '@/api/openwrt/read/wifi';
 import { EXTENDER_LIMIT_MS, MINUTE } from '@/constants/timing';
 import { validated } from '@/domain/editConfig';
-import { linkIdOf, withEdit } from '@/domain/roster';
+import { failureOf } from '@/domain/failureWords';
+import { linkIdOf } from '@/domain/roster';
 import { extenderCodeSchema, type ExtenderCode } from '@/types/discovery';
 import { ownerMessage, SiteError } from '@/types/errors';
 import type { Pairing } from '@/types/localSite';
 import { toHex } from '@/utils/text';
 import type { Adopter } from './Adopter';
 import { findExtender, pairingSecrets, type FoundExtender } from './findExtender';
-import { achieve, goalFor } from '../goals';
+import { goalFor } from '../device/goals';
+import { writeOrThrow } from '../device/writeDevice';
+import { linkKeyKnown, memberEdited, pairingEnded, pairingFailed, pairingStarted } from '../state/members';
 import { defaultName, identify } from '@/api/openwrt/read/identity';
-import type { LocalSite } from '../LocalSite';
-import type { Monitor } from '../monitor/Monitor';
+import type { LocalSite } from '../device/LocalSite';
 
 /** The access points close the pairing network by themselves after this long, even if the app is gone. */
 const PAIRING_OPEN_MS = 5 * MINUTE;
@@ -26,7 +26,8 @@ export class Pairer {
   constructor(
     private readonly site: LocalSite,
     private readonly adopter: Adopter,
-    private readonly monitor: Monitor,
+    /** The members that answer and accept the password. */
+    private readonly answering: () => string[],
   ) {}
 
   get isBusy(): boolean {
@@ -39,7 +40,7 @@ export class Pairer {
     const code = validated(extenderCodeSchema, typed);
     const earlier = site.data.pairings.find(({ serial }) => serial === code.serial);
     const twin = site.adopted().find(({ serial }) => serial === code.serial);
-    if (twin && !site.refusals.has(twin.id) && !this.monitor.watch(twin.id).presence.offline)
+    if (twin && this.answering().includes(twin.id))
       throw new SiteError(
         'refused',
         `That extender is already part of this site, as ${twin.name}. Find it under Devices.`,
@@ -51,9 +52,7 @@ export class Pairer {
       );
     const deviceId = earlier?.deviceId ?? site.ports.crypto.uuid();
     this.requireFree(deviceId);
-    site.update({
-      pairings: [...site.data.pairings.filter((pairing) => pairing !== earlier), { ...code, deviceId, failure: null }],
-    });
+    site.store.apply(pairingStarted({ ...code, deviceId, failure: null }));
     return deviceId;
   }
 
@@ -63,19 +62,13 @@ export class Pairer {
     await this.running.done;
   }
 
-  drop(deviceId: string): void {
-    this.site.update({ pairings: this.site.data.pairings.filter((pairing) => pairing.deviceId !== deviceId) });
-  }
-
   private requireFree(deviceId: string): void {
     if (this.running && this.running.deviceId !== deviceId)
       throw new SiteError('busy', 'Another extender is still joining. Wait for it, then try again.');
   }
 
   private parentIds(): string[] {
-    return this.monitor
-      .idsWhere(({ presence }) => !presence.offline)
-      .filter((id) => this.site.member(id).type === 'ap' && !this.site.refusals.has(id) && !this.site.isUnsettled(id));
+    return this.answering().filter((id) => this.site.member(id).type === 'ap' && !this.site.isUnresolved(id));
   }
 
   private async run(pairing: Pairing): Promise<void> {
@@ -84,13 +77,10 @@ export class Pairer {
     const name = defaultName('extender', serial);
     const show = (fraction: number, message: string): void =>
       adopter.report({ deviceId, name, state: 'running', fraction, message });
-    const mark = (failure: string | null): void =>
-      site.update({
-        pairings: site.data.pairings.map((other) => (other.deviceId === deviceId ? { ...other, failure } : other)),
-      });
-    const startedAt = site.now();
+    const { clock } = site.ports;
+    const giveUpAt = clock.elapsed() + EXTENDER_LIMIT_MS;
     try {
-      mark(null);
+      site.store.apply(pairingStarted({ ...pairing, failure: null }));
       show(0.05, 'Getting the access points ready');
       const { ssid, passphrase, firstPassword } = await pairingSecrets(site.ports.crypto, pairing);
       const open = (): Promise<void> =>
@@ -100,49 +90,48 @@ export class Pairer {
           passphrase,
           until: site.now() + PAIRING_OPEN_MS,
         });
-      await site.saved();
+      await site.store.saved();
       await open();
 
       const failedToMove = pairing.failure !== null && site.find(deviceId) !== undefined;
       if (!site.find(deviceId)) {
         show(0.1, 'Waiting for it to join');
-        const found = await findExtender(site, serial, firstPassword, startedAt + EXTENDER_LIMIT_MS - site.now());
+        const found = await findExtender(site, serial, firstPassword, giveUpAt - clock.elapsed());
         if (!found)
           throw new SiteError(
             'unreachable',
             'It did not join within 3 minutes. Plug it in near an access point, check the code on its label, then retry.',
           );
         if (!site.data.pairings.some((other) => other.deviceId === deviceId)) return await this.close();
-        this.enrol(deviceId, found, firstPassword);
-        await site.saved();
+        await this.enrol(deviceId, found, firstPassword);
       }
       const beforeSettings = async (): Promise<void> => {
         if (failedToMove) await this.fallBackIfStillPairing(deviceId, ssid);
         await open();
       };
       await adopter.adopt(deviceId, { beforeSettings });
-      const failure = site.notes(deviceId).adoption?.failure;
+      const failure = site.record(deviceId).adoption?.failure;
       if (site.signal.aborted) return;
       // The pairing network stays for a while, as its way back.
-      if (failure) return mark(failure);
-      this.drop(deviceId);
+      if (failure) return site.store.apply(pairingFailed(deviceId, failure));
+      site.store.apply(pairingEnded(deviceId));
     } catch (error) {
       if (site.signal.aborted) return;
-      mark(ownerMessage(error));
+      site.ports.log.note(`pair ${deviceId}`, error);
+      site.store.apply(pairingFailed(deviceId, failureOf(error)));
       adopter.report({ deviceId, name, state: 'failed', fraction: 0.1, message: ownerMessage(error) });
     }
     await this.close();
   }
 
-  private enrol(id: string, { snapshot, address, pin }: FoundExtender, firstPassword: string): void {
+  private enrol(id: string, { snapshot, address, pin }: FoundExtender, firstPassword: string): Promise<void> {
     const { site } = this;
     const has5 = (deviceId: string): boolean =>
       [site.seen.get(deviceId) ?? []].flat().some((parent) => radioFor(parent, '5'));
     const uplinkBand = radioFor(snapshot, '5') && this.parentIds().some(has5) ? '5' : '2.4';
     const linkId = linkIdOf(site.data.roster) || toHex(site.ports.crypto.randomBytes(6));
-    if (site.linkPassphrase === '')
-      site.update({ link: { id: linkId, passphrase: toHex(site.ports.crypto.randomBytes(16)) } });
-    this.adopter.enrol(
+    if (site.linkPassphrase === '') site.store.apply(linkKeyKnown(linkId, toHex(site.ports.crypto.randomBytes(16))));
+    return this.adopter.enrol(
       { ...identify(snapshot), id, edits: 0, address, pin, uplinkBand, linkId },
       firstPassword,
       snapshot,
@@ -153,13 +142,13 @@ export class Pairer {
   private async fallBackIfStillPairing(deviceId: string, pairingSsid: string): Promise<void> {
     const { site } = this;
     const { snapshot } = await site.connection(deviceId).open();
-    const isStillPairing = named(snapshot.sections, 'wireless', UPLINK_SECTION)?.options.ssid === pairingSsid;
+    const isStillPairing = uplinkSsid(snapshot.sections) === pairingSsid;
     if (isStillPairing && site.member(deviceId).uplinkBand !== '2.4')
-      site.update({ roster: withEdit(site.data.roster, deviceId, { uplinkBand: '2.4' }) });
+      site.store.apply(memberEdited(deviceId, { uplinkBand: '2.4' }));
   }
 
   private close(): Promise<void> {
-    return this.tellParents(['pairing'], null).catch(() => undefined);
+    return this.tellParents(['pairing'], null).catch(this.site.ports.log.catching('close the pairing network'));
   }
 
   /** One access point is enough. The others catch up later. */
@@ -167,8 +156,9 @@ export class Pairer {
     const { site } = this;
     const goalId = site.ports.crypto.uuid();
     const results = await Promise.allSettled(
-      this.parentIds().map((id) => achieve(site, id, goalFor(site, id, goalId, { parts, pairing }))),
+      this.parentIds().map((id) => writeOrThrow(site, id, goalFor(site, id, goalId, { parts, pairing }))),
     );
+    for (const result of results) if (result.status === 'rejected') site.ports.log.note('tell a parent', result.reason);
     if (results.some(({ status }) => status === 'fulfilled')) return;
     const [first] = results;
     throw new SiteError(

@@ -9,7 +9,7 @@ import { addressesToScan } from '@/domain/address';
 import { isSiteError } from '@/types/errors';
 import type { Pairing } from '@/types/localSite';
 import { identify } from '@/api/openwrt/read/identity';
-import type { LocalSite } from '../LocalSite';
+import type { LocalSite } from '../device/LocalSite';
 import { searchHosts, type Host } from '../device/search';
 
 export interface PairingSecrets {
@@ -56,7 +56,10 @@ export function findExtender(
         met.add(host.pin);
         prove(host).then(
           (found) => found && resolve(found),
-          (error: unknown) => isSiteError(error, 'unreachable') && met.delete(host.pin),
+          (error: unknown) => {
+            ports.log.note('try a host as the extender', error);
+            if (isSiteError(error, 'unreachable')) met.delete(host.pin);
+          },
         );
       }
       async function keepLooking(): Promise<void> {

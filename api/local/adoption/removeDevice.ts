@@ -9,9 +9,10 @@ import { validated } from '@/domain/editConfig';
 import { SiteError } from '@/types/errors';
 import { adminPasswordSchema } from '@/types/site';
 import { listInWords } from '@/utils/text';
-import { achieve, goalFor } from '../goals';
-import type { LocalSite } from '../LocalSite';
-import { alsoTrying } from '../passwords';
+import { goalFor } from '../device/goals';
+import { writeOrThrow } from '../device/writeDevice';
+import type { LocalSite } from '../device/LocalSite';
+import { devicePasswordLearned } from '../state/passwords';
 import { placePhone } from '../device/phonePlace';
 
 export async function clearDevice(site: LocalSite, deviceId: string, leavePassword: string | undefined): Promise<void> {
@@ -37,19 +38,19 @@ export async function clearDevice(site: LocalSite, deviceId: string, leavePasswo
   const password = family === 'stock' ? validated(adminPasswordSchema, leavePassword ?? '', 'password') : '';
   if (password === site.data.password)
     throw new SiteError('field', 'Choose a password other than the site’s admin password.', 'password');
-  site.note(deviceId, { otherPasswords: alsoTrying(site.notes(deviceId), password), needsSitePassword: false });
-  await site.saved();
+  // Stored first, since a password has no rollback.
+  await (family === 'stock' ? site.store.commit(devicePasswordLearned([deviceId], password)) : site.store.saved());
 
   const connection = site.connection(deviceId);
   const reading = await connection.open();
   if (family === 'stock')
-    await achieve(
+    await writeOrThrow(
       site,
       deviceId,
       { ...goalFor(site, deviceId, site.ports.crypto.uuid(), { parts: [] }), plan: planRemoval },
       reading,
     );
-  await site.inTurn(deviceId, async () => {
+  await site.withDevice(deviceId, async () => {
     const jobRemoval = expiryJobCalls(reading.snapshot, false);
     if (jobRemoval.length > 0) await connection.ask(jobRemoval);
     // A prepared device clears itself, since an extender, or the phone's own access point, cannot be reached afterwards.
@@ -67,11 +68,10 @@ async function release(site: LocalSite, deviceId: string): Promise<boolean> {
   const connection = site.connection(deviceId);
   try {
     return await runProgram(connection.ask, 'release');
-  } catch {
-    const reading = await connection.open().catch(() => null);
+  } catch (error) {
+    site.ports.log.note(`release ${deviceId}`, error);
+    const reading = await connection.open().catch(site.ports.log.catching(`read ${deviceId} after its release`));
     if (reading) return markersOf(reading.snapshot.sections).length === 0;
-    // For as long as it stays a member, it must not be left without the password.
-    site.note(deviceId, { needsSitePassword: true });
     throw new SiteError(
       'unreachable',
       'It stopped answering while it cleared itself. Remove it again if it comes back online, or forget it if it does not.',

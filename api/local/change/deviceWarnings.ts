@@ -5,7 +5,7 @@ import type { WirelessNetwork } from '@/types/network';
 import { isSame } from '@/utils/isSame';
 import { listInWords, quoted } from '@/utils/text';
 import type { Planned } from '@/api/openwrt/plan/disruption';
-import type { LocalSite } from '../LocalSite';
+import type { LocalSite } from '../device/LocalSite';
 import type { Intent, SettingsChange } from './nextSettings';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
 

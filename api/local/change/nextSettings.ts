@@ -1,22 +1,32 @@
 // What the site's settings become, for each kind of change.
+import { draftForTakeOver } from '@/api/openwrt/read/otherNetworks';
 import { shortId } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { describeChanges, warnAbout } from '@/domain/describeChange';
 import { editConfig } from '@/domain/editConfig';
+import { mergeHistories } from '@/domain/history';
+import { keyIdsFor } from '@/domain/keys';
+import { isOnAir, lacksPassphrase } from '@/domain/networks';
 import { nextRevision } from '@/domain/revisions';
 import type { ConfigEdit, SiteChange, SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import type { Journal, Settings } from '@/types/localSite';
 import { isSame } from '@/utils/isSame';
-import { quoted } from '@/utils/text';
-import type { LocalSite } from '../LocalSite';
-import { draftForTakeOver } from '@/api/openwrt/read/otherNetworks';
+import { listInWords, quoted } from '@/utils/text';
+import type { LocalSite } from '../device/LocalSite';
+import { unresolvedOn, versionOf } from '../state/selectors';
 
 export type SettingsChange = Exclude<SiteChange, { kind: 'renameDevice' }>;
 
-export interface Intent extends Pick<Journal, 'before' | 'after' | 'undoable' | 'changes'> {
+export interface Intent extends Pick<Journal, 'undoable' | 'changes'> {
+  before: Settings;
+  after: Settings;
   warnings: string[];
+  /** A change that devices in doubt must give up, should they turn out to hold it. */
+  withdraws?: string;
 }
+
+type Content = Pick<Settings, 'config' | 'takenOver'>;
 
 export const editedConfig = (site: LocalSite, edit: ConfigEdit): SiteConfig =>
   editConfig(site.settings.config, edit, { siteId: site.id, now: site.now(), newId: () => site.ports.crypto.uuid() });
@@ -25,74 +35,118 @@ export const isConfigEdit = (change: SettingsChange): change is ConfigEdit =>
   !['takeOver', 'undo', 'retry', 'repair'].includes(change.kind);
 
 /** True while no one has changed the site since, and some device has, or may have, the change. */
-export function canUndo({ settings, data: { journal } }: LocalSite): boolean {
+export function canUndo({ data }: LocalSite): boolean {
+  const { journal, changeId } = data;
   if (!journal?.undoable) return false;
-  const mayBeHeld =
-    settings.changeId === journal.before.changeId && journal.devices.some(({ state }) => state === 'unverified');
-  return settings.changeId === journal.after.changeId || mayBeHeld;
+  return (
+    changeId === journal.afterId || (changeId === journal.beforeId && unresolvedOn(data, journal.afterId).length > 0)
+  );
+}
+
+const overtaken = (): SiteError =>
+  new SiteError(
+    'refused',
+    'The site has been changed since. Check its settings, and make the change again if you need it.',
+  );
+
+const unchanged = ({ settings }: LocalSite): Intent => ({
+  before: settings,
+  after: settings,
+  undoable: false,
+  changes: [],
+  warnings: [],
+});
+
+/** `keysFrom` are the settings that the content's keys, and so their ids, come from. */
+function revise(site: LocalSite, content: Content, changes: string[], keysFrom = site.settings): Intent {
+  const before = site.settings;
+  const newId = (): string => shortId(site.ports.crypto.uuid());
+  const after: Settings = {
+    ...nextRevision(before, Object.values(site.data.versions), newId()),
+    ...content,
+    keyIds: keyIdsFor(content.config.networks, keysFrom, newId),
+    history: mergeHistories([site.historyEntry(...changes)], before.history),
+  };
+  return { before, after, undoable: true, changes, warnings: warnAbout(before.config, after.config) };
+}
+
+/** After the secure store is emptied, a key is known again only if some device still holds it. */
+function requireKeys(site: LocalSite, { config, keyIds }: Settings): void {
+  const lost = config.networks.filter(({ id, ...network }) => {
+    const present = site.settings.config.networks.find((one) => one.id === id);
+    const staysUnknown = present !== undefined && lacksPassphrase(present) && site.settings.keyIds[id] === keyIds[id];
+    return lacksPassphrase(network) && !staysUnknown;
+  });
+  if (lost.length > 0)
+    throw new SiteError(
+      'refused',
+      `This phone no longer has that password for ${listInWords(lost.map(({ ssid }) => quoted(ssid)))}. Enter it on the Network tab instead.`,
+    );
+}
+
+function undo(site: LocalSite): Intent {
+  const { data, settings } = site;
+  if (!data.journal || !canUndo(site)) throw overtaken();
+  const { beforeId, afterId } = data.journal;
+  const inDoubt = unresolvedOn(data, afterId).map((id) => site.member(id).name);
+  const withdrawal =
+    inDoubt.length > 0 ? [`Put the old settings back on ${listInWords(inDoubt)} when it answers.`] : [];
+  const withdraws = inDoubt.length > 0 ? afterId : undefined;
+  if (data.changeId !== afterId) return { ...unchanged(site), changes: withdrawal, withdraws };
+
+  const old = versionOf(data, beforeId);
+  requireKeys(site, old);
+  // Guest access whose time has passed meanwhile does not come back.
+  const networks = old.config.networks.map(({ guestUntil, ...network }) =>
+    guestUntil && !isOnAir({ enabled: true, guestUntil }, site.now())
+      ? { ...network, enabled: false }
+      : { ...network, ...(guestUntil && { guestUntil }) },
+  );
+  const presentKey = (id: string): string | undefined =>
+    settings.config.networks.find((one) => one.id === id)?.passphrase;
+  const rekeyed = networks.filter(
+    ({ id, passphrase }) => passphrase && presentKey(id) && presentKey(id) !== passphrase,
+  );
+  const keysAside = networks.map((one) =>
+    rekeyed.includes(one) ? { ...one, passphrase: presentKey(one.id) ?? '' } : one,
+  );
+  const changes = [
+    ...describeChanges(settings.config, { ...old.config, networks: keysAside }),
+    ...rekeyed.map(({ ssid }) => `Go back to the earlier password for ${quoted(ssid)}.`),
+    ...(settings.takenOver.length > old.takenOver.length ? ['Switch the original network back on.'] : []),
+  ];
+  const intent = revise(site, { config: { ...old.config, networks }, takenOver: old.takenOver }, changes, old);
+  return { ...intent, undoable: false, changes: [...changes, ...withdrawal], withdraws };
 }
 
 export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map<string, Snapshot>): Intent {
-  const { settings: before, journal } = site.data;
-  const unchanged = { before, after: before, undoable: false, changes: [], warnings: [] };
-  const next = (): Settings => nextRevision(before, journal?.after, shortId(site.ports.crypto.uuid()));
-  function revise(edit: Pick<Settings, 'config' | 'takenOver'>, from = before): Intent {
-    if (isSame([edit.config, edit.takenOver], [from.config, from.takenOver])) return unchanged;
-    const after = {
-      ...next(),
-      config: edit.config,
-      takenOver: edit.takenOver,
-    };
-    return {
-      before,
-      after,
-      undoable: true,
-      changes: describeChanges(from.config, after.config),
-      warnings: warnAbout(from.config, after.config),
-    };
+  const { data, settings } = site;
+  const { journal } = data;
+  if (isConfigEdit(change)) {
+    const config = editedConfig(site, change);
+    if (isSame(config, settings.config)) return unchanged(site);
+    return revise(site, { config, takenOver: settings.takenOver }, describeChanges(settings.config, config));
   }
-  const overtaken = (): SiteError =>
-    new SiteError(
-      'refused',
-      'The site has been changed since. Check its settings, and make the change again if you need it.',
-    );
-
-  if (isConfigEdit(change)) return revise({ config: editedConfig(site, change), takenOver: before.takenOver });
   switch (change.kind) {
     case 'takeOver': {
       const { draft, deviceIds } = draftForTakeOver(snapshots, change.ssid);
-      const takenOver = [...before.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid: change.ssid }))];
-      const changes = [
+      const takenOver = [...settings.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid: change.ssid }))];
+      return revise(site, { config: editedConfig(site, { kind: 'saveNetwork', draft }), takenOver }, [
         `Take over ${quoted(change.ssid)}. It keeps its name and password, and goes on every access point.`,
-      ];
-      return { ...revise({ config: editedConfig(site, { kind: 'saveNetwork', draft }), takenOver }), changes };
+      ]);
     }
-    case 'undo': {
-      if (!journal || !canUndo(site)) throw overtaken();
-      const intent = revise(journal.before, journal.after);
-      const givesBack = journal.after.takenOver.length > journal.before.takenOver.length;
-      return {
-        ...intent,
-        undoable: false,
-        changes: [...intent.changes, ...(givesBack ? ['Switch the original network back on.'] : [])],
-      };
+    case 'undo':
+      return undo(site);
+    case 'retry': {
+      if (!journal || ![journal.beforeId, journal.afterId].includes(data.changeId)) throw overtaken();
+      const [before, after] = [versionOf(data, journal.beforeId), versionOf(data, journal.afterId)];
+      requireKeys(site, after);
+      return { before, after, undoable: journal.undoable, changes: journal.changes, warnings: [] };
     }
-    case 'retry':
-      if (!journal || ![journal.before.changeId, journal.after.changeId].includes(before.changeId)) throw overtaken();
-      return {
-        before: journal.before,
-        after: journal.after,
-        undoable: journal.undoable,
-        changes: journal.changes,
-        warnings: [],
-      };
     case 'repair':
       // Catching a device up does not use up the last change's Undo.
-      if (journal?.after.changeId === before.changeId)
-        return { ...unchanged, before: journal.before, undoable: journal.undoable };
-      // A device may still come back with the change that failed. A new revision outranks it.
-      return journal?.devices.some(({ deviceId }) => site.isUnsettled(deviceId))
-        ? { ...unchanged, after: next() }
-        : unchanged;
+      return journal?.afterId === data.changeId
+        ? { ...unchanged(site), before: versionOf(data, journal.beforeId), undoable: journal.undoable }
+        : unchanged(site);
   }
 }

@@ -1,15 +1,8 @@
 // Which network the phone is on. No system tells an app that without its location, so its address is matched to clients.
+import type { PhonePlace } from '@/api/openwrt/plan/disruption';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import type { UciSection } from '@/api/openwrt/uci';
 import { isForSetup, joinedClients } from '@/api/openwrt/read/wifi';
-import type { LocalSite } from '../LocalSite';
-
-export interface PhonePlace {
-  /** Empty when no device knows the phone, so that nothing can be said of where it is. */
-  macs: string[];
-  /** A device can go on listing a phone that has roamed, so there may be several. */
-  on: { deviceId: string; wifi: UciSection }[];
-}
+import type { LocalSite } from './LocalSite';
 
 export function placePhone(site: LocalSite, snapshots: Map<string, Snapshot> = site.seen): PhonePlace {
   const hosts = [...snapshots.values()].flatMap((snapshot) => [...snapshot.hosts]);

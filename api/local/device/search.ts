@@ -31,7 +31,9 @@ export async function searchHosts(
 ): Promise<void> {
   async function probe(address: string, txt?: Host['txt']): Promise<void> {
     const timeoutMs = txt ? ANNOUNCED_TIMEOUT_MS : probeTimeoutMs;
-    const pin = await probeCertificate(ports, localUrl(address), signal, timeoutMs).catch(() => null);
+    const pin = await probeCertificate(ports, localUrl(address), signal, timeoutMs).catch(
+      ports.log.catching('probe an address'),
+    );
     if (pin) onHost({ address, pin, txt });
   }
 

@@ -3,25 +3,22 @@ import { awaitWave } from '@/api/clock';
 import { CoalescedSaver } from '@/api/CoalescedSaver';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
 import { silentNetworks } from '@/api/openwrt/read/onAir';
-import { heldRosterDigest, markersOf, rosterDigest } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { isOwned } from '@/api/openwrt/uci';
 import { clientNetworks } from '@/api/openwrt/read/wifi';
-import type { Ports } from '@/api/ports';
 import { Presence } from '@/api/Presence';
-import { SavedDocument } from '@/api/SavedDocument';
 import { MINUTE, POLL_INTERVAL_MS, SECOND } from '@/constants/timing';
-import { standingOf } from '@/domain/revisions';
 import { ratesBetween, withShare, type Counters } from '@/domain/traffic';
 import { isSiteError } from '@/types/errors';
-import { localCacheSchema, type LastSeen, type LocalCache } from '@/types/localSite';
+import type { LastSeen, LocalCache } from '@/types/localSite';
 import type { OtherNetwork } from '@/types/network';
 import type { UsageSample } from '@/types/usage';
 import { toIso } from '@/utils/time';
-import type { AlertLog } from '../AlertLog';
-import { catchUp, learnSecrets } from '../catchUp';
-import { noteRefusal } from '../check';
-import type { LocalSite } from '../LocalSite';
+import { noteRefusal } from '../reconcile/check';
+import { hasNews, learnFrom, learnKeys } from '../reconcile/learn';
+import type { AlertLog } from '../state/AlertLog';
+import { cacheDocument } from '../state/documents';
+import type { LocalSite } from '../device/LocalSite';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
 import type { Relocator } from '../device/Relocator';
 
@@ -32,15 +29,13 @@ export interface Watch {
   answering?: boolean;
   asking?: Promise<void>;
   counters?: Counters;
+  uptime?: number;
   /** How many polls in a row found one of our networks switched on and not on air. */
   silentPolls: number;
 }
 
 /** A hundred replies redraw the screen a few times, not a hundred. */
 const REDRAW_GAP_MS = 100;
-
-export const cacheDocument = (ports: Ports, siteId: string): SavedDocument<LocalCache> =>
-  new SavedDocument(ports, `lanward.site.${siteId}.cache`, { version: 1, schema: localCacheSchema });
 
 /** On the access point's side of the air, what it sent is what clients received. */
 const countersOf = (snapshot: Snapshot, at: number): Counters => ({
@@ -58,10 +53,10 @@ export class Monitor {
   readonly saver: CoalescedSaver;
   samples: UsageSample[];
   clientCount: number | null;
-  /** When the site came back after no device had answered. */
-  returnedAt = 0;
+  /** When the site came back after no device had answered, on the clock that cannot jump. */
+  returnedAt: number;
   private readonly watches = new Map<string, Watch>();
-  private lastPollAt = 0;
+  private lastPollAt = -Infinity;
   private cancelRedraw: (() => void) | null = null;
 
   constructor(
@@ -72,6 +67,7 @@ export class Monitor {
     /** Runs when something was seen, before screens are told. */
     private readonly review: () => void,
   ) {
+    this.returnedAt = site.ports.clock.elapsed();
     this.presence = new Presence(site.ports.clock, () => this.wentOffline(), saved?.presence);
     site.onAnswer = (deviceId) => this.heard(deviceId);
     this.samples = saved?.samples ?? [];
@@ -85,7 +81,7 @@ export class Monitor {
     const watch = this.watches.get(deviceId) ?? {
       presence: new Presence(this.site.ports.clock, () => this.wentOffline(), saved?.presence),
       silentPolls: 0,
-      last: saved ?? { firmware: '', bootedAt: null, problem: null, otherNetworks: [] },
+      last: saved ?? { firmware: '', bootedAt: null, problems: [], otherNetworks: [] },
     };
     this.watches.set(deviceId, watch);
     return watch;
@@ -103,10 +99,10 @@ export class Monitor {
       .filter((id) => test(this.watch(id)));
   }
 
-  async poll(onAnswer: (deviceId: string) => void): Promise<void> {
-    const now = this.site.now();
-    const round = { at: now, seconds: Math.min(now - this.lastPollAt, POLL_INTERVAL_MS) / SECOND };
-    this.lastPollAt = now;
+  async poll(onAnswer: (deviceId: string) => unknown): Promise<void> {
+    const { clock } = this.site.ports;
+    const round = { at: clock.now(), seconds: Math.min(clock.elapsed() - this.lastPollAt, POLL_INTERVAL_MS) / SECOND };
+    this.lastPollAt = clock.elapsed();
     const ids = this.site.adopted().map(({ id }) => id);
     if (ids.length > 0) this.presence.asked();
     else this.presence.answered();
@@ -128,14 +124,16 @@ export class Monitor {
   /** A poll that hangs says nothing against a device that answers something else meanwhile. */
   private heard(deviceId: string): void {
     this.watch(deviceId).presence.answered();
-    if (this.presence.answered()) this.returnedAt = this.site.now();
+    if (this.presence.answered()) this.returnedAt = this.site.ports.clock.elapsed();
   }
 
   private noteBoot(deviceId: string, snapshot: Snapshot): void {
     const watch = this.watch(deviceId);
     const bootedAt = snapshot.uptime === undefined ? null : this.site.now() - snapshot.uptime * SECOND;
-    // Clocks drift, so the boot must be later than the last one by a clear margin.
-    if (bootedAt !== null && watch.last.bootedAt !== null && bootedAt > watch.last.bootedAt + MINUTE / 2)
+    // Clocks drift and jump, so the boot must be later by a clear margin, and the uptime must not have grown.
+    const wasUp = (snapshot.uptime ?? 0) > (watch.uptime ?? Infinity);
+    watch.uptime = snapshot.uptime;
+    if (bootedAt !== null && watch.last.bootedAt !== null && bootedAt > watch.last.bootedAt + MINUTE / 2 && !wasUp)
       this.alerts.raise({
         severity: 'info',
         deviceId,
@@ -168,7 +166,7 @@ export class Monitor {
     deviceId: string,
     watch: Watch,
     round: { at: number; seconds: number },
-    onAnswer: (deviceId: string) => void,
+    onAnswer: (deviceId: string) => unknown,
   ): Promise<void> {
     const { site } = this;
     const wasLeftAlone = site.watchForWrites(deviceId);
@@ -176,10 +174,10 @@ export class Monitor {
       const reading = await site.connection(deviceId).poll();
       this.noteBoot(deviceId, reading.snapshot);
       this.count(watch, reading.snapshot, round);
-      noteRefusal(site, deviceId, null);
       watch.answering = true;
       watch.silentPolls = silentNetworks(reading.snapshot).some(isOwned) ? watch.silentPolls + 1 : 0;
-      if (wasLeftAlone() && !reading.session.handedOver) await this.learnFrom(deviceId, reading, wasLeftAlone);
+      await this.learn(deviceId, reading, wasLeftAlone);
+      noteRefusal(site, deviceId, null);
       onAnswer(deviceId);
     } catch (error) {
       if (!isSiteError(error)) throw error;
@@ -193,24 +191,22 @@ export class Monitor {
     this.cancelRedraw ??= site.signal.aborted ? null : site.ports.clock.after(REDRAW_GAP_MS, () => this.redraw());
   }
 
-  /** The whole record is read only when the poll shows that it holds something new. */
-  private async learnFrom(deviceId: string, { snapshot }: Reading, wasLeftAlone: () => boolean): Promise<void> {
+  /** News is read again in a session of its own, which can tell whether it was confirmed. */
+  private async learn(deviceId: string, { session, snapshot }: Reading, wasLeftAlone: () => boolean): Promise<void> {
     const { site } = this;
-    const digest = heldRosterDigest(snapshot.sections);
-    const earlier = site.seen.get(deviceId);
-    const hasNewRoster =
-      digest !== rosterDigest(site.data.roster) && (!earlier || digest !== heldRosterDigest(earlier.sections));
-    if (hasNewRoster || standingOf(markersOf(snapshot.sections), site.settings) === 'ahead') {
-      const whole = await site.connection(deviceId).open();
-      if (whole.session.handedOver || !wasLeftAlone()) return;
-      catchUp(site, whole);
-    }
-    if (site.find(deviceId)) site.seen.set(deviceId, snapshot);
-    learnSecrets(site, snapshot.sections);
+    if (session.handedOver || !wasLeftAlone() || !site.find(deviceId)) return;
+    if (hasNews(site, deviceId, snapshot))
+      return site.withDevice(
+        deviceId,
+        async () => void (await learnFrom(site, deviceId, await site.connection(deviceId).open())),
+      );
+    const isReread = site.seen.get(deviceId)?.sections !== snapshot.sections;
+    site.seen.set(deviceId, snapshot);
+    if (isReread) learnKeys(site, [...site.seen.values()]);
   }
 
   private count(watch: Watch, snapshot: Snapshot, { at, seconds }: { at: number; seconds: number }): void {
-    const counters = countersOf(snapshot, this.site.now());
+    const counters = countersOf(snapshot, this.site.ports.clock.elapsed());
     const rates = ratesBetween(watch.counters, counters);
     watch.counters = counters;
     if (!rates || seconds <= 0) return;

@@ -4,7 +4,7 @@ import { text } from '@/api/openwrt/uci';
 import { joinedClients } from '@/api/openwrt/read/wifi';
 import type { WifiClient } from '@/types/client';
 import { keepIfSame } from '@/utils/isSame';
-import type { LocalSite } from '../LocalSite';
+import type { LocalSite } from '../device/LocalSite';
 import type { Monitor } from './Monitor';
 
 const lastListed = new WeakMap<LocalSite, { sources: unknown[]; clients: WifiClient[] }>();

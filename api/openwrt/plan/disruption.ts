@@ -1,5 +1,6 @@
 // Who a planned change disconnects, and whether this phone is among them.
 import { DEADLINE_OPTION, HOURS_OPTION } from './expiryJob';
+import { SEAL_OPTION } from './keySeals';
 import { isSectionOf } from './networks';
 import { afterOperations, changedOptions } from './operations';
 import type { DevicePlan } from './planDevice';
@@ -13,7 +14,13 @@ import type { Journal } from '@/types/localSite';
 import type { WirelessNetwork } from '@/types/network';
 import type { PhoneCut, WifiJoin } from '@/types/push';
 import { quoted } from '@/utils/text';
-import type { PhonePlace } from '@/api/local/device/phonePlace';
+
+export interface PhonePlace {
+  /** Empty when no device knows the phone, so that nothing can be said of where it is. */
+  macs: string[];
+  /** A device can go on listing a phone that has roamed, so there may be several. */
+  on: { deviceId: string; wifi: UciSection }[];
+}
 
 export interface Planned {
   deviceId: string;
@@ -21,7 +28,7 @@ export interface Planned {
   plan: DevicePlan;
 }
 
-const UNSEEN_BY_CLIENTS = [DEADLINE_OPTION, HOURS_OPTION, 'network_vlan'];
+const UNSEEN_BY_CLIENTS = [DEADLINE_OPTION, HOURS_OPTION, SEAL_OPTION, 'network_vlan'];
 
 function restarts({ operations, restartsNetwork }: DevicePlan, wifi: UciSection): boolean {
   return (
@@ -138,6 +145,6 @@ function describeCut(name: string, certain: boolean, isBlocked: boolean, rejoin:
     ? `This phone is on ${name}, and this change ${isBlocked ? 'blocks' : 'disconnects'} it.`
     : `This phone may be on ${name}. If it is, this change ${isBlocked ? 'may block' : 'disconnects'} it.`;
   return rejoin
-    ? `${cause} Join ${quoted(rejoin.ssid)} within 3 minutes, or the access point goes back to its old settings.`
+    ? `${cause} Join ${quoted(rejoin.ssid)} within 3 minutes, or every device goes back to its old settings.`
     : `${cause} No Wi-Fi of this site will be left for it, so the change is kept only if the phone gets back another way within 3 minutes.`;
 }

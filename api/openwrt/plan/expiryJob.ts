@@ -29,7 +29,7 @@ export const EXPIRY_CRON_LINE = [
 ].join(' ');
 
 /** The job runs once a minute, and a device's clock may be a little out either way. */
-const GRACE_MS = 70 * SECOND;
+export const JOB_GRACE_MS = 70 * SECOND;
 
 export const toEpochSeconds = (time: number): string => String(Math.ceil(time / SECOND));
 
@@ -70,7 +70,7 @@ export function jobStanding(
   const options = named(held, operation.config, operation.name)?.options ?? {};
   const wantsOnAt = (time: number): boolean | null => jobWantsOn(options, time, timeZone);
   const wanted = text(operation.set.disabled) !== '1';
-  const agreeing = [now - GRACE_MS, now, now + GRACE_MS].filter((time) => wantsOnAt(time) === wanted).length;
+  const agreeing = [now - JOB_GRACE_MS, now, now + JOB_GRACE_MS].filter((time) => wantsOnAt(time) === wanted).length;
   if (agreeing === 0) return null;
   return agreeing < 3 ? 'due' : 'overdue';
 }

@@ -8,7 +8,7 @@ import { named, text, type UciOptions, type UciSection } from '../uci';
 import { layoutOf } from '../read/layout';
 import { usableRadios } from '../read/radios';
 import { UPLINK_SECTION, wifiOf } from '../read/wifi';
-import type { Borrowed } from './operations';
+import { changedOptions, type Borrowed, type Operation } from './operations';
 
 export const PAIRING_SECTION = 'lw_pair';
 export const PAIRING_SERIAL_OPTION = 'lanward_serial';
@@ -97,3 +97,18 @@ export function uplinkOptions(snapshot: Snapshot, member: Member, link: LinkNetw
   };
   return Object.entries(options).map(([option, value]) => ({ part: 'settings', section, option, value }));
 }
+
+/** Another phone may be pairing, so the network stays until it has expired or its extender has moved on. */
+export function isPairingOver(held: UciSection[], now: number, hasMoved: (serial: string) => boolean): boolean {
+  const options = named(held, 'wireless', PAIRING_SECTION)?.options;
+  if (!options) return false;
+  return (
+    Number(options[DEADLINE_OPTION]) <= Number(toEpochSeconds(now)) || hasMoved(text(options[PAIRING_SERIAL_OPTION]))
+  );
+}
+
+export const uplinkSsid = (held: UciSection[]): string => text(named(held, 'wireless', UPLINK_SECTION)?.options.ssid);
+
+/** A parent's link gets other VLANs, which reach an extender only when it reconnects. */
+export const retagsLinks = (operations: Operation[]): boolean =>
+  operations.some((operation) => operation.part === 'links' && changedOptions(operation).includes('network_vlan'));

@@ -3,7 +3,9 @@ import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
 import { EXPIRY_MARK, isTimed } from './expiryJob';
-import { isRosterSection, rosterSections, settingsSections } from '../read/siteRecord';
+import { withSeals } from './keySeals';
+import { raiseRecordVersion, rosterSections, settingsSections } from './recordSections';
+import { isRosterSection } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
 import {
@@ -101,7 +103,7 @@ export function planDevice(
     bands: [...new Set(roster.members.flatMap(({ uplinkBand }) => uplinkBand ?? []))],
   };
   const onAir = [
-    ...networks.sections,
+    ...withSeals(networks.sections, held, settings),
     ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : []),
   ];
   const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
@@ -126,6 +128,7 @@ export function planDevice(
     ...ownedOperations(held, owned, partOf).map(markRefinement),
     ...borrowingOperations(held, borrowed),
     ...closeSetup(held),
+    ...(parts.includes('record') ? [] : raiseRecordVersion(held)),
   ].filter(isAllowed);
   const operations = [...edits, ...linkOrderOperations(snapshot, edits).filter(isAllowed)];
 

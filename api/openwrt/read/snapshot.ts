@@ -1,5 +1,6 @@
 // Everything that the app knows of a device, read in one request.
 import { noAnswer } from '@/api/http';
+import { SECOND } from '@/constants/timing';
 import { SiteError } from '@/types/errors';
 import { CRONTAB_PATH } from '../plan/expiryJob';
 import * as replies from '../rpc/replies';
@@ -29,6 +30,10 @@ export interface Snapshot {
   hostname: string;
   firmware: string;
   uptime: number | undefined;
+  /** Its own time as it answered. Undefined when it does not tell. */
+  clock: { now: number; isSynchronised: boolean } | undefined;
+  /** Changes when any settings file is saved. Empty when they cannot be listed. */
+  configStamp: string;
   supportsWpa3: boolean;
   /** Which are set to start. Plain access points often have them off. Undefined where services may not be listed. */
   services: Record<'firewall' | 'dnsmasq' | 'odhcpd', boolean> | undefined;
@@ -50,19 +55,28 @@ const ON_AIR = {
 } satisfies Record<string, UbusCall>;
 
 const STATUS_CALLS = {
-  ...ON_AIR,
-  dhcp: uciGet('dhcp'),
-  firewall: uciGet('firewall'),
-  identity: uciGet('luci', 'lanward_device'),
-  roster: uciGet('luci', 'lanward_roster'),
-  board: ['system', 'board'],
-  boardFile: ['luci-rpc', 'getBoardJSON'],
   info: ['system', 'info'],
+  // Before any settings, so that a save in between shows at the next poll.
+  configFiles: ['file', 'list', { path: '/etc/config' }],
+  links: ON_AIR.links,
+  interfaces: ON_AIR.interfaces,
   hosts: ['luci-rpc', 'getHostHints'],
+  // 25.12 has the first and 24.10 the second.
+  unixTime: ['luci', 'getUnixtime'],
+  localTime: ['luci', 'getLocaltime'],
+  stateFiles: ['file', 'list', { path: '/var/state' }],
 } satisfies Record<string, UbusCall>;
+
+/** The time service's hook for dnsmasq leaves it once a server has answered. */
+const TIME_IS_VALID_FILE = 'dnsmasqsec';
 
 const WHOLE = {
   ...STATUS_CALLS,
+  ...ON_AIR,
+  dhcp: uciGet('dhcp'),
+  firewall: uciGet('firewall'),
+  board: ['system', 'board'],
+  boardFile: ['luci-rpc', 'getBoardJSON'],
   luci: uciGet('luci'),
   system: uciGet('system'),
   rpcd: uciGet('rpcd'),
@@ -73,7 +87,7 @@ const WHOLE = {
   crontab: ['file', 'read', { path: CRONTAB_PATH }],
 } satisfies Record<string, UbusCall>;
 
-/** "status" leaves out the site record, which is large, and what changes only with an upgrade. */
+/** "status" is what changes without a save: no settings, and not the radios, which echo every access rule. */
 const DEPTHS = { onAir: ON_AIR, status: STATUS_CALLS, whole: WHOLE };
 export type Depth = keyof typeof DEPTHS;
 
@@ -126,17 +140,13 @@ export function toSnapshot(
   const isEnabled = (key: keyof typeof WHOLE): boolean =>
     Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
 
-  const sections = [
-    ...CONFIGS.flatMap((config) => toSections(config, reply(config))),
-    ...(depth === 'status' ? [...toSections('luci', reply('identity')), ...toSections('luci', reply('roster'))] : []),
-  ];
   const links = dataOf(reply('links'), replies.linksReply) ?? {};
-  const board = dataOf(reply('board'), replies.boardReply);
-  const crontabIsEmpty = [STATUS.notFound, STATUS.noData].some((status) => status === reply('crontab')?.status);
-  return {
-    sections,
-    hasDraft: Object.keys(dataOf(reply('changes'), replies.changesReply)?.changes ?? {}).length > 0,
-    radios: dataOf(reply('radios'), replies.radiosReply) ?? {},
+  const seconds = (dataOf(reply('unixTime'), replies.timeReply) ?? dataOf(reply('localTime'), replies.timeReply))
+    ?.result;
+  const filesIn = (key: keyof typeof WHOLE): replies.ListedFile[] =>
+    dataOf(reply(key), replies.listReply)?.entries ?? [];
+  const isSynchronised = filesIn('stateFiles').some(({ name }) => name === TIME_IS_VALID_FILE);
+  const running = {
     links,
     interfaces: dataOf(reply('interfaces'), replies.interfacesReply)?.interface,
     stations: toStations(answers.slice(keys.length), ifnames),
@@ -147,11 +157,26 @@ export function toSnapshot(
       ]),
     ),
     address: address.replace(/:\d+$/, ''),
+    uptime: dataOf(reply('info'), replies.infoReply)?.uptime,
+    clock: seconds === undefined ? undefined : { now: seconds * SECOND, isSynchronised },
+    configStamp: filesIn('configFiles')
+      .map(({ name, size, mtime, inode }) => [name, size, mtime, inode].join(' '))
+      .join(),
+  };
+  if (depth === 'status' && earlier) return { ...earlier, ...running };
+
+  const sections = CONFIGS.flatMap((config) => toSections(config, reply(config)));
+  const board = dataOf(reply('board'), replies.boardReply);
+  const crontabIsEmpty = [STATUS.notFound, STATUS.noData].some((status) => status === reply('crontab')?.status);
+  return {
+    ...running,
+    sections,
+    hasDraft: Object.keys(dataOf(reply('changes'), replies.changesReply)?.changes ?? {}).length > 0,
+    radios: dataOf(reply('radios'), replies.radiosReply) ?? {},
     mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
     model: board?.model ?? 'OpenWrt device',
     hostname: board?.hostname ?? '',
     firmware: `OpenWrt ${board?.release?.version ?? ''}`.trim(),
-    uptime: dataOf(reply('info'), replies.infoReply)?.uptime,
     ...(depth === 'whole' || !earlier
       ? {
           supportsWpa3: dataOf(reply('features'), replies.featuresReply)?.hostapd?.sae ?? true,

@@ -1,7 +1,7 @@
 // Sessions with one device. The pin is checked in every handshake, so a password reaches only that device.
 import { createHttp, noAnswer } from '@/api/http';
 import type { Ports } from '@/api/ports';
-import { REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
+import { MINUTE, REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { loginReply, zonesReply } from './replies';
@@ -14,6 +14,7 @@ import {
   type Depth,
   type Snapshot,
 } from '../read/snapshot';
+import { isSteady, isStillAsRead } from '../read/unchanged';
 import {
   dataOf,
   NO_SESSION,
@@ -55,6 +56,22 @@ export interface Reading {
 const SHORTEST_SESSION_S = 900;
 const SESSION_MARKS = 2048;
 const QUICKEST_TIMEOUT_MS = 5 * SECOND;
+/** Two saves of one size within a second leave the same stamp on a file. */
+const STAMP_SETTLES_MS = 2 * SECOND;
+/** File stamps are untried on flash, so the settings are read this often regardless. */
+const WHOLE_READ_GAP_MS = 30 * MINUTE;
+
+/** Some builds answer a session that has ended with "denied". */
+const hasEnded = (answers: UbusReply[]): boolean =>
+  answers[0]?.status === STATUS.noAccess || answers.every(({ status }) => status === STATUS.denied);
+
+const refusesCalls = (): SiteError =>
+  new SiteError('unsupported', 'It accepts the password and then refuses every request. Restart it.');
+
+export interface ConnectionEvents {
+  onAnswer?(): void;
+  onRead?(snapshot: Snapshot): void;
+}
 
 export const loginCall = (password: string, timeout: number, username = 'root'): UbusCall => [
   'session',
@@ -63,20 +80,25 @@ export const loginCall = (password: string, timeout: number, username = 'root'):
 ];
 
 export class Connection {
-  lastAnswer = 0;
+  /** On the clock that cannot jump. */
+  lastAnswer = -Infinity;
   /** Short, because a request that hangs while the Wi-Fi restarts delays the confirmation. Longer on a slow device. */
   quickTimeoutMs = QUICKEST_TIMEOUT_MS;
   zoneRules: Map<string, string> | undefined;
-  private lastWhole: Snapshot | undefined;
+  private lastWhole: { snapshot: Snapshot; readAt: number; stampSeenAt: number } | undefined;
   private ifnames: string[] = [];
   private pollSession: Session | null = null;
 
   constructor(
-    readonly ports: Pick<Ports, 'transport' | 'clock' | 'crypto'>,
+    readonly ports: Pick<Ports, 'transport' | 'clock' | 'crypto' | 'log'>,
     private readonly target: () => Target,
     readonly signal?: AbortSignal,
-    private readonly onAnswer?: () => void,
+    private readonly events: ConnectionEvents = {},
   ) {}
+
+  get silentForMs(): number {
+    return this.ports.clock.elapsed() - this.lastAnswer;
+  }
 
   async sendAll(entries: (readonly [string, UbusCall])[], timeoutMs?: number): Promise<UbusReply[]> {
     const { address, pin } = this.target();
@@ -85,8 +107,8 @@ export class Connection {
       entries,
       timeoutMs,
     );
-    this.lastAnswer = this.ports.clock.now();
-    this.onAnswer?.();
+    this.lastAnswer = this.ports.clock.elapsed();
+    this.events.onAnswer?.();
     return answers;
   }
 
@@ -117,7 +139,7 @@ export class Connection {
         };
       }
       // Anything else means that rpcd is still starting.
-      if (reply?.status !== STATUS.denied) throw noAnswer();
+      if (reply?.status !== STATUS.denied) throw noAnswer().because(`the sign-in answered ${reply?.status}`);
     }
     // Sessions outlive a change of password, and the polls must learn of it too.
     this.pollSession = null;
@@ -132,19 +154,20 @@ export class Connection {
   ): Promise<{ snapshot: Snapshot; answers: UbusReply[] } | null> {
     const ifnames = depth === 'onAir' ? [] : this.ifnames;
     const calls = snapshotCalls(depth, ifnames);
-    const sentAt = this.ports.clock.now();
+    const sentAt = this.ports.clock.elapsed();
     const answers = await this.send(session, [...calls, ...then], timeoutMs);
     if (depth === 'whole')
       this.quickTimeoutMs = Math.min(Math.max(QUICKEST_TIMEOUT_MS, 3 * (this.lastAnswer - sentAt)), REQUEST_TIMEOUT_MS);
-    if (answers[0]?.status === STATUS.noAccess) return null;
+    if (hasEnded(answers)) return null;
     const { mac, address } = this.target();
-    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole, address);
+    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole?.snapshot, address);
     if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && !hasMac(snapshot, mac))
       throw new SiteError(
         'certificate',
         'Another device is answering with its certificate. Reset that device, then adopt it.',
       );
-    if (depth === 'whole') this.lastWhole = snapshot;
+    if (depth === 'whole') this.keepWhole(snapshot);
+    this.events.onRead?.(snapshot);
     this.ifnames = clientNetworks(snapshot).map(({ ifname }) => ifname);
     return { snapshot, answers: answers.slice(calls.length) };
   }
@@ -153,14 +176,16 @@ export class Connection {
   async open(timeoutMs?: number, signedIn?: Session): Promise<Reading> {
     const session = signedIn ?? (await this.signIn(timeoutMs));
     const snapshot = await this.readWithClients(session, 'whole');
-    if (!snapshot) throw noAnswer();
+    if (!snapshot) throw refusesCalls();
     return { session, snapshot };
   }
 
-  /** One request while the session lasts. It signs in again, once and silently, after a reboot. */
+  /** One small request while nothing changes. It signs in again, once and silently, when the session has ended. */
   poll(): Promise<Reading> {
     return this.withPollSession(async (session) => {
-      const snapshot = await this.readWithClients(session, this.lastWhole ? 'status' : 'whole');
+      const known = this.trustedWhole();
+      let snapshot = await this.readWithClients(session, known ? 'status' : 'whole');
+      if (known && snapshot && !isStillAsRead(known, snapshot)) snapshot = await this.readWithClients(session, 'whole');
       return snapshot && { session, snapshot };
     });
   }
@@ -168,8 +193,8 @@ export class Connection {
   /** For calls that change no configuration. */
   readonly ask: UbusReader = (calls) =>
     this.withPollSession(async (session) => {
-      const [alive, ...answers] = await this.send(session, [['session', 'access'], ...calls]);
-      return alive?.status === STATUS.noAccess ? null : answers;
+      const answers = await this.send(session, [['session', 'access'], ...calls]);
+      return hasEnded(answers) ? null : answers.slice(1);
     });
 
   /** Hands over a session that will never write, which saves the next poll a sign-in. */
@@ -191,8 +216,22 @@ export class Connection {
     const session = await this.signIn();
     this.keepForPolls(session);
     const result = await work(session);
-    if (!result) throw noAnswer();
+    if (!result) throw refusesCalls();
     return result;
+  }
+
+  private keepWhole(snapshot: Snapshot): void {
+    const readAt = this.lastAnswer;
+    const earlier = this.lastWhole?.snapshot.configStamp === snapshot.configStamp ? this.lastWhole : undefined;
+    this.lastWhole = { snapshot, readAt, stampSeenAt: earlier?.stampSeenAt ?? readAt };
+  }
+
+  /** The last whole reading, if a poll would notice any change to it. */
+  private trustedWhole(): Snapshot | undefined {
+    if (!this.lastWhole) return undefined;
+    const { snapshot, readAt, stampSeenAt } = this.lastWhole;
+    const isFresh = this.ports.clock.elapsed() - readAt < WHOLE_READ_GAP_MS;
+    return isFresh && readAt - stampSeenAt >= STAMP_SETTLES_MS && isSteady(snapshot) ? snapshot : undefined;
   }
 
   /** Clients are listed by interface, so one that is new since the last read takes a second request. */

@@ -126,3 +126,10 @@ export const zonesReply = z.record(z.string(), z.object({ tzstring: z.string() }
 export const portsReply = z.object({ result: z.array(z.object({ device: z.string() })) });
 
 export const logReply = z.object({ log: z.array(z.object({ msg: z.string(), time: z.number() })) });
+
+export const timeReply = z.object({ result: z.number() });
+
+export const listReply = z.object({
+  entries: z.array(z.object({ name: z.string(), size: z.number(), mtime: z.number(), inode: z.number() }).partial()),
+});
+export type ListedFile = z.infer<typeof listReply>['entries'][number];

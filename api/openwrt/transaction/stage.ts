@@ -1,6 +1,7 @@
 // Staging a plan in a session of its own, and reading it back before anything is applied.
 import { noAnswer } from '@/api/http';
 import { SECOND } from '@/constants/timing';
+import { Refusal } from '@/domain/failureWords';
 import { SiteError } from '@/types/errors';
 import { isSame } from '@/utils/isSame';
 import { byteLength } from '@/utils/text';
@@ -16,13 +17,9 @@ import { dataOf, STATUS, succeeded, toEnvelope, type UbusCall, type UbusReply } 
 const BATCH_MAX_BYTES = 50_000;
 
 /** With nothing staged it changes nothing, and is denied only while another change is pending. */
-const BUSY_PROBE: UbusCall = ['uci', 'apply', { rollback: true, timeout: 0 }];
+export const BUSY_PROBE: UbusCall = ['uci', 'apply', { rollback: true, timeout: 0 }];
 
-export const busy = (): SiteError =>
-  new SiteError(
-    'busy',
-    'It is in the middle of another change, from another phone or its own web page. Try again in a few minutes.',
-  );
+export const busy = (): SiteError => new Refusal('busy', { code: 'busy' });
 
 /** Also true when the session cannot tell: it has ended, or holds a draft that the probe would apply. */
 export async function hasPendingChange(connection: Connection, session: Session): Promise<boolean> {
@@ -90,12 +87,17 @@ export async function stage(
   if (!opening) return null;
   const [probe, ...answers]: UbusReply[] = opening.answers;
   if (probe?.status === STATUS.denied) throw busy();
-  if (probe?.status !== STATUS.noData) throw noAnswer();
+  if (probe?.status !== STATUS.noData) throw noAnswer().because(`the probe answered ${probe?.status}`);
   for (const batch of rest) answers.push(...(await connection.send(session, batch)));
   if (answers.at(-1)?.status === STATUS.noAccess) return null;
 
   const before = opening.snapshot;
-  if (!answers.every(succeeded)) return { before, draft: null };
+  const refused = answers.findIndex((answer) => !succeeded(answer));
+  if (refused >= 0) {
+    const [object, method] = [...edits, ...readBack][refused] ?? [];
+    connection.ports.log.note(`staging: ${object} ${method} answered ${answers[refused]?.status}`);
+    return { before, draft: null };
+  }
   const staged = configs.flatMap((config, index) => toSections(config, answers[edits.length + index]));
   return {
     before,

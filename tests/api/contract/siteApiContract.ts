@@ -43,6 +43,7 @@ const CALLS_BY_ABILITY = {
   appUsage: { getAppUsage: ['24h'] },
   locate: { locate: ['unknown'] },
   adminPassword: { changeAdminPassword: ['short'] },
+  history: {},
   serverAlerts: {},
 };
 

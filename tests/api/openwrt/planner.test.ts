@@ -6,7 +6,7 @@ import { afterOperations, sectionKey } from '@/api/openwrt/plan/operations';
 import { planDevice, planRemoval } from '@/api/openwrt/plan/planDevice';
 import { readRecord } from '@/api/openwrt/read/siteRecord';
 import { draftConfig } from '@/domain/editConfig';
-import { mergeRosters, withEdit, without } from '@/domain/roster';
+import { EMPTY_ROSTER, mergeRosters, withEdit, without } from '@/domain/roster';
 import { nodeCrypto } from '@/mocks/nodePorts';
 import { newLab, SHOP_DETAILS } from '../local/shop';
 
@@ -51,6 +51,8 @@ const settings = fc
       recordId: 'r',
       revision,
       changeId: `c${revision}`,
+      ancestors: [],
+      keyIds: {},
       history: [],
       adminName: 'owner',
       config,
@@ -83,7 +85,7 @@ const plan = (snapshot, wanted) => {
     snapshot,
     {
       settings: wanted,
-      roster: { members: [member], removedIds: [] },
+      roster: { ...EMPTY_ROSTER, members: [member] },
       member,
       linkPassphrase: '',
       pairing: null,
@@ -150,7 +152,7 @@ test('phones agree on the roster whatever order they merge in', () => {
   });
   fc.assert(
     fc.property(edits, edits, (mine, theirs) => {
-      const start = { members: ['a', 'b', 'c'].map((id) => ({ ...memberOf(snapshots[0]), id })), removedIds: [] };
+      const start = { ...EMPTY_ROSTER, members: ['a', 'b', 'c'].map((id) => ({ ...memberOf(snapshots[0]), id })) };
       const [one, other] = [mine, theirs].map((list) =>
         list.reduce((roster, [id, name]) => (name ? withEdit(roster, id, { name }) : without(roster, [id])), start),
       );

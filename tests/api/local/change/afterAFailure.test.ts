@@ -105,7 +105,7 @@ test('an extender paired again from a second phone is not cut off by the first p
 });
 
 test('a second phone that lacks the new passphrase does not mark the access point that missed it as current', async () => {
-  const owner = await openShop({ scenario: shopOf({}, { type: 'switch' }) });
+  const owner = await openShop({ scenario: shopOf({}, { type: 'switch' }, {}) });
   const ap = owner.lab.device('ap1');
   const other = await secondPhone(owner);
   const provider = owner.lab.visibleNetworks().find(({ ssid }) => ssid !== 'Shop-WiFi');
@@ -113,6 +113,8 @@ test('a second phone that lacks the new passphrase does not mark the access poin
   ap.powerOff();
   await owner.watch(40);
   await owner.push(owner.edit({ passphrase: 'a-new-passphrase' }));
+  await owner.watch(10);
+  owner.lab.device('ap3').powerOff();
   await other.watch(20);
   ap.powerOn();
   await other.watch(90);

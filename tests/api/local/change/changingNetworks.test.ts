@@ -147,7 +147,11 @@ test('the first VLAN on a plain bridge leaves the device reachable and its Wi-Fi
 test('after a drop and a kill, each access point shows as new, unknown or old, with Retry and Undo', async () => {
   const owner = await openShop();
   await owner.push(owner.add({ ssid: 'Staff' }));
-  atApply(owner.lab, 'office', { after: () => (owner.lab.device('office').powerOff(), owner.kill()) });
+  // The first device has been confirmed by the time that this apply arrives.
+  atApply(owner.lab, 'office', {
+    before: () => new Promise((resume) => owner.clock.after(500, resume)),
+    after: () => (owner.lab.device('office').powerOff(), owner.kill()),
+  });
   await owner.push(owner.edit({ passphrase: NEW_KEY }, 'Staff'));
   await owner.clock.advance(300_000);
   await owner.relaunch();
@@ -202,7 +206,7 @@ test('a network that is taken over keeps its key and its clients, and Undo gives
   const office = owner.lab.device('office');
   const found = office.saved('wireless');
   await owner.push({ kind: 'takeOver', ssid: 'Back-Office' });
-  await owner.watch(10);
+  await owner.watch(20);
   expect(owner.api.getOtherNetworks()).toEqual([]);
   expect(onAir(office, 'Back-Office').map(({ section, key }) => [section.slice(0, 3), key])).toEqual(
     Array(2).fill(['lw_', 'ledger-and-stock']),

@@ -1,20 +1,12 @@
 // OpenWrt keeps no alerts, so the app derives them from what it sees while it is open. One for each event, not each poll.
-import { z } from 'zod';
 import { CoalescedSaver } from '@/api/CoalescedSaver';
 import type { Ports } from '@/api/ports';
-import { SavedDocument } from '@/api/SavedDocument';
 import { ALERTS_MAX } from '@/constants/limits';
-import { alertSchema, type SiteAlert } from '@/types/alert';
+import type { SiteAlert } from '@/types/alert';
 import { toIso } from '@/utils/time';
-import type { LocalSite } from './LocalSite';
+import { alertsDocument, type StoredAlerts } from './documents';
 
 export type AlertDraft = Pick<SiteAlert, 'severity' | 'message' | 'detail' | 'deviceId'>;
-
-const logSchema = z.object({ alerts: z.array(alertSchema), ongoing: z.array(z.string()) });
-type Log = z.infer<typeof logSchema>;
-
-export const alertsDocument = (ports: Ports, siteId: string): SavedDocument<Log> =>
-  new SavedDocument(ports, `lanward.site.${siteId}.alerts`, { version: 1, schema: logSchema });
 
 export class AlertLog {
   alerts: SiteAlert[];
@@ -22,26 +14,23 @@ export class AlertLog {
   private readonly ongoing: Set<string>;
 
   constructor(
-    private readonly site: LocalSite,
-    saved: Log | null,
+    private readonly ports: Ports,
+    private readonly siteId: string,
+    saved: StoredAlerts | null,
+    private readonly onChange: () => void,
   ) {
     this.alerts = saved?.alerts ?? [];
     this.ongoing = new Set(saved?.ongoing);
-    const document = alertsDocument(site.ports, site.id);
+    const document = alertsDocument(ports, siteId);
     this.saver = new CoalescedSaver(
       () => document.save({ alerts: this.alerts, ongoing: [...this.ongoing] }),
-      site.ports.log,
+      ports.log,
     );
   }
 
   raise(draft: AlertDraft): void {
-    const alert = {
-      ...draft,
-      id: this.site.ports.crypto.uuid(),
-      siteId: this.site.id,
-      time: toIso(this.site.now()),
-      acknowledged: false,
-    };
+    const { crypto, clock } = this.ports;
+    const alert = { ...draft, id: crypto.uuid(), siteId: this.siteId, time: toIso(clock.now()), acknowledged: false };
     this.replace([alert, ...this.alerts.slice(0, ALERTS_MAX - 1)]);
   }
 
@@ -58,14 +47,20 @@ export class AlertLog {
     else this.saver.soon();
   }
 
-  acknowledge(alertId: string): Promise<void> {
-    this.replace(this.alerts.map((alert) => (alert.id === alertId ? { ...alert, acknowledged: true } : alert)));
-    return this.saver.now();
+  async acknowledge(alertId: string): Promise<void> {
+    const mark = (acknowledged: boolean): void =>
+      this.replace(this.alerts.map((alert) => (alert.id === alertId ? { ...alert, acknowledged } : alert)));
+    const was = this.alerts.some(({ id, acknowledged }) => id === alertId && acknowledged);
+    mark(true);
+    await this.saver.now().catch((error: unknown) => {
+      mark(was);
+      throw error;
+    });
   }
 
   private replace(alerts: SiteAlert[]): void {
     this.alerts = alerts;
     this.saver.soon();
-    this.site.changed();
+    this.onChange();
   }
 }

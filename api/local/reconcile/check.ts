@@ -3,10 +3,11 @@ import { awaitWave } from '@/api/clock';
 import { noAnswer } from '@/api/http';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
 import { busy } from '@/api/openwrt/transaction/stage';
+import { Refusal } from '@/domain/failureWords';
 import { isSiteError, type SiteError } from '@/types/errors';
-import { catchUp } from './catchUp';
-import type { LocalSite } from './LocalSite';
-import type { Relocator } from './device/Relocator';
+import type { LocalSite } from '../device/LocalSite';
+import type { Relocator } from '../device/Relocator';
+import { learnFrom } from './learn';
 
 export interface Checked {
   /** Each with a session that has done nothing but read, ready for one write. */
@@ -15,7 +16,9 @@ export interface Checked {
 }
 
 export function noteRefusal(site: LocalSite, deviceId: string, error: SiteError | null): void {
-  if (error?.kind === 'signIn' || error?.kind === 'certificate') site.refusals.set(deviceId, error.kind);
+  if (error) site.ports.log.note(`read ${deviceId}`, error);
+  if (error?.kind === 'signIn' || error?.kind === 'certificate') site.refusals.set(deviceId, { code: error.kind });
+  else if (error?.kind === 'unsupported') site.refusals.set(deviceId, { code: 'unusable', detail: error.message });
   else site.refusals.delete(deviceId);
 }
 
@@ -28,23 +31,25 @@ export async function checkDevices(
 ): Promise<Checked> {
   const checked: Checked = { readings: new Map(), faults: new Map() };
   async function check(deviceId: string, position: number): Promise<void> {
+    if (site.isUnresolved(deviceId))
+      return void checked.faults.set(deviceId, new Refusal('busy', { code: 'unsettled' }));
+    if (knownDead.includes(deviceId)) return void checked.faults.set(deviceId, noAnswer());
     try {
-      if (knownDead.includes(deviceId)) throw noAnswer();
       await awaitWave(site.ports.clock, position);
-      const reading = await site.inTurn(deviceId, () =>
-        relocator.withSecondTry(() => site.connection(deviceId).open()),
-      );
-      if (reading.session.handedOver || reading.snapshot.hasDraft) throw busy();
-      catchUp(site, reading);
-      site.seen.set(deviceId, reading.snapshot);
-      checked.readings.set(deviceId, reading);
+      await site.withDevice(deviceId, async () => {
+        const reading = await relocator.withSecondTry(() => site.connection(deviceId).open());
+        if (!(await learnFrom(site, deviceId, reading))) throw busy();
+        checked.readings.set(deviceId, reading);
+      });
     } catch (error) {
       if (!isSiteError(error)) throw error;
-      if (!knownDead.includes(deviceId)) noteRefusal(site, deviceId, error);
+      noteRefusal(site, deviceId, error);
       checked.faults.set(deviceId, error);
     }
   }
   await Promise.all([site.refreshPhoneAddress(), ...deviceIds.map(check)]);
+  for (const byDevice of [checked.readings, checked.faults])
+    for (const id of byDevice.keys()) if (!site.find(id)) byDevice.delete(id);
   site.changed();
   return checked;
 }

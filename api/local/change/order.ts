@@ -1,0 +1,35 @@
+// The order in which devices get a change.
+import type { Reading } from '@/api/openwrt/rpc/Connection';
+import type { DeviceType } from '@/types/device';
+
+/**
+ * A switch carries the tags that access points must prove. A parent takes on an extender's VLANs only when that
+ * reconnects, so an extender that is retagged follows every parent.
+ */
+const STAGES = ['path', 'extender', 'wired', 'phone', 'retaggedExtender'] as const;
+export type Stage = (typeof STAGES)[number];
+
+/** One device's part in a push. */
+export interface DeviceStep {
+  deviceId: string;
+  /** Null once its session has been used. */
+  reading: Reading | null;
+  stage: Stage;
+  reloads: boolean;
+  /** The change concerns it, so the site takes the change on if it works there. */
+  decides: boolean;
+  carriesPhone: boolean;
+  /** Changes from another phone that the owner has agreed to replace. */
+  mayReplace: string[];
+}
+
+export function stageOf(type: DeviceType, restartsNetwork: boolean, carriesPhone: boolean): Stage {
+  if (type === 'extender' && restartsNetwork) return 'retaggedExtender';
+  if (carriesPhone) return 'phone';
+  return type === 'switch' ? 'path' : type === 'extender' ? 'extender' : 'wired';
+}
+
+export const inOrder = (steps: DeviceStep[]): DeviceStep[] =>
+  [...steps].sort((one, other) => STAGES.indexOf(one.stage) - STAGES.indexOf(other.stage));
+
+export const isAfterPhone = ({ stage }: DeviceStep): boolean => STAGES.indexOf(stage) > STAGES.indexOf('phone');

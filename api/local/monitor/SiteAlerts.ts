@@ -1,0 +1,94 @@
+// Turns what the polls see into alerts: one when a condition begins, and for some one when it ends.
+import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import { alertFor, describeProblem } from '@/domain/problemWords';
+import type { Member, Settings } from '@/types/localSite';
+import { PROBLEM_CODES } from '@/types/problem';
+import type { LocalSite } from '../device/LocalSite';
+import type { AlertLog } from '../state/AlertLog';
+import type { DeviceProblems } from './DeviceProblems';
+import type { Monitor } from './Monitor';
+
+export class SiteAlerts {
+  private known: Settings;
+
+  constructor(
+    private readonly site: LocalSite,
+    private readonly monitor: Monitor,
+    private readonly problems: DeviceProblems,
+    private readonly alerts: AlertLog,
+  ) {
+    this.known = site.settings;
+  }
+
+  /** `isSettingUp` keeps quiet about setup networks while the owner is still being led off them. */
+  review(isSettingUp: boolean): void {
+    const { site, monitor, alerts } = this;
+    this.onOtherPhones();
+    if (monitor.presence.offline) {
+      const detail = 'Either this phone is away from the site, or the site has lost power. Join its Wi-Fi to check.';
+      return alerts.begin('site', { severity: 'warning', message: 'No device is answering', detail });
+    }
+    alerts.end('site', { severity: 'info', message: 'The site is answering again' });
+    this.onClock();
+    const isLockedOut = this.problems.block() !== null;
+    for (const member of site.adopted()) {
+      this.onPresence(member);
+      this.onProblems(member, { setupOpen: isSettingUp, signIn: isLockedOut });
+    }
+  }
+
+  private onOtherPhones(): void {
+    const { settings, data } = this.site;
+    const isNews = settings.recordId === this.known.recordId && settings.changeId !== this.known.changeId;
+    const [latest] = settings.history;
+    this.known = settings;
+    if (isNews && settings.changeId !== data.journal?.afterId && latest?.phoneId !== data.phoneId)
+      this.alerts.raise({
+        severity: 'info',
+        message: 'The site was changed from another phone',
+        detail: [...(latest?.changes ?? []), 'This phone now shows the new settings.'].join(' '),
+      });
+  }
+
+  private onClock(): void {
+    if (!this.site.time.phoneIsWrong) return this.alerts.end('clock');
+    this.alerts.begin('clock', {
+      severity: 'warning',
+      message: 'This phone’s clock is wrong',
+      detail: 'Guest times follow your equipment’s clock. Set the date and time to automatic in the phone’s settings.',
+    });
+  }
+
+  private onProblems({ id: deviceId, name }: Member, quiet: Record<string, boolean>): void {
+    const problems = this.problems.of(deviceId);
+    const isKnown = this.monitor.watch(deviceId).answering && !this.site.isUnresolved(deviceId);
+    for (const code of PROBLEM_CODES) {
+      const problem = problems.find((one) => one.code === code);
+      const [severity, words] = alertFor(code) ?? [];
+      if (!problem && isKnown) this.alerts.end(`${code} ${deviceId}`);
+      if (problem && severity && !quiet[code])
+        this.alerts.begin(`${code} ${deviceId}`, {
+          severity,
+          deviceId,
+          message: `${name} ${words}`,
+          detail: describeProblem(problem).message,
+        });
+    }
+  }
+
+  private onPresence({ id: deviceId, name }: Member): void {
+    const { monitor, alerts } = this;
+    const { offline, answeredAt } = monitor.watch(deviceId).presence;
+    if (!offline)
+      return alerts.end(`offline ${deviceId}`, { severity: 'info', deviceId, message: `${name} is back online` });
+    // It is this device's own trouble only if others have answered for a while without it.
+    const othersAnsweredFor = monitor.presence.answeredAt - Math.max(answeredAt, monitor.returnedAt);
+    if (othersAnsweredFor >= REQUEST_TIMEOUT_MS && !this.site.refusals.has(deviceId))
+      alerts.begin(`offline ${deviceId}`, {
+        severity: 'critical',
+        deviceId,
+        message: `${name} is offline`,
+        detail: 'Check its power and its cable. If they are fine, unplug it for ten seconds.',
+      });
+  }
+}

@@ -1,0 +1,69 @@
+// Transitions for who belongs to the site.
+import { withEdit, withEvent, withMember, without, type MemberEdit } from '@/domain/roster';
+import type { Failure } from '@/types/failure';
+import type { HistoryEntry } from '@/types/history';
+import type { Member, Pairing, PendingApply } from '@/types/localSite';
+import { NO_RECORD } from './selectors';
+import { transition, withRecord, type Transition } from './transition';
+
+/** Its present password is stored with it, before it is told the site's. */
+export const memberEnrolled = (member: Member, password: string): Transition =>
+  transition(({ roster, devices }) => ({
+    roster: withMember(roster, member),
+    devices: {
+      ...devices,
+      [member.id]: {
+        ...NO_RECORD,
+        otherPasswords: [{ password }],
+        needsSitePassword: true,
+        adoption: { failure: null },
+      },
+    },
+  }));
+
+/** A member that is adopted again has been cleared, and may have lost the site's password with the rest. */
+export const adoptionStarted = (deviceId: string): Transition =>
+  transition((data) => ({
+    devices: withRecord(data, deviceId, {
+      adoption: { failure: null },
+      ...(!data.devices[deviceId]?.adoption && { needsSitePassword: true, pending: null, unresolved: null }),
+    }),
+  }));
+
+export const adoptionApplied = (deviceId: string, pending: PendingApply | null): Transition =>
+  transition((data) => ({ devices: withRecord(data, deviceId, { pending }) }));
+
+export const adoptionFailed = (deviceId: string, failure: Failure): Transition =>
+  transition((data) => ({ devices: withRecord(data, deviceId, { adoption: { failure } }) }));
+
+export const adoptionFinished = (deviceId: string, entry: HistoryEntry): Transition =>
+  transition((data) => ({
+    devices: withRecord(data, deviceId, { adoption: null, pending: null }),
+    roster: withEvent(data.roster, entry),
+  }));
+
+/** `entry` is for edits that the owner asked for. */
+export const memberEdited = (deviceId: string, edit: MemberEdit, entry?: HistoryEntry): Transition =>
+  transition(({ roster }) => ({ roster: withEdit(entry ? withEvent(roster, entry) : roster, deviceId, edit) }));
+
+export const memberRemoved = (deviceId: string, entry: HistoryEntry): Transition =>
+  transition(({ roster, pairings }) => ({
+    pairings: pairings.filter((pairing) => pairing.deviceId !== deviceId),
+    roster: withEvent(without(roster, [deviceId]), entry),
+  }));
+
+export const pairingStarted = (pairing: Pairing): Transition =>
+  transition(({ pairings }) => ({
+    pairings: [...pairings.filter(({ deviceId }) => deviceId !== pairing.deviceId), pairing],
+  }));
+
+export const pairingFailed = (deviceId: string, failure: Failure): Transition =>
+  transition(({ pairings }) => ({
+    pairings: pairings.map((pairing) => (pairing.deviceId === deviceId ? { ...pairing, failure } : pairing)),
+  }));
+
+export const pairingEnded = (deviceId: string): Transition =>
+  transition(({ pairings }) => ({ pairings: pairings.filter((pairing) => pairing.deviceId !== deviceId) }));
+
+export const linkKeyKnown = (id: string, passphrase: string): Transition =>
+  transition(() => ({ link: { id, passphrase } }));

@@ -1,0 +1,112 @@
+// The first step of a write: stage the plan, read it back, and apply it with the device's rollback armed.
+import { noAnswer } from '@/api/http';
+import { SECOND } from '@/constants/timing';
+import { Refusal } from '@/domain/failureWords';
+import type { PendingApply } from '@/types/localSite';
+import type { Proof } from '@/types/proof';
+import { isSame } from '@/utils/isSame';
+import { changedOptions, reloadsNetwork, sectionKey, type Operation } from '../plan/operations';
+import { heldZone, type DevicePlan } from '../plan/planDevice';
+import { airName, judgeAir, silentNetworks } from '../read/onAir';
+import { markersOf } from '../read/siteRecord';
+import type { Snapshot } from '../read/snapshot';
+import { wifiOf } from '../read/wifi';
+import type { Connection, Reading, Session } from '../rpc/Connection';
+import { STATUS, type UbusCall } from '../rpc/ubus';
+import { CONFIGS, isOwned } from '../uci';
+import type { Goal } from './goal';
+import { busy, expiryJobCalls, setClockCall, stage, type Staged } from './stage';
+
+export const RESTART_NETWORK: UbusCall = ['rc', 'init', { name: 'network', action: 'restart' }];
+
+const STAGING_TRIES = 3;
+/** LuCI's own wait, for the few changes whose reload leaves no trace that could be watched for. */
+const BLIND_HOLD_MS = 4 * SECOND;
+/** A file is saved whole or not at all, so a few of its sections tell which. */
+const TOUCHED_PER_FILE = 3;
+
+export interface Applied {
+  pending: PendingApply;
+  /** Absent when there was nothing to apply. */
+  session?: Session;
+}
+
+/** Null when it was postponed. Each session serves one try, because after a rollback it holds the undone edits again. */
+export async function apply(connection: Connection, goal: Goal, opened?: Reading): Promise<Applied | null> {
+  goal.onStep?.('sending', goal.rollbackMs);
+  for (let tries = 0; tries < STAGING_TRIES; tries += 1) {
+    const { session, snapshot } = (tries === 0 && opened) || (await connection.open());
+    if (session.handedOver || snapshot.hasDraft) throw busy();
+    if (goal.setsTimeZone && goal.timeZone !== heldZone(snapshot.sections) && !connection.zoneRules)
+      await connection.loadZoneRules(session);
+
+    const plan = goal.plan(snapshot);
+    if (plan.operations.length === 0)
+      return { pending: describeApply(connection, goal, session, plan, { before: snapshot, draft: snapshot }) };
+
+    const setsClock = (plan.needsExpiryJob || goal.setsClock) && !snapshot.clock?.isSynchronised;
+    const staged = await stage(connection, session, plan, [
+      ...(setsClock ? [setClockCall(goal.now())] : []),
+      ...(plan.needsExpiryJob ? expiryJobCalls(snapshot, true) : []),
+    ]);
+    if (!staged || !isSame(goal.plan(staged.before), plan)) continue;
+    const { before, draft } = staged;
+    if (!draft || goal.plan(draft).operations.length > 0) throw new Refusal('refused', { code: 'notAccepted' });
+    if (goal.mayApply?.(before) === false) return null;
+
+    const pending = describeApply(connection, goal, session, plan, { before, draft });
+    await goal.remember?.(pending, before);
+    await send(connection, session, plan, goal.rollbackMs);
+    return { pending, session };
+  }
+  throw noAnswer().because('staging never held still');
+}
+
+async function send(connection: Connection, session: Session, plan: DevicePlan, rollbackMs: number): Promise<void> {
+  const calls: UbusCall[] = [['uci', 'apply', { rollback: true, timeout: Math.round(rollbackMs / SECOND) }]];
+  if (plan.restartsNetwork) calls.push(RESTART_NETWORK);
+  // A lost reply may still mean applied. Settling finds out.
+  const replies = await connection
+    .send(session, calls, connection.quickTimeoutMs)
+    .catch(connection.ports.log.catching('reply to an apply'));
+  if (replies?.[0]?.status === STATUS.denied) throw busy();
+}
+
+type Read = { [Moment in keyof Staged]: Snapshot };
+
+function onAirProof(goal: Goal, plan: DevicePlan, { before, draft }: Read): Proof {
+  const isNewChange = !isSame(markersOf(before.sections), markersOf(draft.sections));
+  const edited = new Set(plan.operations.map(sectionKey));
+  const sparesOurs = isNewChange || goal.maySilence === 'alreadySilent';
+  const wasSilent = silentNetworks(before).filter(
+    (wifi) => !isOwned(wifi) || (sparesOurs && !edited.has(sectionKey(wifi))),
+  );
+  const silentBefore = (goal.maySilence === 'any' ? wifiOf(draft.sections) : wasSilent).map(airName);
+  const leavesNoTrace = plan.restartsNetwork || judgeAir(draft, silentBefore).state === 'live';
+  return { kind: 'onAir', silentBefore, holdMs: plan.operations.length > 0 && leavesNoTrace ? BLIND_HOLD_MS : 0 };
+}
+
+function describeApply(
+  connection: Connection,
+  goal: Goal,
+  session: Session,
+  plan: DevicePlan,
+  read: Read,
+): PendingApply {
+  const { operations } = plan;
+  const windowMs = operations.length > 0 ? goal.rollbackMs : 0;
+  // The device's job can switch a network by itself, which says nothing about this change.
+  const jobMayDoIt = (operation: Operation): boolean => changedOptions(operation).join() === 'disabled';
+  const telling = operations.every(jobMayDoIt) ? operations : operations.filter((operation) => !jobMayDoIt(operation));
+  return {
+    goalId: goal.id,
+    deadline: connection.ports.clock.now() + windowMs,
+    windowMs,
+    sessionMark: session.mark,
+    markers: markersOf(read.draft.sections).map(({ changeId }) => changeId),
+    touched: CONFIGS.flatMap((file) => telling.filter(({ config }) => config === file).slice(0, TOUCHED_PER_FILE)).map(
+      sectionKey,
+    ),
+    proofs: operations.length === 0 || operations.some(reloadsNetwork) ? [onAirProof(goal, plan, read)] : [],
+  };
+}

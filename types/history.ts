@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { instantSchema } from './fields';
+
+/** One change to a site, as its devices remember it. It holds no secret. */
+export const historyEntrySchema = z.object({
+  id: z.string().regex(/^\w+$/),
+  at: instantSchema,
+  /** The name of the phone that made it, and that phone's id in this site. */
+  phone: z.string(),
+  phoneId: z.string(),
+  /** In the owner's words. */
+  changes: z.array(z.string()),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+export type ListedChange = HistoryEntry & { byThisPhone: boolean };
