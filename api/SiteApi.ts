@@ -25,6 +25,10 @@ export interface SiteAbilities {
   locate: boolean;
   adminPassword: boolean;
   history: boolean;
+  /** It can serve a network that is kept apart. */
+  keptApart?: boolean;
+  /** Its devices are on the site's time, and so can keep guests' opening hours. */
+  openingHours?: boolean;
   /** Alerts come from a server that watches all the time, and show under the Time and Severity tabs. */
   serverAlerts: boolean;
 }

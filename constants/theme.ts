@@ -55,7 +55,6 @@ export const textStyles = {
 
 /** Centres content and caps its width. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const;
-export const softShadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.15)' } as const;
 
 export const inputBox = {
   minHeight: sizes.target + 2,

@@ -36,7 +36,7 @@ export function editConfig(config: SiteConfig, edit: ConfigEdit, context: EditCo
   if (edited.allowedOnly && !edited.clientRules.some((rule) => rule.action === 'allow'))
     throw new SiteError(
       'refused',
-      'That would shut everyone out. Allow at least one device, or turn off “Only allowed devices”.',
+      'That would shut everyone out. Allow at least one client, or turn off “Only allowed clients”.',
     );
   const names = edited.networks.map((network) => network.ssid);
   const repeated = names.find((name, index) => names.indexOf(name) !== index);

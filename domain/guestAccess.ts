@@ -1,11 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { SSID_MAX_BYTES } from '@/constants/limits';
 import { HOUR } from '@/constants/timing';
-import type { NetworkDraft } from '@/types/network';
-import { byteLength } from '@/utils/text';
 import { inZone, toIso } from '@/utils/time';
-import { NEW_NETWORK } from './networks';
 
 export type QuickLimit = 'twoHours' | 'fourHours' | 'midnight' | 'week' | 'none';
 
@@ -24,9 +20,4 @@ export function endOfLimit(limit: QuickLimit, now: number, timeZone: string): st
     case 'none':
       return null;
   }
-}
-
-export function newGuestNetwork(siteName: string, passphrase: string): NetworkDraft {
-  const named = `${siteName} Guests`;
-  return { ...NEW_NETWORK, ssid: byteLength(named) <= SSID_MAX_BYTES ? named : 'Guests', passphrase, isGuest: true };
 }

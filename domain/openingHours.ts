@@ -3,7 +3,7 @@
 import { MINUTE } from '@/constants/timing';
 import { WEEKDAYS, type OpeningHours, type Spell, type Weekday } from '@/types/openingHours';
 import { oncePer } from '@/utils/oncePer';
-import { listInWords } from '@/utils/text';
+import { capitalised, listInWords } from '@/utils/text';
 import { inZone } from '@/utils/time';
 
 export const DAY_MINUTES = 24 * 60;
@@ -70,15 +70,13 @@ export function nextSwitch(hours: OpeningHours, now: number, timeZone: string): 
   return time;
 }
 
-export const dayName = (day: Weekday): string => day.charAt(0).toUpperCase() + day.slice(1);
-
 function daysInWords(days: Weekday[]): string {
   if (days.length === WEEKDAYS.length) return 'every day';
   const runs: string[][] = [];
   for (const [index, day] of WEEKDAYS.entries()) {
     if (!days.includes(day)) continue;
-    if (days.some((earlier) => earlier === WEEKDAYS[index - 1])) runs.at(-1)?.push(dayName(day));
-    else runs.push([dayName(day)]);
+    if (days.some((earlier) => earlier === WEEKDAYS[index - 1])) runs.at(-1)?.push(capitalised(day));
+    else runs.push([capitalised(day)]);
   }
   return listInWords(
     runs.flatMap((run) => (run.length > 2 ? `${run[0]} to ${run.at(-1)}` : run)),

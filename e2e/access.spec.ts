@@ -79,13 +79,13 @@ test('a client is blocked and unblocked by name, and another by its typed addres
   await expectAccessible(page);
 });
 
-test('"only allowed devices" keeps this phone and the connected clients, and no newcomer', async ({ page, launch }) => {
+test('"only allowed clients" keeps this phone and the connected clients, and no newcomer', async ({ page, launch }) => {
   const world = await launch(start);
   const { apply } = changeMoves(page, world);
   await expect(page.getByText('This phone')).toBeVisible();
   const connected = world.lab.clients.filter(({ joined }) => joined?.ssid === 'Shop-WiFi');
 
-  await page.getByRole('switch', { name: 'Only allowed devices' }).click();
+  await page.getByRole('switch', { name: 'Only allowed clients' }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: /^Allow everyone connected now/ }).click();
   await apply();

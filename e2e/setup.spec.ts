@@ -25,7 +25,11 @@ async function fillIn(page: Page, onStep = async () => {}) {
 
 async function joinNewWifi(page: Page, { lab, phone, stepUntil }: Launched) {
   await phone.visitSettings(() => lab.phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase));
-  await stepUntil(heading(page, 'Overview'));
+  await stepUntil(heading(page, 'Your network is ready'));
+  await expect(page.getByRole('button', { name: /^Add: Guests/ })).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Go to Overview');
+  await expect(heading(page, 'Overview')).toBeVisible();
   expect(
     lab.visibleNetworks().filter(({ ssid }) => lab.devices.some((one) => one.label?.setup?.ssid === ssid)),
   ).toEqual([]);

@@ -103,6 +103,8 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
       locate: false,
       adminPassword: false,
       history: false,
+      keptApart: true,
+      openingHours: true,
       serverAlerts: false,
     },
     ...withoutAdoption(FIXED),

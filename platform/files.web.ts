@@ -1,6 +1,6 @@
 // The browser's cache storage stands in for the phone's files, and a download for its share sheet.
 import type { FileStore } from '@/api/ports';
-import { askPreview } from './web/previewSocket';
+import { download } from './web/download';
 
 const FOLDER = '/files/';
 
@@ -15,10 +15,5 @@ export const files: FileStore = {
 export async function shareFile(path: string): Promise<void> {
   const file = await caches.match(path);
   if (!file) throw new Error('The file is gone');
-  const anchor = document.createElement('a');
-  anchor.href = URL.createObjectURL(new Blob([await file.blob()], { type: 'application/octet-stream' }));
-  anchor.download = decodeURIComponent(path.slice(FOLDER.length));
-  anchor.click();
-  await askPreview('open', 'shareSheet');
-  URL.revokeObjectURL(anchor.href);
+  await download(await file.blob(), decodeURIComponent(path.slice(FOLDER.length)));
 }

@@ -2,6 +2,8 @@ export const byteLength = (text: string): number => new TextEncoder().encode(tex
 
 export const countOf = (count: number, one: string, many = `${one}s`): string => `${count} ${count === 1 ? one : many}`;
 
+export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 export const quoted = (name: string): string => `“${name}”`;
 
 /** "A, B and C"; past `most` names, "A, B and 5 more". */

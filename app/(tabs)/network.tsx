@@ -17,14 +17,11 @@ import { refreshSite, useEditsDisabled, useOpenSite } from '@/store/openSite';
 export default function NetworkTab(): ReactElement {
   const full = useOpenSite((open) => open.networks.length >= NETWORKS_MAX);
   const editsDisabled = useEditsDisabled();
+  const add = (
+    <AddButton label="Add network" disabled={editsDisabled || full} onPress={() => router.push('/networks/new')} />
+  );
   return (
-    <Screen
-      header={<SiteHeader title="Network" />}
-      onRefresh={refreshSite}
-      overlay={
-        <AddButton label="Add network" disabled={editsDisabled || full} onPress={() => router.push('/networks/new')} />
-      }
-    >
+    <Screen header={<SiteHeader title="Network" action={add} />} onRefresh={refreshSite}>
       <UnsettledChange />
       <RepairNotices />
       <WirelessNetworks />
@@ -32,7 +29,7 @@ export default function NetworkTab(): ReactElement {
         <Row
           icon={ShieldCheck}
           title="Access control"
-          caption="Guest Wi-Fi, and who may join"
+          caption="Guests, connected devices and who may join"
           onPress={() => router.push('/access')}
         />
       </Card>

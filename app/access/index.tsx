@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessRow } from '@/components/access/AccessRow';
 import { AllowedOnlyCard } from '@/components/access/AllowedOnlyCard';
+import { ClientSheet } from '@/components/access/ClientSheet';
 import { GuestCard } from '@/components/access/GuestCard';
 import { RuleSheet } from '@/components/access/RuleSheet';
 import { AppText } from '@/components/display/AppText';
@@ -15,31 +16,38 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { SearchBox } from '@/components/controls/SearchBox';
 import { SegmentedBar } from '@/components/controls/SegmentedBar';
 import { space } from '@/constants/theme';
-import { accessEntries, searchEntries, type AccessGroup } from '@/domain/accessList';
+import { accessEntries, searchEntries, type AccessEntry, type AccessGroup } from '@/domain/accessList';
 import { refreshSite, useEditsDisabled, useOpenSite } from '@/store/openSite';
 import type { RuleDraft } from '@/types/client';
 
 const SEARCH_FROM = 8;
 
 const GROUPS: Record<AccessGroup, { label: string; empty: string }> = {
-  connected: { label: 'Connected', empty: 'Nobody has been seen on the Wi-Fi yet. Devices show here as they join.' },
+  connected: { label: 'Connected', empty: 'Nobody has been seen on the Wi-Fi yet. Clients show here as they join.' },
   block: { label: 'Blocked', empty: 'Nobody is blocked. Block a connected device, or tap + to enter its address.' },
-  allow: { label: 'Allowed', empty: 'No device is on the allowed list. It is needed only for “Only allowed devices”.' },
+  allow: { label: 'Allowed', empty: 'Nobody is on the allowed list. It is needed only for “Only allowed clients”.' },
 };
 
 export default function AccessControl(): ReactElement {
   const clients = useOpenSite((open) => open.clients);
   const rules = useOpenSite((open) => open.config.clientRules);
+  const names = useOpenSite((open) => open.config.clientNames);
   const disabled = useEditsDisabled();
   const [group, setGroup] = useState<AccessGroup>('connected');
   const [search, setSearch] = useState('');
   const [editing, setEditing] = useState<RuleDraft | null>(null);
-  const entries = useMemo(() => accessEntries(clients, rules), [clients, rules]);
+  const [opened, setOpened] = useState<AccessEntry | null>(null);
+  const entries = useMemo(() => accessEntries(clients, rules, names), [clients, rules, names]);
   const options = (['connected', 'block', 'allow'] as const).map((value) => ({
     value,
     label: `${GROUPS[value].label}\n${entries[value].length}`,
   }));
   const addRule = (): void => setEditing({ mac: '', action: group === 'allow' ? 'allow' : 'block', note: '' });
+
+  function editRule(rule: RuleDraft): void {
+    setOpened(null);
+    setEditing(rule);
+  }
 
   const header = (
     <>
@@ -54,8 +62,8 @@ export default function AccessControl(): ReactElement {
     <View style={styles.top}>
       <UnsettledChange />
       <GuestCard />
-      <AllowedOnlyCard entries={entries} />
-      <SegmentedBar label="Devices" options={options} value={group} onChange={setGroup} />
+      <AllowedOnlyCard connected={entries.connected} />
+      <SegmentedBar label="Clients" options={options} value={group} onChange={setGroup} />
       {(search !== '' || entries[group].length >= SEARCH_FROM) && (
         <SearchBox label="Search by name or address" value={search} onChangeText={setSearch} />
       )}
@@ -67,7 +75,7 @@ export default function AccessControl(): ReactElement {
       <ScreenList
         data={searchEntries(entries[group], search)}
         keyExtractor={({ mac }) => mac}
-        renderItem={({ item }) => <AccessRow entry={item} group={group} disabled={disabled} onEdit={setEditing} />}
+        renderItem={({ item }) => <AccessRow entry={item} group={group} disabled={disabled} onOpen={setOpened} />}
         gap={space.sm}
         initialNumToRender={5}
         onRefresh={refreshSite}
@@ -78,6 +86,7 @@ export default function AccessControl(): ReactElement {
           </AppText>
         }
       />
+      {opened && <ClientSheet entry={opened} onRule={editRule} onClose={() => setOpened(null)} />}
       {editing && <RuleSheet rule={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );

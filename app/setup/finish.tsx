@@ -9,6 +9,7 @@ import { Notice } from '@/components/states/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { JoinNewNetwork } from '@/components/setup/JoinNewNetwork';
+import { OtherPurposes } from '@/components/setup/OtherPurposes';
 import { PageIntro } from '@/components/setup/PageIntro';
 import { StepHeader } from '@/components/setup/StepHeader';
 import { beginAdoption, useAdoptionRun } from '@/store/adoptionRun';
@@ -30,13 +31,16 @@ export default function FinishSetup(): ReactElement {
   const leave = inWizard ? goToSite : goBack;
   const focused = useIsFocused();
 
+  const offersMore = inWizard && !skipFailed;
+
   useEffect(() => {
-    if (!finished || !focused) return;
-    if (!skipFailed) showToast(inWizard ? 'Your network is ready.' : 'Setup is finished.');
+    if (!finished || !focused || offersMore) return;
+    if (!skipFailed) showToast('Setup is finished.');
     leave();
-  }, [finished, focused, inWizard, leave, skipFailed]);
+  }, [finished, focused, offersMore, leave, skipFailed]);
 
   const header = inWizard ? <StepHeader step="review" onBack={leave} /> : <Header title="Device setup" />;
+  if (finished && offersMore) return <OtherPurposes header={header} />;
   if (!running && !stuck && openSetup) return <JoinNewNetwork header={header} network={openSetup.join} />;
 
   const intro = stuck ? (

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { ruleFor, type AccessEntry, type AccessGroup } from '@/domain/accessList';
+import { ruleFor, signalInWords, type AccessEntry, type AccessGroup } from '@/domain/accessList';
 import { reviewChange } from '@/store/changeFlow';
-import type { RuleDraft } from '@/types/client';
+import { useOpenSite } from '@/store/openSite';
 import { AppText } from '@/components/display/AppText';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
@@ -14,12 +14,20 @@ interface Props {
   entry: AccessEntry;
   group: AccessGroup;
   disabled: boolean;
-  onEdit: (rule: RuleDraft) => void;
+  onOpen: (entry: AccessEntry) => void;
 }
 
-export const AccessRow = memo(function AccessRow({ entry, group, disabled, onEdit }: Props): ReactElement {
+const joined = (...facts: (string | false | null | undefined)[]): string => facts.filter(Boolean).join(' · ');
+
+export const AccessRow = memo(function AccessRow({ entry, group, disabled, onOpen }: Props): ReactElement {
   const { mac, client, rule } = entry;
-  const name = entry.name || 'Unnamed device';
+  const name = entry.name || 'Unnamed client';
+  const accessPoint = useOpenSite(({ devices }) => devices.find(({ id }) => id === client?.deviceId)?.name);
+  const link = joined(
+    accessPoint,
+    client?.band && `${client.band} GHz`,
+    client?.signalDbm !== undefined && signalInWords(client.signalDbm),
+  );
   const action = rule?.action === 'block' ? 'Unblock' : group === 'allow' ? 'Remove' : 'Block';
   const act = (): void =>
     void reviewChange(
@@ -27,17 +35,18 @@ export const AccessRow = memo(function AccessRow({ entry, group, disabled, onEdi
     );
   return (
     <Card flush style={styles.card}>
-      <Tappable onPress={() => onEdit(rule ?? ruleFor(entry, 'allow'))} style={styles.words}>
+      <Tappable onPress={() => onOpen(entry)} style={styles.words}>
         <AppText variant="title">{name}</AppText>
-        {client && <AppText variant="secondary">{[client.ssid, client.ip].filter(Boolean).join(' · ')}</AppText>}
-        <AppText variant="caption">{mac}</AppText>
+        {link !== '' && <AppText variant="secondary">{link}</AppText>}
+        {client && <AppText variant="secondary">{joined(client.ssid, client.ip)}</AppText>}
+        <AppText variant="caption">{joined(mac, rule?.note !== name && rule?.note)}</AppText>
         <View style={styles.badges}>
           {client?.isThisPhone && <StatusBadge label="This phone" tone="info" />}
           {group === 'connected' && rule?.action === 'allow' && <StatusBadge label="Allowed" tone="accent" />}
         </View>
       </Tappable>
       <Button
-        kind={action === 'Block' ? 'danger' : 'secondary'}
+        kind={action === 'Block' ? 'quiet' : 'plain'}
         label={action}
         spokenLabel={`${action} ${entry.name || mac}`}
         disabled={disabled}
@@ -48,7 +57,7 @@ export const AccessRow = memo(function AccessRow({ entry, group, disabled, onEdi
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  card: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, gap: 2, paddingVertical: space.md, paddingLeft: space.lg, paddingRight: space.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -5,7 +5,7 @@ import { space } from '@/constants/theme';
 import { POLL_INTERVAL_MS } from '@/constants/timing';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
 import { reviewChange } from '@/store/changeFlow';
-import { useEditsDisabled, useOpenSite } from '@/store/openSite';
+import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
 import { quoted } from '@/utils/text';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
@@ -18,6 +18,7 @@ import { GuestSheet } from './GuestSheet';
 export function GuestCard(): ReactElement {
   const guest = useOpenSite(({ networks }) => networks.find((network) => network.isGuest));
   const timeZone = useOpenSite((open) => open.site.timeZone);
+  const { abilities } = useSiteApi();
   const disabled = useEditsDisabled();
   const now = useNow(POLL_INTERVAL_MS);
   const [choosing, setChoosing] = useState(false);
@@ -29,7 +30,7 @@ export function GuestCard(): ReactElement {
         caption={
           guest
             ? `${guestState(guest, timeZone, now)}. Its name is ${quoted(guest.ssid)}.`
-            : 'Internet for visitors, kept apart from your business’s devices.'
+            : 'Internet for visitors, kept apart from your business’s computers.'
         }
         value={on}
         disabled={disabled}
@@ -42,7 +43,7 @@ export function GuestCard(): ReactElement {
           <Button
             kind="secondary"
             icon={Clock}
-            label="Time limit"
+            label={abilities.openingHours ? 'Hours and time limit' : 'Time limit'}
             disabled={disabled}
             onPress={() => setChoosing(true)}
           />

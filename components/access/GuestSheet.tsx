@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { endOfLimit, newGuestNetwork } from '@/domain/guestAccess';
+import { endOfLimit } from '@/domain/guestAccess';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
-import { suggestPassphrase } from '@/domain/suggestPassphrase';
+import { newNetworkFor } from '@/domain/purposes';
 import { ports } from '@/platform/ports';
-import { useEditsDisabled, useOpenSite } from '@/store/openSite';
+import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
 import { networkDraftSchema, type WirelessNetwork } from '@/types/network';
+import { openingHoursSchema } from '@/types/openingHours';
 import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
 import { FormField } from '@/components/fields/FormField';
 import { FormSheet } from '@/components/overlays/FormSheet';
+import { OpeningHoursField } from '../network/OpeningHoursField';
 import { WifiPasswordField } from '../network/WifiPasswordField';
 import { Notice } from '@/components/states/Notice';
 import { ToggleRow } from '@/components/controls/ToggleRow';
@@ -22,16 +24,19 @@ interface Props {
   onClose: () => void;
 }
 
-function startingLimit(guest?: WirelessNetwork): TimeLimit {
-  if (!guest || !isOnAir(guest, Date.now())) return 'midnight';
-  return guest.guestUntil ? new Date(guest.guestUntil) : 'none';
-}
+/** No limit unless one is running, so that guests who are turned on today are still on tomorrow. */
+const startingLimit = (guest?: WirelessNetwork): TimeLimit =>
+  guest?.guestUntil && isOnAir(guest, Date.now()) ? new Date(guest.guestUntil) : 'none';
 
 export function GuestSheet({ guest, onClose }: Props): ReactElement {
   const { name, timeZone } = useOpenSite((open) => open.site);
   const disabled = useEditsDisabled();
   const [limit, setLimit] = useState(() => startingLimit(guest));
-  const [suggested] = useState(() => newGuestNetwork(name, suggestPassphrase(ports.crypto.randomBytes)));
+  const { abilities } = useSiteApi();
+  const [suggested] = useState(() => newNetworkFor('guests', name, abilities, ports.crypto.randomBytes));
+  const [openedHours] = useState((guest ?? suggested).openingHours ?? null);
+  const [hours, setHours] = useState(openedHours);
+  const hoursAreWhole = hours === null || openingHoursSchema.safeParse(hours).success;
   const form = useForm({
     defaultValues: { ...suggested, guestUntil: undefined },
     resolver: zodResolver(networkDraftSchema),
@@ -52,6 +57,8 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
       kind: 'setGuest',
       enabled: true,
       until,
+      // Hours that were not touched are not sent, which keeps another phone's edit.
+      openingHours: guest && hours === openedHours ? undefined : hours,
       create: guest ? undefined : { ssid, security, passphrase },
     });
   });
@@ -65,9 +72,9 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
     <FormSheet
       visible={!busy}
       title="Guest Wi-Fi"
-      dirty={isDirty}
+      dirty={isDirty || hours !== openedHours}
       onClose={onClose}
-      footer={<Button large label="Save" disabled={disabled} onPress={save} />}
+      footer={<Button large label="Save" disabled={disabled || !hoursAreWhole} onPress={save} />}
     >
       <Notice
         tone="danger"
@@ -82,9 +89,12 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
             value={security.value !== 'open'}
             onChange={(ask) => security.onChange(ask ? 'wpa2' : 'open')}
           />
-          {security.value !== 'open' && <WifiPasswordField control={control} name="passphrase" startRevealed />}
+          {security.value !== 'open' && (
+            <WifiPasswordField control={control} name="passphrase" forGuests startRevealed />
+          )}
         </>
       )}
+      {abilities.openingHours && <OpeningHoursField value={hours} onChange={setHours} />}
     </FormSheet>
   );
 }

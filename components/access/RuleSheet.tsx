@@ -28,7 +28,7 @@ export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => v
   return (
     <FormSheet
       visible={!busy}
-      title={rule.mac ? 'Rule for this device' : 'Add rule'}
+      title={rule.mac ? 'Rule for this client' : 'Add rule'}
       dirty={isDirty}
       onClose={onClose}
       footer={<Button large label="Save" disabled={disabled} onPress={save} />}
@@ -42,7 +42,7 @@ export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => v
           name="mac"
           label="MAC address"
           placeholder="A4:83:E7:12:34:56"
-          hint="Find it on the device’s label, or in its Wi-Fi settings as “Wi-Fi address”."
+          hint="Find it on the client’s label, or in its Wi-Fi settings as “Wi-Fi address”."
           autoFocus={!isDirty}
           autoCapitalize="characters"
           returnKeyType="next"
@@ -57,7 +57,7 @@ export function RuleSheet({ rule, onClose }: { rule: RuleDraft; onClose: () => v
         hint={
           action.value === 'block'
             ? 'It is dropped at once, and cannot join even with the password.'
-            : 'It can still join when “Only allowed devices” is on. Its note becomes its name here.'
+            : 'It can still join when “Only allowed clients” is on.'
         }
       />
       <FormField

@@ -34,7 +34,7 @@ export function TimeLimitField({ value, onChange, timeZone, error }: Props): Rea
   const siteTime = `${timeZone.replaceAll('_', ' ')} time`;
   const hint = end
     ? `It turns itself off at ${momentInWords(end, timeZone, now)}, ${siteTime}, even with this phone away.`
-    : 'It stays on until you turn it off.';
+    : 'It carries on until you turn it off.';
   const startPicking = (): Date => (picked ? value : startOfHour(now + 2 * HOUR));
   return (
     <>

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius, sizes, softShadow, space } from '@/constants/theme';
+import { colors, radius } from '@/constants/theme';
 import type { Action } from './Button';
 import { Tappable } from './Tappable';
 
-/** The round green button. It goes in a Screen's `overlay`. */
+/** The round green button. It goes in a header, where it covers nothing. */
 export function AddButton({ label, onPress, disabled }: Omit<Action, 'busy'>): ReactElement {
   return (
     <Tappable aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
@@ -16,12 +16,6 @@ export function AddButton({ label, onPress, disabled }: Omit<Action, 'busy'>): R
 
 const styles = StyleSheet.create({
   button: {
-    ...softShadow,
-    position: 'absolute',
-    right: space.xl,
-    bottom: space.xl,
-    width: sizes.tall,
-    height: sizes.tall,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

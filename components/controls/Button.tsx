@@ -9,6 +9,7 @@ const KINDS = {
   primary: { ink: colors.onAccent, ground: colors.accent, edge: colors.accent },
   secondary: { ink: colors.accent, ground: colors.card, edge: colors.accent },
   plain: { ink: colors.accent, ground: 'transparent', edge: 'transparent' },
+  quiet: { ink: colors.secondText, ground: 'transparent', edge: 'transparent' },
   danger: { ink: tones.danger.ink, ground: tones.danger.tint, edge: tones.danger.ink },
 };
 

@@ -10,8 +10,6 @@ interface Props {
   children: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Floats over the content: an AddButton. */
-  overlay?: ReactNode;
   /** False when the child is a ScreenList, or fills the screen itself. */
   scroll?: boolean;
   /** A white page, for first-run and sign-in screens. */
@@ -19,7 +17,7 @@ interface Props {
   onRefresh?: () => Promise<unknown>;
 }
 
-export function Screen({ header, children, footer, overlay, scroll = true, white, onRefresh }: Props): ReactElement {
+export function Screen({ header, children, footer, scroll = true, white, onRefresh }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = usePullToRefresh(onRefresh);
@@ -35,14 +33,13 @@ export function Screen({ header, children, footer, overlay, scroll = true, white
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
-              contentContainerStyle={[styles.content, overlay ? styles.underOverlay : null]}
+              contentContainerStyle={styles.content}
             >
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {overlay}
         </View>
         {footer ? (
           <View style={styles.footer}>
@@ -59,7 +56,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.card },
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, padding: space.lg, gap: space.lg },
-  underOverlay: { paddingBottom: 96 },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

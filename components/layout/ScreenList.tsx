@@ -8,7 +8,7 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'onRefresh'> {
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A virtualised list that fills a `<Screen scroll={false}>`, with room at its end for an AddButton. */
+/** A virtualised list that fills a `<Screen scroll={false}>`, with room at its end for a snack bar. */
 export function ScreenList<Item>({ gap = space.md, onRefresh, ...list }: Props<Item>): ReactElement {
   const refreshControl = usePullToRefresh(onRefresh);
   return (

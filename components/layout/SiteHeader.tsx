@@ -13,7 +13,7 @@ import { RoundButton } from '@/components/controls/RoundButton';
 import { Tappable } from '@/components/controls/Tappable';
 
 /** The header of every tab. The site's name leads to the site list. */
-export function SiteHeader({ title }: { title: string }): ReactElement {
+export function SiteHeader({ title, action }: { title: string; action?: ReactElement }): ReactElement {
   const name = useOpenSite((open) => open.site.name);
   return (
     <>
@@ -30,7 +30,15 @@ export function SiteHeader({ title }: { title: string }): ReactElement {
           </Tappable>
         }
         action={
-          <RoundButton icon={Settings} label="Site settings" tone="neutral" onPress={() => router.push('/settings')} />
+          <View style={styles.actions}>
+            <RoundButton
+              icon={Settings}
+              label="Site settings"
+              tone="neutral"
+              onPress={() => router.push('/settings')}
+            />
+            {action}
+          </View>
         }
       />
       <OfflineBanner />
@@ -48,5 +56,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     marginVertical: -space.md,
   },
+  actions: { flexDirection: 'row', gap: space.sm },
   name: { flexShrink: 1 },
 });

@@ -1,9 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { isOnAir, lacksPassphrase, NEW_NETWORK } from '@/domain/networks';
-import { useEditsDisabled } from '@/store/openSite';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { lookAlikeWarning } from '@/domain/lookAlikes';
+import { isOnAir, lacksPassphrase } from '@/domain/networks';
+import { newNetworkFor, purposeOf, type Purpose } from '@/domain/purposes';
+import { ports } from '@/platform/ports';
+import { useEditsDisabled, useSiteApi } from '@/store/openSite';
 import type { NetworkDraft, WirelessNetwork } from '@/types/network';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
@@ -16,6 +20,8 @@ import { Screen } from '@/components/layout/Screen';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { networkFormSchema, toFormValues } from './networkFormValues';
 import { NetworkOptions } from './NetworkOptions';
+import { OpeningHoursField } from './OpeningHoursField';
+import { PurposeChoice } from './PurposeChoice';
 import { useInterruptedDraft } from './useInterruptedDraft';
 import { WifiPasswordField } from './WifiPasswordField';
 
@@ -25,17 +31,33 @@ const openedAs = ({ id, siteId, ...draft }: WirelessNetwork): NetworkDraft => ({
   enabled: isOnAir(draft, Date.now()),
 });
 
-/** Without `network`, it adds a new one. */
-export function NetworkForm({ network }: { network?: WirelessNetwork }): ReactElement {
-  const [opened] = useState(() => (network ? openedAs(network) : NEW_NETWORK));
+interface Props {
+  /** Without one, it adds a new one, starting from `purpose`. */
+  network?: WirelessNetwork;
+  purpose?: Purpose;
+}
+
+export function NetworkForm({ network, purpose: first = 'staff' }: Props): ReactElement {
+  const api = useSiteApi();
+  const defaultsFor = (purpose: Purpose): NetworkDraft =>
+    newNetworkFor(purpose, api.getSite().name, api.abilities, ports.crypto.randomBytes);
+  const [opened] = useState(() => (network ? openedAs(network) : defaultsFor(first)));
   const form = useForm({
     defaultValues: toFormValues(opened),
     resolver: zodResolver(networkFormSchema),
     mode: 'onChange',
   });
   const { control } = form;
-  const { isValid, isDirty } = form.formState;
-  const secured = useWatch({ control, name: 'security' }) !== 'open';
+  const { isValid, isDirty, dirtyFields } = form.formState;
+  const [ssid, security, isGuest, keptApart] = useWatch({
+    control,
+    name: ['ssid', 'security', 'isGuest', 'keptApart'],
+  });
+  const { field: hours } = useController({ control, name: 'openingHours' });
+  const secured = security !== 'open';
+  const otherNames = [...api.getWirelessNetworks(), ...api.getOtherNetworks()]
+    .map((other) => other.ssid)
+    .filter((name) => name !== network?.ssid);
   const editsDisabled = useEditsDisabled();
   const guard = useDiscardGuard(isDirty);
   const { propose, busy, refusal } = useFormChange(form, guard.leave, [
@@ -46,6 +68,18 @@ export function NetworkForm({ network }: { network?: WirelessNetwork }): ReactEl
     'vlan',
   ]);
   useInterruptedDraft(form, network?.id);
+
+  /** A name or password that the owner has typed stays. */
+  function pickPurpose(purpose: Purpose): void {
+    if (purpose === purposeOf({ isGuest, keptApart })) return;
+    const typed = (['ssid', 'passphrase'] as const)
+      .filter((field) => dirtyFields[field])
+      .map((field) => [field, form.getValues(field)] as const);
+    form.reset(toFormValues(defaultsFor(purpose)));
+    for (const [field, text] of typed) form.setValue(field, text, { shouldDirty: true, shouldValidate: true });
+    if (form.getValues('ssid') === '') setTimeout(() => form.setFocus('ssid'));
+    else Keyboard.dismiss();
+  }
 
   const save = form.handleSubmit(async (typed) => {
     if (editsDisabled || busy) return;
@@ -73,23 +107,38 @@ export function NetworkForm({ network }: { network?: WirelessNetwork }): ReactEl
           message="This phone does not know this network’s password. Enter it, or choose a new one."
         />
       )}
-      <Card title={opened.isGuest ? 'Guest network' : 'Wi-Fi network'}>
+      {!network && <PurposeChoice value={purposeOf({ isGuest, keptApart })} onPick={pickPurpose} />}
+      <Card title={isGuest ? 'Guest network' : 'Wi-Fi network'}>
         <FormField
           control={control}
           name="ssid"
           label="Network name"
           hint="What people see in their Wi-Fi list."
-          autoFocus={!network}
+          autoFocus={opened.ssid === ''}
           returnKeyType={secured ? 'next' : 'done'}
           onSubmitEditing={() => secured && form.setFocus('passphrase')}
           submitBehavior={secured ? 'submit' : 'blurAndSubmit'}
           blurOnSubmit={!secured}
         />
+        {ssid !== network?.ssid && <Notice tone="warning" message={lookAlikeWarning(ssid, otherNames)} />}
         {secured && (
-          <WifiPasswordField control={control} name="passphrase" returnKeyType="done" onSubmitEditing={() => save()} />
+          <WifiPasswordField
+            key={String(isGuest)}
+            control={control}
+            name="passphrase"
+            forGuests={isGuest}
+            startRevealed={isGuest}
+            returnKeyType="done"
+            onSubmitEditing={() => save()}
+          />
         )}
       </Card>
-      <NetworkOptions form={form} />
+      {isGuest && api.abilities.openingHours && (
+        <Card>
+          <OpeningHoursField value={hours.value} onChange={hours.onChange} />
+        </Card>
+      )}
+      <NetworkOptions form={form} isNew={!network} />
       {network && (
         <Button
           kind="danger"

@@ -26,7 +26,7 @@ export function Vlans(): ReactElement {
           />
         ))}
       </Card>
-      <AppText variant="caption">A VLAN keeps one group of devices apart. Set it in a Wi-Fi network’s options.</AppText>
+      <AppText variant="caption">A VLAN keeps one group of clients apart. Set it in a Wi-Fi network’s options.</AppText>
     </Section>
   );
 }

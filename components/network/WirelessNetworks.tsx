@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Users from 'lucide-react-native/icons/users';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { NETWORKS_MAX } from '@/constants/limits';
 import { space } from '@/constants/theme';
 import { POLL_INTERVAL_MS } from '@/constants/timing';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
+import { purposeOf } from '@/domain/purposes';
 import { useOpenSite } from '@/store/openSite';
 import type { WirelessNetwork } from '@/types/network';
 import { AppText } from '@/components/display/AppText';
@@ -17,6 +17,7 @@ import { Section } from '@/components/layout/Section';
 import { StatusBadge } from '@/components/display/StatusBadge';
 import { useNow } from '@/components/hooks/useNow';
 import { guestState, networkBadge, networkFacts } from './networkWords';
+import { PURPOSE_LOOKS } from './purposeLooks';
 import { ShareNetwork } from './ShareNetwork';
 
 export function WirelessNetworks(): ReactElement {
@@ -46,11 +47,11 @@ function NetworkCard({ network }: { network: WirelessNetwork }): ReactElement {
   const now = useNow(POLL_INTERVAL_MS);
   const timeZone = useOpenSite((open) => open.site.timeZone);
   const connected = useOpenSite(({ clients }) => clients.filter(({ ssid }) => ssid === network.ssid).length);
-  const badge = networkBadge(network, now);
+  const badge = networkBadge(network, timeZone, now);
   return (
     <Card flush>
       <Row
-        icon={network.isGuest ? Users : Wifi}
+        icon={PURPOSE_LOOKS[purposeOf(network)].icon}
         tone={badge.tone}
         title={network.ssid}
         caption={networkFacts(network)}

@@ -1,10 +1,21 @@
 import { z } from 'zod';
+import { MAIN_VLAN } from '@/constants/limits';
 import { networkDraftSchema, type NetworkDraft } from '@/types/network';
+import type { OpeningHours } from '@/types/openingHours';
 
-/** A draft as it is typed, with the VLAN still as text. */
-export type NetworkFormValues = Omit<NetworkDraft, 'vlan'> & { vlan: string };
+/** A draft as it is typed. The VLAN is still text, and empty where Lanward is to pick it. A form cannot hold undefined. */
+export type NetworkFormValues = Omit<NetworkDraft, 'vlan' | 'openingHours' | 'keptApart'> & {
+  vlan: string;
+  openingHours: OpeningHours | null;
+  keptApart: boolean;
+};
 
-export const toFormValues = (draft: NetworkDraft): NetworkFormValues => ({ ...draft, vlan: String(draft.vlan) });
+export const toFormValues = (draft: NetworkDraft): NetworkFormValues => ({
+  ...draft,
+  vlan: draft.keptApart && draft.vlan === MAIN_VLAN ? '' : String(draft.vlan),
+  openingHours: draft.openingHours ?? null,
+  keptApart: draft.keptApart ?? false,
+});
 
 /** Zero for anything but digits, which the network's own rule then refuses. */
 function wholeNumberIn(text: string): number {
@@ -14,5 +25,10 @@ function wholeNumberIn(text: string): number {
 
 export const networkFormSchema = z
   .custom<NetworkFormValues>()
-  .transform((values): z.input<typeof networkDraftSchema> => ({ ...values, vlan: wholeNumberIn(values.vlan) }))
+  .transform(({ vlan, openingHours, keptApart, ...values }): z.input<typeof networkDraftSchema> => ({
+    ...values,
+    vlan: keptApart && vlan.trim() === '' ? MAIN_VLAN : wholeNumberIn(vlan),
+    openingHours: openingHours ?? undefined,
+    keptApart: keptApart || undefined,
+  }))
   .pipe(networkDraftSchema);

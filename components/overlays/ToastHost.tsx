@@ -1,4 +1,3 @@
-import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -10,7 +9,6 @@ import { AppText } from '@/components/display/AppText';
 /** Shows what `showToast` is given, above the tab bar. Unless it has an action, taps pass through it. */
 export function ToastHost(): ReactElement | null {
   const { message, action } = useToast();
-  const hasAddButton = usePathname() === '/network';
   if (!message) return null;
   return (
     <Snackbar
@@ -20,7 +18,7 @@ export function ToastHost(): ReactElement | null {
       action={action && { ...action, textColor: colors.accent, contentStyle: styles.action }}
       onDismiss={hideToast}
       elevation={3}
-      wrapperStyle={[styles.wrapper, action && styles.tappable, action && hasAddButton && styles.aboveAddButton]}
+      wrapperStyle={[styles.wrapper, action && styles.tappable]}
       style={styles.bar}
       pointerEvents={action ? 'auto' : 'none'}
     >
@@ -32,7 +30,6 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   wrapper: { ...column, bottom: sizes.header + space.lg, pointerEvents: 'none' },
   tappable: { pointerEvents: 'box-none' },
-  aboveAddButton: { bottom: sizes.header + sizes.tall + space.xl },
   action: { minHeight: sizes.target },
   bar: { marginHorizontal: space.lg, borderRadius: radius.control },
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { accessEntries, ruleFor, searchEntries, withoutRule } from '@/domain/accessList';
-import { endOfLimit, newGuestNetwork } from '@/domain/guestAccess';
+import { endOfLimit } from '@/domain/guestAccess';
+import { newNetworkFor } from '@/domain/purposes';
 import { ruleDraftSchema } from '@/types/client';
 import { networkDraftSchema } from '@/types/network';
 import { add, edited, SEEDED, setRule, SHOP } from './configs';
@@ -53,6 +54,20 @@ test('one change allows the connected devices and turns on "only allowed", leavi
   );
 });
 
+test('this phone is offered for the allowed list even from a network that the list does not cover', () => {
+  const elsewhere = [client(1, 'printer', { ssid: 'Old' }), client(5, 'Zed', { ssid: 'Old', isThisPhone: true })];
+  expect(names(withoutRule(accessEntries(elsewhere, []).connected, SHOP))).toEqual(['Zed']);
+});
+
+test('a name needs no rule, outlives one, and is forgotten when it is cleared', () => {
+  const call = (name) => ({ kind: 'nameClient', mac: mac(1).toUpperCase(), name });
+  const named = edited(SHOP, call('Old till'), call(' Front till '));
+  const unblocked = edited(named, setRule(mac(1), 'block', 'Lost'), { kind: 'deleteRule', mac: mac(1) });
+  expect([named.clientRules, unblocked]).toEqual([SHOP.clientRules, named]);
+  expect(names(accessEntries([client(1, 'android-4f')], [], named.clientNames).connected)).toEqual(['Front till']);
+  expect(edited(named, call(''))).toStrictEqual(SHOP);
+});
+
 test('no name keeps a device from being blocked', () => {
   fc.assert(
     fc.property(
@@ -80,7 +95,8 @@ test.each([
 test('the suggested guest network is valid whatever the site is called', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^[A-Zé店][a-z é店]{0,39}$/), (siteName) => {
-      expect(networkDraftSchema.safeParse(newGuestNetwork(siteName, 'guest-password')).success).toBe(true);
+      const guests = newNetworkFor('guests', siteName, { openingHours: true }, (count) => new Uint8Array(count));
+      expect(networkDraftSchema.safeParse(guests).success).toBe(true);
     }),
     SEEDED,
   );

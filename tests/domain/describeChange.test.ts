@@ -33,6 +33,49 @@ test.each([
   expect(warnAbout(SHOP, edited(SHOP, edit))).toEqual([expect.stringMatching(warning)]);
 });
 
+test('a new password says that every client must be given it', () => {
+  const after = edited(SHOP, change(shop, { passphrase: 'another-password' }));
+  expect(warnAbout(SHOP, after)).toEqual([expect.stringMatching(/^Every client must be given the new password\./)]);
+});
+
+test.each([
+  ['Staff', 'Staff '],
+  ["Joe's", 'Joe’s'],
+  ["Joe's", 'Joe´s'],
+  ['Café', 'Cafe\u0301'],
+  ['Shop WiFi', 'shop\u00a0wifi'],
+  ['Till-1', 'TiII–l'],
+  ['Staff', 'St\u200bаff'],
+])('%j beside %j is warned of once, when they first meet', (first, second) => {
+  const before = edited(SHOP, add({ ssid: first }));
+  const after = edited(before, add({ ssid: second }));
+  const warning = [expect.stringContaining(`“${second}” looks like “${first}”`)];
+  expect([warnAbout(before, after), warnAbout(SHOP, after)]).toEqual([warning, warning]);
+  expect(warnAbout(after, edited(after, add({ ssid: `${first} 2` })))).toEqual([]);
+});
+
+test('a network kept apart says what it reaches, and leaves nothing to the owner’s router', () => {
+  const after = edited(SHOP, add({ ssid: 'Tills', keptApart: true, vlan: 20 }));
+  expect(describeChanges(SHOP, after)[1]).toMatch(/^Keep “Tills” apart: its clients reach each other and the internet/);
+  expect(warnAbout(SHOP, after)).toEqual(['This phone cannot manage the site while it is on “Tills”.']);
+});
+
+test('opening hours are described when they are set and when they go', () => {
+  const openingHours = [{ days: ['sat', 'sun'], from: '10:00', to: '16:00' }];
+  const timed = edited(SHOP, add({ ssid: 'Guests', isGuest: true, openingHours }));
+  const kept = edited(timed, { kind: 'setGuest', enabled: true, until: null });
+  const always = edited(timed, { kind: 'setGuest', enabled: true, until: null, openingHours: null });
+  expect(describeChanges(SHOP, timed)[1]).toBe('Open “Guests” Sat and Sun, 10:00 to 16:00 (site time).');
+  expect(describeChanges(timed, kept)).toEqual([]);
+  expect(describeChanges(timed, always)).toEqual(['Keep “Guests” open day and night.']);
+});
+
+test('naming a client is described both ways', () => {
+  const named = edited(SHOP, { kind: 'nameClient', mac: 'a483e7123456', name: 'Till' });
+  expect(describeChanges(SHOP, named)).toEqual(['Call a4:83:e7:12:34:56 “Till”.']);
+  expect(describeChanges(named, SHOP)).toEqual(['Stop calling a4:83:e7:12:34:56 “Till”.']);
+});
+
 test('the end of guest access is given on the site’s clock', () => {
   const after = edited(SHOP, add({ isGuest: true, guestUntil: '2027-07-01T17:00:00Z' }));
   expect(describeChanges(SHOP, after)).toEqual([expect.stringContaining('until Thu 1 Jul, 18:00 (site time)')]);

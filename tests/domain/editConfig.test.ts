@@ -65,7 +65,7 @@ test('the 501st rule is refused', () => {
   expect(() => edited(full, setRule(macOf(500)))).toThrow(refusal('refused', /at most 500/));
 });
 
-test('no edit leaves "only allowed devices" with nobody allowed', () => {
+test('no edit leaves "only allowed clients" with nobody allowed', () => {
   const only = { kind: 'setAllowedOnly', allowedOnly: true };
   const shutOut = refusal('refused', /shut everyone out/);
   expect(() => edited(SHOP, only)).toThrow(shutOut);

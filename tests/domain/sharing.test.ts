@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { suggestPassphrase } from '@/domain/suggestPassphrase';
+import { suggestGuestPassphrase, suggestPassphrase } from '@/domain/suggestPassphrase';
 import { wifiQrPayload } from '@/domain/wifiQr';
+import { wifiSign } from '@/domain/wifiSign';
 import { passphraseFault } from '@/types/network';
-import { anyPassphrase, anySsid, SEEDED } from './configs';
+import { qrDrawing } from '@/utils/qrDrawing';
+import { anyPassphrase, anySsid, draft, SEEDED } from './configs';
 
 const readQr = (payload) =>
   Object.fromEntries(
@@ -47,4 +49,27 @@ test('a suggested password is valid, and each of its ten syllables takes 64 valu
     }),
     { ...SEEDED, numRuns: 30 },
   );
+});
+
+test('a suggested guest password is valid, and needs no capital, symbol or doubtful digit', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ minLength: 5, maxLength: 5 }), (bytes) => {
+      expect(suggestGuestPassphrase(() => bytes)).toMatch(/^[a-z]{8,13}[2-9]{3}$/);
+    }),
+    SEEDED,
+  );
+});
+
+test('the sign shows the name, password, hours and code, and keeps the owner’s text as text', () => {
+  const openingHours = [{ days: ['mon'], from: '09:00', to: '17:00' }];
+  const network = draft({ ssid: '<img src=x>', passphrase: 'a&b"</dd>', isGuest: true, openingHours });
+  const sign = wifiSign(network, '<script>');
+  for (const shown of ['&lt;img src=x&gt;', 'a&amp;b&quot;&lt;/dd&gt;', '&lt;script&gt;', 'Mon, 09:00 to 17:00'])
+    expect(sign).toContain(shown);
+  expect(sign).toContain(qrDrawing(wifiQrPayload(network)).path);
+  expect(sign).not.toMatch(/<img|<script/);
+});
+
+test('an open network’s sign asks for no password', () => {
+  expect(wifiSign(draft({ security: 'open', passphrase: 'left-over' }), 'Shop')).not.toContain('left-over');
 });
