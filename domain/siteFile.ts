@@ -32,9 +32,13 @@ const UNREADABLE = '\ufffd';
 const pick = <Entity>(entity: Entity, fields: (keyof Entity)[]): object =>
   Object.fromEntries(fields.map((field) => [field, entity[field]]));
 
+/** The first release ignores what it does not know, so it would leave guests on all night and tills with no gateway. */
+const versionFor = ({ networks }: SiteConfig): number =>
+  networks.some(({ keptApart, openingHours }) => keptApart || openingHours) ? 2 : 1;
+
 export function writeSiteFile({ site, config, devices, stack }: SiteContents, now: number): string {
   const file = {
-    formatVersion: SITE_FILE_VERSION,
+    formatVersion: versionFor(config),
     exportedAt: toIso(now),
     site: pick({ ...site, ...config.details }, [
       'id',
@@ -50,9 +54,22 @@ export function writeSiteFile({ site, config, devices, stack }: SiteContents, no
       pick(device, ['id', 'siteId', 'type', 'model', 'serial', 'mac', 'ip', 'name', 'firmware', 'status', 'lastSeen']),
     ),
     networks: config.networks.map((network) =>
-      pick(network, ['id', 'siteId', 'ssid', 'security', 'vlan', 'bands', 'enabled', 'isGuest', 'guestUntil']),
+      pick(network, [
+        'id',
+        'siteId',
+        'ssid',
+        'security',
+        'vlan',
+        'bands',
+        'enabled',
+        'isGuest',
+        'guestUntil',
+        'openingHours',
+        'keptApart',
+      ]),
     ),
     clientRules: config.clientRules.map((rule) => pick(rule, ['id', 'siteId', 'mac', 'action', 'note'])),
+    clientNames: config.clientNames?.map((named) => pick(named, ['mac', 'name'])),
     allowedOnly: config.allowedOnly,
     stack: stack.map((member) => pick(member, ['deviceId', 'unit', 'role', 'priority'])),
   };
@@ -87,6 +104,7 @@ const ENTRY_NAMES: Record<string, string> = {
   devices: 'Device',
   networks: 'Network',
   clientRules: 'Rule',
+  clientNames: 'Client name',
   stack: 'Stack member',
 };
 

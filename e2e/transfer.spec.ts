@@ -107,7 +107,7 @@ test('replacing a site asks for its password, and pushes nothing before a review
 }) => {
   const { lab } = await launch({ site: { devices: ['router'] }, path: '/import' });
   const before = lab.device('router').savedFiles();
-  await chooseFile(page, SAMPLE.replace('"formatVersion": 1', '"formatVersion": 2'));
+  await chooseFile(page, SAMPLE.replace('"formatVersion": 1', '"formatVersion": 3'));
   await expect(page.getByText('made by a newer version')).toBeVisible();
   await expectAccessible(page);
 

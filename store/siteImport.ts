@@ -47,9 +47,9 @@ export async function openExportedSite(session: DashboardSession, file: SiteFile
 
 /** `networks` are the file's, with their passphrases. Resolves with whether the site took them. */
 export async function applyImport(job: SiteImport, networks: NetworkDraft[]): Promise<boolean> {
-  const { site, clientRules, allowedOnly } = job.file;
+  const { site, clientRules, clientNames, allowedOnly } = job.file;
   const details = { name: site.name, country: site.country, timeZone: site.timeZone };
-  const settings = { networks, clientRules, allowedOnly };
+  const settings = { networks, clientRules, clientNames, allowedOnly };
   if (!job.newAdmin)
     return reviewChange({ kind: 'replace', details: job.sameEquipment ? details : undefined, ...settings });
   await enterNewSite({ details, admin: job.newAdmin, ...settings });

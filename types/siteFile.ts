@@ -1,15 +1,24 @@
 // The site file as it is read: the forms' own rules, and only the fields that an import uses.
 import { z } from 'zod';
-import { NETWORKS_MAX, RULES_MAX, SITE_STACK_UNITS_MAX, STACK_UNITS_MAX } from '@/constants/limits';
+import {
+  CLIENT_NAMES_MAX,
+  NETWORKS_MAX,
+  RULES_MAX,
+  SITE_STACK_UNITS_MAX,
+  SPELLS_MAX,
+  STACK_UNITS_MAX,
+} from '@/constants/limits';
 import { toIso } from '@/utils/time';
-import { ruleDraftSchema } from './client';
+import { clientNameSchema, ruleDraftSchema } from './client';
 import { deviceTypeSchema } from './device';
 import { instantSchema } from './fields';
 import { BANDS, networkDraftSchema, networkSettingsSchema, type Band } from './network';
+import { openingHoursSchema, spellSchema, WEEKDAYS, type OpeningHours, type Weekday } from './openingHours';
 import { siteDetailsSchema, siteSchema } from './site';
 import { stackMemberSchema } from './stack';
 
-export const SITE_FILE_VERSION = 1;
+/** The highest that this release reads. */
+export const SITE_FILE_VERSION = 2;
 
 /** Far more than a dashboard's largest site. */
 const DEVICES_MAX = 10_000;
@@ -62,9 +71,20 @@ const respellTime = (time: unknown): unknown =>
         .replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
     : time;
 
+const daysSchema = listOf(z.unknown(), WEEKDAYS.length, 'Give each day at most once.').pipe(
+  spellSchema.shape.days as z.ZodType<Weekday[], unknown[]>,
+);
+
+const hoursSchema = listOf(
+  entry({ ...spellSchema.shape, days: daysSchema }),
+  SPELLS_MAX,
+  `Use at most ${SPELLS_MAX} sets of hours.`,
+).pipe(openingHoursSchema as z.ZodType<OpeningHours, OpeningHours>);
+
 const networkSchema = entry({
   ...networkSettingsSchema.shape,
   bands: bandsSchema,
+  openingHours: hoursSchema.optional(),
   guestUntil: z
     .preprocess(
       respellTime,
@@ -132,6 +152,11 @@ export const siteFileSchema = entry({
   ).default([]),
   networks: networksSchema,
   clientRules: rulesSchema,
+  clientNames: listOf(
+    entry(clientNameSchema.shape),
+    CLIENT_NAMES_MAX,
+    `A site holds at most ${CLIENT_NAMES_MAX} names.`,
+  ).default([]),
   allowedOnly: z.boolean({ error: 'Use true or false.' }).default(false),
   stack: stackSchema.default([]),
 });

@@ -98,6 +98,7 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
   const after = edit(before);
   const keyless = after.networks.find(lacksPassphrase);
   if (keyless) throw new SiteError('refused', `Open ${quoted(keyless.ssid)} and give it a Wi-Fi password first.`);
+  refuseWhatItCannotDeliver(after);
   const [old, wanted] = [renderTemplate(before, now), renderTemplate(after, now)];
   const body = isSame(old, wanted) ? null : wanted;
 
@@ -131,6 +132,19 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
     phoneCut: wifi && reachesDevices ? phoneCut(broken, dropped, before, after) : null,
   });
   return { plan, work: { kind: 'edit', before, after, read, body } };
+}
+
+/** No screen offers these here, but a site file may hold them. Dropping either quietly would weaken the site. */
+function refuseWhatItCannotDeliver({ networks }: SiteConfig): void {
+  const refuse = (network: WirelessNetwork, what: string, key: string): SiteError =>
+    new SiteError(
+      'unsupported',
+      `${quoted(network.ssid)} ${what}, which Lanward cannot do through a dashboard. Import the file into a local site, or take "${key}" out of it.`,
+    );
+  for (const network of networks) {
+    if (network.keptApart) throw refuse(network, 'is kept apart', 'keptApart');
+    if (network.openingHours) throw refuse(network, 'has opening hours', 'openingHours');
+  }
 }
 
 /** A new template goes to every OpenWrt device. After that, an administrator can take it off some. */

@@ -1,6 +1,6 @@
 // The dashboard's templates as networks: the app's own, and those that it only lists.
 import { z } from 'zod';
-import { ruleDraftSchema } from '@/types/client';
+import { clientNameSchema, ruleDraftSchema } from '@/types/client';
 import type { SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import { networkSettingsSchema, type OtherNetwork, type Security } from '@/types/network';
@@ -16,6 +16,7 @@ const notesSchema = z.object({
   version: z.literal(NOTES_VERSION),
   networks: z.array(networkSettingsSchema.extend({ id: z.string().regex(/^\w+$/) })),
   clientRules: z.array(ruleDraftSchema),
+  clientNames: z.array(clientNameSchema).optional(),
   allowedOnly: z.boolean(),
 });
 
@@ -68,6 +69,7 @@ export function readOwnTemplate(
       return { ...network, siteId, security, ssid: section?.ssid ?? network.ssid, passphrase: section?.key ?? '' };
     }),
     clientRules: notes.clientRules.map((rule) => ({ ...rule, id: rule.mac, siteId })),
+    ...(notes.clientNames && { clientNames: notes.clientNames }),
     allowedOnly: notes.allowedOnly,
   };
 }

@@ -71,7 +71,7 @@ function guestSectionsForAnyUplink(): UciSection[] {
 }
 
 export function renderTemplate(config: SiteConfig, now: number): TemplateBody {
-  const { networks, clientRules, allowedOnly } = config;
+  const { networks, clientRules, clientNames, allowedOnly } = config;
   const sections = [
     ...networks.flatMap((network) => wifiSections(config, network, now)),
     ...[...new Set(networks.map(carriedVlan))].filter((vlan) => vlan !== MAIN_VLAN).flatMap(vlanSections),
@@ -85,6 +85,7 @@ export function renderTemplate(config: SiteConfig, now: number): TemplateBody {
     about: 'The Lanward app manages this template, and replaces edits made here.',
     networks: networks.map(({ passphrase: _secret, siteId: _local, ...settings }) => settings),
     clientRules: clientRules.map(({ mac, action, note }) => ({ mac, action, note })),
+    clientNames,
     allowedOnly,
   });
   return { notes, default_values: VARIABLES, config: packages };

@@ -14,7 +14,7 @@ import { enterSite } from '@/store/openSite';
 
 jest.mock('@/store/drivers', () => ({}));
 jest.mock('@/store/siteList', () => ({ listSite: async () => {}, rememberOpen: async () => {} }));
-jest.mock('@/platform/ports', () => ({ ports: {} }));
+jest.mock('@/platform/ports', () => ({ ports: { crypto: { randomBytes: (count) => new Uint8Array(count) } } }));
 
 function Layout() {
   return (

@@ -25,6 +25,45 @@ test('a version 1 file reads', () => {
   });
 });
 
+test('a version 2 file reads', () => {
+  expect(readSiteFile(readFileSync('tests/fixtures/site-file-v2.json', 'utf8'))).toMatchObject({
+    networks: [
+      { ssid: 'Café Staff' },
+      { ssid: 'Café Guests', openingHours: [{ days: ['fri', 'sat'], from: '08:00', to: '01:30' }] },
+      { ssid: 'Café Tills', keptApart: true, vlan: 20 },
+    ],
+    clientNames: [{ mac: 'a4:83:e7:12:34:57', name: 'Front till' }],
+  });
+});
+
+test.each([
+  ['opening hours', { openingHours: [{ days: ['mon'], from: '09:00', to: '17:00' }] }, 2],
+  ['a network kept apart', { keptApart: true }, 2],
+  ['only client names', {}, 1],
+])('a site with %s is written whole, in the lowest version that no release misreads', (_, settings, version) => {
+  const { site, networks } = JSON.parse(SAMPLE);
+  const config = {
+    ...{ details: site, clientRules: [], allowedOnly: false },
+    networks: [{ ...networks[1], ...settings }],
+    clientNames: [{ mac: 'a4:83:e7:12:34:57', name: 'Front till' }],
+  };
+  const text = writeSiteFile({ site, config, devices: [], stack: [] }, 0);
+  expect(JSON.parse(text).formatVersion).toBe(version);
+  expect(readSiteFile(text)).toMatchObject({ networks: [settings], clientNames: config.clientNames });
+});
+
+test.each([
+  [[], /Add some hours/],
+  [[{ days: ['monday'], from: '09:00', to: '17:00' }], /Use one of: mon/],
+  [[{ days: ['mon'], from: '9am', to: '17:00' }], /Use a time such as/],
+  [[{ days: Array(1000).fill(0), from: '09:00', to: '17:00' }], /each day at most once/],
+  [Array(1000).fill(0), /at most 7 sets/],
+])('bad opening hours %# are refused against their network', (hours, message) => {
+  const read = () => readSiteFile(edited((file) => (file.networks[1].openingHours = hours)));
+  expect(read).toThrow(message);
+  expect(read).toThrow(/^Network 2, "openingHours"/);
+});
+
 test.each([
   ['a byte-order mark and CRLF', `\ufeff${SAMPLE.replaceAll('\n', '\r\n')}`],
   ['upper-case keys', SAMPLE.replace(/"\w+":/g, (key) => key.toUpperCase())],
@@ -44,7 +83,7 @@ test.each([
 const copies = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 test.each([
-  ['a higher version', '{"formatVersion": 2}', /newer version/],
+  ['a higher version', '{"formatVersion": 3}', /newer version/],
   ['other JSON', '[1, 2]', /not a site file/],
   ['half a file', SAMPLE.slice(0, 400), /not valid JSON/],
   ['over 5 MB', SAMPLE + ' '.repeat(5 * 1024 * 1024), /over 5 MB/],

@@ -39,6 +39,25 @@ export function pushTests(world: World) {
     expect(states().Terrace).toBe('ok');
   });
 
+  test.each([
+    [{ keptApart: true }, /is kept apart/],
+    [{ isGuest: true, openingHours: [{ days: ['mon'], from: '09:00', to: '17:00' }] }, /has opening hours/],
+  ])('what a dashboard cannot deliver is refused, even from a file: %#', async (settings, reason) => {
+    const edit = { kind: 'replace', networks: [{ ...SHOP, ...settings }], clientRules: [], allowedOnly: false };
+    await expect(world.api.plan(edit)).rejects.toThrow(reason);
+  });
+
+  test('a client’s name is kept on the dashboard, and reaches no device', async () => {
+    await saveShop();
+    const named = { mac: '00:00:5e:00:53:aa', name: 'Front till' };
+    const plan = await world.api.plan({ kind: 'nameClient', ...named });
+    expect(plan.devices).toEqual([]);
+    await world.api.push(plan);
+    await colleagueBlocksAClient();
+    await world.poll();
+    expect((await world.api.plan({ kind: 'nameClient', ...named })).changes).toEqual([]);
+  });
+
   test('a report may be about the change before, so the device’s next one overturns it', async () => {
     const { api, counter, terrace, poll } = world;
     await saveShop();
