@@ -43,7 +43,7 @@ export function GuestCard(): ReactElement {
           <Button
             kind="secondary"
             icon={Clock}
-            label={abilities.openingHours ? 'Hours and time limit' : 'Time limit'}
+            label={abilities.openingHours ? 'Hours and limit' : 'Time limit'}
             disabled={disabled}
             onPress={() => setChoosing(true)}
           />

@@ -7,7 +7,7 @@ import { newNetworkFor } from '@/domain/purposes';
 import { ports } from '@/platform/ports';
 import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
 import { networkDraftSchema, type WirelessNetwork } from '@/types/network';
-import { openingHoursSchema } from '@/types/openingHours';
+import { openingHoursSchema, type OpeningHours } from '@/types/openingHours';
 import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
 import { FormField } from '@/components/fields/FormField';
@@ -34,8 +34,10 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
   const [limit, setLimit] = useState(() => startingLimit(guest));
   const { abilities } = useSiteApi();
   const [suggested] = useState(() => newNetworkFor('guests', name, abilities, ports.crypto.randomBytes));
-  const [openedHours] = useState((guest ?? suggested).openingHours ?? null);
-  const [hours, setHours] = useState(openedHours);
+  const [editedHours, setHours] = useState<OpeningHours | null>();
+  // New guests with a time limit are a one-off, perhaps late at night, so they get no hours unasked.
+  const startingHours = guest ? guest.openingHours : limit === 'none' ? suggested.openingHours : null;
+  const hours = editedHours === undefined ? (startingHours ?? null) : editedHours;
   const hoursAreWhole = hours === null || openingHoursSchema.safeParse(hours).success;
   const form = useForm({
     defaultValues: { ...suggested, guestUntil: undefined },
@@ -58,7 +60,7 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
       enabled: true,
       until,
       // Hours that were not touched are not sent, which keeps another phone's edit.
-      openingHours: guest && hours === openedHours ? undefined : hours,
+      openingHours: guest ? editedHours : hours,
       create: guest ? undefined : { ssid, security, passphrase },
     });
   });
@@ -72,7 +74,7 @@ export function GuestSheet({ guest, onClose }: Props): ReactElement {
     <FormSheet
       visible={!busy}
       title="Guest Wi-Fi"
-      dirty={isDirty || hours !== openedHours}
+      dirty={isDirty || editedHours !== undefined}
       onClose={onClose}
       footer={<Button large label="Save" disabled={disabled || !hoursAreWhole} onPress={save} />}
     >

@@ -14,10 +14,12 @@ interface Props<Value extends string> extends FieldWords {
   /** Called with the chip that was tapped. */
   onPick: (value: Value) => void;
   disabled?: boolean;
+  /** Four to a line, so that many short chips keep their places as they are ticked. */
+  grid?: boolean;
 }
 
 export function ChoiceChips<Value extends string>(props: Props<Value>): ReactElement {
-  const { options, value, onPick, disabled, ...words } = props;
+  const { options, value, onPick, disabled, grid, ...words } = props;
   const several = Array.isArray(value);
   return (
     <FieldFrame {...words}>
@@ -31,7 +33,7 @@ export function ChoiceChips<Value extends string>(props: Props<Value>): ReactEle
               aria-checked={chosen}
               disabled={disabled}
               onPress={() => onPick(option.value)}
-              style={[styles.chip, chosen && styles.chosen]}
+              style={[styles.chip, grid && styles.cell, chosen && styles.chosen]}
             >
               {chosen && <Check size={16} color={colors.accent} />}
               <AppText variant="label" tone={chosen ? 'accent' : 'neutral'} style={styles.word}>
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
+  cell: { flexGrow: 0, minWidth: '23%' },
   chosen: { backgroundColor: tones.accent.tint, borderColor: colors.accent },
   word: { flexShrink: 1 },
 });

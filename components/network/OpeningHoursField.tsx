@@ -101,6 +101,7 @@ function SpellFields({ spell, suffix, onChange, onRemove }: SpellProps): ReactEl
     <View style={styles.spell}>
       <ChoiceChips
         label={`Days${suffix}`}
+        grid
         options={DAY_OPTIONS}
         value={spell.days}
         onPick={(tapped) =>

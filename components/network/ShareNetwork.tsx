@@ -8,7 +8,6 @@ import { colors, space } from '@/constants/theme';
 import { isOnAir } from '@/domain/networks';
 import { wifiQrPayload } from '@/domain/wifiQr';
 import { wifiSign } from '@/domain/wifiSign';
-import { ports } from '@/platform/ports';
 import { printPage, sharePage } from '@/platform/printing';
 import { useOpenSite } from '@/store/openSite';
 import type { WirelessNetwork } from '@/types/network';
@@ -50,12 +49,7 @@ export function ShareNetwork({ network }: { network: WirelessNetwork }): ReactEl
 
 function SignButtons({ network }: { network: WirelessNetwork }): ReactElement {
   const siteName = useOpenSite((open) => open.site.name);
-  const task = useTask((send: (html: string) => Promise<void>) =>
-    send(wifiSign(network, siteName)).catch((error: unknown) => {
-      ports.log.note('sign', error);
-      throw error;
-    }),
-  );
+  const task = useTask((send: (html: string) => Promise<void>) => send(wifiSign(network, siteName)));
   const button = { disabled: task.busy, style: styles.button };
   return (
     <>
