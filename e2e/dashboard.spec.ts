@@ -73,6 +73,18 @@ test('a self-signed dashboard gets a password only once it is trusted, and is bl
   await stepUntil(heading(page, 'Connection blocked'));
 });
 
+test('a user who gets no alerts, and one who loses the site, are each told so', async ({ page, launch }) => {
+  const { stepUntil } = await launch({ scenario, path: '/dashboard-login' });
+  const [manager] = dashboard.controller.users;
+  manager.staff = false;
+  await attachCafe(page);
+  await stepUntil(page.getByText('check that the user has Staff status'));
+  await expect(page.getByText('Nothing to report')).toBeHidden();
+  manager.manages = [dashboard.books];
+  await stepUntil(page.getByText('no longer manages this site').first());
+  await expectAccessible(page);
+});
+
 test('acceptance 8: the Severity tab lists Critical above Warning above Info, and Time groups by day', async ({
   page,
   launch,
