@@ -103,7 +103,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: sources(['app', 'components', 'platform', 'store', 'api/restconf']),
+    files: [...sources(['app', 'components', 'platform', 'store', 'api/restconf']), 'api/dumps.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

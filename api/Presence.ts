@@ -23,6 +23,10 @@ export class Presence {
     this.offline = saved?.offline ?? false;
   }
 
+  get answeredLastPoll(): boolean {
+    return this.clock.elapsed() - this.answeredAt <= AWAY_AFTER_MS;
+  }
+
   /** Call for every poll, even one that is skipped because the last still hangs. */
   asked(): void {
     // Android holds the timer back meanwhile, and would run it before this poll could be answered.

@@ -26,6 +26,17 @@ test('acceptance 11: a dump of two devices gets ready and opens the share sheet'
   expect(text).not.toContain(SHOP_WIFI.passphrase);
 });
 
+test('a device with a changed certificate is named, and the other is collected', async ({ page, launch }) => {
+  const { lab, stepUntil } = await launch({ site, path: '/dump' });
+  lab.device('floor').replaceCertificate();
+  await generate(page);
+  await stepUntil(page.getByText(/^The dump is ready, without Access point/));
+  await expect(page.getByText('Collected', { exact: true })).toHaveCount(1);
+  await expect(page.getByText('Missing', { exact: true })).toHaveCount(1);
+  await expect(page.getByText(/certificate/)).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('acceptance 11: a dump that times out shows failed, and Retry makes it', async ({ page, launch }) => {
   const { lab, step, stepUntil } = await launch({ site, path: '/dump' });
   lab.device('floor').powerOff();

@@ -57,6 +57,7 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     site: views.getSite,
     onChange: () => state.changes.raise(),
     secrets: () => state.secrets(),
+    nameOf: (deviceId) => views.getDevices().find(({ id }) => id === deviceId)?.name,
     collect: (deviceId, signal) => collectDump(state, deviceId, signal),
   });
 

@@ -67,7 +67,7 @@ export class Scheduler {
     const resolveWrites = (): unknown => changes.resolveAll(monitor.idsWhere(({ answering }) => !answering));
     if (changes.running) resolveWrites();
     await Promise.all([
-      this.stacks.poll(),
+      this.stacks.poll(site.adopted().length > 0 ? monitor.presence.answeredLastPoll : site.phoneAddress !== null),
       monitor.poll((deviceId) => (site.isUnresolved(deviceId) ? resolveWrites() : this.finishOwedWrites([deviceId]))),
     ]);
     const missing = monitor
@@ -132,7 +132,8 @@ export class Scheduler {
 
   private review(): void {
     const { site, monitor } = this;
-    if (site.seen.size > 0) monitor.clientCount = listClients(site, monitor).length;
+    // Until the first reply, the count from the last run stands.
+    if (site.seen.size > 0 || site.adopted().length === 0) monitor.clientCount = listClients(site, monitor).length;
     this.siteAlerts.review(this.adopter.isBusy || site.ports.clock.elapsed() < this.adoptedAt + SETTING_UP_MS);
   }
 }

@@ -6,7 +6,7 @@ import { readDumpParts } from '@/api/openwrt/read/dumpParts';
 import { blinkLights } from '@/api/openwrt/locate';
 import { layoutOf } from '@/api/openwrt/read/layout';
 import { succeeded } from '@/api/openwrt/rpc/ubus';
-import { readAppUsage } from '@/api/openwrt/read/usage';
+import { createUsageReader } from '@/api/openwrt/read/usage';
 import type { SiteApi } from '@/api/SiteApi';
 import { SiteError } from '@/types/errors';
 import type { Site } from '@/types/site';
@@ -33,6 +33,7 @@ export const isStack = ({ stacks }: Scheduler, deviceId: string): boolean =>
 export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<SiteApi, DeviceCall> {
   const { site, stacks, monitor } = scheduler;
   const cpuTicks = new Map<string, CpuTicks | undefined>();
+  const readUsage = createUsageReader(site.id, site.ports);
 
   function secrets(): string[] {
     const { password, link, versions, devices, pairings } = site.data;
@@ -51,6 +52,7 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
     site: getSite,
     onChange: () => site.changed(),
     secrets,
+    nameOf: (deviceId) => (site.find(deviceId) ?? stacks.getDevices().find(({ id }) => id === deviceId))?.name,
     collect: async (deviceId, signal) =>
       isStack(scheduler, deviceId)
         ? stacks.collectDump(deviceId, signal)
@@ -66,6 +68,7 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
         ? pairingEnded(deviceId)
         : memberRemoved(deviceId, site.historyEntry(`Remove ${quoted(name)} from the site.`)),
     );
+    monitor.redraw();
     void scheduler.finishOwedWrites();
   }
 
@@ -79,24 +82,32 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
       if (isStack(scheduler, deviceId)) return stacks.getDeviceDetail(deviceId);
       const connection = site.connection(site.member(deviceId).id);
       const snapshot = site.seen.get(deviceId) ?? (await connection.poll()).snapshot;
-      const { detail, ticks } = await readDetail(connection.ask, snapshot, secrets(), cpuTicks.get(deviceId));
+      const { detail, ticks } = await readDetail(
+        connection.ask,
+        snapshot,
+        secrets(),
+        site.ports.clock,
+        cpuTicks.get(deviceId),
+      );
       cpuTicks.set(deviceId, ticks);
       return detail;
     },
 
     async getAppUsage(window) {
-      const members = monitor.idsWhere(({ presence }) => !presence.offline).map((id) => site.member(id));
-      const sources = members
+      const sources = site
+        .adopted()
         .filter(({ family, type }) => family === 'prepared' && type !== 'switch')
         .map(async ({ id, name }, position) => {
+          const { offline } = monitor.watch(id).presence;
           const connection = site.connection(id);
           const snapshot =
-            site.seen.get(id) ?? (await connection.poll().catch(site.ports.log.catching(`read ${id}`)))?.snapshot;
+            site.seen.get(id) ??
+            (offline ? undefined : await connection.poll().catch(site.ports.log.catching(`read ${id}`)))?.snapshot;
           const read: typeof connection.ask = (calls) =>
             awaitWave(site.ports.clock, position).then(() => connection.ask(calls));
-          return { name, isRouter: snapshot !== undefined && layoutOf(snapshot).isRouter, read };
+          return { name, offline, isRouter: snapshot !== undefined && layoutOf(snapshot).isRouter, read };
         });
-      return readAppUsage(await Promise.all(sources), window, site.id, site.now());
+      return readUsage(await Promise.all(sources), window);
     },
 
     async reboot(deviceId) {

@@ -7,7 +7,6 @@ import { stackEditSchema, type StackEdit, type StackMember, type SwitchStack } f
 import { isSame, keepIfSame } from '@/utils/isSame';
 import type { DeviceDump } from '../dumps';
 import type { Ports } from '../ports';
-import { Presence } from '../Presence';
 import type { SavedDocument } from '../SavedDocument';
 import { changeMember, memberToEdit, readParts, restartStack } from './actions';
 import { memberAlerts, type StackAlert } from './alerts';
@@ -15,6 +14,7 @@ import { basicCredential, connect, type Restconf } from './client';
 import { contactStack, enrol } from './enrol';
 import { CONTAINERS, toDetail, toHardware, toStackReading } from './replies';
 import { toDevice, toSwitchStack, withReading, type SavedStack } from './savedStack';
+import { StackWatch } from './StackWatch';
 
 export interface StacksHost {
   ports: Ports;
@@ -31,7 +31,7 @@ const PROBLEMS = {
 export class Stacks {
   private devices: Device[] = [];
   private members: StackMember[] = [];
-  private readonly presences = new Map<string, Presence>();
+  private readonly watches = new Map<string, StackWatch>();
   private readonly polling = new Set<string>();
   private readonly closing = new AbortController();
 
@@ -54,7 +54,7 @@ export class Stacks {
     const contact = await contactStack(ports, address, signIn, this.closing.signal);
     const stack = { ...enrol(contact, this.stacks, ports.crypto.uuid()), lastSeen: ports.clock.now() };
     await this.commit([...this.stacks.filter(({ id }) => id !== stack.id), stack]);
-    this.presenceOf(stack).answered();
+    this.watchOf(stack).answered();
     return toDevice(stack, siteId);
   };
 
@@ -97,11 +97,11 @@ export class Stacks {
     });
 
   /** One request per stack. A refused password is not tried again, since switches lock out repeated tries. */
-  poll = async (): Promise<void> => {
+  poll = async (siteAnswers = true): Promise<void> => {
     const askable = this.stacks.filter(({ problem }) => problem?.kind !== 'signIn');
     await Promise.allSettled(
       askable.map(async (stack) => {
-        this.presenceOf(stack).asked();
+        this.watchOf(stack).asked(siteAnswers);
         if (this.polling.has(stack.id)) return;
         this.polling.add(stack.id);
         await this.ask(stack.id, (restconf) => this.refresh(stack.id, restconf)).finally(() =>
@@ -133,12 +133,12 @@ export class Stacks {
 
   forget = async (deviceId: string): Promise<void> => {
     await this.commit(this.stacks.filter(({ id }) => id !== deviceId));
-    this.presences.get(deviceId)?.stop();
+    this.watches.get(deviceId)?.stop();
   };
 
   close = async (): Promise<void> => {
     this.closing.abort();
-    for (const presence of this.presences.values()) presence.stop();
+    for (const watch of this.watches.values()) watch.stop();
     if (this.stacks.length > 0) await this.document.save(this.stacks);
   };
 
@@ -171,32 +171,39 @@ export class Stacks {
     const reading = toStackReading(await restconf.read(CONTAINERS.stack));
     const before = this.find(deviceId);
     const stack = withReading(before, reading);
-    const presence = this.presenceOf(stack);
-    if (presence.answered()) this.host.raise({ deviceId, severity: 'info', message: `${stack.name} is back online` });
+    if (this.watchOf(stack).answered())
+      this.host.raise({ deviceId, severity: 'info', message: `${stack.name} is back online` });
     for (const alert of memberAlerts(before, stack)) this.host.raise(alert);
-    this.note(deviceId, { ...stack, lastSeen: presence.lastSeen, offline: false, problem: undefined });
+    this.note(deviceId, {
+      ...stack,
+      lastSeen: this.host.ports.clock.now(),
+      offline: false,
+      outage: false,
+      problem: undefined,
+    });
     return this.find(deviceId);
   }
 
   private flag(deviceId: string, problem: DeviceProblem): void {
     const stack = this.find(deviceId);
-    this.presenceOf(stack).stop();
+    this.watchOf(stack).stop();
     if (stack.problem?.kind === problem.kind) return;
     this.note(deviceId, { problem });
     const message = `${stack.name} ${problem.kind === 'signIn' ? 'refuses its password' : 'has a different certificate'}`;
     this.host.raise({ deviceId, severity: 'critical', message, detail: problem.message });
   }
 
-  private presenceOf(stack: SavedStack): Presence {
+  private watchOf(stack: SavedStack): StackWatch {
     const { id: deviceId } = stack;
-    const goOffline = (): void => {
-      this.note(deviceId, { offline: true });
+    const onOffline = (): void => this.note(deviceId, { offline: true, outage: this.find(deviceId).outage ?? false });
+    const onOutage = (): void => {
+      this.note(deviceId, { offline: true, outage: true });
       const message = `${this.find(deviceId).name} is offline`;
       this.host.raise({ deviceId, severity: 'critical', message, detail: 'Check its power and cables.' });
     };
-    const presence = this.presences.get(deviceId) ?? new Presence(this.host.ports.clock, goOffline, stack);
-    this.presences.set(deviceId, presence);
-    return presence;
+    const watch = this.watches.get(deviceId) ?? new StackWatch(this.host.ports.clock, stack, { onOffline, onOutage });
+    this.watches.set(deviceId, watch);
+    return watch;
   }
 
   private stacksWith(deviceId: string, change: Partial<SavedStack>): SavedStack[] {

@@ -28,6 +28,8 @@ const savedStackSchema = z.object({
   links: z.array(z.object({ fromUnit: z.number(), toUnit: z.number(), up: z.boolean() })),
   lastSeen: z.number().nullable(),
   offline: z.boolean(),
+  /** Whether the owner has been told that it is offline. */
+  outage: z.boolean().optional(),
   problem: deviceProblemSchema.optional(),
 });
 export type SavedStack = z.infer<typeof savedStackSchema>;

@@ -22,13 +22,23 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { StatusBadge, type BadgeLook } from '@/components/display/StatusBadge';
 import { useTask } from '@/components/hooks/useTask';
 
-function badgeOf({ state, doneDeviceIds }: SupportDump, deviceId: string): BadgeLook {
+function badgeOf({ state, doneDeviceIds, missing }: SupportDump, deviceId: string): BadgeLook {
   if (doneDeviceIds.includes(deviceId)) return { label: 'Collected', tone: 'accent' };
-  return state === 'failed' ? { label: 'Missing', tone: 'danger' } : { label: 'Waiting', tone: 'info' };
+  return state === 'failed' || missing.some((device) => device.deviceId === deviceId)
+    ? { label: 'Missing', tone: 'danger' }
+    : { label: 'Waiting', tone: 'info' };
 }
 
 function Summary({ dump }: { dump: SupportDump }): ReactElement {
   if (dump.state === 'failed') return <Notice tone="danger" title="The dump failed" message={dump.reason} />;
+  if (dump.state === 'ready' && dump.missing.length > 0)
+    return (
+      <Notice
+        tone="warning"
+        title={`The dump is ready, without ${listInWords(dump.missing.map(({ name }) => name))}`}
+        message={`${bytesInWords(dump.sizeBytes ?? 0)}. The reason is below, and in the file.`}
+      />
+    );
   if (dump.state === 'ready')
     return (
       <Notice
@@ -37,7 +47,7 @@ function Summary({ dump }: { dump: SupportDump }): ReactElement {
         message={`${bytesInWords(dump.sizeBytes ?? 0)}. Any part that a device could not give is listed in the file.`}
       />
     );
-  const [done, wanted] = [dump.doneDeviceIds.length, dump.deviceIds.length];
+  const [done, wanted] = [dump.doneDeviceIds.length + dump.missing.length, dump.deviceIds.length];
   return (
     <Card title={dump.state === 'queued' ? 'Queued' : 'Collecting'}>
       <KeepAwake />
@@ -80,6 +90,7 @@ export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
     >
       <ScreenList
         data={devices}
+        extraData={dump}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <View aria-live="polite" style={styles.top}>
@@ -96,7 +107,15 @@ export function DumpProgress({ dump }: { dump: SupportDump }): ReactElement {
         }
         renderItem={({ item: { id, name, type } }) => (
           <Card flush>
-            <Row title={name} leading={<DeviceIcon type={type} />} trailing={<StatusBadge {...badgeOf(dump, id)} />} />
+            <Row title={name} leading={<DeviceIcon type={type} />} trailing={<StatusBadge {...badgeOf(dump, id)} />}>
+              {dump.missing
+                .filter(({ deviceId }) => deviceId === id)
+                .map(({ reason }) => (
+                  <AppText key={reason} variant="secondary">
+                    {reason}
+                  </AppText>
+                ))}
+            </Row>
           </Card>
         )}
       />

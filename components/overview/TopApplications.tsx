@@ -14,19 +14,19 @@ const SHOWN = 5;
 export function TopApplications(): ReactElement {
   const api = useSiteApi();
   const { data, error, reload } = useLoad(useCallback(() => api.getAppUsage('24h'), [api]));
-  const reachable = useOpenSite((open) => open.devices.some((device) => device.status === 'online'));
+  const online = useOpenSite((open) => open.devices.filter((device) => device.status === 'online').length);
   const focused = useIsFocused();
-  const watched = useForeground() && focused && reachable;
-  const wasWatched = useRef(watched);
+  const watched = useForeground() && focused && online > 0;
+  const before = useRef({ watched, online });
 
-  // A day's totals move slowly, so they are read on each return to the screen and not with every poll.
+  // A day's totals move slowly, so they are read when the screen or a device comes back, and not with every poll.
   useEffect(() => {
-    if (watched && !wasWatched.current) void reload();
-    wasWatched.current = watched;
+    if (watched && (!before.current.watched || online > before.current.online)) void reload();
+    before.current = { watched, online };
     if (!watched) return;
     const timer = setInterval(reload, 5 * MINUTE);
     return () => clearInterval(timer);
-  }, [watched, reload]);
+  }, [watched, online, reload]);
 
   return (
     <Card title="Top applications" link={{ label: 'See all', onPress: () => router.push('/applications') }}>

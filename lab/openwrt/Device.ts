@@ -67,7 +67,10 @@ export class Device extends Host implements LabDevice {
   readonly applier = new Applier(this);
   readonly cron = new Cron(this);
   readonly helpers = new Helpers(this);
-  readonly systemLog = new SystemLog(() => this.now());
+  readonly systemLog = new SystemLog(
+    () => this.now(),
+    () => textOf(ofType(this.flash.read('system'), 'system')[0], 'timezone'),
+  );
   readonly files = new Map<string, string>();
   readonly missingFolders = new Set<string>();
   readonly programs: Map<string, Program>;

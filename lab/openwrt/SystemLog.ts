@@ -1,3 +1,5 @@
+import { wallClock } from './rpc/timeZones';
+
 interface LogEntry {
   msg: string;
   id: number;
@@ -11,8 +13,8 @@ export const DAEMON_ERROR = 27;
 const MAX_ENTRIES = 1000;
 
 /** "Mon Jan 11 09:00:00 2027" */
-function stamp(time: number): string {
-  const [weekday, day, month, year, clock] = new Date(time).toUTCString().split(/,? /);
+function stamp(time: Date): string {
+  const [weekday, day, month, year, clock] = time.toUTCString().split(/,? /);
   return `${weekday} ${month} ${String(Number(day)).padStart(2)} ${clock} ${year}`;
 }
 
@@ -20,7 +22,10 @@ function stamp(time: number): string {
 export class SystemLog {
   private entries: LogEntry[] = [];
 
-  constructor(private readonly now: () => number) {}
+  constructor(
+    private readonly now: () => number,
+    private readonly zone: () => string,
+  ) {}
 
   add(msg: string, priority = DAEMON_NOTICE): void {
     const id = (this.entries.at(-1)?.id ?? -1) + 1;
@@ -32,10 +37,12 @@ export class SystemLog {
     return this.entries.slice(-count);
   }
 
-  /** As logread prints it. */
+  /** As logread prints it, on the device's wall clock. */
   asText(): string {
     const level = (priority: number): string => (priority === DAEMON_ERROR ? 'err' : 'notice');
-    return this.entries.map(({ time, priority, msg }) => `${stamp(time)} daemon.${level(priority)} ${msg}\n`).join('');
+    return this.entries
+      .map(({ time, priority, msg }) => `${stamp(wallClock(this.zone(), time))} daemon.${level(priority)} ${msg}\n`)
+      .join('');
   }
 
   clear(): void {

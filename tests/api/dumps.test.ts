@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createDiagnosticLog } from '@/api/diagnostics';
 import { createDumps } from '@/api/dumps';
 import { noAnswer } from '@/api/http';
 import { readDumpParts } from '@/api/openwrt/read/dumpParts';
@@ -7,20 +8,23 @@ import { SiteError } from '@/types/errors';
 
 function start(collect, write) {
   const clock = createManualClock();
+  const log = createDiagnosticLog(clock);
   const files = new Map();
   const dumps = createDumps({
     ports: {
       clock,
+      log,
       crypto: { uuid: randomUUID },
       files: { write: write ?? (async (name, text) => files.set(name, text) && name) },
     },
     site: () => ({ id: 's', name: '../Corner Café', mode: 'local', country: 'GB', timeZone: 'Europe/London' }),
     onChange: () => undefined,
     secrets: () => ['open sesame'],
+    nameOf: (id) => id.toUpperCase(),
     collect: (id) => collect(id, clock),
   });
   const first = dumps.requestDump(['a', 'b']);
-  return { clock, files, dumps, first, dump: () => dumps.getDump(first.id) };
+  return { clock, log, files, dumps, first, dump: () => dumps.getDump(first.id) };
 }
 
 const answer = async (name) => ({ name, parts: { log: 'said open sesame' }, skipped: { radios: 'None.' } });
@@ -59,10 +63,32 @@ test.each([
   expect(files.size).toBe(0);
 });
 
-test('a changed certificate fails the dump at once', async () => {
-  const { clock, dump } = start(() => Promise.reject(new SiteError('certificate', 'Another certificate.')));
+test.each([
+  ['has a changed certificate', () => Promise.reject(new SiteError('certificate', 'Why not.'))],
+  ['skips every part', async (name) => ({ name, parts: {}, skipped: { log: 'Why not.' } })],
+])('a device that %s is named, and the slower one is still collected', async (_, refuse) => {
+  const { clock, files, dump } = start((id, time) =>
+    id === 'a' ? refuse(id) : new Promise((resolve) => time.after(1000, () => resolve(answer(id)))),
+  );
+  await clock.advance(1000);
+  expect(dump()).toMatchObject({ state: 'ready', doneDeviceIds: ['b'], missing: [{ name: 'A', reason: 'Why not.' }] });
+  expect(Object.values(JSON.parse(files.get(dump().filePath)).devices[0].skipped)).toEqual(['Why not.']);
+});
+
+test('a dump to which no device gives anything fails at once, with each reason', async () => {
+  const { clock, files, dump } = start(() => Promise.reject(new SiteError('certificate', 'Another certificate.')));
   await clock.advance(0);
-  expect(dump()).toMatchObject({ state: 'failed', reason: 'Another certificate.' });
+  expect(dump()).toMatchObject({ state: 'failed', missing: Array(2).fill({ reason: 'Another certificate.' }) });
+  expect(files.size).toBe(0);
+});
+
+test('a dump holds what went wrong in the app, without secrets', async () => {
+  const { clock, log, files, dump } = start(answer);
+  log.note('polling', new SiteError('refused', 'It echoed open sesame.'));
+  await clock.advance(0);
+  expect(JSON.parse(files.get(dump().filePath)).appLog).toMatchObject([
+    { event: 'polling', detail: 'refused: It echoed [removed].', count: 1 },
+  ]);
 });
 
 test('a dump over 200 MB is refused', async () => {

@@ -1,6 +1,7 @@
-import { redactText } from '@/domain/redact';
+import { z } from 'zod';
+import type { Clock } from '@/api/ports';
 import type { DeviceDetail } from '@/types/device';
-import { toIso } from '@/utils/time';
+import { toEvents } from './events';
 import { LOG_CALLS, toLog } from './log';
 import { fileReply, infoReply, portsReply } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
@@ -9,7 +10,7 @@ import { isTrue, text } from '../uci';
 import { readRadios } from './radios';
 import { joinedClients, wifiOf } from './wifi';
 
-const EVENTS_MAX = 30;
+const wallClockReply = z.object({ localtime: z.number() });
 
 export interface CpuTicks {
   busy: number;
@@ -29,6 +30,7 @@ export async function readDetail(
   ask: UbusReader,
   snapshot: Snapshot,
   secrets: string[],
+  clock: Clock,
   earlier?: CpuTicks,
 ): Promise<{ detail: DeviceDetail; ticks: CpuTicks | undefined }> {
   const [info, stat, ports, ...log] = await ask([
@@ -60,11 +62,7 @@ export async function readDetail(
       on: !isTrue(radio.options.disabled) && (snapshot.radios[radio.name]?.interfaces.length ?? 0) > 0,
       clients: clients.filter(({ wifi }) => wifi.options.device === radio.name).length,
     })),
-    events: toLog(log)
-      .slice(-EVENTS_MAX)
-      .map(({ time, message }) => ({ time: time === null ? null : toIso(time), message: redactText(message, keys) }))
-      .filter(({ message }) => message !== '')
-      .reverse(),
+    events: toEvents(toLog(log), { now: clock.now(), wallClock: dataOf(info, wallClockReply)?.localtime }, keys),
   };
   return { detail, ticks };
 }

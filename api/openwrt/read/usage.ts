@@ -1,6 +1,7 @@
 // Application usage, from the `usage` program of prepared devices. Only a device that routes traffic can count it.
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { z } from 'zod';
+import type { Ports } from '@/api/ports';
 import { MINUTE, SECOND } from '@/constants/timing';
 import { isSiteError } from '@/types/errors';
 import type { AppUsageReport, UsageWindow } from '@/types/usage';
@@ -10,6 +11,7 @@ import { dataOf, type UbusReader } from '../rpc/ubus';
 export interface UsageSource {
   name: string;
   isRouter: boolean;
+  offline?: boolean;
   read: UbusReader;
 }
 
@@ -21,6 +23,12 @@ interface Counted {
 
 const PROGRAM = '/usr/libexec/lanward/usage';
 const outputSchema = z.object({ code: z.literal(0), stdout: z.string().default('') });
+
+const NOTHING_COUNTS: AppUsageReport = {
+  apps: [],
+  coverage:
+    'No device that is online counts applications. Only a router can: ask your installer to prepare yours for Lanward, with the nlbwmon package.',
+};
 
 /** nlbwmon names a kind of traffic by its port. */
 const PLAIN_NAMES = new Map([
@@ -63,12 +71,7 @@ export async function readAppUsage(
   const [routers, others] = [true, false].map((wanted) => sources.filter(({ isRouter }) => isRouter === wanted));
   const onRouters = await countAll(routers ?? [], window);
   const counted = onRouters.length > 0 ? onRouters : await countAll(others ?? [], window);
-  if (counted.length === 0)
-    return {
-      apps: [],
-      coverage:
-        'No device that is online counts applications. Only a router can: ask your installer to prepare yours for Lanward, with the nlbwmon package.',
-    };
+  if (counted.length === 0) return NOTHING_COUNTS;
 
   const names = listInWords(counted.map(({ name }) => name));
   const traffic =
@@ -88,5 +91,36 @@ export async function readAppUsage(
       .map(([app, bytes]) => ({ siteId, app: PLAIN_NAMES.get(app) ?? app, bytes, window }))
       .sort((one, other) => other.bytes - one.bytes),
     coverage: `Covers ${formatDistanceStrict(now - coveredMs, now)} of ${traffic}, sorted by kind and not by brand.${rest}`,
+  };
+}
+
+/** Reads usage for one site. While a device that may be the one that counts is silent, the last figures stand. */
+export function createUsageReader(
+  siteId: string,
+  { clock, log }: Pick<Ports, 'clock' | 'log'>,
+): (sources: UsageSource[], window: UsageWindow) => Promise<AppUsageReport> {
+  const lastRead = new Map<UsageWindow, AppUsageReport>();
+
+  function whileSilent(window: UsageWindow): AppUsageReport {
+    const last = lastRead.get(window);
+    const waiting = 'The equipment that can count applications is not answering.';
+    if (last) return { ...last, coverage: `These are the last figures. ${waiting} ${last.coverage}` };
+    return { apps: [], coverage: `Nothing counted yet. ${waiting}` };
+  }
+
+  return async (sources, window) => {
+    const offline = sources.filter((source) => source.offline);
+    if (offline.some(({ isRouter }) => isRouter)) return whileSilent(window);
+    try {
+      const online = sources.filter((source) => !source.offline);
+      const report = await readAppUsage(online, window, siteId, clock.now());
+      if (report === NOTHING_COUNTS && offline.length > 0) return whileSilent(window);
+      if (report.apps.length > 0) lastRead.set(window, report);
+      return report;
+    } catch (error) {
+      if (!isSiteError(error, 'unreachable') || !lastRead.has(window)) throw error;
+      log.note('reading application usage', error);
+      return whileSilent(window);
+    }
   };
 }
