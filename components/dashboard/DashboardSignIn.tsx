@@ -13,6 +13,7 @@ import {
   type DashboardSession,
   type FoundDashboard,
 } from '@/api/dashboard';
+import { reportError } from '@/platform/log';
 import { ports } from '@/platform/ports';
 import { isSiteError } from '@/types/errors';
 import { Button } from '@/components/controls/Button';
@@ -51,7 +52,7 @@ export function DashboardSignIn({ onSignedIn, onBack }: Props): ReactElement {
       await onSignedIn(await signInToDashboard(ports, found, values));
     } catch (error) {
       if (!isSiteError(error, 'field')) throw error;
-      setError('address', { message: error.message }, { shouldFocus: true });
+      setError('address', { message: reportError('finding a dashboard', error) }, { shouldFocus: true });
     }
   });
   const submit = (): void => void handleSubmit(() => signIn.run(trusted))();

@@ -77,11 +77,14 @@ export function monitoringTests(world: World) {
     await world.apply(api.saveWirelessNetwork({ draft: { ...SHOP, passphrase } }));
     await counter.says('error', `uci refused ${passphrase} and made-by-hand-1 at /checksum/?key=${counter.key}`);
     await world.poll();
+    phone.ports.log.note('an earlier fault');
     const { id } = api.requestDump([counter.id, terrace.id]);
     while (['queued', 'running'].includes(api.getDump(id).state)) await world.settle(sleep(phone.ports.clock, 200));
 
     const dump = phone.files.get(api.getDump(id).filePath);
-    const [first] = JSON.parse(dump).devices;
+    const { appLog, devices } = JSON.parse(dump);
+    const [first] = devices;
+    expect(appLog).toContainEqual(expect.objectContaining({ event: 'an earlier fault' }));
     expect(Object.keys(first.parts)).toEqual(['device', 'alerts', 'templates', 'monitoring']);
     expect(Object.keys(first.skipped)).toEqual(['board', 'log', 'kernelLog']);
     expect(JSON.stringify(first.parts.templates)).toContain(SHOP.ssid);
