@@ -28,6 +28,8 @@ export const deviceSchema = z.object({
   id: z.string().min(1),
   siteId: z.string(),
   type: deviceTypeSchema,
+  /** It is also the shop's gateway to the internet. */
+  isRouter: z.boolean().optional(),
   model: z.string(),
   serial: z.string(),
   mac: z.string(),

@@ -10,6 +10,7 @@ export interface FoundDevice {
   name: string;
   /** Null until the app has signed in, unless the device announces them. */
   type: DeviceType | null;
+  isRouter?: boolean;
   model: string | null;
   serial: string | null;
   /** "new" can be adopted. The other two need `unlock` first, and "otherSite" is opened rather than adopted. */

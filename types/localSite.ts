@@ -103,6 +103,7 @@ const presenceSchema = z.object({ lastSeen: z.number().nullable(), offline: z.bo
 const lastSeenSchema = z.object({
   firmware: z.string(),
   bootedAt: z.number().nullable(),
+  isRouter: z.boolean().optional(),
   problems: z.array(problemSchema),
   otherNetworks: z.array(otherNetworkSchema),
 });

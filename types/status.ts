@@ -1,3 +1,4 @@
+import type { SiteHealth } from './health';
 import type { UsageSample } from './usage';
 
 export interface SiteStatus {
@@ -9,6 +10,8 @@ export interface SiteStatus {
   offlineSince: string | null;
   /** "signIn" returns the owner to login. "certificate" blocks with a warning. */
   blocked: 'signIn' | 'certificate' | null;
+  /** Absent in dashboard mode, where nothing checks it. */
+  health?: SiteHealth;
   /** Why a dashboard that answers will not show all of the site, and what to do next. */
   refusal?: string;
   /** Why an empty list of alerts may not mean that all is well, and what to do next. */

@@ -49,7 +49,7 @@ export class Scheduler {
     this.problems = new DeviceProblems(site, this.monitor, (id) => this.changes.progress.of(id) !== undefined);
     this.siteAlerts = new SiteAlerts(site, this.monitor, this.problems, alerts);
     this.adopter = new Adopter(site, this.relocator);
-    this.pairer = new Pairer(site, this.adopter, () => this.answering());
+    this.pairer = new Pairer(site, this.adopter, () => this.monitor.answering());
     this.owedWrites = new OwedWrites(site);
     const log = logDocument(ports, site.id);
     this.logSaver = new CoalescedSaver(() => log.save(ports.log.entries()), ports.log);
@@ -109,10 +109,6 @@ export class Scheduler {
     const saved = [this.site.close(), ...savers.map((saver) => saver.stop()), this.stacks.close()];
     this.monitor.stop();
     await Promise.all(saved);
-  }
-
-  private answering(): string[] {
-    return this.monitor.idsWhere(({ presence }) => !presence.offline).filter((id) => !this.site.refusals.has(id));
   }
 
   private resumeAdoptions(): void {

@@ -54,6 +54,7 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
       samples: monitor.samples,
       offlineSince,
       blocked: problems.block(),
+      health: monitor.health.report(),
       measuredAt: null,
     };
   });

@@ -37,6 +37,7 @@ export function listDevices(site: LocalSite, monitor: Monitor, deviceProblems: D
     const isRefusing = problems[0] !== undefined && problems[0] === site.refusals.get(id);
     return {
       ...{ id, siteId: site.id, type, model, serial, mac, ip: address, name, family },
+      ...(last.isRouter && { isRouter: true }),
       firmware: last.firmware || (site.seen.get(id)?.firmware ?? ''),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { LatestAlerts } from '@/components/overview/LatestAlerts';
 import { SiteFigures } from '@/components/overview/SiteFigures';
 import { SiteNotices } from '@/components/overview/SiteNotices';
+import { SiteVerdict } from '@/components/overview/SiteVerdict';
 import { ThroughputCard } from '@/components/overview/ThroughputCard';
 import { TopApplications } from '@/components/overview/TopApplications';
 import { Screen } from '@/components/layout/Screen';
@@ -12,6 +13,7 @@ export default function OverviewTab(): ReactElement {
   const { abilities } = useSiteApi();
   return (
     <Screen header={<SiteHeader title="Overview" />} onRefresh={refreshSite}>
+      <SiteVerdict />
       <SiteNotices />
       <SiteFigures />
       <ThroughputCard />

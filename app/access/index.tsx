@@ -9,6 +9,7 @@ import { RuleSheet } from '@/components/access/RuleSheet';
 import { AppText } from '@/components/display/AppText';
 import { UnsettledChange } from '@/components/change/LastChange';
 import { Header } from '@/components/layout/Header';
+import { NetworkTroubles } from '@/components/network/NetworkTroubles';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { RoundButton } from '@/components/controls/RoundButton';
 import { Screen } from '@/components/layout/Screen';
@@ -61,6 +62,7 @@ export default function AccessControl(): ReactElement {
   const top = (
     <View style={styles.top}>
       <UnsettledChange />
+      <NetworkTroubles />
       <GuestCard />
       <AllowedOnlyCard connected={entries.connected} />
       <SegmentedBar label="Clients" options={options} value={group} onChange={setGroup} />

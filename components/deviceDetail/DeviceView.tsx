@@ -3,11 +3,12 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement } from 'react';
+import { deviceKindName } from '@/domain/deviceKind';
 import { useEditsDisabled, useSiteApi } from '@/store/openSite';
 import type { Device } from '@/types/device';
 import { Card } from '@/components/layout/Card';
 import { DeviceBadge } from '@/components/display/DeviceBadge';
-import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/display/DeviceIcon';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { Header } from '@/components/layout/Header';
 import { IdentityCard } from '@/components/display/IdentityCard';
 import { Loading } from '@/components/states/Loading';
@@ -54,7 +55,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
     <Screen
       header={
         <>
-          <Header title={DEVICE_TYPE_NAMES[device.type]} action={actions} />
+          <Header title={deviceKindName(device)} action={actions} />
           <OfflineBanner />
         </>
       }

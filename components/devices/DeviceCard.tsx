@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/display/AppText';
 import { Card } from '@/components/layout/Card';
 import { DeviceBadge } from '@/components/display/DeviceBadge';
-import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/display/DeviceIcon';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { space } from '@/constants/theme';
+import { deviceKindName } from '@/domain/deviceKind';
 import type { Device } from '@/types/device';
 
 const dotted = (...parts: string[]): string => parts.filter(Boolean).join(' · ');
 
 function Summary({ device }: { device: Device }): ReactElement {
   const { id, type, name, model, ip, firmware, status, problem } = device;
-  const kind = DEVICE_TYPE_NAMES[type];
+  const kind = deviceKindName(device);
   return (
     <Card onPress={() => router.push({ pathname: '/devices/[id]', params: { id } })}>
       <View style={styles.line}>

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/display/AppText';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
-import { DEVICE_TYPE_NAMES, DeviceIcon } from '@/components/display/DeviceIcon';
+import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { Row } from '@/components/layout/Row';
 import { StatusBadge, type BadgeLook } from '@/components/display/StatusBadge';
 import { useTask } from '@/components/hooks/useTask';
 import { space } from '@/constants/theme';
+import { deviceKindName } from '@/domain/deviceKind';
 import { showToast } from '@/store/toast';
 import type { FoundDevice } from '@/types/discovery';
 
 /** Enough to tell one box from another: what it is, then its address and serial. */
-export function foundCaption({ name, type, model, ip, serial }: FoundDevice): string {
+export function foundCaption({ name, type, isRouter, model, ip, serial }: FoundDevice): string {
   const line = (...parts: (string | null)[]): string =>
     parts.filter((part) => part && !name.includes(part)).join(' · ');
-  return [line(type && DEVICE_TYPE_NAMES[type], model), line(ip, serial)].filter(Boolean).join('\n');
+  return [line(type && deviceKindName({ type, isRouter }), model), line(ip, serial)].filter(Boolean).join('\n');
 }
 
 function standing({ access, inUse, replacesDeviceId }: FoundDevice): BadgeLook {

@@ -4,12 +4,6 @@ import type { Tone } from '@/constants/theme';
 import type { DeviceType } from '@/types/device';
 import { IconSquare, type Glyph } from './IconSquare';
 
-export const DEVICE_TYPE_NAMES: Record<DeviceType, string> = {
-  ap: 'Access point',
-  extender: 'Extender',
-  switch: 'Switch',
-};
-
 const GLYPHS: Record<DeviceType | 'unknown', Glyph> = {
   ap: (props) => <MaterialCommunityIcons name="router-wireless" {...props} />,
   extender: (props) => <MaterialCommunityIcons name="access-point" {...props} />,

@@ -16,6 +16,7 @@ import { Row } from '@/components/layout/Row';
 import { Section } from '@/components/layout/Section';
 import { StatusBadge } from '@/components/display/StatusBadge';
 import { useNow } from '@/components/hooks/useNow';
+import { useTroubles } from './NetworkTroubles';
 import { guestState, networkBadge, networkFacts } from './networkWords';
 import { PURPOSE_LOOKS } from './purposeLooks';
 import { ShareNetwork } from './ShareNetwork';
@@ -47,7 +48,8 @@ function NetworkCard({ network }: { network: WirelessNetwork }): ReactElement {
   const now = useNow(POLL_INTERVAL_MS);
   const timeZone = useOpenSite((open) => open.site.timeZone);
   const connected = useOpenSite(({ clients }) => clients.filter(({ ssid }) => ssid === network.ssid).length);
-  const badge = networkBadge(network, timeZone, now);
+  const [trouble] = useTroubles(network.id);
+  const badge = trouble ? { label: trouble.label, tone: trouble.tone } : networkBadge(network, timeZone, now);
   return (
     <Card flush>
       <Row
@@ -58,6 +60,11 @@ function NetworkCard({ network }: { network: WirelessNetwork }): ReactElement {
         onPress={() => router.push({ pathname: '/networks/edit/[id]', params: { id: network.id } })}
       >
         {network.isGuest && <AppText variant="secondary">{guestState(network, timeZone, now)}</AppText>}
+        {trouble && (
+          <AppText variant="secondary" tone="danger">
+            {trouble.message}
+          </AppText>
+        )}
       </Row>
       <View style={styles.foot}>
         <StatusBadge {...badge} />

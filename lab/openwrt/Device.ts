@@ -88,6 +88,7 @@ export class Device extends Host implements LabDevice {
   private linkSignal = -52;
   private poweredAt: number;
   private blockedUntil = 0;
+  private replyDelayMs = 0;
 
   constructor(
     readonly world: Surroundings,
@@ -230,14 +231,20 @@ export class Device extends Host implements LabDevice {
     this.blockedUntil = Math.max(this.blockedUntil, this.world.clock.now()) + durationMs;
   }
 
+  /** A program that rpcd runs holds up only the request that asked for it. */
+  delayReply(durationMs: number): void {
+    this.replyDelayMs += durationMs;
+  }
+
   async handle(request: HostRequest): Promise<HostReply> {
     if (this.preparation && request.method === 'GET' && request.path === '/lanward.json') {
       const txt = Object.entries(this.preparation.announced).map((entry) => entry.join('='));
       return { status: 200, headers: {}, body: JSON.stringify({ lanward: { txt } }) };
     }
     if (this.spec.web === 'noUbus') return notFoundPage(request.path);
+    this.replyDelayMs = 0;
     const reply = answerHttp(request, this.objects, this.sessions);
-    await wait(this.world.clock, this.blockedUntil - this.world.clock.now());
+    await wait(this.world.clock, Math.max(0, this.blockedUntil - this.world.clock.now()) + this.replyDelayMs);
     return reply;
   }
 

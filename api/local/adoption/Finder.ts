@@ -4,6 +4,7 @@ import { probeCertificate } from '@/api/http';
 import { readAnnouncement } from '@/api/openwrt/rpc/announcement';
 import { Connection } from '@/api/openwrt/rpc/Connection';
 import { blinkLights } from '@/api/openwrt/locate';
+import { layoutOf } from '@/api/openwrt/read/layout';
 import { markersOf, readRecord, requireKnownVersion } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { clientNetworks, isForSetup } from '@/api/openwrt/read/wifi';
@@ -127,7 +128,8 @@ export class Finder implements DeviceFinder {
     const { name, type, model, serial, mac } = identify(opened.snapshot);
     const replaces = this.site?.data.roster.members.find((member) => mac !== '' && member.mac === mac);
     const inUse = clientNetworks(opened.snapshot).some(({ wifi }) => !isForSetup(wifi));
-    const device = { id, ip, name: replaces?.name ?? name, type, model, serial: serial || null, inUse };
+    const { isRouter } = layoutOf(opened.snapshot);
+    const device = { id, ip, name: replaces?.name ?? name, type, isRouter, model, serial: serial || null, inUse };
     const record = readRecord(opened.snapshot.sections, '');
     if (!record || !belongsElsewhere(record.settings.recordId))
       return { ...device, access: 'new', replacesDeviceId: replaces?.id };

@@ -2,12 +2,13 @@
 import { awaitWave } from '@/api/clock';
 import { CoalescedSaver } from '@/api/CoalescedSaver';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
+import { layoutOf } from '@/api/openwrt/read/layout';
 import { silentNetworks } from '@/api/openwrt/read/onAir';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { isOwned } from '@/api/openwrt/uci';
 import { clientNetworks } from '@/api/openwrt/read/wifi';
 import { Presence } from '@/api/Presence';
-import { MINUTE, POLL_INTERVAL_MS, SECOND } from '@/constants/timing';
+import { MINUTE, POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { ratesBetween, withShare, type Counters } from '@/domain/traffic';
 import { isSiteError } from '@/types/errors';
 import type { LastSeen, LocalCache } from '@/types/localSite';
@@ -21,6 +22,7 @@ import { cacheDocument } from '../state/documents';
 import type { LocalSite } from '../device/LocalSite';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
 import type { Relocator } from '../device/Relocator';
+import { Health } from './Health';
 
 export interface Watch {
   presence: Presence;
@@ -51,10 +53,11 @@ const countersOf = (snapshot: Snapshot, at: number): Counters => ({
 export class Monitor {
   readonly presence: Presence;
   readonly saver: CoalescedSaver;
+  readonly health: Health;
   samples: UsageSample[];
   clientCount: number | null;
   /** When the site came back after no device had answered, on the clock that cannot jump. */
-  returnedAt: number;
+  private returnedAt: number;
   private readonly watches = new Map<string, Watch>();
   private lastPollAt = -Infinity;
   private cancelRedraw: (() => void) | null = null;
@@ -69,6 +72,7 @@ export class Monitor {
   ) {
     this.returnedAt = site.ports.clock.elapsed();
     this.presence = new Presence(site.ports.clock, () => this.wentOffline(), saved?.presence);
+    this.health = new Health(site, this);
     site.onAnswer = (deviceId) => this.heard(deviceId);
     this.samples = saved?.samples ?? [];
     this.clientCount = saved?.clientCount ?? null;
@@ -99,6 +103,16 @@ export class Monitor {
       .filter((id) => test(this.watch(id)));
   }
 
+  answering(): string[] {
+    return this.idsWhere(({ presence }) => !presence.offline).filter((id) => !this.site.refusals.has(id));
+  }
+
+  /** Being offline is this device's own trouble only if others have answered for a while without it. */
+  isOfflineAlone({ presence }: Watch): boolean {
+    const othersAnsweredFor = this.presence.answeredAt - Math.max(presence.answeredAt, this.returnedAt);
+    return presence.offline && !this.presence.offline && othersAnsweredFor >= REQUEST_TIMEOUT_MS;
+  }
+
   async poll(onAnswer: (deviceId: string) => unknown): Promise<void> {
     const { clock } = this.site.ports;
     const round = { at: clock.now(), seconds: Math.min(clock.elapsed() - this.lastPollAt, POLL_INTERVAL_MS) / SECOND };
@@ -107,6 +121,7 @@ export class Monitor {
     if (ids.length > 0) this.presence.asked();
     else this.presence.answered();
     await this.site.refreshPhoneAddress();
+    this.health.beginRound();
     await Promise.all(
       ids.map((id, position) => {
         const watch = this.watch(id);
@@ -171,7 +186,9 @@ export class Monitor {
     const { site } = this;
     const wasLeftAlone = site.watchForWrites(deviceId);
     try {
-      const reading = await site.connection(deviceId).poll();
+      const checks = this.health.dueFor(deviceId);
+      const reading = await site.connection(deviceId).poll(checks.calls);
+      if (!reading.session.handedOver && wasLeftAlone()) checks.note(reading.answers);
       this.noteBoot(deviceId, reading.snapshot);
       this.count(watch, reading.snapshot, round);
       watch.answering = true;
@@ -202,6 +219,8 @@ export class Monitor {
       );
     const isReread = site.seen.get(deviceId)?.sections !== snapshot.sections;
     site.seen.set(deviceId, snapshot);
+    const { last } = this.watch(deviceId);
+    if (isReread || last.isRouter === undefined) last.isRouter = layoutOf(snapshot).isRouter;
     if (isReread) learnKeys(site, [...site.seen.values()]);
   }
 

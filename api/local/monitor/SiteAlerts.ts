@@ -1,5 +1,5 @@
 // Turns what the polls see into alerts: one when a condition begins, and for some one when it ends.
-import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import { describeTrouble, outsideWords } from '@/domain/healthWords';
 import { alertFor, describeProblem } from '@/domain/problemWords';
 import type { Member, Settings } from '@/types/localSite';
 import { PROBLEM_CODES } from '@/types/problem';
@@ -30,6 +30,7 @@ export class SiteAlerts {
     }
     alerts.end('site', { severity: 'info', message: 'The site is answering again' });
     this.onClock();
+    this.onHealth();
     const isLockedOut = this.problems.block() !== null;
     for (const member of site.adopted()) {
       this.onPresence(member);
@@ -59,6 +60,24 @@ export class SiteAlerts {
     });
   }
 
+  private onHealth(): void {
+    const { site, alerts } = this;
+    const { health } = this.monitor;
+    const { outside, troubles } = health.report();
+    const fault = outsideWords(outside);
+    if (fault) alerts.begin('outside', { severity: 'critical', message: fault.title, detail: fault.message });
+    if (outside === 'online') alerts.end('outside', { severity: 'info', message: 'The internet is back' });
+
+    const { networks } = site.settings.config;
+    for (const { id } of networks) {
+      const trouble = troubles.find(({ networkId }) => networkId === id);
+      if (trouble) {
+        const { title: message, message: detail, deviceId } = describeTrouble(trouble, networks, site.adopted());
+        alerts.begin(`path ${id}`, { severity: 'critical', message, detail, deviceId });
+      } else if (!fault && health.isSure) alerts.end(`path ${id}`);
+    }
+  }
+
   private onProblems({ id: deviceId, name }: Member, quiet: Record<string, boolean>): void {
     const problems = this.problems.of(deviceId);
     const isKnown = this.monitor.watch(deviceId).answering && !this.site.isUnresolved(deviceId);
@@ -78,12 +97,10 @@ export class SiteAlerts {
 
   private onPresence({ id: deviceId, name }: Member): void {
     const { monitor, alerts } = this;
-    const { offline, answeredAt } = monitor.watch(deviceId).presence;
-    if (!offline)
+    const watch = monitor.watch(deviceId);
+    if (!watch.presence.offline)
       return alerts.end(`offline ${deviceId}`, { severity: 'info', deviceId, message: `${name} is back online` });
-    // It is this device's own trouble only if others have answered for a while without it.
-    const othersAnsweredFor = monitor.presence.answeredAt - Math.max(answeredAt, monitor.returnedAt);
-    if (othersAnsweredFor >= REQUEST_TIMEOUT_MS && !this.site.refusals.has(deviceId))
+    if (monitor.isOfflineAlone(watch) && !this.site.refusals.has(deviceId))
       alerts.begin(`offline ${deviceId}`, {
         severity: 'critical',
         deviceId,

@@ -4,10 +4,9 @@
 import { SECOND } from '@/constants/timing';
 import type { FailureCode } from '@/types/failure';
 import type { ProofOf } from '@/types/proof';
-import { lookUpCall, pingCall, toLookUp, wasAnswered } from '../read/reachability';
+import { isIpv4, lookUpCall, ownResolver, pingCall, toLookUp, wasAnswered } from '../read/reachability';
 import { defaultRouteOf, liveOf } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
-import { PROBE_PREFIX } from '../read/wiring';
 import type { UbusReader } from '../rpc/ubus';
 import { wasProvedEarlier } from './address';
 import type { Finding } from './PatientProver';
@@ -15,8 +14,6 @@ import type { Finding } from './PatientProver';
 const PATIENCE_MS = 8 * SECOND;
 /** Not every host answers a ping. */
 const HOSTS_TRIED = 2;
-
-const isIpv4 = (address: string): boolean => !address.includes(':');
 
 /** What a client is given: whom to ask for names, and where its packets start from. */
 function clientsPath(
@@ -29,12 +26,6 @@ function clientsPath(
   const offered = [...(live?.['dns-server'] ?? []), ...(live?.inactive?.['dns-server'] ?? [])].find(isIpv4);
   // An interface with a fixed address was offered nothing, and says nothing of what clients are offered.
   return { resolver: offered ?? (live?.proto === 'static' ? router : undefined), from: router && live?.l3_device };
-}
-
-/** The server that the device itself asks, or else its router. */
-function ownResolver({ interfaces = [] }: Snapshot): string | undefined {
-  const waysOut = interfaces.filter((live) => !live.interface.startsWith(PROBE_PREFIX) && defaultRouteOf(live));
-  return waysOut.flatMap((live) => live['dns-server']).find(isIpv4) ?? defaultRouteOf(waysOut[0])?.nexthop;
 }
 
 export async function examineWayOut(proof: ProofOf<'wayOut'>, snapshot: Snapshot, ask: UbusReader): Promise<Finding> {

@@ -2,6 +2,9 @@
 import { execReply } from '../rpc/replies';
 import { dataOf, type UbusCall, type UbusReply } from '../rpc/ubus';
 import { ofType, words, type UciSection } from '../uci';
+import { defaultRouteOf } from './layout';
+import type { Snapshot } from './snapshot';
+import { PROBE_PREFIX } from './wiring';
 
 /** How long each of these calls waits for an answer. */
 export const ANSWER_WAIT_S = 2;
@@ -15,6 +18,14 @@ export const outsideNameOf = (sections: UciSection[]): string =>
   ofType(sections, 'system', 'timeserver')
     .flatMap(({ options }) => words(options.server))
     .find((name) => OUTSIDE_NAME.test(name)) ?? PACKAGE_HOST;
+
+export const isIpv4 = (address: string): boolean => !address.includes(':');
+
+/** The server that the device itself asks, or else its router. */
+export function ownResolver({ interfaces = [] }: Snapshot): string | undefined {
+  const waysOut = interfaces.filter((live) => !live.interface.startsWith(PROBE_PREFIX) && defaultRouteOf(live));
+  return waysOut.flatMap((live) => live['dns-server']).find(isIpv4) ?? defaultRouteOf(waysOut[0])?.nexthop;
+}
 
 export const lookUpCall = (name: string, server: string): UbusCall => [
   'file',
@@ -45,3 +56,7 @@ export function toLookUp(reply: UbusReply | undefined): LookUp | undefined {
 }
 
 export const wasAnswered = (ping: UbusReply | undefined): boolean => dataOf(ping, execReply)?.code === 0;
+
+/** The address that answered, which a ping by name does not otherwise tell. */
+export const answeredBy = (ping: UbusReply | undefined): string | undefined =>
+  /bytes from (\d+\.\d+\.\d+\.\d+)/.exec(dataOf(ping, execReply)?.stdout ?? '')?.[1];

@@ -175,18 +175,22 @@ export class Connection {
   /** A new session and all that the device holds. */
   async open(timeoutMs?: number, signedIn?: Session): Promise<Reading> {
     const session = signedIn ?? (await this.signIn(timeoutMs));
-    const snapshot = await this.readWithClients(session, 'whole');
+    const snapshot = (await this.readWithClients(session, 'whole'))?.snapshot;
     if (!snapshot) throw refusesCalls();
     return { session, snapshot };
   }
 
-  /** One small request while nothing changes. It signs in again, once and silently, when the session has ended. */
-  poll(): Promise<Reading> {
+  /**
+   * One small request while nothing changes, with `then` at its end. It signs in again, once and silently, when the
+   * session has ended.
+   */
+  poll(then: UbusCall[] = []): Promise<Reading & { answers: UbusReply[] }> {
     return this.withPollSession(async (session) => {
       const known = this.trustedWhole();
-      let snapshot = await this.readWithClients(session, known ? 'status' : 'whole');
-      if (known && snapshot && !isStillAsRead(known, snapshot)) snapshot = await this.readWithClients(session, 'whole');
-      return snapshot && { session, snapshot };
+      const first = await this.readWithClients(session, known ? 'status' : 'whole', then);
+      const isOutdated = known && first && !isStillAsRead(known, first.snapshot);
+      const last = isOutdated ? await this.readWithClients(session, 'whole') : first;
+      return first && last && { session, snapshot: last.snapshot, answers: first.answers };
     });
   }
 
@@ -235,14 +239,12 @@ export class Connection {
   }
 
   /** Clients are listed by interface, so one that is new since the last read takes a second request. */
-  private async readWithClients(session: Session, depth: Depth): Promise<Snapshot | null> {
+  private async readWithClients(session: Session, depth: Depth, then?: UbusCall[]): ReturnType<Connection['read']> {
     const asked = this.ifnames;
-    const snapshot = (await this.read(session, depth))?.snapshot;
+    const read = await this.read(session, depth, { then });
     const missed = this.ifnames.filter((ifname) => !asked.includes(ifname));
-    if (!snapshot || missed.length === 0) return snapshot ?? null;
-    return {
-      ...snapshot,
-      stations: [...snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)],
-    };
+    if (!read || missed.length === 0) return read;
+    const stations = [...read.snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)];
+    return { ...read, snapshot: { ...read.snapshot, stations } };
   }
 }

@@ -35,6 +35,6 @@ export const nslookup =
       const address = name === 'localhost' ? '127.0.0.1' : OUTSIDE_HOST;
       return { code: 0, stdout: `${head}${source}Name:\t${name}\nAddress: ${address}\n\n` };
     }
-    device.blockFor(Number(args.find((arg) => arg.startsWith('-timeout='))?.split('=')[1] ?? 5) * 1000);
+    device.delayReply(Number(args.find((arg) => arg.startsWith('-timeout='))?.split('=')[1] ?? 5) * 1000);
     return { code: 1, stdout: NO_SERVER, stderr: COMPLAINTS[answer] };
   };

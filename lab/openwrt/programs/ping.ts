@@ -18,7 +18,7 @@ export const ping =
     const from = typeof values.I === 'string' ? values.I : undefined;
     const source = from !== undefined && isIpv4(from) ? from : undefined;
     if (!isIpv4(host) && !lookUp(device, host)) {
-      device.blockFor(LOOK_UP_MS);
+      device.delayReply(LOOK_UP_MS);
       return { code: 1, stderr: `ping: bad address '${host}'\n` };
     }
     const destination = isIpv4(host) ? host : OUTSIDE_HOST;
@@ -34,7 +34,7 @@ export const ping =
     if (!left) return fail('sendto: Network is unreachable');
     const summary = `\n--- ${host} ping statistics ---\n1 packets transmitted, `;
     if (!answered) {
-      device.blockFor(Number(values.W ?? values.w ?? 10) * 1000);
+      device.delayReply(Number(values.W ?? values.w ?? 10) * 1000);
       return { code: 1, stdout: `${head}${summary}0 packets received, 100% packet loss\n` };
     }
     const reply = `64 bytes from ${destination}: seq=0 ttl=${isPublic(destination) ? 63 : 64} time=1.202 ms\n`;
