@@ -6,7 +6,14 @@ import type { SiteAlert } from '@/types/alert';
 import type { RuleDraft, WifiClient } from '@/types/client';
 import type { GuestAccess, NetworkEdit, SiteChange, SiteConfig } from '@/types/config';
 import type { Device, DeviceDetail } from '@/types/device';
-import type { AdoptionProgress, DiscoveryOptions, ExtenderCode, FoundDevice, OpenSetup } from '@/types/discovery';
+import type {
+  AdoptionOptions,
+  AdoptionProgress,
+  DiscoveryOptions,
+  ExtenderCode,
+  FoundDevice,
+  OpenSetup,
+} from '@/types/discovery';
 import type { SupportDump } from '@/types/dump';
 import type { ListedChange } from '@/types/history';
 import type { OtherNetwork, WirelessNetwork } from '@/types/network';
@@ -81,7 +88,9 @@ interface Configuring {
 
 interface Adopting extends DeviceFinder {
   /** Progress shows in `getAdoptions`. Resolves when each device is online or has failed. */
-  adopt(foundIds: string[]): Promise<AdoptionProgress[]>;
+  adopt(foundIds: string[], options?: AdoptionOptions): Promise<AdoptionProgress[]>;
+  /** Resolves once the device has them, in about a minute. If it stops answering, a later poll finishes the install. */
+  installHelpers(deviceId: string): Promise<void>;
   /** Lists the extender as adopting at once, and resolves when it is online or has failed. */
   addExtender(code: ExtenderCode): Promise<AdoptionProgress>;
   /** Makes this site, which has no devices yet, the one that an unlocked "otherSite" device holds. */
@@ -101,8 +110,11 @@ interface DeviceActions {
   /** A switch stack resolves with its answer, which may be that it declines. */
   reboot(deviceId: string): Promise<string | void>;
   locate(deviceId: string): Promise<void>;
-  /** Takes the site's settings and secrets off a device. A stock device needs a password to be left with. */
-  removeDevice(deviceId: string, leavePassword?: string): Promise<void>;
+  /**
+   * Takes the site's settings and secrets off a device. A stock device needs a password to be left with. Resolves with
+   * words for the owner if something had to stay.
+   */
+  removeDevice(deviceId: string, leavePassword?: string): Promise<string | void>;
   /** Drops a dead device from the site without reaching it. */
   forgetDevice(deviceId: string): Promise<void>;
 }

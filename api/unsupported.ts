@@ -13,7 +13,8 @@ export const unsupported = (message: string) => (): Promise<never> =>
   Promise.reject(new SiteError('unsupported', message));
 
 type FindingCall = 'discover' | 'findByAddress' | 'unlock' | 'blink';
-type AdoptingCall = 'adopt' | 'addExtender' | 'joinExisting' | 'retryAdoption' | 'closeSetupNetworks';
+type AdoptingCall =
+  'adopt' | 'addExtender' | 'joinExisting' | 'retryAdoption' | 'installHelpers' | 'closeSetupNetworks';
 
 export function withoutAdoption(
   message: string,
@@ -28,6 +29,7 @@ export function withoutAdoption(
     addExtender: refuse,
     joinExisting: refuse,
     retryAdoption: refuse,
+    installHelpers: refuse,
     closeSetupNetworks: refuse,
     getAdoptions: () => NO_ADOPTIONS,
     getOpenSetup: () => null,

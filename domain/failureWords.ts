@@ -14,6 +14,7 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   rival: 'Another phone changed it at the same time, so this change was not made. Check the settings, then try again.',
   holdsOther: 'It holds a different change from another phone. Restore it from the Network tab first.',
   notAccepted: 'It did not accept the new settings, so nothing was changed. Restart it and try again.',
+  noRoom: 'Its storage is full, so nothing was changed. Remove software that it does not need, then try again.',
   cleared: 'It no longer holds this site’s settings, so nothing was sent to it. Open it under Devices.',
   lacksKey: (failure) =>
     `This phone does not know the password of ${namesIn(failure)}. Enter it on the Network tab, then try again.`,

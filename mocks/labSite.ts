@@ -19,12 +19,13 @@ export interface SetUpOptions {
   /** Leaves the phone on the network that it was on. */
   stay?: boolean;
   clientRules?: RuleDraft[];
+  installHelpers?: boolean;
 }
 
 export async function setUpSite(
   lab: Lab,
   ports: Ports,
-  { devices, phone = lab.phone, stay, clientRules }: SetUpOptions = {},
+  { devices, phone = lab.phone, stay, clientRules, installHelpers }: SetUpOptions = {},
 ): Promise<SiteApi> {
   const chosen = devices?.map((name) => lab.device(name)) ?? lab.devices.filter(({ spec }) => spec.type !== 'extender');
   const finder = createFinder(ports);
@@ -41,7 +42,12 @@ export async function setUpSite(
     clientRules,
     finder,
   });
-  const failed = (await api.adopt(found.map(({ id }) => id))).find(({ state }) => state !== 'done');
+  const failed = (
+    await api.adopt(
+      found.map(({ id }) => id),
+      { installHelpers },
+    )
+  ).find(({ state }) => state !== 'done');
   if (failed) throw new Error(`${failed.name}: ${failed.message}`);
   if (stay) return api;
   if (!phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase, chosen[0]))

@@ -4,11 +4,13 @@ import { sleep } from '@/api/clock';
 import type { SiteApi } from '@/api/SiteApi';
 import { reportError } from '@/platform/log';
 import { ports } from '@/platform/ports';
+import type { AdoptionOptions } from '@/types/discovery';
 import { refreshSite } from './openSite';
 
 interface AdoptionRun {
   api: SiteApi;
   foundIds: string[];
+  options: AdoptionOptions;
   running: boolean;
   /** Why it could not start. */
   error: string | null;
@@ -20,12 +22,12 @@ export const useAdoptionRun = (api: SiteApi): AdoptionRun | null =>
   useStore(({ run }) => (run?.api === api ? run : null));
 
 /** Never rejects. */
-export async function beginAdoption(api: SiteApi, foundIds: string[]): Promise<void> {
-  const run = { api, foundIds, running: true, error: null };
+export async function beginAdoption(api: SiteApi, foundIds: string[], options: AdoptionOptions): Promise<void> {
+  const run = { api, foundIds, options, running: true, error: null };
   useStore.setState({ run });
   // The next screen is drawn first: enrolling many devices takes long enough to be felt.
   await sleep(ports.clock, 0);
-  const error = await api.adopt(foundIds).then(
+  const error = await api.adopt(foundIds, options).then(
     () => null,
     (cause: unknown) => reportError('adopting', cause),
   );

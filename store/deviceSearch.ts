@@ -18,9 +18,12 @@ export interface DeviceSearchState {
   devices: FoundDevice[];
   /** The owner's ticks, by device. A device without an entry has not been decided on. */
   picks: Record<string, boolean>;
+  /** For the picked devices that lack them. */
+  installHelpers: boolean;
   start(): Promise<void>;
   stop(): void;
   pick(ids: string[], picked: boolean): void;
+  chooseHelpers(installHelpers: boolean): void;
   /** These reject with a SiteError, for the form that asked. */
   addByAddress(address: string): Promise<FoundDevice>;
   unlock(id: string, password: string): Promise<FoundDevice>;
@@ -62,6 +65,7 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
       link: null,
       devices: [],
       picks: {},
+      installHelpers: true,
 
       async start() {
         running?.abort();
@@ -86,6 +90,7 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
       },
 
       pick: (ids, picked) => set({ picks: { ...get().picks, ...Object.fromEntries(ids.map((id) => [id, picked])) } }),
+      chooseHelpers: (installHelpers) => set({ installHelpers }),
       addByAddress: async (address) => keep(await finder.findByAddress(address)),
       unlock: async (id, password) => keep(await finder.unlock(id, password)),
       blink: (id) => finder.blink(id),

@@ -3,6 +3,7 @@ import { createFinder, createLocalSite, type Finder } from '@/api/local';
 import type { SiteApi } from '@/api/SiteApi';
 import { log } from '@/platform/log';
 import { ports } from '@/platform/ports';
+import type { AdoptionOptions } from '@/types/discovery';
 import type { NetworkDraft } from '@/types/network';
 import type { SignIn, SiteDetails } from '@/types/site';
 import { beginAdoption } from './adoptionRun';
@@ -17,6 +18,7 @@ interface FirstSetup {
   network: NetworkDraft;
   /** The primary first. */
   foundIds: string[];
+  options: AdoptionOptions;
 }
 
 /** Makes a site and opens it. If either that or `prepare` fails, nothing of it is left on the phone. */
@@ -39,8 +41,8 @@ export async function enterNewSite(
 
 /** The site is listed before any device changes, so that a restart of the app can carry on. */
 export async function startSite(finder: Finder, setup: FirstSetup): Promise<void> {
-  const { details, admin, network, foundIds } = setup;
-  void beginAdoption(await enterNewSite({ details, admin, networks: [network], finder }), foundIds);
+  const { details, admin, network, foundIds, options } = setup;
+  void beginAdoption(await enterNewSite({ details, admin, networks: [network], finder }), foundIds, options);
 }
 
 /** Opens the site that an unlocked device holds. */

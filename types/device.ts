@@ -24,6 +24,10 @@ export const deviceProblemSchema = z.object({
 });
 export type DeviceProblem = z.infer<typeof deviceProblemSchema>;
 
+const HELPERS_FAULTS = ['notAllowed', 'noRoom', 'neverRan'] as const;
+/** Why an install failed: fewer grants than LuCI's, a full flash, or a cron that did not run it in time. */
+export type HelpersFault = (typeof HELPERS_FAULTS)[number];
+
 export const deviceSchema = z.object({
   id: z.string().min(1),
   siteId: z.string(),
@@ -40,6 +44,10 @@ export const deviceSchema = z.object({
   lastSeen: z.string().nullable(),
   /** "stock" is OpenWrt without preparation; "stack" is a Cisco switch stack. */
   family: z.enum(['prepared', 'stock', 'stack', 'dashboard']),
+  /** Absent until the device has been read, and where there are none to have. An update is "installing" too. */
+  helpers: z.enum(['missing', 'installing', 'installed', ...HELPERS_FAULTS]).optional(),
+  /** Lanward converted this stock device's bridge for VLANs, which a removal does not undo. */
+  keepsVlanSetup: z.boolean().optional(),
   /** The most pressing of `problems`. Both are absent when there is none. */
   problem: deviceProblemSchema.optional(),
   problems: z.array(deviceProblemSchema).optional(),

@@ -17,6 +17,8 @@ export interface FoundDevice {
   access: 'new' | 'needsPassword' | 'otherSite';
   /** It already broadcasts networks of its own, which it keeps. */
   inUse: boolean;
+  /** It was not prepared, so adopting it can install the helpers. */
+  lacksHelpers?: boolean;
   /** A device of this site that was reset: adopting it trusts its new certificate. */
   replacesDeviceId?: string;
   /** Once an "otherSite" device is unlocked: the site that it holds, to show before signing in to the rest. */
@@ -31,6 +33,11 @@ export interface DiscoveryOptions {
   /** Called with the whole list each time it changes. */
   onFound: (devices: FoundDevice[]) => void;
   signal?: AbortSignal;
+}
+
+export interface AdoptionOptions {
+  /** On each device that lacks them. They go on in the background once it is online. */
+  installHelpers?: boolean;
 }
 
 export interface AdoptionProgress {

@@ -27,6 +27,7 @@ export const FAILURE_CODES = [
   'rival', // it holds another phone's change that this one did not build on
   'holdsOther', // the same, found before the review
   'notAccepted',
+  'noRoom', // for the copy that would undo the change after a power cut
   'cleared', // it no longer holds the site
   'lacksKey', // it needs a Wi-Fi password that this phone does not know
   'unsettled', // an earlier change to it is still unverified

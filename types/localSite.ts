@@ -41,6 +41,8 @@ const deviceRecordSchema = z.object({
   /** Tried after the site's password. */
   otherPasswords: z.array(z.object({ password: z.string() })),
   needsSitePassword: z.boolean(),
+  /** The owner has agreed to the helpers on a device that was not prepared. */
+  wantsHelpers: z.boolean().optional(),
   /** Null once adopted. */
   adoption: z.object({ failure: failureSchema.nullable() }).nullable(),
   pending: pendingApplySchema.nullable(),

@@ -13,6 +13,7 @@ import { listClients } from './monitor/clients';
 import { DeviceProblems } from './monitor/DeviceProblems';
 import { Monitor } from './monitor/Monitor';
 import { SiteAlerts } from './monitor/SiteAlerts';
+import { HelperInstalls } from './reconcile/HelperInstalls';
 import { OwedWrites } from './reconcile/OwedWrites';
 import type { AlertLog } from './state/AlertLog';
 import { logDocument } from './state/documents';
@@ -29,6 +30,7 @@ export class Scheduler {
   readonly adopter: Adopter;
   readonly pairer: Pairer;
   readonly owedWrites: OwedWrites;
+  readonly helpers: HelperInstalls;
   private readonly siteAlerts: SiteAlerts;
   private readonly logSaver: CoalescedSaver;
   private savedLog = { at: -Infinity, lastAt: '' };
@@ -51,6 +53,7 @@ export class Scheduler {
     this.adopter = new Adopter(site, this.relocator);
     this.pairer = new Pairer(site, this.adopter, () => this.monitor.answering());
     this.owedWrites = new OwedWrites(site);
+    this.helpers = new HelperInstalls(site);
     const log = logDocument(ports, site.id);
     this.logSaver = new CoalescedSaver(() => log.save(ports.log.entries()), ports.log);
   }
@@ -82,7 +85,8 @@ export class Scheduler {
     deviceIds = this.monitor.idsWhere(({ answering, presence }) => answering !== false && !presence.offline),
   ): Promise<void> {
     if (this.changes.running || this.adopter.isBusy || this.pairer.isBusy) return;
-    await Promise.all(deviceIds.filter((id) => !this.site.isUnresolved(id)).map((id) => this.owedWrites.finish(id)));
+    const settled = deviceIds.filter((id) => !this.site.isUnresolved(id));
+    await Promise.all(settled.map((id) => this.owedWrites.finish(id).then(() => this.helpers.startIfOwed(id))));
   }
 
   async afterAdoption(): Promise<void> {

@@ -6,6 +6,7 @@ import type { AdoptionProgress } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
 import { learnKeys } from './reconcile/learn';
 import { siteJoined } from './state/learning';
+import { helpersWanted } from './state/members';
 import type { Scheduler } from './Scheduler';
 import { identify } from '../openwrt/read/identity';
 import { followHost } from './device/Relocator';
@@ -18,6 +19,7 @@ type AdoptingCall =
   | 'adopt'
   | 'addExtender'
   | 'retryAdoption'
+  | 'installHelpers'
   | 'joinExisting'
   | 'closeSetupNetworks';
 
@@ -72,12 +74,14 @@ export function adoptingCalls(scheduler: Scheduler): Pick<SiteApi, AdoptingCall>
     unlock: finder.unlock,
     blink: finder.blink,
     retryAdoption: adoptOne,
+    installHelpers: (deviceId) => scheduler.helpers.install(deviceId),
     closeSetupNetworks: () => scheduler.owedWrites.closeSetupNetworks(),
 
-    async adopt(foundIds) {
+    async adopt(foundIds, { installHelpers = false } = {}) {
       requireAdmin();
       forgetFinished();
       const deviceIds = await enrolling.runExclusive(() => Promise.all([...new Set(foundIds)].map(enrol)));
+      if (installHelpers) await site.store.commit(helpersWanted(deviceIds));
       await adopter.adoptAll(deviceIds);
       await scheduler.afterAdoption();
       return deviceIds.map(progressOf);

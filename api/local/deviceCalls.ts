@@ -131,13 +131,14 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
     async locate(deviceId) {
       if (isStack(scheduler, deviceId))
         throw new SiteError('unsupported', 'Lanward cannot blink a switch stack. Look for its serial number instead.');
-      const { family } = site.member(deviceId);
-      await site.withDevice(deviceId, () => blinkLights(site.connection(deviceId), family === 'prepared'));
+      const hasHelpers = site.member(deviceId).family === 'prepared' || Boolean(site.seen.get(deviceId)?.helpers);
+      await site.withDevice(deviceId, () => blinkLights(site.connection(deviceId), hasHelpers));
     },
 
     async removeDevice(deviceId, leavePassword) {
-      if (site.find(deviceId)) await clearDevice(site, deviceId, leavePassword);
+      const caveat = site.find(deviceId) && (await clearDevice(site, scheduler.helpers, deviceId, leavePassword));
       await forgetDevice(deviceId);
+      return caveat;
     },
   };
 }

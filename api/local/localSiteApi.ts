@@ -43,7 +43,7 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
   }
 
   const getSite = view((): Site => ({ ...listed, ...site.settings.config.details }));
-  const getDevices = view(() => [...listDevices(site, monitor, problems), ...stacks.getDevices()]);
+  const getDevices = view(() => [...listDevices(site, monitor, problems, scheduler.helpers), ...stacks.getDevices()]);
   const getClients = view(() => listClients(site, monitor));
   const getPush = view(() => reportOf(site, changes, () => new Set(getClients().map(({ mac }) => mac))));
   const getLastStatus = view((): SiteStatus => {

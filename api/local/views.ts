@@ -11,6 +11,8 @@ import { toIso } from '@/utils/time';
 import type { Adopter } from './adoption/Adopter';
 import type { DeviceProblems } from './monitor/DeviceProblems';
 import { hasOpenSetup } from './reconcile/assess';
+import type { HelperInstalls } from './reconcile/HelperInstalls';
+import { holdsConversion } from '../openwrt/plan/vlans';
 import { networkToJoin } from '../openwrt/plan/disruption';
 import { defaultName } from '../openwrt/read/identity';
 import type { LocalSite } from './device/LocalSite';
@@ -27,7 +29,12 @@ function stateWith(status: Device['status'], found: Problem[]): State {
 const adoptionState = (failure: Failure | null): State =>
   failure ? stateWith('error', [{ code: 'adoption', detail: failureWords(failure) }]) : { status: 'adopting' };
 
-export function listDevices(site: LocalSite, monitor: Monitor, deviceProblems: DeviceProblems): Device[] {
+export function listDevices(
+  site: LocalSite,
+  monitor: Monitor,
+  deviceProblems: DeviceProblems,
+  helpers: HelperInstalls,
+): Device[] {
   const { roster, pairings } = site.data;
   const members = roster.members.map(({ id, type, model, serial, mac, address, name, family }): Device => {
     const { presence, last } = monitor.watch(id);
@@ -35,10 +42,13 @@ export function listDevices(site: LocalSite, monitor: Monitor, deviceProblems: D
     const pairing = pairings.find(({ deviceId }) => deviceId === id);
     const problems = adoption ? [] : deviceProblems.of(id);
     const isRefusing = problems[0] !== undefined && problems[0] === site.refusals.get(id);
+    const seen = site.seen.get(id);
     return {
       ...{ id, siteId: site.id, type, model, serial, mac, ip: address, name, family },
       ...(last.isRouter && { isRouter: true }),
-      firmware: last.firmware || (site.seen.get(id)?.firmware ?? ''),
+      firmware: last.firmware || (seen?.firmware ?? ''),
+      helpers: helpers.stateOf(id),
+      ...(family === 'stock' && seen && holdsConversion(seen) && { keepsVlanSetup: true }),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption
         ? adoptionState((pairing ?? adoption).failure)

@@ -1,22 +1,16 @@
 import { z } from 'zod';
 import { SiteError } from '@/types/errors';
 import type { Connection } from './rpc/Connection';
-import { execReply } from './rpc/replies';
+import { runProgram } from './helpers/programs';
 import { busy } from './transaction/stage';
-import { dataOf, STATUS, succeeded, type UbusCall, type UbusReader } from './rpc/ubus';
+import { dataOf, STATUS, succeeded, type UbusCall } from './rpc/ubus';
 
 const BLINK_S = 15;
 const ledsReply = z.record(z.string(), z.unknown());
 
-/** One of the programs that preparation installs. */
-export async function runProgram(ask: UbusReader, name: 'announce' | 'locate' | 'release'): Promise<boolean> {
-  const [reply] = await ask([['file', 'exec', { command: `/usr/libexec/lanward/${name}` }]]);
-  return dataOf(reply, execReply)?.code === 0;
-}
-
-/** A stock device has no call for this. It is given a blinking pattern that is never confirmed, and so rolls back. */
-export async function blinkLights(connection: Connection, isPrepared: boolean): Promise<void> {
-  if (isPrepared && (await runProgram(connection.ask, 'locate'))) return;
+/** A device without helpers has no call for this. It is given a blinking pattern that is never confirmed, and so rolls back. */
+export async function blinkLights(connection: Connection, hasHelpers: boolean): Promise<void> {
+  if (hasHelpers && (await runProgram(connection.ask, 'locate'))) return;
   const session = await connection.signIn();
   if (session.handedOver) throw busy();
   const [listed] = await connection.send(session, [['luci', 'getLEDs']]);

@@ -69,7 +69,7 @@ export default function FinishSetup(): ReactElement {
               <Notice
                 tone="danger"
                 message={run.error}
-                actions={[{ label: 'Retry', onPress: () => void beginAdoption(api, run.foundIds) }]}
+                actions={[{ label: 'Retry', onPress: () => void beginAdoption(api, run.foundIds, run.options) }]}
               />
             )}
           </>

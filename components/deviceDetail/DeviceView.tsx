@@ -21,6 +21,7 @@ import { useLoad } from '@/components/hooks/useLoad';
 import { DeviceButtons } from './DeviceButtons';
 import { DeviceFacts } from './DeviceFacts';
 import { DeviceEvents, DeviceReadings } from './DeviceReadings';
+import { HelpersNotice } from './HelpersNotice';
 import { ProblemNotice } from './ProblemNotice';
 import { RemoveDeviceDialog } from './RemoveDeviceDialog';
 import { RenameSheet } from './RenameSheet';
@@ -79,6 +80,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
       {status === 'adopting' && (
         <Notice tone="info" message="It is being brought into service. Its readings show once it is online." />
       )}
+      <HelpersNotice device={device} />
       {device.family === 'stack' && (
         <Card flush>
           <Row

@@ -14,11 +14,23 @@ import { LinkCutDialog } from './LinkCutDialog';
 
 const WHAT_REMOVING_DOES: Record<Device['family'], string> = {
   prepared: 'Your Wi-Fi networks and admin password are taken off it, and it is ready to be adopted again.',
-  stock: 'Your Wi-Fi networks and admin password are taken off it. Settings that Lanward did not make stay.',
+  stock: 'It gets its own settings back, and its log is cleared. Your Wi-Fi networks and admin password come off it.',
   stack: 'Lanward stops watching it and drops its sign-in. Nothing changes on the switches.',
   dashboard:
     'The dashboard tells it to drop its settings, Wi-Fi included, and then deletes it for everyone. Nothing confirms that it did, so it may keep your Wi-Fi passwords. Reset it before you pass it on.',
 };
+
+function whatRemovingDoes({ family, helpers, keepsVlanSetup }: Device): string {
+  if (family !== 'stock') return WHAT_REMOVING_DOES[family];
+  return [
+    WHAT_REMOVING_DOES.stock,
+    helpers === 'installed' ? 'So do Lanward’s helpers.' : 'This takes a minute or two.',
+    keepsVlanSetup &&
+      'One change stays: its ports remain set up for VLANs, because undoing that could cut it off. They work as before.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
 
 const isOutOfReach = ({ status, problem }: Device): boolean =>
   status === 'offline' || problem?.kind === 'certificate' || problem?.kind === 'signIn';
@@ -29,15 +41,17 @@ export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClos
   const needsPassword = device.family === 'stock';
   const [forgetting, setForgetting] = useState(device.family !== 'stack' && isOutOfReach(device));
   const [password, setPassword] = useState('');
+  // Held, because the device changes while it is being removed.
+  const [message] = useState(() => whatRemovingDoes(device));
   const [tried, setTried] = useState(false);
   const passwordFault = needsPassword ? adminPasswordSchema.safeParse(password).error?.issues[0]?.message : undefined;
   const name = quoted(device.name);
 
   const remove = useTask(async () => {
-    await (forgetting
+    const caveat = await (forgetting
       ? api.forgetDevice(device.id)
       : api.removeDevice(device.id, needsPassword ? password : undefined));
-    showToast(`${name} is no longer part of this site.`);
+    showToast(`${name} is no longer part of this site.${caveat ? ` ${caveat}` : ''}`);
     goBack();
   });
   const shared = { danger: true, onConfirm: remove.run, onCancel: onClose, busy: remove.busy, error: remove.error };
@@ -57,7 +71,7 @@ export function RemoveDeviceDialog({ device, onClose }: { device: Device; onClos
     <LinkCutDialog
       deviceId={device.id}
       title={`Remove ${name}?`}
-      message={WHAT_REMOVING_DOES[device.family]}
+      message={message}
       consequence={`It may be connected through ${name}. To keep managing this site, it must be in range of another access point.`}
       confirmLabel="Remove"
       ready={() => {

@@ -11,6 +11,7 @@ import { pickedDevices } from '@/store/deviceSearch';
 import { useSiteApi } from '@/store/openSite';
 import { countOf } from '@/utils/text';
 import { AdoptableList } from './AdoptableList';
+import { HelpersOffer } from './HelpersOffer';
 import { useDeviceSearch } from './useDeviceSearch';
 
 export function DiscoverAndAdopt(): ReactElement {
@@ -23,27 +24,30 @@ export function DiscoverAndAdopt(): ReactElement {
 
   function adopt(): void {
     search.stop();
-    void beginAdoption(api, picked);
+    void beginAdoption(api, picked, { installHelpers: search.installHelpers });
     router.replace('/setup/finish');
   }
 
   const footer = (
-    <View style={styles.bar}>
-      {plain.length > 1 && (
+    <>
+      <HelpersOffer search={search} />
+      <View style={styles.bar}>
+        {plain.length > 1 && (
+          <Button
+            kind="secondary"
+            label={allPicked ? 'Clear' : 'Select all'}
+            onPress={() => search.pick(allPicked ? picked : plain, !allPicked)}
+          />
+        )}
         <Button
-          kind="secondary"
-          label={allPicked ? 'Clear' : 'Select all'}
-          onPress={() => search.pick(allPicked ? picked : plain, !allPicked)}
+          large
+          label={picked.length > 0 ? `Adopt ${countOf(picked.length, 'device')}` : 'Adopt'}
+          disabled={picked.length === 0}
+          onPress={adopt}
+          style={styles.adopt}
         />
-      )}
-      <Button
-        large
-        label={picked.length > 0 ? `Adopt ${countOf(picked.length, 'device')}` : 'Adopt'}
-        disabled={picked.length === 0}
-        onPress={adopt}
-        style={styles.adopt}
-      />
-    </View>
+      </View>
+    </>
   );
 
   return (

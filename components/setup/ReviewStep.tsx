@@ -4,6 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/Button';
+import { HelpersOffer } from '@/components/devices/HelpersOffer';
 import { Card } from '@/components/layout/Card';
 import { Notice } from '@/components/states/Notice';
 import { Row } from '@/components/layout/Row';
@@ -82,6 +83,7 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
           onPress={() => correct('network')}
         />
       </Card>
+      <HelpersOffer search={search} />
       {inUse.length > 0 && (
         <Notice tone="info" message={`The networks already on ${listInWords(inUse)} stay as they are.`} />
       )}

@@ -61,6 +61,7 @@ export function useWizard(): Wizard {
       admin: adminSchema.parse(admin.getValues()),
       network: networkDraftSchema.parse(network.getValues()),
       foundIds: chosen.map((device) => device.id),
+      options: { installHelpers: search.installHelpers },
     });
   }
 

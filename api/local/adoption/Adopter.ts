@@ -2,7 +2,7 @@
 import { onAbort, sleep } from '@/api/clock';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
 import type { Goal, Outcome } from '@/api/openwrt/transaction/goal';
-import { runProgram } from '@/api/openwrt/locate';
+import { runProgram } from '@/api/openwrt/helpers/programs';
 import { acceptsOnly } from '@/api/openwrt/rpc/password';
 import type { Part } from '@/api/openwrt/plan/operations';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';

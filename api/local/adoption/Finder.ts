@@ -7,6 +7,7 @@ import { blinkLights } from '@/api/openwrt/locate';
 import { layoutOf } from '@/api/openwrt/read/layout';
 import { markersOf, readRecord, requireKnownVersion } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
+import { NO_HELPERS } from '@/api/openwrt/helpers/version';
 import { clientNetworks, isForSetup } from '@/api/openwrt/read/wifi';
 import { isRecordConfirmed } from '@/api/openwrt/transaction/confirm';
 import { busy } from '@/api/openwrt/transaction/stage';
@@ -102,10 +103,7 @@ export class Finder implements DeviceFinder {
   readonly blink = async (foundId: string): Promise<void> => {
     const candidate = this.candidate(foundId);
     if (!candidate.opened) throw new SiteError('refused', 'Enter this device’s password first.');
-    await blinkLights(
-      this.connect(candidate, candidate.opened.password),
-      identify(candidate.opened.snapshot).family === 'prepared',
-    );
+    await blinkLights(this.connect(candidate, candidate.opened.password), Boolean(candidate.opened.snapshot.helpers));
   };
 
   candidate(foundId: string): Candidate {
@@ -125,11 +123,22 @@ export class Finder implements DeviceFinder {
       return { id, ip, name, type, model: txt?.model ?? null, serial: txt?.sn ?? null, access, inUse: false };
     }
 
-    const { name, type, model, serial, mac } = identify(opened.snapshot);
+    const { name, type, family, model, serial, mac } = identify(opened.snapshot);
     const replaces = this.site?.data.roster.members.find((member) => mac !== '' && member.mac === mac);
     const inUse = clientNetworks(opened.snapshot).some(({ wifi }) => !isForSetup(wifi));
     const { isRouter } = layoutOf(opened.snapshot);
-    const device = { id, ip, name: replaces?.name ?? name, type, isRouter, model, serial: serial || null, inUse };
+    const lacksHelpers = family === 'stock' && opened.snapshot.helpers === NO_HELPERS;
+    const device = {
+      id,
+      ip,
+      name: replaces?.name ?? name,
+      type,
+      isRouter,
+      model,
+      serial: serial || null,
+      inUse,
+      ...(lacksHelpers && { lacksHelpers }),
+    };
     const record = readRecord(opened.snapshot.sections, '');
     if (!record || !belongsElsewhere(record.settings.recordId))
       return { ...device, access: 'new', replacesDeviceId: replaces?.id };

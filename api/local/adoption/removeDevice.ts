@@ -1,21 +1,31 @@
 // Takes the site's settings and secrets off a device, and leaves it ready to be adopted again.
-import { runProgram } from '@/api/openwrt/locate';
+import { removeTraces } from '@/api/openwrt/helpers/install';
+import { runProgram } from '@/api/openwrt/helpers/programs';
 import { setRootPassword } from '@/api/openwrt/rpc/password';
 import { planRemoval } from '@/api/openwrt/plan/planDevice';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { expiryJobCalls } from '@/api/openwrt/transaction/stage';
 import { isOwned } from '@/api/openwrt/uci';
 import { validated } from '@/domain/editConfig';
+import { TRACES_LEFT } from '@/domain/helperWords';
 import { SiteError } from '@/types/errors';
 import { adminPasswordSchema } from '@/types/site';
 import { listInWords } from '@/utils/text';
 import { goalFor } from '../device/goals';
 import { writeOrThrow } from '../device/writeDevice';
 import type { LocalSite } from '../device/LocalSite';
+import { reachOf, type HelperInstalls } from '../reconcile/HelperInstalls';
 import { devicePasswordLearned } from '../state/passwords';
 import { placePhone } from '../device/phonePlace';
 
-export async function clearDevice(site: LocalSite, deviceId: string, leavePassword: string | undefined): Promise<void> {
+/** Resolves with words for the owner if something had to stay. */
+export async function clearDevice(
+  site: LocalSite,
+  helpers: HelperInstalls,
+  deviceId: string,
+  leavePassword: string | undefined,
+): Promise<string | undefined> {
   const { family, type } = site.member(deviceId);
   const others = site.adopted().filter(({ id }) => id !== deviceId);
   const stranded =
@@ -35,31 +45,55 @@ export async function clearDevice(site: LocalSite, deviceId: string, leavePasswo
       'This phone is on a Wi-Fi network that the removal deletes. Join another Wi-Fi on the same network, then try again.',
     );
 
-  const password = family === 'stock' ? validated(adminPasswordSchema, leavePassword ?? '', 'password') : '';
-  if (password === site.data.password)
-    throw new SiteError('field', 'Choose a password other than the site’s admin password.', 'password');
-  // Stored first, since a password has no rollback.
-  await (family === 'stock' ? site.store.commit(devicePasswordLearned([deviceId], password)) : site.store.saved());
+  if (family === 'stock') return clearStockDevice(site, helpers, deviceId, leavePassword ?? '');
 
-  const connection = site.connection(deviceId);
-  const reading = await connection.open();
-  if (family === 'stock')
-    await writeOrThrow(
-      site,
-      deviceId,
-      { ...goalFor(site, deviceId, site.ports.crypto.uuid(), { parts: [] }), plan: planRemoval },
-      reading,
-    );
+  await site.store.saved();
+  const { snapshot } = await site.connection(deviceId).open();
+  await helpers.idle(deviceId);
   await site.withDevice(deviceId, async () => {
-    const jobRemoval = expiryJobCalls(reading.snapshot, false);
-    if (jobRemoval.length > 0) await connection.ask(jobRemoval);
+    await removeExpiryJob(site, deviceId, snapshot);
     // A prepared device clears itself, since an extender, or the phone's own access point, cannot be reached afterwards.
-    if (family === 'stock') await setRootPassword(connection, password);
-    else if (!(await release(site, deviceId)))
+    if (!(await release(site, deviceId)))
       throw new SiteError(
         'refused',
         'It could not clear itself. Try again, or reset it with its button and choose Forget.',
       );
+  });
+  return undefined;
+}
+
+async function removeExpiryJob(site: LocalSite, deviceId: string, snapshot: Snapshot): Promise<void> {
+  const calls = expiryJobCalls(snapshot, false);
+  if (calls.length > 0) await site.connection(deviceId).ask(calls);
+}
+
+/** Each step can be run again. The password changes last, so that a removal that stops half-way can be finished. */
+async function clearStockDevice(
+  site: LocalSite,
+  helpers: HelperInstalls,
+  deviceId: string,
+  leavePassword: string,
+): Promise<string | undefined> {
+  const password = validated(adminPasswordSchema, leavePassword, 'password');
+  if (password === site.data.password)
+    throw new SiteError('field', 'Choose a password other than the site’s admin password.', 'password');
+  // Stored first, since a password has no rollback.
+  await site.store.commit(devicePasswordLearned([deviceId], password));
+
+  const connection = site.connection(deviceId);
+  const goal = { ...goalFor(site, deviceId, site.ports.crypto.uuid(), { parts: [] }), plan: planRemoval };
+  await writeOrThrow(site, deviceId, goal);
+  // Otherwise it would be reported as having lost the site while it clears up.
+  site.seen.delete(deviceId);
+  return site.withDevice(deviceId, async () => {
+    await helpers.idle(deviceId);
+    const result = await removeTraces(reachOf(site, deviceId));
+    if (result !== 'done') {
+      site.ports.log.note(`remove the traces from ${deviceId}: ${result}`);
+      await removeExpiryJob(site, deviceId, (await connection.open()).snapshot);
+    }
+    await setRootPassword(connection, password);
+    return result === 'done' ? undefined : TRACES_LEFT;
   });
 }
 

@@ -19,6 +19,7 @@ import { decidersAmong, obstacleOn, requireAnyDevice, suppliesKey, targetsOf, un
 import { deviceWarnings } from './deviceWarnings';
 import { editedConfig, intentOf, isConfigEdit, type Intent, type SettingsChange } from './nextSettings';
 import { inOrder, stageOf, type DeviceStep } from './order';
+import { requireWayBack } from './wayBack';
 
 export interface PreparedChange {
   review: ChangePlan;
@@ -86,6 +87,7 @@ export async function planChange(
   );
   const phone = placePhone(site, snapshots);
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
+  requireWayBack(site, planned, phone, phoneCut);
   const dropped = droppedClients(planned);
   const dropsPhone = phone.macs.some((mac) => dropped.has(mac));
   const toStep = (device: Planned): DeviceStep => {

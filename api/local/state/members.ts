@@ -42,6 +42,11 @@ export const adoptionFinished = (deviceId: string, entry: HistoryEntry): Transit
     roster: withEvent(data.roster, entry),
   }));
 
+export const helpersWanted = (deviceIds: string[]): Transition =>
+  transition((data) =>
+    deviceIds.reduce((so, id) => ({ ...so, devices: withRecord(so, id, { wantsHelpers: true }) }), data),
+  );
+
 /** `entry` is for edits that the owner asked for. */
 export const memberEdited = (deviceId: string, edit: MemberEdit, entry?: HistoryEntry): Transition =>
   transition(({ roster }) => ({ roster: withEdit(entry ? withEvent(roster, entry) : roster, deviceId, edit) }));

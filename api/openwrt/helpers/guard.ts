@@ -2,7 +2,9 @@
 import { SECOND } from '@/constants/timing';
 import { STATUS, type UbusCall, type UbusReply } from '../rpc/ubus';
 import { exitCodeOf, programCall } from './programs';
+import { HELPERS_FOLDER } from './version';
 
+export const GUARD = `${HELPERS_FOLDER}/guard`;
 const NO_ROOM = 4;
 
 /** Goes just before the apply. A guard that cannot arm empties the session's draft, so the apply saves nothing. */

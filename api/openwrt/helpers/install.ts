@@ -2,9 +2,10 @@
 import { sleep } from '@/api/clock';
 import type { Clock } from '@/api/ports';
 import { SECOND } from '@/constants/timing';
-import { CRONTAB_PATH } from '../plan/expiryJob';
+import type { HelpersFault } from '@/types/device';
+import { CRONTAB_PATH, RESTART_CRON } from '../plan/expiryJob';
 import { fileReply } from '../rpc/replies';
-import { dataOf, STATUS, succeeded, type UbusCall, type UbusReader } from '../rpc/ubus';
+import { dataOf, STATUS, succeeded, type UbusReader } from '../rpc/ubus';
 import { runProgram } from './programs';
 import { awaitsUpload, ONCE_CRON_LINE, SCRIPT_PATH, uploadScript } from './upload';
 import { HELPERS_VERSION, LIST_HELPERS, NO_HELPERS, toHelpersVersion } from './version';
@@ -15,14 +16,11 @@ export interface Reach {
   signal?: AbortSignal;
 }
 
-/** "notAllowed": its grants are fewer than LuCI's. "neverRan": cron did not run the job in time. */
-export type HelpersResult = 'done' | 'notAllowed' | 'noRoom' | 'neverRan';
-
-export const RESTART_CRON: UbusCall = ['rc', 'init', { name: 'cron', action: 'restart' }];
+type HelpersResult = 'done' | HelpersFault;
 
 /** cron starts on the minute, and may miss the first one after a restart. */
 const LONGEST_WAIT_MS = 150 * SECOND;
-const LOOK_GAP_MS = 2 * SECOND;
+const LOOK_GAP_MS = 4 * SECOND;
 
 interface Held {
   version: number | undefined;

@@ -4,9 +4,17 @@ import { SEAL_OPTION } from './keySeals';
 import { isSectionOf } from './networks';
 import { afterOperations, changedOptions } from './operations';
 import type { DevicePlan } from './planDevice';
+import { layoutOf } from '@/api/openwrt/read/layout';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import { text, words, type UciSection } from '@/api/openwrt/uci';
-import { clientNetworks, isSwitchedOn, joinedClients, securityOf, wifiOf } from '@/api/openwrt/read/wifi';
+import { isOwned, text, words, type UciSection } from '@/api/openwrt/uci';
+import {
+  clientNetworks,
+  isSwitchedOn,
+  joinedClients,
+  securityOf,
+  servesClients,
+  wifiOf,
+} from '@/api/openwrt/read/wifi';
 import { MAIN_VLAN } from '@/constants/limits';
 import { admits, isOnAir, lacksPassphrase } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
@@ -56,15 +64,31 @@ export const droppedClients = (planned: Planned[]): Set<string> =>
 const letsIn = ({ options }: UciSection, mac: string): boolean =>
   !options.macfilter || words(options.maclist).includes(mac) === (options.macfilter === 'allow');
 
-/** The sections on which a client of `wifi` would find the same name and key afterwards. */
-function successorsOf({ snapshot, plan }: Planned, wifi: UciSection): UciSection[] {
+function onAirAfter({ snapshot, plan }: Planned): UciSection[] {
   const after = afterOperations(
     snapshot.sections.filter(({ config }) => config === 'wireless'),
     plan.operations.filter(({ config }) => config === 'wireless'),
   );
+  return wifiOf(after).filter((wifi) => isSwitchedOn(after, wifi));
+}
+
+/** A network that Lanward did not make stays on, and leads to the device's own address. */
+export function keepsOwnersWayIn(device: Planned, phone: PhonePlace): boolean {
+  const { management } = layoutOf(device.snapshot);
+  return onAirAfter(device).some(
+    (wifi) =>
+      !isOwned(wifi) &&
+      servesClients(wifi) &&
+      words(wifi.options.network).some((name) => name === management?.name) &&
+      phone.macs.every((mac) => letsIn(wifi, mac)),
+  );
+}
+
+/** The sections on which a client of `wifi` would find the same name and key afterwards. */
+function successorsOf(device: Planned, wifi: UciSection): UciSection[] {
   const looksLike = (other: UciSection): string =>
     [securityOf(other), ...['ssid', 'key', 'network'].map((option) => text(other.options[option]))].join('\n');
-  return wifiOf(after).filter((other) => isSwitchedOn(after, other) && looksLike(other) === looksLike(wifi));
+  return onAirAfter(device).filter((other) => looksLike(other) === looksLike(wifi));
 }
 
 /** Clients that will need a new passphrase or kind of security, and so may not come back by themselves. */

@@ -4,6 +4,7 @@ import { SECOND } from '@/constants/timing';
 import { isBroadcast } from '@/domain/networks';
 import { DAY_MINUTES, edgesOf, isOpenBy, minuteOfWeek } from '@/domain/openingHours';
 import type { WirelessNetwork } from '@/types/network';
+import type { UbusCall } from '../rpc/ubus';
 import { named, text, words, type UciOptions, type UciSection } from '../uci';
 import { changedOptions, type Operation } from './operations';
 
@@ -14,6 +15,9 @@ export const HOURS_OPTION = 'lanward_hours';
 export const CRONTAB_PATH = '/etc/crontabs/root';
 
 export const EXPIRY_MARK = '# lanward-expiry';
+/** Below 9, cron logs each run of the job. It reads the level only when it starts. */
+export const LOG_LEVEL_OPTION = 'cronloglevel';
+export const RESTART_CRON: UbusCall = ['rc', 'init', { name: 'cron', action: 'restart' }];
 
 // `ubus call network reload` and not `reload_config`, which can skip the reload and leave the network on air.
 // cron cuts a line at its first "#".
@@ -74,6 +78,8 @@ export function jobStanding(
   if (agreeing === 0) return null;
   return agreeing < 3 ? 'due' : 'overdue';
 }
+
+export const setsCronLogLevel = (operation: Operation): boolean => changedOptions(operation).includes(LOG_LEVEL_OPTION);
 
 /** The owner's own lines stay as they are. */
 export function crontabWithJob(crontab: string, wanted: boolean): string {

@@ -2,7 +2,7 @@
 import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
-import { EXPIRY_MARK, isTimed } from './expiryJob';
+import { EXPIRY_MARK, isTimed, LOG_LEVEL_OPTION } from './expiryJob';
 import { withSeals } from './keySeals';
 import { raiseRecordVersion, rosterSections, settingsSections } from './recordSections';
 import { isRosterSection } from '../read/siteRecord';
@@ -11,11 +11,12 @@ import { isOwned, isTrue, ofType, text, type UciSection } from '../uci';
 import {
   DORMANT_OPTION,
   isFactoryDefault,
-  isForSetup,
   isKeptDormant,
   isSwitchedOn,
   radiosOf,
+  radiosUnder,
   servesClients,
+  SETUP_SECTION,
   UPLINK_SECTION,
   wifiOf,
 } from '../read/wifi';
@@ -36,6 +37,7 @@ import {
   borrowingOperations,
   changedOptions,
   ownedOperations,
+  ownersValue,
   type Borrowed,
   type Operation,
   type Part,
@@ -116,6 +118,8 @@ export function planDevice(
     ...(parts.includes('roster') ? rosterSections(roster) : []),
   ];
   const borrowed = [
+    // First, because a radio that is switched on must silence them in the same write.
+    ...factoryNetworks(held),
     ...uplink,
     ...radioOptions(held, onAir, uplink, settings.config.details.country),
     ...replacedNetworks(held, takenOver),
@@ -199,7 +203,7 @@ export const heldZone = (held: UciSection[]): string => text(ofType(held, 'syste
 
 function systemOptions(
   held: UciSection[],
-  { settings, member }: Wanted,
+  { settings, member, pairing }: Wanted,
   runsExpiryJob: boolean,
   zoneRules?: Map<string, string>,
 ): Borrowed[] {
@@ -212,18 +216,29 @@ function systemOptions(
     { part: 'roster', section, option: 'description', value: member.name },
     record('zonename', timeZone),
     ...(zoneRule ? [record('timezone', zoneRule)] : []),
-    // Otherwise the job writes a line to the log every minute.
-    ...(runsExpiryJob ? [record('cronloglevel', '9')] : []),
+    // Pairing installs the job without writing the record.
+    ...(runsExpiryJob ? [{ ...record(LOG_LEVEL_OPTION, '9'), ...(pairing && { part: 'pairing' as const }) }] : []),
   ];
+}
+
+/** The factory's open networks are only switched off, so that a removal can give them back. */
+function factoryNetworks(held: UciSection[]): Borrowed[] {
+  const ownerHasOn = (section: UciSection): boolean => !isTrue(ownersValue(section, 'disabled'));
+  return wifiOf(held)
+    .filter(isFactoryDefault)
+    .filter((wifi) => isSwitchedOn(held, wifi) || [wifi, ...radiosUnder(held, wifi)].every(ownerHasOn))
+    .map((section) => ({ part: 'setup', section, option: 'disabled', value: '1' }));
 }
 
 function closeSetup(held: UciSection[]): Operation[] {
   return wifiOf(held)
-    .filter((wifi) => isFactoryDefault(wifi) || (isForSetup(wifi) && isSwitchedOn(held, wifi)))
-    .map((wifi): Operation => {
-      const place = { part: 'setup', config: 'wireless', name: wifi.name } as const;
-      return isFactoryDefault(wifi)
-        ? { ...place, action: 'delete' }
-        : { ...place, action: 'edit', set: { disabled: '1' }, unset: [] };
-    });
+    .filter((wifi) => wifi.name === SETUP_SECTION && isSwitchedOn(held, wifi))
+    .map(({ name }) => ({
+      part: 'setup',
+      config: 'wireless',
+      name,
+      action: 'edit',
+      set: { disabled: '1' },
+      unset: [],
+    }));
 }

@@ -4,7 +4,7 @@ import type { SkipReason } from '@/types/skip';
 import { layoutOf } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
 import { filterFor, portEntries, portName, wiringOf, type Attachment, type Bridge } from '../read/wiring';
-import { isOwned, isTrue, ofType, OWNED_PREFIX, type UciOptions, type UciSection } from '../uci';
+import { isOwned, isTrue, named, ofType, OWNED_PREFIX, type UciOptions, type UciSection } from '../uci';
 import type { Operation } from './operations';
 
 export interface VlanWish {
@@ -26,6 +26,11 @@ export interface VlanPlan {
   /** Turns a plain bridge into one that filters VLANs. Done once, and kept. */
   conversion: Operation[];
 }
+
+const CONVERSION = 'lanward_vlan1';
+
+export const holdsConversion = ({ sections }: Snapshot): boolean =>
+  named(sections, 'network', CONVERSION) !== undefined;
 
 export const vlanInterface = (vlan: number): string => `${OWNED_PREFIX}v${vlan}`;
 
@@ -86,7 +91,7 @@ function conversionOf(snapshot: Snapshot, bridge: Bridge): Operation[] {
       set: { device: `${bridge.name}.${MAIN_VLAN}` },
       unset: [],
     }));
-  return [{ ...place, name: 'lanward_vlan1', action: 'add', type: 'bridge-vlan', set }, ...moves];
+  return [{ ...place, name: CONVERSION, action: 'add', type: 'bridge-vlan', set }, ...moves];
 }
 
 export function planVlans(snapshot: Snapshot, wishes: VlanWish[]): VlanPlan {

@@ -2,6 +2,7 @@
 import { noAnswer } from '@/api/http';
 import { SECOND } from '@/constants/timing';
 import { SiteError } from '@/types/errors';
+import { LIST_HELPERS, toHelpersVersion } from '../helpers/version';
 import { CRONTAB_PATH } from '../plan/expiryJob';
 import * as replies from '../rpc/replies';
 import { dataOf, STATUS, succeeded, type UbusCall, type UbusReply } from '../rpc/ubus';
@@ -39,6 +40,8 @@ export interface Snapshot {
   services: Record<'firewall' | 'dnsmasq' | 'odhcpd', boolean> | undefined;
   /** Undefined when it could not be read. */
   crontab: string | undefined;
+  /** The version of its helpers: 0 for none, and undefined when it could not be read. */
+  helpers: number | undefined;
 }
 
 const uciGet = (config: ConfigName, type?: string): UbusCall => ['uci', 'get', { config, type }];
@@ -85,6 +88,7 @@ const WHOLE = {
   dnsmasqService: service('dnsmasq'),
   odhcpdService: service('odhcpd'),
   crontab: ['file', 'read', { path: CRONTAB_PATH }],
+  helpers: LIST_HELPERS,
 } satisfies Record<string, UbusCall>;
 
 /** "status" is what changes without a save: no settings, and not the radios, which echo every access rule. */
@@ -188,8 +192,14 @@ export function toSnapshot(
               }
             : undefined,
           crontab: crontabIsEmpty ? '' : dataOf(reply('crontab'), replies.fileReply)?.data,
+          helpers: toHelpersVersion(reply('helpers')),
         }
-      : { supportsWpa3: earlier.supportsWpa3, services: earlier.services, crontab: earlier.crontab }),
+      : {
+          supportsWpa3: earlier.supportsWpa3,
+          services: earlier.services,
+          crontab: earlier.crontab,
+          helpers: earlier.helpers,
+        }),
   };
 }
 

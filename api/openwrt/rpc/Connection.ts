@@ -4,6 +4,7 @@ import type { Ports } from '@/api/ports';
 import { MINUTE, REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
+import { DISARM, GUARD, isDisarmed } from '../helpers/guard';
 import { loginReply, zonesReply } from './replies';
 import {
   hasMac,
@@ -43,7 +44,9 @@ export interface Session {
   /** While a change awaits confirmation, rpcd answers root's sign-in with that change's session. */
   handedOver: boolean;
   canRollBack: boolean;
-  /** It was opened just after the device accepted a confirmation. */
+  /** It may run the helper that undoes a change after a power cut. */
+  canGuard: boolean;
+  /** It was opened just after the device accepted a confirmation, which no restart can now undo. */
   followsConfirm: boolean;
 }
 
@@ -123,7 +126,8 @@ export class Connection {
   async signIn(timeoutMs?: number, confirming?: Session): Promise<Session> {
     const [high = 0, low = 0] = this.ports.crypto.randomBytes(2);
     const mark = SHORTEST_SESSION_S + ((high * 256 + low) % SESSION_MARKS);
-    const confirm = confirming ? [[confirming.id, ['uci', 'confirm']] as const] : [];
+    const calls: UbusCall[] = [['uci', 'confirm'], ...(confirming?.canGuard ? [DISARM] : [])];
+    const confirm = confirming ? calls.map((call) => [confirming.id, call] as const) : [];
     for (const password of new Set(this.target().passwords)) {
       const answers = await this.sendAll([...confirm, [NO_SESSION, loginCall(password, mark)]], timeoutMs);
       const reply = answers.at(-1);
@@ -135,7 +139,9 @@ export class Connection {
           mark: login.timeout,
           handedOver: login.timeout !== mark,
           canRollBack,
-          followsConfirm: confirm.length > 0 && succeeded(answers[0]),
+          canGuard: login.acls?.file?.[GUARD] !== undefined,
+          followsConfirm:
+            confirming !== undefined && succeeded(answers[0]) && (!confirming.canGuard || isDisarmed(answers[1])),
         };
       }
       // Anything else means that rpcd is still starting.

@@ -14,10 +14,12 @@ export const uciConfigReply = z.object({
 
 export const changesReply = z.object({ changes: z.record(z.string(), z.unknown()) });
 
+const grants = z.record(z.string(), z.array(z.string())).optional();
+
 export const loginReply = z.object({
   ubus_rpc_session: z.string(),
   timeout: z.number(),
-  acls: z.object({ ubus: z.record(z.string(), z.array(z.string())).optional() }).optional(),
+  acls: z.object({ ubus: grants, file: grants }).optional(),
 });
 
 const liveInterface = z.object({

@@ -5,6 +5,8 @@ import { Refusal } from '@/domain/failureWords';
 import type { PendingApply } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
 import { isSame } from '@/utils/isSame';
+import { armCall, guardLacksRoom } from '../helpers/guard';
+import { RESTART_CRON, setsCronLogLevel } from '../plan/expiryJob';
 import { changedOptions, reloadsNetwork, sectionKey, type Operation } from '../plan/operations';
 import { heldZone, type DevicePlan } from '../plan/planDevice';
 import { airName, judgeAir, silentNetworks } from '../read/onAir';
@@ -63,13 +65,16 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
 }
 
 async function send(connection: Connection, session: Session, plan: DevicePlan, rollbackMs: number): Promise<void> {
-  const calls: UbusCall[] = [['uci', 'apply', { rollback: true, timeout: Math.round(rollbackMs / SECOND) }]];
+  const arming = session.canGuard ? [armCall(session.id, rollbackMs)] : [];
+  const calls: UbusCall[] = [...arming, ['uci', 'apply', { rollback: true, timeout: Math.round(rollbackMs / SECOND) }]];
+  if (plan.operations.some(setsCronLogLevel)) calls.push(RESTART_CRON);
   if (plan.restartsNetwork) calls.push(RESTART_NETWORK);
   // A lost reply may still mean applied. Settling finds out.
   const replies = await connection
     .send(session, calls, connection.quickTimeoutMs)
     .catch(connection.ports.log.catching('reply to an apply'));
-  if (replies?.[0]?.status === STATUS.denied) throw busy();
+  if (replies?.[arming.length]?.status === STATUS.denied) throw busy();
+  if (guardLacksRoom(replies?.[0])) throw new Refusal('refused', { code: 'noRoom' });
 }
 
 type Read = { [Moment in keyof Staged]: Snapshot };

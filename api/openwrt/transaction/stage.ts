@@ -6,7 +6,8 @@ import { SiteError } from '@/types/errors';
 import { isSame } from '@/utils/isSame';
 import { byteLength } from '@/utils/text';
 import type { Connection, Session } from '../rpc/Connection';
-import { CRONTAB_PATH, crontabWithJob } from '../plan/expiryJob';
+import { DISARM, isDisarmed } from '../helpers/guard';
+import { CRONTAB_PATH, crontabWithJob, RESTART_CRON } from '../plan/expiryJob';
 import { toCalls } from '../plan/operations';
 import type { DevicePlan } from '../plan/planDevice';
 import { changesReply } from '../rpc/replies';
@@ -21,12 +22,15 @@ export const BUSY_PROBE: UbusCall = ['uci', 'apply', { rollback: true, timeout: 
 
 export const busy = (): SiteError => new Refusal('busy', { code: 'busy' });
 
-/** Also true when the session cannot tell: it has ended, or holds a draft that the probe would apply. */
+/**
+ * Also true while a restart could undo what is saved, and when the session cannot tell: it has ended, or holds a draft
+ * that the probe would apply.
+ */
 export async function hasPendingChange(connection: Connection, session: Session): Promise<boolean> {
   const [draft] = await connection.send(session, [['uci', 'changes']]);
   if (!isSame(dataOf(draft, changesReply)?.changes, {})) return true;
-  const [probe] = await connection.send(session, [BUSY_PROBE]);
-  return probe?.status !== STATUS.noData;
+  const [probe, disarmed] = await connection.send(session, [BUSY_PROBE, ...(session.canGuard ? [DISARM] : [])]);
+  return probe?.status !== STATUS.noData || (session.canGuard && !isDisarmed(disarmed));
 }
 
 export const setClockCall = (now: number): UbusCall => [
@@ -46,7 +50,7 @@ export function expiryJobCalls({ crontab }: Snapshot, wanted: boolean): UbusCall
   const write: UbusCall[] =
     data === (crontab ?? '') ? [] : [['file', 'write', { path: CRONTAB_PATH, data, mode: 0o600 }]];
   // cron does not run until it is restarted, and an earlier try may have stopped between the two calls.
-  return wanted || write.length > 0 ? [...write, ['rc', 'init', { name: 'cron', action: 'restart' }]] : [];
+  return wanted || write.length > 0 ? [...write, RESTART_CRON] : [];
 }
 
 function inBatches(session: Session, calls: UbusCall[]): UbusCall[][] {

@@ -99,7 +99,7 @@ export function onceAt(lab, host, call, fault) {
 }
 
 /** The real apply, as against the probe that shares a request with the staging. */
-export const isApply = ({ calls }) => calls[0] === 'uci apply';
+export const isApply = ({ calls }) => calls[calls[0] === 'file exec' ? 1 : 0] === 'uci apply';
 
 export function atApply(lab, host, fault) {
   lab.fault = (request) => {
@@ -108,6 +108,12 @@ export function atApply(lab, host, fault) {
     return fault;
   };
 }
+
+/** For `prepare`: a device whose helpers cannot be updated from the first release's, so a power cut keeps a change. */
+export const withoutGuard = (name) => (lab) => {
+  lab.device(name).helpers.install(1);
+  lab.device(name).lacksRoom = true;
+};
 
 /** Devices called ap1, ap2 and so on, with the phone on the provider's Wi-Fi. */
 export const shopOf =

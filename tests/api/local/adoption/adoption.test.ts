@@ -58,7 +58,7 @@ describe('adoption', () => {
     });
     const fresh = owner.lab.device('fresh');
     expect(fresh.password).toBe(SHOP_ADMIN.password);
-    expect(JSON.stringify(fresh.saved('wireless'))).not.toContain('"OpenWrt"');
+    expect(onAir(fresh, 'OpenWrt')).toEqual([]);
     expect(onAir(fresh, 'Shop-WiFi')).toHaveLength(2);
   });
 

@@ -10,11 +10,12 @@ import {
   shopOf,
   SHOP_ADMIN,
   SHOP_WIFI,
+  withoutGuard,
 } from '../shop';
 
 /** The floor access point loses power with a change saved that would silence it. */
 async function withBrokenFloor(arrange = async (_owner) => {}) {
-  const owner = await openShop();
+  const owner = await openShop({ prepare: withoutGuard('floor') });
   const floor = owner.lab.device('floor');
   await arrange(owner);
   floor.refusedSsids.add('Staff');
@@ -57,7 +58,7 @@ test('a device that is forgotten during a push does not stop it', async () => {
 });
 
 test('pairing does not disturb a good change that is still unverified', async () => {
-  const owner = await openShop();
+  const owner = await openShop({ prepare: withoutGuard('floor') });
   const floor = owner.lab.device('floor');
   atApply(owner.lab, 'floor', { after: () => floor.powerOff() });
   await owner.push(owner.add({ ssid: 'Staff' }));
@@ -69,7 +70,7 @@ test('pairing does not disturb a good change that is still unverified', async ()
 });
 
 test('a radio that is dead under the old settings too is restored once, then reported', async () => {
-  const owner = await openShop({ scenario: shopOf({}), stay: true });
+  const owner = await openShop({ scenario: shopOf({}), stay: true, prepare: withoutGuard('ap1') });
   const ap = owner.lab.device('ap1');
   atApply(owner.lab, 'ap1', { after: () => (ap.refusedSsids.add('Shop-WiFi'), ap.reboot()) });
   await owner.push(owner.edit({ passphrase: 'a-new-passphrase' }));

@@ -1,5 +1,5 @@
 import { providerShop } from '@/lab';
-import { APS, atApply, keysOnAir, onAir, openShop, shopOf, SHOP_ADMIN, SHOP_WIFI } from '../shop';
+import { APS, atApply, isApply, keysOnAir, onAir, openShop, shopOf, SHOP_ADMIN, SHOP_WIFI } from '../shop';
 
 const NEW_KEY = 'a-new-passphrase';
 
@@ -26,7 +26,7 @@ test('a double tap pushes once, and another change must wait', async () => {
   const taps = Promise.all([owner.api.push(first), owner.api.push(first)]);
   await expect(owner.api.push(second)).rejects.toMatchObject({ kind: 'busy' });
   await owner.run(taps);
-  expect(owner.lab.requests.slice(sent).filter(({ calls }) => calls[0] === 'uci apply')).toHaveLength(1);
+  expect(owner.lab.requests.slice(sent).filter(isApply)).toHaveLength(1);
   await expect(owner.api.push(second)).rejects.toMatchObject({ kind: 'busy' });
 });
 
@@ -124,7 +124,7 @@ test('a phone that roams during a push still has its access point changed last',
   owner.phone.roam(owner.lab.device('floor'));
   const sent = owner.lab.requests.length;
   await owner.run(owner.api.push(plan));
-  const applies = owner.lab.requests.slice(sent).filter(({ calls }) => calls[0] === 'uci apply');
+  const applies = owner.lab.requests.slice(sent).filter(isApply);
   expect(applies.map(({ host }) => host).slice(0, 3)).toEqual(['office', 'router', 'floor']);
 });
 

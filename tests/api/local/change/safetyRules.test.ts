@@ -1,6 +1,6 @@
 // One test for each hole that the write path closes.
 import { providerShop } from '@/lab';
-import { atApply, keysOnAir, onAir, onceAt, openShop, secondPhone, SHOP_ADMIN, SHOP_WIFI } from '../shop';
+import { atApply, keysOnAir, onAir, onceAt, openShop, secondPhone, SHOP_ADMIN, SHOP_WIFI, withoutGuard } from '../shop';
 
 const oneAccessPoint = async () => {
   const owner = await openShop({ scenario: providerShop });
@@ -8,7 +8,7 @@ const oneAccessPoint = async () => {
 };
 
 test('after a power cut in the window, bad settings under a new marker are not success, and are put back', async () => {
-  const owner = await openShop();
+  const owner = await openShop({ prepare: withoutGuard('floor') });
   const floor = owner.lab.device('floor');
   const before = floor.saved('wireless');
   floor.refusedSsids.add('Staff');
