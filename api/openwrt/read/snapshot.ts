@@ -4,6 +4,7 @@ import { SECOND } from '@/constants/timing';
 import { SiteError } from '@/types/errors';
 import { LIST_HELPERS, toHelpersVersion } from '../helpers/version';
 import { CRONTAB_PATH } from '../plan/expiryJob';
+import { timeFromWallClock } from './deviceTime';
 import * as replies from '../rpc/replies';
 import { dataOf, STATUS, succeeded, type UbusCall, type UbusReply } from '../rpc/ubus';
 import { CONFIGS, named, text, type ConfigName, type UciSection } from '../uci';
@@ -31,8 +32,8 @@ export interface Snapshot {
   hostname: string;
   firmware: string;
   uptime: number | undefined;
-  /** Its own time as it answered. Undefined when it does not tell. */
-  clock: { now: number; isSynchronised: boolean } | undefined;
+  /** Its own time as it answered, where that can be told. */
+  clock: { now: number | undefined; isSynchronised: boolean };
   /** Changes when any settings file is saved. Empty when they cannot be listed. */
   configStamp: string;
   supportsWpa3: boolean;
@@ -64,9 +65,7 @@ const STATUS_CALLS = {
   links: ON_AIR.links,
   interfaces: ON_AIR.interfaces,
   hosts: ['luci-rpc', 'getHostHints'],
-  // 25.12 has the first and 24.10 the second.
   unixTime: ['luci', 'getUnixtime'],
-  localTime: ['luci', 'getLocaltime'],
   stateFiles: ['file', 'list', { path: '/var/state' }],
 } satisfies Record<string, UbusCall>;
 
@@ -145,8 +144,10 @@ export function toSnapshot(
     Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
 
   const links = dataOf(reply('links'), replies.linksReply) ?? {};
-  const seconds = (dataOf(reply('unixTime'), replies.timeReply) ?? dataOf(reply('localTime'), replies.timeReply))
-    ?.result;
+  const sections =
+    depth === 'status' && earlier ? earlier.sections : CONFIGS.flatMap((config) => toSections(config, reply(config)));
+  const info = dataOf(reply('info'), replies.infoReply);
+  const seconds = dataOf(reply('unixTime'), replies.timeReply)?.result;
   const filesIn = (key: keyof typeof WHOLE): replies.ListedFile[] =>
     dataOf(reply(key), replies.listReply)?.entries ?? [];
   const isSynchronised = filesIn('stateFiles').some(({ name }) => name === TIME_IS_VALID_FILE);
@@ -161,15 +162,14 @@ export function toSnapshot(
       ]),
     ),
     address: address.replace(/:\d+$/, ''),
-    uptime: dataOf(reply('info'), replies.infoReply)?.uptime,
-    clock: seconds === undefined ? undefined : { now: seconds * SECOND, isSynchronised },
+    uptime: info?.uptime,
+    clock: { now: seconds ? seconds * SECOND : timeFromWallClock(info?.localtime, sections), isSynchronised },
     configStamp: filesIn('configFiles')
       .map(({ name, size, mtime, inode }) => [name, size, mtime, inode].join(' '))
       .join(),
   };
   if (depth === 'status' && earlier) return { ...earlier, ...running };
 
-  const sections = CONFIGS.flatMap((config) => toSections(config, reply(config)));
   const board = dataOf(reply('board'), replies.boardReply);
   const crontabIsEmpty = [STATUS.notFound, STATUS.noData].some((status) => status === reply('crontab')?.status);
   return {

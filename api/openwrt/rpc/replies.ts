@@ -109,6 +109,7 @@ export const boardFileReply = z.object({ system: z.object({ label_macaddr: z.str
 
 export const infoReply = z.object({
   uptime: z.number(),
+  localtime: z.number().optional(),
   memory: z.object({ total: z.number(), free: z.number(), available: z.number().optional() }).optional(),
 });
 

@@ -46,7 +46,7 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
     if (plan.operations.length === 0)
       return { pending: describeApply(connection, goal, session, plan, { before: snapshot, draft: snapshot }) };
 
-    const setsClock = (plan.needsExpiryJob || goal.setsClock) && !snapshot.clock?.isSynchronised;
+    const setsClock = (plan.needsExpiryJob || goal.setsClock) && !snapshot.clock.isSynchronised;
     const staged = await stage(connection, session, plan, [
       ...(setsClock ? [setClockCall(goal.now())] : []),
       ...(plan.needsExpiryJob ? expiryJobCalls(snapshot, true) : []),

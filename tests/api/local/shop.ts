@@ -72,9 +72,10 @@ export async function openShop({ scenario = smallShop, prepare = (_lab) => {}, .
 }
 
 /** Another phone on the shop's Wi-Fi opens the site from one device. */
-export async function secondPhone({ clock, lab }, from = lab.devices[0], password = SHOP_ADMIN.password) {
+export async function secondPhone({ clock, lab }, from = lab.devices[0], password = SHOP_ADMIN.password, wifi = null) {
   const phone = lab.addPhone('second');
-  phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase, lab.devices[0]);
+  if (wifi) phone.join(wifi.ssid, wifi.key);
+  else phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase, lab.devices[0]);
   const ports = labPorts(lab, phone);
   const finder = createFinder(ports);
   const { id } = await clock.run(finder.findByAddress(from.address));
