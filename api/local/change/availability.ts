@@ -2,7 +2,7 @@
 import type { Planned } from '@/api/openwrt/plan/disruption';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureOf, failureWords } from '@/domain/failureWords';
-import { lacksPassphrase } from '@/domain/networks';
+import { carriedVlan, lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import type { Failure } from '@/types/failure';
 import type { Settings } from '@/types/localSite';
@@ -80,6 +80,13 @@ const onTheAir = ({ config, takenOver }: Settings): unknown => [
   config.details.country,
   takenOver,
 ];
+
+/** A device that would get only the record has not failed by being out of reach: it gets that when it returns. */
+export function needsOnlyRecord(site: LocalSite, deviceId: string, { after }: Intent): boolean {
+  const vlansOf = ({ config }: Settings): number[] => [...new Set(config.networks.map(carriedVlan))].sort();
+  const partOf = site.member(deviceId).type === 'switch' ? vlansOf : onTheAir;
+  return !site.isUnresolved(deviceId) && isSame(partOf(site.settings), partOf(after));
+}
 
 /** The devices that the change concerns. Throws if it concerns only those that cannot take it now. */
 export function decidersAmong(

@@ -115,8 +115,18 @@ function undo(site: LocalSite): Intent {
     ...rekeyed.map(({ ssid }) => `Go back to the earlier password for ${quoted(ssid)}.`),
     ...(settings.takenOver.length > old.takenOver.length ? ['Switch the original network back on.'] : []),
   ];
+  const ended = networks.filter(({ enabled }, index) => !enabled && old.config.networks[index]?.enabled);
+  const staysOff = ended.map(({ ssid }) => `${quoted(ssid)} stays off, because its time limit has passed.`);
+  if (changes.length === 0 && staysOff.length > 0)
+    throw new SiteError('refused', `${staysOff.join(' ')} Turn it on under Access control if you need it.`);
   const intent = revise(site, { config: { ...old.config, networks }, takenOver: old.takenOver }, changes, old);
-  return { ...intent, undoable: false, changes: [...changes, ...withdrawal], withdraws };
+  return {
+    ...intent,
+    undoable: false,
+    changes: [...changes, ...withdrawal],
+    warnings: [...intent.warnings, ...staysOff],
+    withdraws,
+  };
 }
 
 export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map<string, Snapshot>): Intent {

@@ -15,7 +15,15 @@ import { isOn, placePhone } from '../device/phonePlace';
 import type { Relocator } from '../device/Relocator';
 import { assess } from '../reconcile/assess';
 import { checkDevices } from '../reconcile/check';
-import { decidersAmong, obstacleOn, requireAnyDevice, suppliesKey, targetsOf, unavailableAfter } from './availability';
+import {
+  decidersAmong,
+  needsOnlyRecord,
+  obstacleOn,
+  requireAnyDevice,
+  suppliesKey,
+  targetsOf,
+  unavailableAfter,
+} from './availability';
 import { deviceWarnings } from './deviceWarnings';
 import { editedConfig, intentOf, isConfigEdit, type Intent, type SettingsChange } from './nextSettings';
 import { inOrder, stageOf, type DeviceStep } from './order';
@@ -109,6 +117,8 @@ export async function planChange(
   ];
   const steps = changes.length > 0 ? inOrder(planned.map(toStep)) : [];
   if (changes.length === 0 || onlyWithdraws) unavailable.clear();
+  for (const [id, { code }] of areChosen ? [] : unavailable)
+    if (code === 'unreachable' && needsOnlyRecord(site, id, intent)) unavailable.delete(id);
 
   return {
     ...{ intent, base, steps, unavailable, dropsPhone },

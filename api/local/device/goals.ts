@@ -6,6 +6,7 @@ import { rosterSumOf } from '@/api/openwrt/plan/recordSections';
 import { publicRangesOf } from '@/api/openwrt/plan/serving';
 import {
   holdsSite,
+  isRecordDamaged,
   markersOf,
   readRoster,
   readSettings,
@@ -46,12 +47,20 @@ export function plannerFor(site: LocalSite, deviceId: string, wishes: Wishes): (
     : [];
   const wanted = { settings, member: site.member(deviceId), linkPassphrase, pairing: null, publicRanges, ...wishes };
   return (snapshot) => {
+    // Owed writes leave a damaged record alone, so whatever restores its settings restores its roster too.
+    const mendsRoster = wishes.parts.includes('record') && isRecordDamaged(snapshot.sections);
+    const parts: Part[] = mendsRoster ? [...wishes.parts, 'roster'] : wishes.parts;
     // What another phone has added to the roster meanwhile is kept.
-    const isNews = wishes.parts.includes('roster') && rosterSum(snapshot.sections) !== rosterSumOf(roster);
+    const isNews = parts.includes('roster') && rosterSum(snapshot.sections) !== rosterSumOf(roster);
     const held = isNews ? readRoster(snapshot.sections) : null;
     const merged = held ? mergeRosters(roster, held) : roster;
     const member = merged.members.find(({ id }) => id === deviceId) ?? wanted.member;
-    return planDevice(snapshot, { ...wanted, member, roster: merged }, site.now(), site.connection(deviceId).zoneRules);
+    return planDevice(
+      snapshot,
+      { ...wanted, parts, member, roster: merged },
+      site.now(),
+      site.connection(deviceId).zoneRules,
+    );
   };
 }
 

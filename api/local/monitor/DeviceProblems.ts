@@ -14,6 +14,8 @@ const those = (holding: Partial<Record<ProblemCode, unknown>>): Problem[] =>
   PROBLEM_CODES.filter((code) => holding[code]).map((code) => ({ code }));
 
 export class DeviceProblems {
+  private readonly readAtChange = new WeakMap<Snapshot, string>();
+
   constructor(
     private readonly site: LocalSite,
     private readonly monitor: Monitor,
@@ -56,14 +58,22 @@ export class DeviceProblems {
 
   private inSettings(deviceId: string): Problem[] {
     const { last } = this.monitor.watch(deviceId);
-    const snapshot = this.site.seen.get(deviceId);
+    const snapshot = this.recentReading(deviceId);
     if (snapshot) last.problems = this.seenIn(deviceId, snapshot);
-    // After a restart of the app nothing has been read yet, and a device that was off has missed what was sent since.
+    // With no reading to go by, a device that was off has missed what this phone sent since.
     const missed = this.site.data.journal?.devices.find((one) => one.deviceId === deviceId)?.state === 'failed';
     const isBehind = !snapshot && missed && this.site.data.journal?.afterId === this.site.data.changeId;
     return isBehind && !last.problems.some(({ code }) => code === 'behind')
       ? [{ code: 'behind' }, ...last.problems]
       : last.problems;
+  }
+
+  /** A device may well have had a change that this phone heard of only after reading it. */
+  private recentReading(deviceId: string): Snapshot | undefined {
+    const { seen, data } = this.site;
+    const snapshot = seen.get(deviceId);
+    if (snapshot && !this.readAtChange.has(snapshot)) this.readAtChange.set(snapshot, data.changeId);
+    return snapshot && this.readAtChange.get(snapshot) === data.changeId ? snapshot : undefined;
   }
 
   private seenIn(deviceId: string, snapshot: Snapshot): Problem[] {

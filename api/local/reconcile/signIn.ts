@@ -29,11 +29,13 @@ export async function signIn(site: LocalSite, typed: SignIn, knownDead: string[]
   if (members.length === 0) return site.store.commit(adminChosen(validated(adminSchema, typed)));
 
   const { password } = typed;
-  const awake = members.filter(({ id }) => !knownDead.includes(id));
-  const asked = awake.length > 0 ? awake : members;
-  const answers = await Promise.all(asked.map((member) => tryOn(site, member, password)));
-  const accepting = asked.filter((_, index) => answers[index]?.accepts).map(({ id }) => id);
-  const refusing = asked.filter((_, index) => answers[index]?.accepts === false).map(({ id }) => id);
+  const ask = (skipped: string[]): Promise<Answer[]> =>
+    Promise.all(members.map((member) => (skipped.includes(member.id) ? undefined : tryOn(site, member, password))));
+  let answers = await ask(knownDead);
+  // A phone that is signed out does not poll, so it may not know that a device is back.
+  if (knownDead.length > 0 && answers.every((answer) => !answer)) answers = await ask([]);
+  const accepting = members.filter((_, index) => answers[index]?.accepts).map(({ id }) => id);
+  const refusing = members.filter((_, index) => answers[index]?.accepts === false).map(({ id }) => id);
   if (accepting.length === 0 && refusing.length > 0)
     throw new SiteError('signIn', 'That is not the admin password. Check it and try again.');
   if (accepting.length === 0)
