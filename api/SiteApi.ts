@@ -3,7 +3,7 @@
 // Getters that return at once answer from what the phone last saw. They return the same object until it changes, and
 // `onChange` fires when any of them may have. Everything else rejects only with a SiteError.
 import type { SiteAlert } from '@/types/alert';
-import type { RuleDraft, WifiClient } from '@/types/client';
+import type { AwaitedClient, RuleDraft, WifiClient } from '@/types/client';
 import type { GuestAccess, NetworkEdit, SiteChange, SiteConfig } from '@/types/config';
 import type { Device, DeviceDetail } from '@/types/device';
 import type {
@@ -35,7 +35,7 @@ export interface SiteAbilities {
   /** It can serve a network that is kept apart. */
   keptApart?: boolean;
   /** Its devices are on the site's time, and so can keep guests' opening hours. */
-  openingHours?: boolean;
+  openingHours: boolean;
   /** Alerts come from a server that watches all the time, and show under the Time and Severity tabs. */
   serverAlerts: boolean;
 }
@@ -58,6 +58,9 @@ interface Monitoring {
   getLastStatus(): SiteStatus;
   getDevices(): Device[];
   getClients(): WifiClient[];
+  /** Clients that have not come back since one of this phone's changes, until they do or are dismissed. */
+  getAwaitedClients(): AwaitedClient[];
+  dismissAwaitedClients(macs: string[]): void;
   /** Newest first. */
   getAlerts(): SiteAlert[];
   ackAlert(alertId: string): Promise<void>;

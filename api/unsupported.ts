@@ -5,6 +5,7 @@ import type { StackMember } from '@/types/stack';
 import type { SiteApi } from './SiteApi';
 
 const NO_ADOPTIONS: AdoptionProgress[] = [];
+const NO_CLIENTS: ReturnType<SiteApi['getAwaitedClients']> = [];
 const NO_HISTORY: ListedChange[] = [];
 const NO_MEMBERS: StackMember[] = [];
 
@@ -35,6 +36,12 @@ export function withoutAdoption(
     getOpenSetup: () => null,
   };
 }
+
+/** For a site that does not see its clients promptly enough to tell who has not come back. */
+export const withoutAwaitedClients: Pick<SiteApi, 'getAwaitedClients' | 'dismissAwaitedClients'> = {
+  getAwaitedClients: () => NO_CLIENTS,
+  dismissAwaitedClients: () => undefined,
+};
 
 export const withoutHistory: Pick<SiteApi, 'getHistory'> = { getHistory: () => NO_HISTORY };
 

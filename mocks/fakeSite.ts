@@ -2,7 +2,7 @@
 import { sleep, systemClock } from '@/api/clock';
 import { namedWrites } from '@/api/namedWrites';
 import type { SiteApi } from '@/api/SiteApi';
-import { unsupported, withoutAdoption, withoutHistory, withoutStacks } from '@/api/unsupported';
+import { unsupported, withoutAdoption, withoutAwaitedClients, withoutHistory, withoutStacks } from '@/api/unsupported';
 import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@/constants/timing';
 import type { Device } from '@/types/device';
 import { SiteError } from '@/types/errors';
@@ -108,6 +108,7 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
       serverAlerts: false,
     },
     ...withoutAdoption(FIXED),
+    ...withoutAwaitedClients,
     ...withoutStacks(FIXED),
     ...namedWrites((change) => request(() => writes.plan(change, clock.now()))),
     getSite: () => FAKE_SITE,

@@ -16,6 +16,7 @@ const readSite = (api: SiteApi) => ({
   status: api.getLastStatus(),
   devices: api.getDevices(),
   clients: api.getClients(),
+  awaitedClients: api.getAwaitedClients(),
   alerts: api.getAlerts(),
   config: api.getConfig(),
   networks: api.getWirelessNetworks(),

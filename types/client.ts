@@ -22,6 +22,10 @@ export type ClientRule = z.infer<typeof clientRuleSchema>;
 export const clientNameSchema = z.object({ mac: macSchema, name: plainText('a name', RULE_NOTE_MAX) });
 export type ClientName = z.infer<typeof clientNameSchema>;
 
+/** A client that a change left without the Wi-Fi. `name` is the one that it gives itself, if any. */
+export const awaitedClientSchema = z.object({ mac: z.string(), name: z.string(), networkId: z.string() });
+export type AwaitedClient = z.infer<typeof awaitedClientSchema>;
+
 export interface WifiClient {
   mac: string;
   name: string | null;

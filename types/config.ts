@@ -56,7 +56,7 @@ export type ConfigEdit =
 export type SiteChange =
   | ConfigEdit
   | { kind: 'renameDevice'; deviceId: string; name: string }
-  | { kind: 'takeOver'; ssid: string }
+  | { kind: 'takeOver'; ssid: string; allow?: RuleDraft[] }
   /** Back to the settings before this phone's last change. */
   | { kind: 'undo' }
   /** The last push again, for devices that failed it. */

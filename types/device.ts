@@ -48,6 +48,8 @@ export const deviceSchema = z.object({
   helpers: z.enum(['missing', 'installing', 'installed', ...HELPERS_FAULTS]).optional(),
   /** Lanward converted this stock device's bridge for VLANs, which a removal does not undo. */
   keepsVlanSetup: z.boolean().optional(),
+  /** It missed the change that turned guests off. */
+  letsGuestsIn: z.boolean().optional(),
   /** The most pressing of `problems`. Both are absent when there is none. */
   problem: deviceProblemSchema.optional(),
   problems: z.array(deviceProblemSchema).optional(),

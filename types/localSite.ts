@@ -1,5 +1,6 @@
 // What a phone stores of a local site, beside its copy of the site record.
 import { z } from 'zod';
+import { awaitedClientSchema } from './client';
 import { failureSchema } from './failure';
 import { otherNetworkSchema } from './network';
 import { problemSchema } from './problem';
@@ -97,6 +98,7 @@ export const localSiteSchema = z.object({
   devices: z.record(z.string(), deviceRecordSchema),
   pairings: z.array(pairingSchema),
   journal: journalSchema.nullable(),
+  awaitedClients: z.array(awaitedClientSchema).optional(),
 });
 export type LocalSiteData = Readonly<z.infer<typeof localSiteSchema>>;
 

@@ -24,6 +24,10 @@ export interface ChangePlan {
   /** `unavailable` says why a device cannot take the change now. It is offered again when the device returns. */
   devices: { deviceId: string; name: string; unavailable: string | null }[];
   clientsDropped: number;
+  /** Those of them that cannot come back with what they have saved. */
+  clientsStranded?: number;
+  /** It stays connected where it is, and the allowed list may not know it on the site's own networks. */
+  phoneMayBeRefused?: boolean;
   warnings: string[];
   phoneCut: PhoneCut | null;
 }

@@ -5,7 +5,7 @@ import { createDumps } from '../dumps';
 import type { Ports } from '../ports';
 import { SavedDocument } from '../SavedDocument';
 import type { SiteAbilities, SiteApi } from '../SiteApi';
-import { unsupported, withoutAdoption, withoutHistory, withoutStacks } from '../unsupported';
+import { unsupported, withoutAdoption, withoutAwaitedClients, withoutHistory, withoutStacks } from '../unsupported';
 import { AlertFeed } from './AlertFeed';
 import { forgetDevice, removeDevice, runCommand } from './deviceActions';
 import { readReport } from './devices';
@@ -29,6 +29,7 @@ const ABILITIES: SiteAbilities = {
   appUsage: false,
   locate: false,
   adminPassword: false,
+  openingHours: false,
   history: false,
   serverAlerts: true,
 };
@@ -71,6 +72,7 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     ...views,
     ...createWrites(state),
     ...withoutAdoption('Devices join a dashboard by themselves, once they have its address and shared secret.'),
+    ...withoutAwaitedClients,
     ...withoutStacks('OpenWISP does not manage switch stacks. Add the stack to a local site.'),
     ...withoutHistory,
     getAppUsage: unsupported('OpenWISP does not measure application usage.'),

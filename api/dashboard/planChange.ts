@@ -1,5 +1,5 @@
 // What a change would do on a dashboard site. Planning only reads.
-import { describeChanges, warnAbout } from '@/domain/describeChange';
+import { describeChanges, mustJoinAgain, warnAbout } from '@/domain/describeChange';
 import { editConfig } from '@/domain/editConfig';
 import { admits, isOnAir, lacksPassphrase } from '@/domain/networks';
 import type { WifiClient } from '@/types/client';
@@ -126,9 +126,11 @@ async function planEdit(state: SiteState, edit: (config: SiteConfig) => SiteConf
 
   const broken = before.networks.filter((network) => isOnAir(network, now) && !survives(network, after, now));
   const dropped = state.data.clients.filter((client) => isDropped(client, broken, after));
+  const rejoined = broken.filter((old) => after.networks.some((one) => one.id === old.id && mustJoinAgain(old, one)));
   const plan = toPlan(state, describeChanges(before, after), targets, {
     warnings,
     clientsDropped: dropped.length,
+    clientsStranded: dropped.filter(({ ssid }) => rejoined.some((network) => network.ssid === ssid)).length,
     phoneCut: wifi && reachesDevices ? phoneCut(broken, dropped, before, after) : null,
   });
   return { plan, work: { kind: 'edit', before, after, read, body } };

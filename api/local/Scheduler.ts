@@ -9,13 +9,14 @@ import { Pairer } from './adoption/Pairer';
 import { Changes } from './change/Changes';
 import type { LocalSite } from './device/LocalSite';
 import { Relocator } from './device/Relocator';
-import { listClients } from './monitor/clients';
+import { listAwaitedClients, listClients } from './monitor/clients';
 import { DeviceProblems } from './monitor/DeviceProblems';
 import { Monitor } from './monitor/Monitor';
 import { SiteAlerts } from './monitor/SiteAlerts';
 import { HelperInstalls } from './reconcile/HelperInstalls';
 import { OwedWrites } from './reconcile/OwedWrites';
 import type { AlertLog } from './state/AlertLog';
+import { clientsAccountedFor } from './state/awaited';
 import { logDocument } from './state/documents';
 
 /** How long after an adoption the owner is taken to be still moving the phone off the setup network. */
@@ -69,10 +70,13 @@ export class Scheduler {
     this.resumeAdoptions();
     const resolveWrites = (): unknown => changes.resolveAll(monitor.idsWhere(({ answering }) => !answering));
     if (changes.running) resolveWrites();
+    const settledPush = changes.running ? undefined : site.data.journal?.id;
     await Promise.all([
       this.stacks.poll(site.adopted().length > 0 ? monitor.presence.answeredLastPoll : site.phoneAddress !== null),
       monitor.poll((deviceId) => (site.isUnresolved(deviceId) ? resolveWrites() : this.finishOwedWrites([deviceId]))),
     ]);
+    // A reading from before or during a push may still list a client that it has since cut off.
+    if (!changes.running && settledPush === site.data.journal?.id) this.strikeOffReturnedClients();
     const missing = monitor
       .idsWhere(({ answering }) => answering === false)
       .filter((id) => [undefined, 'certificate'].includes(site.refusals.get(id)?.code));
@@ -113,6 +117,14 @@ export class Scheduler {
     const saved = [this.site.close(), ...savers.map((saver) => saver.stop()), this.stacks.close()];
     this.monitor.stop();
     await Promise.all(saved);
+  }
+
+  private strikeOffReturnedClients(): void {
+    const { site } = this;
+    if (!site.data.awaitedClients?.length || site.adopted().some(({ id }) => site.isUnresolved(id))) return;
+    const awaited = listAwaitedClients(site, this.monitor);
+    const returned = site.data.awaitedClients.filter((client) => !awaited.includes(client));
+    site.store.apply(clientsAccountedFor(returned.map(({ mac }) => mac)));
   }
 
   private resumeAdoptions(): void {

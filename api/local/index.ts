@@ -6,7 +6,7 @@ import type { SiteApi } from '@/api/SiteApi';
 import { draftConfig, validated } from '@/domain/editConfig';
 import { keyIdsFor } from '@/domain/keys';
 import { EMPTY_ROSTER } from '@/domain/roster';
-import type { RuleDraft } from '@/types/client';
+import type { ClientName, RuleDraft } from '@/types/client';
 import { isSiteError, SiteError } from '@/types/errors';
 import type { Settings } from '@/types/localSite';
 import type { NetworkDraft } from '@/types/network';
@@ -29,6 +29,7 @@ export interface NewLocalSite {
   admin: SignIn | null;
   networks?: NetworkDraft[];
   clientRules?: RuleDraft[];
+  clientNames?: ClientName[];
   allowedOnly?: boolean;
   /** The finder whose results the site will adopt. */
   finder?: Finder;
@@ -38,12 +39,12 @@ export const createFinder = (ports: Ports): Finder => new Finder(ports);
 
 export async function createLocalSite(
   ports: Ports,
-  { details, admin, networks = [], clientRules = [], allowedOnly = false, finder }: NewLocalSite,
+  { details, admin, networks = [], clientRules = [], clientNames, allowedOnly = false, finder }: NewLocalSite,
 ): Promise<SiteApi> {
   const { crypto, clock } = ports;
   const id = crypto.uuid();
   const config = draftConfig(
-    { details, networks, clientRules, allowedOnly },
+    { details, networks, clientRules, clientNames, allowedOnly },
     { siteId: id, now: clock.now(), newId: () => crypto.uuid() },
   );
   const { username, password } = admin ? validated(adminSchema, admin) : { username: 'admin', password: '' };

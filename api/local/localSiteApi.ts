@@ -8,7 +8,7 @@ import type { SiteStatus } from '@/types/status';
 import { keepIfSame } from '@/utils/isSame';
 import { toIso } from '@/utils/time';
 import { adoptingCalls } from './adoptingCalls';
-import { listClients } from './monitor/clients';
+import { listAwaitedClients, listClients } from './monitor/clients';
 import { planRename } from './change/rename';
 import { reportOf } from './change/report';
 import { deviceCalls } from './deviceCalls';
@@ -16,6 +16,7 @@ import type { Scheduler } from './Scheduler';
 import { mergeOtherNetworks } from '../openwrt/read/otherNetworks';
 import { changeAdminPassword } from './reconcile/adminPassword';
 import { signIn } from './reconcile/signIn';
+import { clientsAccountedFor } from './state/awaited';
 import { reportDismissed } from './state/changes';
 import { listAdoptions, listDevices, listHistory, openSetupOf } from './views';
 
@@ -25,6 +26,7 @@ const ABILITIES: SiteAbilities = {
   appUsage: true,
   locate: true,
   adminPassword: true,
+  openingHours: true,
   history: true,
   serverAlerts: false,
 };
@@ -95,6 +97,8 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
     getSite,
     getDevices,
     getClients,
+    getAwaitedClients: view(() => listAwaitedClients(site, monitor)),
+    dismissAwaitedClients: (macs) => site.store.apply(clientsAccountedFor(macs)),
     getLastStatus,
     getPush,
     push,

@@ -1,6 +1,7 @@
 // The site as screens see it.
 import { failureWords } from '@/domain/failureWords';
 import { mergeHistories } from '@/domain/history';
+import { isOnAir } from '@/domain/networks';
 import { describeProblem } from '@/domain/problemWords';
 import type { Device } from '@/types/device';
 import type { Failure } from '@/types/failure';
@@ -14,6 +15,7 @@ import { hasOpenSetup } from './reconcile/assess';
 import type { HelperInstalls } from './reconcile/HelperInstalls';
 import { holdsConversion } from '../openwrt/plan/vlans';
 import { networkToJoin } from '../openwrt/plan/disruption';
+import { mayAdmitGuests } from '../openwrt/plan/expiryJob';
 import { defaultName } from '../openwrt/read/identity';
 import type { LocalSite } from './device/LocalSite';
 import type { Monitor } from './monitor/Monitor';
@@ -28,6 +30,13 @@ function stateWith(status: Device['status'], found: Problem[]): State {
 
 const adoptionState = (failure: Failure | null): State =>
   failure ? stateWith('error', [{ code: 'adoption', detail: failureWords(failure) }]) : { status: 'adopting' };
+
+function letsGuestsIn(site: LocalSite, deviceId: string): boolean {
+  const snapshot = site.seen.get(deviceId);
+  const { networks } = site.settings.config;
+  if (!snapshot || networks.some((network) => network.isGuest && isOnAir(network, site.now()))) return false;
+  return snapshot.sections.some((section) => mayAdmitGuests(section, site.now()));
+}
 
 export function listDevices(
   site: LocalSite,
@@ -49,6 +58,7 @@ export function listDevices(
       firmware: last.firmware || (seen?.firmware ?? ''),
       helpers: helpers.stateOf(id),
       ...(family === 'stock' && seen && holdsConversion(seen) && { keepsVlanSetup: true }),
+      ...(letsGuestsIn(site, id) && { letsGuestsIn: true }),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption
         ? adoptionState((pairing ?? adoption).failure)

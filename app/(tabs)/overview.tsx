@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AwaitedClients } from '@/components/overview/AwaitedClients';
 import { LatestAlerts } from '@/components/overview/LatestAlerts';
 import { SiteFigures } from '@/components/overview/SiteFigures';
 import { SiteNotices } from '@/components/overview/SiteNotices';
@@ -15,6 +16,7 @@ export default function OverviewTab(): ReactElement {
     <Screen header={<SiteHeader title="Overview" />} onRefresh={refreshSite}>
       <SiteVerdict />
       <SiteNotices />
+      <AwaitedClients />
       <SiteFigures />
       <ThroughputCard />
       {abilities.appUsage && <TopApplications />}

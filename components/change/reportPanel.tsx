@@ -68,7 +68,7 @@ function Result({ report }: { report: PushReport }): ReactElement {
       {missing.length > 0 && (
         <Notice
           tone="warning"
-          title={`Not back on the Wi-Fi yet: ${countOf(missing.length, 'device')}`}
+          title={`Not back on the Wi-Fi yet: ${countOf(missing.length, 'client')}`}
           message={`${listInWords(missing, MISSING_NAMED_MAX)}. Join the network again on each one. If one cannot, undo the change.`}
         />
       )}

@@ -26,13 +26,22 @@ export const reviewPanel = ({ plan, undoes }: Props, apply: () => void, cancel: 
   footer: <Button large label={plan.phoneCut ? 'Continue' : 'Apply'} onPress={apply} />,
 });
 
-function effectOnPhone({ phoneCut, clientsDropped }: ChangePlan): string {
+function effectOnClients({ clientsDropped, clientsStranded = 0 }: ChangePlan): string {
+  if (clientsDropped === 0) return 'Nobody';
+  const all = countOf(clientsDropped, 'connected device');
+  if (clientsStranded === 0) return `${all}, at least for a moment`;
+  const who = clientsStranded < clientsDropped ? `${clientsStranded} of them` : clientsDropped > 1 ? 'Each' : 'It';
+  return `${all}. ${who} must be joined again by hand`;
+}
+
+function effectOnPhone({ phoneCut, phoneMayBeRefused, clientsDropped }: ChangePlan): string {
   if (phoneCut) return phoneCut.certain ? 'Will be disconnected' : 'May be disconnected';
+  if (phoneMayBeRefused) return 'Stays where it is, but may be refused on your own networks';
   return clientsDropped > 0 ? 'Keeps its access' : 'Stays connected';
 }
 
 function Review({ plan, undoes }: Props): ReactElement {
-  const { changes, devices, warnings, clientsDropped } = plan;
+  const { changes, devices, warnings } = plan;
   const siteName = useSiteIfOpen((open) => open?.site.name ?? '');
   const namesWith = (reason: string | null): string =>
     listInWords(devices.filter(({ unavailable }) => unavailable === reason).map(({ name }) => name));
@@ -50,13 +59,7 @@ function Review({ plan, undoes }: Props): ReactElement {
       <Card>
         <Fact icon={Store} label="Site" value={siteName} />
         <Fact icon={Router} label="Goes to" value={namesWith(null) || 'No device for now'} />
-        <Fact
-          icon={Users}
-          label="Disconnects"
-          value={
-            clientsDropped > 0 ? `${countOf(clientsDropped, 'connected device')}, at least for a moment` : 'Nobody'
-          }
-        />
+        <Fact icon={Users} label="Disconnects" value={effectOnClients(plan)} />
         <Fact icon={Smartphone} label="This phone" value={effectOnPhone(plan)} />
       </Card>
     </>

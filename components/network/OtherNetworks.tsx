@@ -1,12 +1,15 @@
 import Radio from 'lucide-react-native/icons/radio';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
+import { accessEntries, type AccessEntry } from '@/domain/accessList';
 import { SECURITY_NAMES } from '@/domain/networks';
 import { reviewChange } from '@/store/changeFlow';
-import { useEditsDisabled, useOpenSite } from '@/store/openSite';
+import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
+import type { RuleDraft } from '@/types/client';
 import type { OtherNetwork } from '@/types/network';
 import { listInWords } from '@/utils/text';
+import { WhoStaysSheet } from '@/components/access/WhoStaysSheet';
 import { AppText } from '@/components/display/AppText';
 import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
@@ -33,7 +36,6 @@ export function OtherNetworks(): ReactElement | null {
 
 function OtherNetworkRow({ network, divider }: { network: OtherNetwork; divider: boolean }): ReactElement {
   const { ssid, security, enabled, deviceIds, canTakeOver } = network;
-  const disabled = useEditsDisabled();
   const where = useOpenSite(({ devices }) =>
     listInWords(devices.filter(({ id }) => deviceIds.includes(id)).map(({ name }) => name)),
   );
@@ -41,18 +43,41 @@ function OtherNetworkRow({ network, divider }: { network: OtherNetwork; divider:
   return (
     <Row icon={Radio} tone="neutral" title={ssid} caption={facts.join(' · ')} divider={divider}>
       {canTakeOver ? (
-        <Button
-          kind="secondary"
-          label="Take over"
-          spokenLabel={`Take over ${ssid}`}
-          disabled={disabled}
-          onPress={() => reviewChange({ kind: 'takeOver', ssid })}
-          style={styles.takeOver}
-        />
+        <TakeOver ssid={ssid} />
       ) : (
         <AppText variant="caption">Lanward cannot manage this one. Change it where it was set up.</AppText>
       )}
     </Row>
+  );
+}
+
+/** The allowed list comes to cover the network, so its clients are asked about first. */
+function TakeOver({ ssid }: { ssid: string }): ReactElement {
+  const api = useSiteApi();
+  const disabled = useEditsDisabled();
+  const [unlisted, setUnlisted] = useState<AccessEntry[]>([]);
+  const propose = (allow?: RuleDraft[]): void => void reviewChange({ kind: 'takeOver', ssid, allow });
+
+  function start(): void {
+    const { allowedOnly, clientRules, clientNames } = api.getConfig();
+    const clients = api.getClients().filter((client) => allowedOnly && client.ssid === ssid);
+    const atRisk = accessEntries(clients, clientRules, clientNames).connected.filter(({ rule }) => !rule);
+    if (atRisk.length > 0) setUnlisted(atRisk);
+    else propose();
+  }
+
+  return (
+    <>
+      <Button
+        kind="secondary"
+        label="Take over"
+        spokenLabel={`Take over ${ssid}`}
+        disabled={disabled}
+        onPress={start}
+        style={styles.takeOver}
+      />
+      {unlisted.length > 0 && <WhoStaysSheet unlisted={unlisted} onChoose={propose} onClose={() => setUnlisted([])} />}
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { mergeHistories } from '@/domain/history';
 import { keyIdsFor } from '@/domain/keys';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
 import { nextRevision } from '@/domain/revisions';
+import type { RuleDraft } from '@/types/client';
 import type { ConfigEdit, SiteChange, SiteConfig } from '@/types/config';
 import { SiteError } from '@/types/errors';
 import type { Journal, Settings } from '@/types/localSite';
@@ -42,6 +43,9 @@ export function canUndo({ data }: LocalSite): boolean {
     changeId === journal.afterId || (changeId === journal.beforeId && unresolvedOn(data, journal.afterId).length > 0)
   );
 }
+
+const allowing = (site: LocalSite, allow?: RuleDraft[]): SiteConfig =>
+  editedConfig(site, { kind: 'setAllowedOnly', allowedOnly: site.settings.config.allowedOnly, allow });
 
 const overtaken = (): SiteError =>
   new SiteError(
@@ -141,8 +145,11 @@ export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map
     case 'takeOver': {
       const { draft, deviceIds } = draftForTakeOver(snapshots, change.ssid);
       const takenOver = [...settings.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid: change.ssid }))];
-      return revise(site, { config: editedConfig(site, { kind: 'saveNetwork', draft }), takenOver }, [
+      const rules = allowing(site, change.allow);
+      const config = { ...editedConfig(site, { kind: 'saveNetwork', draft }), clientRules: rules.clientRules };
+      return revise(site, { config, takenOver }, [
         `Take over ${quoted(change.ssid)}. It keeps its name and password, and goes on every access point.`,
+        ...describeChanges(settings.config, rules),
       ]);
     }
     case 'undo':

@@ -1,12 +1,12 @@
 // From the owner's change to a reviewed plan for each device.
 import { awaitWave } from '@/api/clock';
-import { clientsToWatch, droppedClients, phoneCutBy, type Planned } from '@/api/openwrt/plan/disruption';
+import { droppedClients, phoneCutBy, type Planned } from '@/api/openwrt/plan/disruption';
 import { retagsLinks } from '@/api/openwrt/plan/links';
 import { reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureWords } from '@/domain/failureWords';
+import type { AwaitedClient } from '@/types/client';
 import type { Failure } from '@/types/failure';
-import type { Journal } from '@/types/localSite';
 import type { ChangePlan } from '@/types/push';
 import { listInWords } from '@/utils/text';
 import { CHANGE_PARTS, plannerFor } from '../device/goals';
@@ -24,6 +24,7 @@ import {
   targetsOf,
   unavailableAfter,
 } from './availability';
+import { clientEffects } from './clientEffects';
 import { deviceWarnings } from './deviceWarnings';
 import { editedConfig, intentOf, isConfigEdit, type Intent, type SettingsChange } from './nextSettings';
 import { inOrder, stageOf, type DeviceStep } from './order';
@@ -41,7 +42,7 @@ export interface PreparedChange {
   unavailable: Map<string, Failure>;
   /** This phone may lose the Wi-Fi, at least for a moment. */
   dropsPhone: boolean;
-  watchedClients: Journal['watchedClients'];
+  watchedClients: AwaitedClient[];
   retagsLinks: boolean;
 }
 
@@ -97,6 +98,7 @@ export async function planChange(
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
   requireWayBack(site, planned, phone, phoneCut);
   const dropped = droppedClients(planned);
+  const { awaited, ...effects } = clientEffects(site, snapshots, planned, intent.after.config);
   const dropsPhone = phone.macs.some((mac) => dropped.has(mac));
   const toStep = (device: Planned): DeviceStep => {
     const { deviceId, snapshot, plan } = device;
@@ -124,7 +126,7 @@ export async function planChange(
     ...{ intent, base, steps, unavailable, dropsPhone },
     isRetry: change.kind === 'retry',
     suppliesKey: suppliesKey(change, intent),
-    watchedClients: clientsToWatch(planned, site.settings.config, intent.after.config, phone),
+    watchedClients: awaited,
     retagsLinks: planned.some(({ plan }) => retagsLinks(plan.operations)),
     review: {
       id: site.ports.crypto.uuid(),
@@ -133,12 +135,14 @@ export async function planChange(
         const failure = unavailable.get(deviceId);
         return { deviceId, name: site.member(deviceId).name, unavailable: failure ? failureWords(failure) : null };
       }),
+      ...effects,
       clientsDropped: dropped.size,
       phoneCut,
       warnings: [
         ...(base === knownChange ? [] : ['Another phone has just changed this site. Its change is kept.']),
         ...(replaced.length > 0 ? [`This replaces another phone’s change on ${names(replaced)}.`] : []),
         ...intent.warnings,
+        ...effects.warnings,
         ...deviceWarnings(site, change, intent, available),
         ...(!phoneCut && dropsPhone ? ['This phone drops off the Wi-Fi for a moment and comes back by itself.'] : []),
       ],

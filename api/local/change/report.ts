@@ -1,4 +1,5 @@
 // The last push as the owner sees it: the journal's codes in words, under the progress of whatever still runs.
+import { clientLabel } from '@/domain/awaitedClients';
 import { failureWords } from '@/domain/failureWords';
 import type { Verdict } from '@/types/localSite';
 import type { DevicePush, PushReport } from '@/types/push';
@@ -32,7 +33,9 @@ export function reportOf(site: LocalSite, changes: Changes, connectedMacs: () =>
     devices,
     rejoin: deadline ? { deadline, network } : null,
     mayBeOnAir: (isInDoubt && network) || undefined,
-    missingClients: journal.watchedClients.filter(({ mac }) => connected?.has(mac) === false).map(({ name }) => name),
+    missingClients: journal.watchedClients
+      .filter(({ mac }) => connected?.has(mac) === false)
+      .map(({ mac, name }) => clientLabel(site.settings.config, mac, name)),
     canUndo: !running && canUndo(site),
     dismissed: journal.dismissed,
   };

@@ -1,8 +1,7 @@
 // Who is on the site's Wi-Fi, from what each device last reported.
-import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import { text } from '@/api/openwrt/uci';
-import { joinedClients } from '@/api/openwrt/read/wifi';
-import type { WifiClient } from '@/types/client';
+import { mergeClients } from '@/api/openwrt/read/clients';
+import { stillAwaited } from '@/domain/awaitedClients';
+import type { AwaitedClient, WifiClient } from '@/types/client';
 import { keepIfSame } from '@/utils/isSame';
 import type { LocalSite } from '../device/LocalSite';
 import type { Monitor } from './Monitor';
@@ -23,25 +22,6 @@ export function listClients(site: LocalSite, monitor: Monitor): WifiClient[] {
   return clients;
 }
 
-/** A client that has roamed counts once, on the device that heard it last. Only the router may know its name. */
-function mergeClients(readings: [string, Snapshot][], phoneAddress: string | null): WifiClient[] {
-  const clients = new Map<string, WifiClient>();
-  const leastIdleMs = new Map<string, number>();
-  for (const [deviceId, snapshot] of readings) {
-    for (const { mac, wifi, idleMs } of joinedClients(snapshot)) {
-      if (idleMs > (leastIdleMs.get(mac) ?? Infinity)) continue;
-      leastIdleMs.set(mac, idleMs);
-      clients.set(mac, { mac, deviceId, ssid: text(wifi.options.ssid), name: null, ip: null, isThisPhone: false });
-    }
-  }
-  for (const [, snapshot] of readings) {
-    for (const [mac, { name, ipaddrs }] of snapshot.hosts) {
-      const client = clients.get(mac);
-      if (!client) continue;
-      client.name ??= name ?? null;
-      client.ip ??= ipaddrs[0] ?? null;
-      client.isThisPhone ||= ipaddrs.some((ip) => ip === phoneAddress);
-    }
-  }
-  return [...clients.values()].sort((one, other) => (one.mac < other.mac ? -1 : 1));
-}
+/** It keeps those that are connected right now out of sight, even before a poll has struck them off. */
+export const listAwaitedClients = (site: LocalSite, monitor: Monitor): AwaitedClient[] =>
+  stillAwaited(site.data.awaitedClients ?? [], listClients(site, monitor), site.settings.config);

@@ -1,10 +1,12 @@
 // Writes that need no review, because the owner has already asked for them: a password, the record, closing a setup
 // network. They never alter a network, except to switch guests when that is overdue.
+import { lacksJob } from '@/api/openwrt/plan/expiryJob';
 import { isPairingOver } from '@/api/openwrt/plan/links';
 import type { Part } from '@/api/openwrt/plan/operations';
 import { rosterSumOf } from '@/api/openwrt/plan/recordSections';
 import { hasSettingsSum, rosterSum } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
+import { restoreExpiryJob } from '@/api/openwrt/transaction/stage';
 import { MINUTE } from '@/constants/timing';
 import { lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
@@ -68,11 +70,12 @@ export class OwedWrites {
     const { site } = this;
     if (site.record(deviceId).needsSitePassword) await giveSitePassword(site, deviceId);
     const seen = site.seen.get(deviceId);
-    if (!seen || !this.isDue(deviceId, seen)) return;
+    if (!seen || !(lacksJob(seen) || this.isDue(deviceId, seen))) return;
 
     const reading = await site.connection(deviceId).open();
     if (!(await learnFrom(site, deviceId, reading)) || !site.find(deviceId) || site.isUnresolved(deviceId)) return;
     const parts = this.partsFor(deviceId, reading.snapshot);
+    if (lacksJob(reading.snapshot)) await restoreExpiryJob(site.connection(deviceId), reading);
     if (parts.length === 0) return;
     await writeOrThrow(site, deviceId, goalFor(site, deviceId, site.ports.crypto.uuid(), { parts }), reading);
     site.changed();

@@ -1,12 +1,15 @@
 // Transitions for a push. What is stored is true if the app dies there: a device is "stopped" until it is applied to,
 // and "unverified" from then until its fate is known.
 import { standingOf } from '@/domain/revisions';
+import type { AwaitedClient } from '@/types/client';
 import type { Failure } from '@/types/failure';
 import type { Journal, LocalSiteData, PendingApply, Settings, UnresolvedWrite, Verdict } from '@/types/localSite';
+import { oncePerClient } from './awaited';
 import { recordOf, settingsOf } from './selectors';
 import { transition, withRecord, type Transition } from './transition';
 
-export interface Push extends Pick<Journal, 'id' | 'changes' | 'undoable' | 'phoneCut' | 'watchedClients'> {
+export interface Push extends Pick<Journal, 'id' | 'changes' | 'undoable' | 'phoneCut'> {
+  watchedClients: AwaitedClient[];
   before: Settings;
   after: Settings;
   /** In order. Those with a failure cannot take it now. */
@@ -62,8 +65,9 @@ export const pushStarted = ({ before, after, devices, isRetry, ...push }: Push):
         phoneCut: push.phoneCut ?? (mayBeCut ? (data.journal?.phoneCut ?? null) : null),
         dismissed: false,
         devices: [...entries.values()].filter(({ deviceId }) => data.roster.members.some(({ id }) => id === deviceId)),
-        watchedClients: [...new Map(watched.map((client) => [client.mac, client])).values()],
+        watchedClients: oncePerClient(watched).map(({ mac, name }) => ({ mac, name })),
       },
+      awaitedClients: oncePerClient([...(data.awaitedClients ?? []), ...push.watchedClients]),
     };
   });
 

@@ -18,7 +18,6 @@ import {
 import { MAIN_VLAN } from '@/constants/limits';
 import { admits, isOnAir, lacksPassphrase } from '@/domain/networks';
 import type { SiteConfig } from '@/types/config';
-import type { Journal } from '@/types/localSite';
 import type { WirelessNetwork } from '@/types/network';
 import type { PhoneCut, WifiJoin } from '@/types/push';
 import { quoted } from '@/utils/text';
@@ -89,31 +88,6 @@ function successorsOf(device: Planned, wifi: UciSection): UciSection[] {
   const looksLike = (other: UciSection): string =>
     [securityOf(other), ...['ssid', 'key', 'network'].map((option) => text(other.options[option]))].join('\n');
   return onAirAfter(device).filter((other) => looksLike(other) === looksLike(wifi));
-}
-
-/** Clients that will need a new passphrase or kind of security, and so may not come back by themselves. */
-export function clientsToWatch(
-  planned: Planned[],
-  before: SiteConfig,
-  after: SiteConfig,
-  phone: PhonePlace,
-): Journal['watchedClients'] {
-  const rekeyed = before.networks.filter((old) =>
-    after.networks.some(
-      ({ id, enabled, security, passphrase }) =>
-        id === old.id && enabled && (security !== old.security || passphrase !== old.passphrase),
-    ),
-  );
-  const nameOf = (mac: string): string =>
-    after.clientRules.find((rule) => rule.mac === mac)?.note ||
-    planned.map(({ snapshot }) => snapshot.hosts.get(mac)?.name).find(Boolean) ||
-    mac;
-  const clients = planned
-    .flatMap(({ snapshot }) => joinedClients(snapshot))
-    .filter(({ wifi }) => rekeyed.some((network) => isSectionOf(network, wifi)));
-  return [...new Set(clients.map(({ mac }) => mac))]
-    .filter((mac) => !phone.macs.includes(mac))
-    .map((mac) => ({ mac, name: nameOf(mac) }));
 }
 
 /** A network from which the phone can reach the devices, `preferred` if that one will do. */

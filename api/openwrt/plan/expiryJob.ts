@@ -5,7 +5,8 @@ import { isBroadcast } from '@/domain/networks';
 import { DAY_MINUTES, edgesOf, isOpenBy, minuteOfWeek } from '@/domain/openingHours';
 import type { WirelessNetwork } from '@/types/network';
 import type { UbusCall } from '../rpc/ubus';
-import { named, text, words, type UciOptions, type UciSection } from '../uci';
+import { isTrue, named, text, words, type UciOptions, type UciSection } from '../uci';
+import { GUEST } from './guestSections';
 import { changedOptions, type Operation } from './operations';
 
 /** On a wifi-iface: the epoch second at which the job turns it off. */
@@ -20,9 +21,9 @@ export const LOG_LEVEL_OPTION = 'cronloglevel';
 export const RESTART_CRON: UbusCall = ['rc', 'init', { name: 'cron', action: 'restart' }];
 
 // `ubus call network reload` and not `reload_config`, which can skip the reload and leave the network on air.
-// cron cuts a line at its first "#".
+// cron cuts a line at its first "#". `date` is handed the zone because only some C libraries read it from /etc/TZ.
 export const EXPIRY_CRON_LINE = [
-  '* * * * * now=$(date +%s); at=$(date +%u%H%M); moved=;',
+  '* * * * * now=$(date +%s); at=$(TZ=$(uci -q get "system.@system[0].timezone") date +%u%H%M); moved=;',
   `for s in $(uci -q show wireless | sed -nr "s/^wireless\\.([A-Za-z0-9_]*)\\.(${DEADLINE_OPTION}|${HOURS_OPTION})=.*/\\1/p"); do`,
   'was=0; [ "$(uci -q get wireless.$s.disabled)" != 1 ] || was=1; off=$was;',
   `edges=$(uci -q get wireless.$s.${HOURS_OPTION}); [ -z "$edges" ] || off=1;`,
@@ -53,9 +54,22 @@ export function timedOptions(network: WirelessNetwork, now: number, timeZone: st
 
 export const isTimed = ({ options }: UciSection): boolean => DEADLINE_OPTION in options || HOURS_OPTION in options;
 
+const hasEnded = (options: UciOptions, time: number): boolean => Number(options[DEADLINE_OPTION]) * SECOND <= time;
+
+/** A guest network that is on, or that the job will open again. */
+export const mayAdmitGuests = ({ type, options }: UciSection, now: number): boolean =>
+  type === 'wifi-iface' &&
+  options.network === GUEST &&
+  !hasEnded(options, now) &&
+  (HOURS_OPTION in options || !isTrue(options.disabled));
+
+/** It has hours or a deadline to keep, and this release's line is not in its crontab. */
+export const lacksJob = ({ sections, crontab }: { sections: UciSection[]; crontab?: string }): boolean =>
+  crontab !== undefined && crontabWithJob(crontab, true) !== crontab && sections.some(isTimed);
+
 /** Null where the job leaves the network as it is. */
 function jobWantsOn(options: UciOptions, time: number, timeZone: string): boolean | null {
-  if (Number(options[DEADLINE_OPTION]) * SECOND <= time) return false;
+  if (hasEnded(options, time)) return false;
   if (!(HOURS_OPTION in options)) return null;
   return isOpenBy(words(options[HOURS_OPTION]).map(Number), toStamp(minuteOfWeek(time, timeZone)));
 }

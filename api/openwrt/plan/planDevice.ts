@@ -210,11 +210,13 @@ function systemOptions(
   const [section] = ofType(held, 'system', 'system');
   if (!section) return [];
   const { timeZone } = settings.config.details;
+  const keepsHours = runsExpiryJob && settings.config.networks.some(({ openingHours }) => openingHours);
   const zoneRule = (zoneRules && zoneRuleFor(timeZone, zoneRules)) ?? section.options.timezone;
   const record = (option: string, value: Borrowed['value']): Borrowed => ({ part: 'record', section, option, value });
   return [
     { part: 'roster', section, option: 'description', value: member.name },
-    record('zonename', timeZone),
+    // Opening hours go by the device's wall clock, which makes another zone drift.
+    { ...record('zonename', timeZone), ...(keepsHours && { part: 'settings' as const }) },
     ...(zoneRule ? [record('timezone', zoneRule)] : []),
     // Pairing installs the job without writing the record.
     ...(runsExpiryJob ? [{ ...record(LOG_LEVEL_OPTION, '9'), ...(pairing && { part: 'pairing' as const }) }] : []),

@@ -14,6 +14,7 @@ export interface Station {
   mac: string;
   ifname: string;
   idleMs: number;
+  signalDbm?: number;
 }
 
 export interface Snapshot {
@@ -106,7 +107,12 @@ export const toStations = (answers: UbusReply[], ifnames: string[]): Station[] =
   ifnames.flatMap((ifname, index) =>
     (dataOf(answers[index], replies.stationsReply)?.results ?? [])
       .filter((station) => station.authorized !== false)
-      .map((station) => ({ mac: station.mac.toLowerCase(), ifname, idleMs: station.inactive ?? 0 })),
+      .map((station) => ({
+        mac: station.mac.toLowerCase(),
+        ifname,
+        idleMs: station.inactive ?? 0,
+        signalDbm: station.signal || undefined,
+      })),
   );
 
 export function toSections(config: ConfigName, reply: UbusReply | undefined): UciSection[] {

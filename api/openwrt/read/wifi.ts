@@ -2,7 +2,7 @@
 import type { Security } from '@/types/network';
 import { oncePer } from '@/utils/oncePer';
 import type { LiveInterface } from '../rpc/replies';
-import type { Snapshot } from './snapshot';
+import type { Snapshot, Station } from './snapshot';
 import { isTrue, named, ofType, text, words, type UciSection } from '../uci';
 
 export const SETUP_SECTION = 'lanward_setup';
@@ -63,8 +63,8 @@ export const clientNetworks = oncePer((snapshot: Snapshot): { wifi: UciSection; 
     .filter(({ ifname }) => ifname !== ''),
 );
 
-export const joinedClients = oncePer((snapshot: Snapshot): { wifi: UciSection; mac: string; idleMs: number }[] =>
+export const joinedClients = oncePer((snapshot: Snapshot): (Station & { wifi: UciSection })[] =>
   clientNetworks(snapshot).flatMap(({ wifi, ifname }) =>
-    snapshot.stations.filter((station) => station.ifname === ifname).map(({ mac, idleMs }) => ({ wifi, mac, idleMs })),
+    snapshot.stations.filter((station) => station.ifname === ifname).map((station) => ({ ...station, wifi })),
   ),
 );

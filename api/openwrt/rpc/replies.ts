@@ -91,7 +91,14 @@ export const interfacesReply = z.object({
 export type LiveInterfaces = z.infer<typeof interfacesReply>['interface'];
 
 export const stationsReply = z.object({
-  results: z.array(z.object({ mac: z.string(), authorized: z.boolean().optional(), inactive: z.number().optional() })),
+  results: z.array(
+    z.object({
+      mac: z.string(),
+      authorized: z.boolean().optional(),
+      inactive: z.number().optional(),
+      signal: z.number().optional(),
+    }),
+  ),
 });
 
 export const hostsReply = z.record(

@@ -5,9 +5,9 @@ import { Refusal } from '@/domain/failureWords';
 import { SiteError } from '@/types/errors';
 import { isSame } from '@/utils/isSame';
 import { byteLength } from '@/utils/text';
-import type { Connection, Session } from '../rpc/Connection';
 import { DISARM, isDisarmed } from '../helpers/guard';
 import { CRONTAB_PATH, crontabWithJob, RESTART_CRON } from '../plan/expiryJob';
+import type { Connection, Reading, Session } from '../rpc/Connection';
 import { toCalls } from '../plan/operations';
 import type { DevicePlan } from '../plan/planDevice';
 import { changesReply } from '../rpc/replies';
@@ -51,6 +51,12 @@ export function expiryJobCalls({ crontab }: Snapshot, wanted: boolean): UbusCall
     data === (crontab ?? '') ? [] : [['file', 'write', { path: CRONTAB_PATH, data, mode: 0o600 }]];
   // cron does not run until it is restarted, and an earlier try may have stopped between the two calls.
   return wanted || write.length > 0 ? [...write, RESTART_CRON] : [];
+}
+
+/** For a crontab that was edited by hand, or that holds an earlier release's line. */
+export async function restoreExpiryJob(connection: Connection, { session, snapshot }: Reading): Promise<void> {
+  const replies = await connection.send(session, expiryJobCalls(snapshot, true));
+  if (!replies.every(succeeded)) throw new Refusal('refused', { code: 'notAccepted' });
 }
 
 function inBatches(session: Session, calls: UbusCall[]): UbusCall[][] {
