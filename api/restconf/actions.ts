@@ -71,5 +71,5 @@ export async function restartStack(restconf: Restconf, log: DiagnosticLog): Prom
   });
   const doubt =
     hasUnsavedSettings === null ? ' It may decline if it has unsaved settings, which it does not report.' : '';
-  return `The stack was asked to restart.${said}${doubt} If it is still online in two minutes, it has not restarted.`;
+  return `The stack was asked to restart.${doubt} If it is still online in two minutes, it has not restarted.${said}`;
 }

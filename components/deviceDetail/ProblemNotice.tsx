@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { problemsOf } from '@/domain/problemWords';
+import { reportError } from '@/platform/log';
 import { reviewChange } from '@/store/changeFlow';
 import { currentSite, useEditsDisabled } from '@/store/openSite';
 import { showToast } from '@/store/toast';
-import { ownerMessage } from '@/types/errors';
 import type { Device, DeviceProblem } from '@/types/device';
 import type { Action } from '@/components/controls/Button';
 import { Notice } from '@/components/states/Notice';
@@ -12,7 +12,7 @@ import { Notice } from '@/components/states/Notice';
 function adoptAgain(deviceId: string): void {
   currentSite()
     ?.api.retryAdoption(deviceId)
-    .catch((error: unknown) => showToast(ownerMessage(error)));
+    .catch((error: unknown) => showToast(reportError('adopting again', error)));
   router.push('/setup/finish');
 }
 

@@ -98,7 +98,7 @@ test('a restart that would lose unsaved settings is refused', async () => {
 test('a switch that does not report unsaved settings is not forced, and its refusal reaches the owner', async () => {
   const { clock, real, stacks, id, pollFor } = await shopWithStack();
   Object.assign(real, { release: '17.3.8', unsavedConfig: true });
-  expect(await clock.run(stacks.reboot(id))).toMatch(/“Configuration is not saved. Reload aborted”.*does not report/);
+  expect(await clock.run(stacks.reboot(id))).toMatch(/does not report.*“Configuration is not saved. Reload aborted”/);
   await pollFor(40);
   expect(stacks.getDevices()[0].status).toBe('online');
 });
