@@ -16,7 +16,7 @@ import type {
 } from '@/types/discovery';
 import type { SupportDump } from '@/types/dump';
 import type { ListedChange } from '@/types/history';
-import type { OtherNetwork, WirelessNetwork } from '@/types/network';
+import type { OtherNetwork, TakenOverNetwork, WirelessNetwork } from '@/types/network';
 import type { ChangePlan, PushReport } from '@/types/push';
 import type { SignIn, Site } from '@/types/site';
 import type { StackEdit, StackMember, SwitchStack } from '@/types/stack';
@@ -76,6 +76,7 @@ interface Configuring {
   getConfig(): SiteConfig;
   getWirelessNetworks(): WirelessNetwork[];
   getOtherNetworks(): OtherNetwork[];
+  getTakenOver(): TakenOverNetwork[];
   plan(change: SiteChange): Promise<ChangePlan>;
   saveWirelessNetwork(edit: NetworkEdit): Promise<ChangePlan>;
   setClientRule(rule: RuleDraft): Promise<ChangePlan>;

@@ -1,12 +1,14 @@
 import { SiteError } from '@/types/errors';
 import type { AdoptionProgress } from '@/types/discovery';
 import type { ListedChange } from '@/types/history';
+import type { TakenOverNetwork } from '@/types/network';
 import type { StackMember } from '@/types/stack';
 import type { SiteApi } from './SiteApi';
 
 const NO_ADOPTIONS: AdoptionProgress[] = [];
 const NO_CLIENTS: ReturnType<SiteApi['getAwaitedClients']> = [];
 const NO_HISTORY: ListedChange[] = [];
+const NONE_TAKEN_OVER: TakenOverNetwork[] = [];
 const NO_MEMBERS: StackMember[] = [];
 
 /** A call that this site's abilities leave out. */
@@ -43,7 +45,11 @@ export const withoutAwaitedClients: Pick<SiteApi, 'getAwaitedClients' | 'dismiss
   dismissAwaitedClients: () => undefined,
 };
 
-export const withoutHistory: Pick<SiteApi, 'getHistory'> = { getHistory: () => NO_HISTORY };
+/** What only the record on a local site's devices can tell. */
+export const withoutSiteRecord: Pick<SiteApi, 'getHistory' | 'getTakenOver'> = {
+  getHistory: () => NO_HISTORY,
+  getTakenOver: () => NONE_TAKEN_OVER,
+};
 
 export function withoutStacks(
   message: string,

@@ -33,6 +33,8 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   radarNeverEnded:
     'Its 5 GHz radio never finished checking for radar, so the change was undone. Restart it and try again.',
   notReached: 'This phone could not reach it after the change, so it went back to its old settings. Try again.',
+  unreached: (failure) =>
+    `It is not broadcasting ${namesIn(failure)}, because something between it and the gateway drops VLAN tags. Cable it to the gateway directly, or through a switch that passes VLANs, then try again.`,
   notKept: 'It did not keep the change and has its old settings. Try again.',
   undoneWithSite:
     'The change could not be finished on the other devices, so this one went back to its old settings too. Try again.',

@@ -57,6 +57,8 @@ const WORDS: Record<ProblemCode, Words> = {
     message: 'Its Wi-Fi settings were changed outside Lanward. Restore the site’s settings on it.',
     alert: EDITED,
   },
+  noGateway: { kind: 'behind', message: '' },
+  unreached: { kind: 'behind', message: '', alert: ['warning', 'is not broadcasting a network that is kept apart'] },
   unfit: { kind: 'notOnAir', message: '', alert: NOT_BROADCASTING },
   silent: {
     kind: 'notOnAir',

@@ -24,6 +24,12 @@ export const SKIPS: Record<SkipReason, { field: string; cause: string; next: str
     cause: 'uses that VLAN for the line to your internet provider',
     next: 'Choose another VLAN.',
   },
+  unserved: { field: 'vlan', cause: 'has no gateway for it yet', next: 'Send the change from the Network tab.' },
+  unreached: {
+    field: 'vlan',
+    cause: 'is cut off from the gateway by something that drops VLAN tags',
+    next: 'Cable it to the gateway directly, or through a switch that passes VLANs.',
+  },
   servicesOff: {
     field: 'isGuest',
     cause: 'cannot keep guests apart while its firewall or DHCP service is switched off',

@@ -2,7 +2,13 @@
 import { sleep, systemClock } from '@/api/clock';
 import { namedWrites } from '@/api/namedWrites';
 import type { SiteApi } from '@/api/SiteApi';
-import { unsupported, withoutAdoption, withoutAwaitedClients, withoutHistory, withoutStacks } from '@/api/unsupported';
+import {
+  unsupported,
+  withoutAdoption,
+  withoutAwaitedClients,
+  withoutSiteRecord,
+  withoutStacks,
+} from '@/api/unsupported';
 import { OFFLINE_AFTER_MS, POLL_INTERVAL_MS, REQUEST_TIMEOUT_MS } from '@/constants/timing';
 import type { Device } from '@/types/device';
 import { SiteError } from '@/types/errors';
@@ -137,7 +143,7 @@ export function createFakeSite(faults: FakeFaults = {}, clock = systemClock): Si
     getWirelessNetworks: () => writes.config.networks,
     getOtherNetworks: () => NO_OTHER_NETWORKS,
     push,
-    ...withoutHistory,
+    ...withoutSiteRecord,
     getPush: () => writes.report,
     dismissPush() {
       writes.report &&= { ...writes.report, dismissed: true };

@@ -72,6 +72,7 @@ export class FakeWrites {
         return this.config;
       case 'renameDevice':
       case 'takeOver':
+      case 'giveBack':
         throw new SiteError('unsupported', 'These devices cannot be changed in that way.');
       default:
         return editConfig(this.config, change, { siteId: FAKE_SITE.id, now, newId: this.newId });

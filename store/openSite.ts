@@ -21,6 +21,7 @@ const readSite = (api: SiteApi) => ({
   config: api.getConfig(),
   networks: api.getWirelessNetworks(),
   otherNetworks: api.getOtherNetworks(),
+  takenOver: api.getTakenOver(),
   push: api.getPush(),
   adoptions: api.getAdoptions(),
   openSetup: api.getOpenSetup(),

@@ -57,6 +57,8 @@ export type SiteChange =
   | ConfigEdit
   | { kind: 'renameDevice'; deviceId: string; name: string }
   | { kind: 'takeOver'; ssid: string; allow?: RuleDraft[] }
+  /** Switches the original on again, and deletes the network that stands in for it. */
+  | { kind: 'giveBack'; ssid: string }
   /** Back to the settings before this phone's last change. */
   | { kind: 'undo' }
   /** The last push again, for devices that failed it. */

@@ -42,6 +42,7 @@ export const FAILURE_CODES = [
   'radarNeverEnded',
   'notReached',
   'notKept',
+  'unreached', // the tags of a network kept apart do not get to it
   'undoneWithSite',
   'withdrawn',
   ...PROOF_CODES,

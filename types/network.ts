@@ -81,3 +81,9 @@ export const otherNetworkSchema = z.object({
   canTakeOver: z.boolean(),
 });
 export type OtherNetwork = z.infer<typeof otherNetworkSchema>;
+
+/** Someone else's network that Lanward keeps switched off. `networkId` stands in for it, unless that has been deleted. */
+export interface TakenOverNetwork {
+  ssid: string;
+  networkId: string | undefined;
+}

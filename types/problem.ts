@@ -13,6 +13,8 @@ export const PROBLEM_CODES = [
   'damaged',
   'behind',
   'drift',
+  'noGateway', // it should carry a network kept apart, which has none
+  'unreached',
   'unfit', // it can carry none of the site's networks
   'silent',
   'oldPassword',

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { siteConfigSchema } from './config';
 import { deviceTypeSchema } from './device';
+import { gatewaySchema } from './gateway';
 import { historyEntrySchema } from './history';
 import { BANDS } from './network';
 
@@ -22,6 +23,10 @@ export const settingsSchema = z.object({
   keyIds: z.record(z.string(), z.string()),
   /** Networks made elsewhere that are switched off because one of ours replaces them. */
   takenOver: z.array(z.object({ deviceId: z.string(), ssid: z.string() })),
+  /** By the name that was taken over: the id of the network that stands in for it. */
+  standIns: z.record(z.string(), z.string()).optional(),
+  /** One for each VLAN that is kept apart. */
+  gateways: z.array(gatewaySchema).optional(),
   history: z.array(historyEntrySchema),
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -43,6 +48,8 @@ export const memberSchema = z.object({
   uplinkBand: z.enum(BANDS).optional(),
   /** Names the network that an extender joins. A new one, with a new key, is made when the site has no extender. */
   linkId: z.string().optional(),
+  /** VLANs kept apart on which it got no lease, and which it therefore leaves out. */
+  unreachedVlans: z.array(z.number()).optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 

@@ -7,6 +7,8 @@ export type SkipReason =
   | 'vlan'
   | 'vlanInUse'
   | 'providersVlan'
+  | 'unserved' // a network kept apart has no gateway yet
+  | 'unreached' // the gateway's tags do not get to it
   // It cannot be the gateway of guests, or of a network kept apart.
   | 'servicesOff'
   | 'firewallWouldLockOut'

@@ -5,7 +5,7 @@ import { createDumps } from '../dumps';
 import type { Ports } from '../ports';
 import { SavedDocument } from '../SavedDocument';
 import type { SiteAbilities, SiteApi } from '../SiteApi';
-import { unsupported, withoutAdoption, withoutAwaitedClients, withoutHistory, withoutStacks } from '../unsupported';
+import { unsupported, withoutAdoption, withoutAwaitedClients, withoutSiteRecord, withoutStacks } from '../unsupported';
 import { AlertFeed } from './AlertFeed';
 import { forgetDevice, removeDevice, runCommand } from './deviceActions';
 import { readReport } from './devices';
@@ -74,7 +74,7 @@ export async function openDashboardSite(ports: Ports, site: Site): Promise<SiteA
     ...withoutAdoption('Devices join a dashboard by themselves, once they have its address and shared secret.'),
     ...withoutAwaitedClients,
     ...withoutStacks('OpenWISP does not manage switch stacks. Add the stack to a local site.'),
-    ...withoutHistory,
+    ...withoutSiteRecord,
     getAppUsage: unsupported('OpenWISP does not measure application usage.'),
     locate: unsupported('OpenWISP cannot blink a device’s lights.'),
     changeAdminPassword: unsupported('Change your password on the dashboard itself.'),

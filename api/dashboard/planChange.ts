@@ -38,6 +38,7 @@ export async function planChange(state: SiteState, change: SiteChange): Promise<
   const { clock, crypto } = state.ports;
   switch (change.kind) {
     case 'takeOver':
+    case 'giveBack':
       throw new SiteError('unsupported', 'That network comes from another template. Change it on the dashboard.');
     case 'renameDevice':
       return planRename(state, change.deviceId, change.name.trim());

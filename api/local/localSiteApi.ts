@@ -1,6 +1,7 @@
 // SiteApi for a site whose devices the phone reaches directly.
 import { namedWrites } from '@/api/namedWrites';
 import type { SiteAbilities, SiteApi } from '@/api/SiteApi';
+import { listTakenOver } from '@/domain/takenOver';
 import type { SiteChange } from '@/types/config';
 import type { ChangePlan, PushReport } from '@/types/push';
 import type { Site } from '@/types/site';
@@ -28,6 +29,7 @@ const ABILITIES: SiteAbilities = {
   adminPassword: true,
   openingHours: true,
   history: true,
+  keptApart: true,
   serverAlerts: false,
 };
 
@@ -103,6 +105,7 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
     getPush,
     push,
     dismissPush: () => site.store.apply(reportDismissed()),
+    getTakenOver: view(() => listTakenOver(site.settings, site.data.roster)),
     getHistory: view(() => listHistory(site)),
     getStatus: () => scheduler.poll().then(getLastStatus),
     getConfig: () => site.settings.config,

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -9,7 +8,6 @@ import { newNetworkFor, purposeOf, type Purpose } from '@/domain/purposes';
 import { ports } from '@/platform/ports';
 import { useEditsDisabled, useSiteApi } from '@/store/openSite';
 import type { NetworkDraft, WirelessNetwork } from '@/types/network';
-import { Button } from '@/components/controls/Button';
 import { Card } from '@/components/layout/Card';
 import { useFormChange } from '../change/useFormChange';
 import { FormField } from '@/components/fields/FormField';
@@ -19,6 +17,7 @@ import { OfflineBanner } from '@/components/states/OfflineBanner';
 import { Screen } from '@/components/layout/Screen';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { networkFormSchema, toFormValues } from './networkFormValues';
+import { DeleteNetwork } from './DeleteNetwork';
 import { NetworkOptions } from './NetworkOptions';
 import { OpeningHoursField } from './OpeningHoursField';
 import { PurposeChoice } from './PurposeChoice';
@@ -139,15 +138,7 @@ export function NetworkForm({ network, purpose: first = 'staff' }: Props): React
         </Card>
       )}
       <NetworkOptions form={form} isNew={!network} />
-      {network && (
-        <Button
-          kind="danger"
-          icon={Trash}
-          label="Delete network"
-          disabled={editsDisabled || busy}
-          onPress={() => propose({ kind: 'deleteNetwork', id: network.id })}
-        />
-      )}
+      {network && <DeleteNetwork networkId={network.id} disabled={editsDisabled || busy} propose={propose} />}
       {guard.dialog}
     </Screen>
   );

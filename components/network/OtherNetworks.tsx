@@ -18,7 +18,8 @@ import { Section } from '@/components/layout/Section';
 
 export function OtherNetworks(): ReactElement | null {
   const networks = useOpenSite((open) => open.otherNetworks);
-  if (networks.length === 0) return null;
+  const keptOff = useOpenSite((open) => open.takenOver).filter(({ networkId }) => !networkId);
+  if (networks.length + keptOff.length === 0) return null;
   return (
     <Section title="Other networks">
       <AppText variant="secondary">
@@ -28,6 +29,9 @@ export function OtherNetworks(): ReactElement | null {
       <Card flush>
         {networks.map((network, index) => (
           <OtherNetworkRow key={index} network={network} divider={index > 0} />
+        ))}
+        {keptOff.map(({ ssid }, index) => (
+          <KeptOffRow key={ssid} ssid={ssid} divider={networks.length + index > 0} />
         ))}
       </Card>
     </Section>
@@ -78,6 +82,21 @@ function TakeOver({ ssid }: { ssid: string }): ReactElement {
       />
       {unlisted.length > 0 && <WhoStaysSheet unlisted={unlisted} onChoose={propose} onClose={() => setUnlisted([])} />}
     </>
+  );
+}
+
+function KeptOffRow({ ssid, divider }: { ssid: string; divider: boolean }): ReactElement {
+  return (
+    <Row icon={Radio} tone="neutral" title={ssid} caption="Switched off when you took it over" divider={divider}>
+      <Button
+        kind="secondary"
+        label="Give back"
+        spokenLabel={`Give back ${ssid}`}
+        disabled={useEditsDisabled()}
+        onPress={() => reviewChange({ kind: 'giveBack', ssid })}
+        style={styles.takeOver}
+      />
+    </Row>
   );
 }
 

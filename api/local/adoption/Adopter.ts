@@ -16,6 +16,7 @@ import { quoted } from '@/utils/text';
 import { CHANGE_PARTS, goalFor } from '../device/goals';
 import { requireKept, writeOrResume } from '../device/writeDevice';
 import { learnFrom } from '../reconcile/learn';
+import { noteIfUnreached, tagCablesFor } from '../reconcile/vlanPaths';
 import { adoptionApplied, adoptionFailed, adoptionFinished, adoptionStarted, memberEnrolled } from '../state/members';
 import type { LocalSite } from '../device/LocalSite';
 import { giveSitePassword } from '../reconcile/adminPassword';
@@ -188,10 +189,15 @@ export class Adopter {
     show('sending');
     if (site.record(deviceId).pending?.goalId === GOAL_ID) await write(false);
 
+    await tagCablesFor(site, [deviceId]);
     const reading = await connection.open();
     await learnFrom(site, deviceId, reading);
     await site.refreshPhoneAddress();
-    requireKept(await write(isClearOfSetup(placePhoneOn(site, deviceId, reading.snapshot)), reading));
+    const closesSetup = isClearOfSetup(placePhoneOn(site, deviceId, reading.snapshot));
+    let outcome = await write(closesSetup, reading);
+    while ('failure' in outcome && noteIfUnreached(site, deviceId, site.settings, outcome.failure))
+      outcome = await write(closesSetup);
+    requireKept(outcome);
     if (family === 'stock') return;
 
     show('finishing');

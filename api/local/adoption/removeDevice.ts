@@ -8,10 +8,11 @@ import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { expiryJobCalls } from '@/api/openwrt/transaction/stage';
 import { isOwned } from '@/api/openwrt/uci';
 import { validated } from '@/domain/editConfig';
+import { servedBy } from '@/domain/gateways';
 import { TRACES_LEFT } from '@/domain/helperWords';
 import { SiteError } from '@/types/errors';
 import { adminPasswordSchema } from '@/types/site';
-import { listInWords } from '@/utils/text';
+import { listInWords, quoted } from '@/utils/text';
 import { goalFor } from '../device/goals';
 import { writeOrThrow } from '../device/writeDevice';
 import type { LocalSite } from '../device/LocalSite';
@@ -36,6 +37,13 @@ export async function clearDevice(
     throw new SiteError(
       'refused',
       `Remove ${listInWords(stranded.map(({ name }) => name))} first: extenders connect through this access point.`,
+    );
+
+  const served = listInWords(servedBy(site.settings, deviceId).map(({ ssid }) => quoted(ssid)));
+  if (served && others.length > 0)
+    throw new SiteError(
+      'refused',
+      `It gives out the addresses on ${served}. Delete that network first. Or unplug this device and forget it, and Lanward offers to move the job to another.`,
     );
 
   const isOnItsWifi = placePhone(site).on.some((link) => link.deviceId === deviceId && isOwned(link.wifi));

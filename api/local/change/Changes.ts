@@ -10,6 +10,8 @@ import type { LocalSite } from '../device/LocalSite';
 import type { Relocator } from '../device/Relocator';
 import type { AlertLog } from '../state/AlertLog';
 import { changeWithdrawn, pushStarted } from '../state/changes';
+import { tagCablesFor } from '../reconcile/vlanPaths';
+import { memberEdited } from '../state/members';
 import { Delivery } from './Delivery';
 import type { SettingsChange } from './nextSettings';
 import { planChange, type PreparedChange } from './planChange';
@@ -115,24 +117,46 @@ export class Changes {
 
   private async run(prepared: PreparedChange): Promise<void> {
     const { site } = this;
-    const { review, intent, steps, unavailable, watchedClients, isRetry } = prepared;
+    const { review, intent } = prepared;
     this.isPushing = true;
     try {
       if (intent.withdraws) await site.store.commit(changeWithdrawn(intent.withdraws, { code: 'withdrawn' }));
       if (intent.after === intent.before && intent.withdraws) return;
-      const devices = [...steps, ...[...unavailable].map(([deviceId, failure]) => ({ deviceId, failure }))];
-      const { id, changes, phoneCut } = review;
-      const { before, after, undoable } = intent;
-      await site.store.commit(
-        pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, isRetry }),
-      );
-      await new Rollout(site, this.relocator, this.progress, prepared, (...result) => this.alertOn(...result)).run();
-      if (prepared.retagsLinks) this.reconnectExtendersBeside(steps.map(({ deviceId }) => deviceId));
+      if (await this.rollOut(prepared)) {
+        const second = await planChange(site, this.relocator, { kind: 'otherwise', intent }, [
+          ...prepared.unavailable.keys(),
+        ]);
+        await this.rollOut({ ...second, review });
+      }
     } finally {
       await site.store.saved().catch(site.ports.log.catching('save the result of a push'));
       this.isPushing = false;
       site.changed();
     }
+  }
+
+  /** True if nothing answered on a typed VLAN, so that the change's reviewed alternative is due. */
+  private async rollOut(prepared: PreparedChange): Promise<boolean> {
+    const { site } = this;
+    const { review, intent, steps, unavailable, watchedClients, isRetry } = prepared;
+    const devices = [...steps, ...[...unavailable].map(([deviceId, failure]) => ({ deviceId, failure }))];
+    const { id, changes, phoneCut } = review;
+    const { before, after, undoable } = intent;
+    await site.store.commit(
+      pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, isRetry }),
+    );
+    for (const deviceId of prepared.triesVlansOn)
+      site.store.apply(memberEdited(deviceId, { unreachedVlans: undefined }));
+    await tagCablesFor(site, prepared.triesVlansOn);
+
+    let isUnserved = false;
+    await new Rollout(site, this.relocator, this.progress, prepared, (deviceId, verdict) => {
+      if (intent.otherwise && verdict.failure?.code === 'noAddress' && site.data.changeId === prepared.base)
+        isUnserved = true;
+      if (!isUnserved) this.alertOn(deviceId, verdict);
+    }).run();
+    if (prepared.retagsLinks) this.reconnectExtendersBeside(steps.map(({ deviceId }) => deviceId));
+    return isUnserved && site.data.changeId === prepared.base && !site.signal.aborted;
   }
 
   private alertOn(deviceId: string, { state, failure }: Verdict): void {

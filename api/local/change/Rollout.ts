@@ -10,6 +10,7 @@ import type { Verdict } from '@/types/localSite';
 import type { LocalSite } from '../device/LocalSite';
 import { isOn, placePhoneOn } from '../device/phonePlace';
 import type { Relocator } from '../device/Relocator';
+import { noteIfUnreached } from '../reconcile/vlanPaths';
 import { changeWithdrawn, writeResolved } from '../state/changes';
 import { Delivery } from './Delivery';
 import { inOrder, isAfterPhone, type DeviceStep } from './order';
@@ -108,7 +109,8 @@ export class Rollout {
       if (this.halt) return;
 
       this.queue = later;
-      const mayPostpone = !postponed.has(step.deviceId) && later.some((next) => !isAfterPhone(next));
+      const mayPostpone =
+        step.stage !== 'gateway' && !postponed.has(step.deviceId) && later.some((next) => !isAfterPhone(next));
       const sent = this.start(step, follows, rollbackMs, mayPostpone);
       if ((await sent.applied) === null) {
         postponed.add(step.deviceId);
@@ -187,6 +189,14 @@ export class Rollout {
     const code = verdict.failure?.code;
     if (verdict.state === 'ok' || verdict.state === 'radar') this.isProved ||= step.decides && step.reloads;
     else if (code === 'rival') this.halt ??= { code };
+    else if (step.stage === 'gateway') this.halt ??= { code: 'failedElsewhere' };
+    else if (this.isTakenOn && noteIfUnreached(this.site, step.deviceId, this.change.intent.after, verdict.failure))
+      this.site.store.apply(
+        writeResolved(step.deviceId, this.changeId, {
+          state: 'failed',
+          failure: { ...verdict.failure, code: 'unreached' },
+        }),
+      );
     // Without the phone's own access point, the others would leave the site with two passwords.
     else if (this.cutsPhone(step) && !this.isTakenOn && (wasApplied || !follows))
       this.halt ??= { code: this.isProved ? 'stopped' : 'failedElsewhere' };

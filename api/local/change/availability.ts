@@ -1,7 +1,9 @@
 // Which devices a change goes to, which of them can take it now, and whether those are enough.
 import type { Planned } from '@/api/openwrt/plan/disruption';
+import { startsServing } from '@/api/openwrt/plan/keptApart';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureOf, failureWords } from '@/domain/failureWords';
+import { lackingGateway } from '@/domain/gateways';
 import { carriedVlan, lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import type { Failure } from '@/types/failure';
@@ -22,7 +24,12 @@ export function targetsOf(site: LocalSite, change: SettingsChange): { deviceIds:
   if (deviceIds.length === 0)
     throw new SiteError('refused', 'That device is no longer part of this site. Make the change again if you need it.');
   const { journal, changeId } = site.data;
-  const startsOver = change.kind === 'retry' && journal?.phoneCut && journal.afterId !== changeId;
+  const { settings, data } = site;
+  const after = journal && data.versions[journal.afterId];
+  const startsOver =
+    change.kind === 'retry'
+      ? journal?.afterId !== changeId && (journal?.phoneCut || !isSame(after?.gateways, settings.gateways))
+      : lackingGateway(settings, data.roster).length > 0;
   return startsOver ? { deviceIds: all, areChosen: false } : { deviceIds, areChosen: true };
 }
 
@@ -73,12 +80,13 @@ export function obstacleOn(site: LocalSite, device: Planned, change: SettingsCha
   return suppliesKey(change, intent) ? null : lackedKeys(snapshot, intent.after, plan);
 }
 
-const onTheAir = ({ config, takenOver }: Settings): unknown => [
+const onTheAir = ({ config, takenOver, gateways }: Settings): unknown => [
   config.networks,
   config.clientRules.map(({ mac, action }) => mac + action),
   config.allowedOnly,
   config.details.country,
   takenOver,
+  gateways,
 ];
 
 /** A device that would get only the record has not failed by being out of reach: it gets that when it returns. */
@@ -102,7 +110,7 @@ export function decidersAmong(
   const concerned = available.filter(({ deviceId, snapshot, plan }) => {
     const { differs } = assess(site, deviceId, snapshot);
     const owed = differs ? onRadios(plannerFor(site, deviceId, { parts: ['settings'] })(snapshot)) : [];
-    return site.member(deviceId).type !== 'switch' && !isSame(onRadios(plan), owed);
+    return startsServing(plan.operations) || (site.member(deviceId).type !== 'switch' && !isSame(onRadios(plan), owed));
   });
   if (concerned.length > 0) return concerned;
   const missing = new Map([...unavailable].filter(([id]) => site.member(id).type !== 'switch'));

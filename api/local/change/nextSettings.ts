@@ -4,9 +4,11 @@ import { shortId } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { describeChanges, warnAbout } from '@/domain/describeChange';
 import { editConfig } from '@/domain/editConfig';
+import { lackingGateway } from '@/domain/gateways';
 import { mergeHistories } from '@/domain/history';
 import { keyIdsFor } from '@/domain/keys';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
+import { standInFor } from '@/domain/takenOver';
 import { nextRevision } from '@/domain/revisions';
 import type { RuleDraft } from '@/types/client';
 import type { ConfigEdit, SiteChange, SiteConfig } from '@/types/config';
@@ -16,8 +18,12 @@ import { isSame } from '@/utils/isSame';
 import { listInWords, quoted } from '@/utils/text';
 import type { LocalSite } from '../device/LocalSite';
 import { unresolvedOn, versionOf } from '../state/selectors';
+import { arrangeGateways, type Arrangement } from './gateways';
 
-export type SettingsChange = Exclude<SiteChange, { kind: 'renameDevice' }>;
+export type SettingsChange =
+  | Exclude<SiteChange, { kind: 'renameDevice' }>
+  /** The second half of a change that was reviewed with an alternative. */
+  | { kind: 'otherwise'; intent: Intent };
 
 export interface Intent extends Pick<Journal, 'undoable' | 'changes'> {
   before: Settings;
@@ -25,15 +31,16 @@ export interface Intent extends Pick<Journal, 'undoable' | 'changes'> {
   warnings: string[];
   /** A change that devices in doubt must give up, should they turn out to hold it. */
   withdraws?: string;
+  otherwise?: Arrangement['otherwise'];
 }
 
-type Content = Pick<Settings, 'config' | 'takenOver'>;
+type Content = Pick<Settings, 'config'> & Partial<Pick<Settings, 'takenOver' | 'standIns' | 'gateways'>>;
 
 export const editedConfig = (site: LocalSite, edit: ConfigEdit): SiteConfig =>
   editConfig(site.settings.config, edit, { siteId: site.id, now: site.now(), newId: () => site.ports.crypto.uuid() });
 
 export const isConfigEdit = (change: SettingsChange): change is ConfigEdit =>
-  !['takeOver', 'undo', 'retry', 'repair'].includes(change.kind);
+  !['takeOver', 'giveBack', 'undo', 'retry', 'repair', 'otherwise'].includes(change.kind);
 
 /** True while no one has changed the site since, and some device has, or may have, the change. */
 export function canUndo({ data }: LocalSite): boolean {
@@ -74,6 +81,49 @@ function revise(site: LocalSite, content: Content, changes: string[], keysFrom =
   return { before, after, undoable: true, changes, warnings: warnAbout(before.config, after.config) };
 }
 
+function arranged(site: LocalSite, { config, gateways, changes, warnings, otherwise }: Arrangement): Intent {
+  const { settings } = site;
+  if (isSame([config, gateways], [settings.config, settings.gateways])) return unchanged(site);
+  const intent = revise(site, { config, gateways }, [...describeChanges(settings.config, config), ...changes]);
+  return { ...intent, warnings: [...intent.warnings, ...warnings], otherwise };
+}
+
+function takeOver(
+  site: LocalSite,
+  { ssid, allow }: Extract<SiteChange, { kind: 'takeOver' }>,
+  snapshots: Map<string, Snapshot>,
+): Intent {
+  const { draft, deviceIds } = draftForTakeOver(snapshots, ssid);
+  const rules = allowing(site, allow);
+  const config = { ...editedConfig(site, { kind: 'saveNetwork', draft }), clientRules: rules.clientRules };
+  const takenOver = [...site.settings.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid }))];
+  const standIns = { ...site.settings.standIns, [ssid]: config.networks.find((one) => one.ssid === ssid)?.id ?? '' };
+  return revise(site, { config, takenOver, standIns }, [
+    `Take over ${quoted(ssid)}. It keeps its name and password, and goes on every access point.`,
+    ...describeChanges(site.settings.config, rules),
+  ]);
+}
+
+function giveBack(site: LocalSite, ssid: string): Intent {
+  const { settings } = site;
+  const names = settings.takenOver
+    .filter((one) => one.ssid === ssid)
+    .flatMap(({ deviceId }) => site.find(deviceId)?.name ?? []);
+  if (names.length === 0) throw overtaken();
+  const standIn = standInFor(settings, ssid);
+  const config = standIn ? editedConfig(site, { kind: 'deleteNetwork', id: standIn.id }) : settings.config;
+  const { [ssid]: _returned, ...standIns } = settings.standIns ?? {};
+  const content = { config, standIns, takenOver: settings.takenOver.filter((one) => one.ssid !== ssid) };
+  const intent = revise(site, content, [
+    `Give back ${quoted(ssid)}: switch the original on again on ${listInWords(names)}.`,
+    ...(standIn ? [`Take Lanward’s ${quoted(standIn.ssid)} off every access point.`] : []),
+  ]);
+  return {
+    ...intent,
+    warnings: ['The original has the password that it had when you took it over, and your blocks do not cover it.'],
+  };
+}
+
 /** After the secure store is emptied, a key is known again only if some device still holds it. */
 function requireKeys(site: LocalSite, { config, keyIds }: Settings): void {
   const lost = config.networks.filter(({ id, ...network }) => {
@@ -99,6 +149,7 @@ function undo(site: LocalSite): Intent {
   if (data.changeId !== afterId) return { ...unchanged(site), changes: withdrawal, withdraws };
 
   const old = versionOf(data, beforeId);
+  const { takenOver, standIns, gateways } = old;
   requireKeys(site, old);
   // Guest access whose time has passed meanwhile does not come back.
   const networks = old.config.networks.map(({ guestUntil, ...network }) =>
@@ -118,12 +169,16 @@ function undo(site: LocalSite): Intent {
     ...describeChanges(settings.config, { ...old.config, networks: keysAside }),
     ...rekeyed.map(({ ssid }) => `Go back to the earlier password for ${quoted(ssid)}.`),
     ...(settings.takenOver.length > old.takenOver.length ? ['Switch the original network back on.'] : []),
+    ...(settings.takenOver.length < takenOver.length ? ['Switch the original network off again.'] : []),
+    ...(isSame(settings.config, old.config) && !isSame(settings.gateways, gateways)
+      ? ['Go back to the earlier gateway.']
+      : []),
   ];
   const ended = networks.filter(({ enabled }, index) => !enabled && old.config.networks[index]?.enabled);
   const staysOff = ended.map(({ ssid }) => `${quoted(ssid)} stays off, because its time limit has passed.`);
   if (changes.length === 0 && staysOff.length > 0)
     throw new SiteError('refused', `${staysOff.join(' ')} Turn it on under Access control if you need it.`);
-  const intent = revise(site, { config: { ...old.config, networks }, takenOver: old.takenOver }, changes, old);
+  const intent = revise(site, { config: { ...old.config, networks }, takenOver, standIns, gateways }, changes, old);
   return {
     ...intent,
     undoable: false,
@@ -136,22 +191,12 @@ function undo(site: LocalSite): Intent {
 export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map<string, Snapshot>): Intent {
   const { data, settings } = site;
   const { journal } = data;
-  if (isConfigEdit(change)) {
-    const config = editedConfig(site, change);
-    if (isSame(config, settings.config)) return unchanged(site);
-    return revise(site, { config, takenOver: settings.takenOver }, describeChanges(settings.config, config));
-  }
+  if (isConfigEdit(change)) return arranged(site, arrangeGateways(site, editedConfig(site, change), snapshots));
   switch (change.kind) {
-    case 'takeOver': {
-      const { draft, deviceIds } = draftForTakeOver(snapshots, change.ssid);
-      const takenOver = [...settings.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid: change.ssid }))];
-      const rules = allowing(site, change.allow);
-      const config = { ...editedConfig(site, { kind: 'saveNetwork', draft }), clientRules: rules.clientRules };
-      return revise(site, { config, takenOver }, [
-        `Take over ${quoted(change.ssid)}. It keeps its name and password, and goes on every access point.`,
-        ...describeChanges(settings.config, rules),
-      ]);
-    }
+    case 'takeOver':
+      return takeOver(site, change, snapshots);
+    case 'giveBack':
+      return giveBack(site, change.ssid);
     case 'undo':
       return undo(site);
     case 'retry': {
@@ -160,7 +205,18 @@ export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map
       requireKeys(site, after);
       return { before, after, undoable: journal.undoable, changes: journal.changes, warnings: [] };
     }
+    case 'otherwise': {
+      const { after, otherwise: gateways, ...intent } = change.intent;
+      const { revision, changeId, ancestors } = nextRevision(
+        settings,
+        Object.values(data.versions),
+        shortId(site.ports.crypto.uuid()),
+      );
+      return { ...intent, after: { ...after, revision, changeId, ancestors, gateways } };
+    }
     case 'repair':
+      if (lackingGateway(settings, data.roster).length > 0)
+        return arranged(site, arrangeGateways(site, settings.config, snapshots, { mendsAll: true }));
       // Catching a device up does not use up the last change's Undo.
       return journal?.afterId === data.changeId
         ? { ...unchanged(site), before: versionOf(data, journal.beforeId), undoable: journal.undoable }

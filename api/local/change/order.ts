@@ -1,12 +1,14 @@
 // The order in which devices get a change.
+import { startsServing } from '@/api/openwrt/plan/keptApart';
+import type { DevicePlan } from '@/api/openwrt/plan/planDevice';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
 import type { DeviceType } from '@/types/device';
 
 /**
- * A switch carries the tags that access points must prove. A parent takes on an extender's VLANs only when that
+ * A gateway gives the leases, and a switch carries the tags, that access points must prove. A parent takes on an extender's VLANs only when that
  * reconnects, so an extender that is retagged follows every parent.
  */
-const STAGES = ['path', 'extender', 'wired', 'phone', 'retaggedExtender'] as const;
+const STAGES = ['gateway', 'path', 'extender', 'wired', 'phone', 'retaggedExtender'] as const;
 export type Stage = (typeof STAGES)[number];
 
 /** One device's part in a push. */
@@ -23,8 +25,9 @@ export interface DeviceStep {
   mayReplace: string[];
 }
 
-export function stageOf(type: DeviceType, restartsNetwork: boolean, carriesPhone: boolean): Stage {
-  if (type === 'extender' && restartsNetwork) return 'retaggedExtender';
+export function stageOf(type: DeviceType, plan: DevicePlan, carriesPhone: boolean): Stage {
+  if (startsServing(plan.operations)) return 'gateway';
+  if (type === 'extender' && plan.restartsNetwork) return 'retaggedExtender';
   if (carriesPhone) return 'phone';
   return type === 'switch' ? 'path' : type === 'extender' ? 'extender' : 'wired';
 }

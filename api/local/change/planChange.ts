@@ -5,6 +5,7 @@ import { retagsLinks } from '@/api/openwrt/plan/links';
 import { reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureWords } from '@/domain/failureWords';
+import { withEdit } from '@/domain/roster';
 import type { AwaitedClient } from '@/types/client';
 import type { Failure } from '@/types/failure';
 import type { ChangePlan } from '@/types/push';
@@ -42,6 +43,7 @@ export interface PreparedChange {
   unavailable: Map<string, Failure>;
   /** This phone may lose the Wi-Fi, at least for a moment. */
   dropsPhone: boolean;
+  triesVlansOn: string[];
   watchedClients: AwaitedClient[];
   retagsLinks: boolean;
 }
@@ -67,9 +69,17 @@ export async function planChange(
   const intent = intentOf(site, change, snapshots);
   const base = site.settings.changeId;
   const isWanted = !onlyWithdraws && (intent.changes.length > 0 || change.kind === 'repair');
+  // Asking again for a device that is otherwise in step is asking to try its VLANs again.
+  const triesVlansOn = [...snapshots]
+    .filter(([id, snapshot]) => areChosen && site.member(id).unreachedVlans && !assess(site, id, snapshot).differs)
+    .map(([id]) => id);
+  const roster = triesVlansOn.reduce(
+    (sofar, id) => withEdit(sofar, id, { unreachedVlans: undefined }),
+    site.data.roster,
+  );
   const candidates: Planned[] = await Promise.all(
     (isWanted ? [...snapshots] : []).map(async ([deviceId, snapshot], position) => {
-      const plan = plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after });
+      const plan = plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after, roster });
       await awaitWave(site.ports.clock, position);
       assess(site, deviceId, snapshot);
       return { deviceId, snapshot, plan: plan(snapshot) };
@@ -92,7 +102,10 @@ export async function planChange(
   const mended = planned.filter(
     (device) =>
       change.kind !== 'retry' &&
-      (assessmentOf(device).differs || assessmentOf(device).damaged || rivals.includes(device)),
+      (assessmentOf(device).differs ||
+        assessmentOf(device).damaged ||
+        triesVlansOn.includes(device.deviceId) ||
+        rivals.includes(device)),
   );
   const phone = placePhone(site, snapshots);
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
@@ -106,7 +119,7 @@ export async function planChange(
     return {
       deviceId,
       reading: checked.readings.get(deviceId) ?? null,
-      stage: stageOf(site.member(deviceId).type, plan.restartsNetwork, carriesPhone),
+      stage: stageOf(site.member(deviceId).type, plan, carriesPhone),
       reloads: plan.operations.some(reloadsNetwork),
       decides: deciders.includes(device),
       carriesPhone,
@@ -123,7 +136,7 @@ export async function planChange(
     if (code === 'unreachable' && needsOnlyRecord(site, id, intent)) unavailable.delete(id);
 
   return {
-    ...{ intent, base, steps, unavailable, dropsPhone },
+    ...{ intent, base, steps, unavailable, dropsPhone, triesVlansOn },
     isRetry: change.kind === 'retry',
     suppliesKey: suppliesKey(change, intent),
     watchedClients: awaited,

@@ -26,7 +26,7 @@ import type { LocalSite } from './LocalSite';
 
 export const CHANGE_PARTS: Part[] = ['settings', 'record', 'links', 'tidy'];
 
-export type Wishes = Pick<Wanted, 'parts'> & Partial<Pick<Wanted, 'settings' | 'pairing'>>;
+export type Wishes = Pick<Wanted, 'parts'> & Partial<Pick<Wanted, 'settings' | 'pairing' | 'roster'>>;
 
 interface Licence {
   /** Changes that the goal may overwrite although it did not build on them. */
@@ -40,7 +40,7 @@ interface Licence {
 /** Fixes the site as it is now, so that a write does not chase later edits. */
 export function plannerFor(site: LocalSite, deviceId: string, wishes: Wishes): (snapshot: Snapshot) => DevicePlan {
   const { settings, linkPassphrase } = site;
-  const { roster } = site.data;
+  const { roster = site.data.roster } = wishes;
   // A poll's check for drift has no use for them.
   const publicRanges = wishes.parts.includes('tidy')
     ? [...new Set([...site.seen.values()].flatMap(publicRangesOf))].sort()

@@ -5,6 +5,7 @@ import { PROBLEM_CODES, type Problem, type ProblemCode } from '@/types/problem';
 import type { SiteStatus } from '@/types/status';
 import type { LocalSite } from '../device/LocalSite';
 import { assess, hasOpenSetup } from '../reconcile/assess';
+import { keptApartProblems } from './keptApartProblems';
 import type { Monitor } from './Monitor';
 
 /** Longer than the usual radar check, so that a restart raises nothing. */
@@ -36,6 +37,7 @@ export class DeviceProblems {
     const listensForRadar = site.data.journal?.devices.find((one) => one.deviceId === deviceId)?.state === 'radar';
     const problems = [
       ...(unresolved ? those({ unverified: !listensForRadar }) : this.inSettings(deviceId)),
+      ...keptApartProblems(site, deviceId),
       ...those({ oldPassword: needsSitePassword }),
     ];
     return problems.sort((one, other) => PROBLEM_CODES.indexOf(one.code) - PROBLEM_CODES.indexOf(other.code));

@@ -92,7 +92,7 @@ export class OwedWrites {
     if (this.settled.get(assessment) === parts.join()) return false;
     const onDevice = parts.filter((part) => part !== 'record' && part !== 'roster');
     const { operations } = plannerFor(site, deviceId, { parts: onDevice })(snapshot);
-    if (operations.some(({ config }) => config === 'wireless')) return true;
+    if (operations.some(({ config, part }) => config === 'wireless' || part === 'links')) return true;
     this.settled.set(assessment, parts.join());
     return false;
   }

@@ -12,12 +12,13 @@ import { wifiOf } from '../read/wifi';
 import { text, type UciSection } from '../uci';
 import { originalOf, withExtras } from './extras';
 import { GUEST, GUEST_BRIDGE, GUEST_POOL_OPTIONS, GUEST_SUBNETS, guestBridgeSections } from './guestSections';
+import { gatewayObstacle, gatewaySections, vlanWishFor, type Place } from './keptApart';
 import type { Operation } from './operations';
 import { freeSubnet, planServed, servingObstacle } from './serving';
-import { planVlans } from './vlans';
+import { planVlans, type VlanPlan, type VlanWish } from './vlans';
 import { wifiOptions } from './wifiOptions';
 
-export interface NetworksWish {
+export interface NetworksWish extends Place {
   config: SiteConfig;
   /** The names of this device's own networks that ours replace. */
   takenOver: string[];
@@ -61,19 +62,29 @@ function radioObstacle(snapshot: Snapshot, network: WirelessNetwork): SkipReason
   return network.security !== 'open' && network.passphrase === '' ? 'passphrase' : undefined;
 }
 
+function planCarriedVlans(snapshot: Snapshot, wish: NetworksWish): VlanPlan {
+  const [wishes, refused] = [new Map<number, VlanWish>(), new Map<number, SkipReason>()];
+  for (const network of wish.config.networks.filter((one) => carriedVlan(one) !== MAIN_VLAN)) {
+    const wanted = vlanWishFor(network, wish);
+    const obstacle = typeof wanted === 'string' ? wanted : wanted.addressing && gatewayObstacle(snapshot, network.vlan);
+    if (obstacle) refused.set(network.vlan, obstacle);
+    else if (typeof wanted !== 'string') wishes.set(network.vlan, wanted);
+  }
+  const plan = planVlans(
+    snapshot,
+    [...wishes.values()].sort((one, other) => one.vlan - other.vlan),
+  );
+  return { ...plan, refused: new Map([...plan.refused, ...refused]) };
+}
+
 export function planNetworks(snapshot: Snapshot, wish: NetworksWish, now: number): NetworksPlan {
   const { config } = wish;
   const held = wifiOf(snapshot.sections);
   const { main } = layoutOf(snapshot);
-  const vlans = [...new Set(config.networks.map(carriedVlan))]
-    .filter((vlan) => vlan !== MAIN_VLAN)
-    .sort((one, other) => one - other);
-  const vlanPlan = planVlans(
-    snapshot,
-    vlans.map((vlan) => ({ vlan })),
-  );
+  const vlanPlan = planCarriedVlans(snapshot, wish);
   const guests = config.networks.some(({ isGuest }) => isGuest) ? planGuests(snapshot, wish.publicRanges) : undefined;
-  function carrierOf({ isGuest, vlan }: WirelessNetwork): Carrier {
+  function carrierOf({ isGuest, keptApart, vlan }: WirelessNetwork): Carrier {
+    if (keptApart && vlan === MAIN_VLAN) return { reason: 'unserved' };
     if (isGuest && guests) return guests;
     const attachTo = vlan === MAIN_VLAN ? main?.name : vlanPlan.interfaces.get(vlan);
     return attachTo ? { attachTo } : { reason: vlanPlan.refused.get(vlan) ?? 'layout' };
@@ -103,7 +114,12 @@ export function planNetworks(snapshot: Snapshot, wish: NetworksWish, now: number
   }
   const guestSections = wifi.some(({ options }) => options.network === GUEST) ? (guests?.sections ?? []) : [];
   return {
-    sections: [...vlanPlan.sections, ...wifi, ...guestSections],
+    sections: [
+      ...vlanPlan.sections,
+      ...wifi,
+      ...guestSections,
+      ...gatewaySections(snapshot, wish, vlanPlan.bridged, wish.publicRanges),
+    ],
     conversion: vlanPlan.conversion,
     vlans: vlanPlan.bridged,
     skipped,

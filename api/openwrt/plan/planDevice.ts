@@ -3,6 +3,7 @@ import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
 import { EXPIRY_MARK, isTimed, LOG_LEVEL_OPTION } from './expiryJob';
+import { markCabling } from './keptApart';
 import { withSeals } from './keySeals';
 import { raiseRecordVersion, rosterSections, settingsSections } from './recordSections';
 import { isRosterSection } from '../read/siteRecord';
@@ -98,7 +99,12 @@ export function planDevice(
   const held = snapshot.sections;
   const takenOver = settings.takenOver.filter(({ deviceId }) => deviceId === member.id).map(({ ssid }) => ssid);
   const { publicRanges = [] } = wanted;
-  const networks = planNetworks(snapshot, { config: settings.config, takenOver, publicRanges }, now);
+  const { config, gateways } = settings;
+  const networks = planNetworks(
+    snapshot,
+    { config, gateways, member, members: roster.members, takenOver, publicRanges },
+    now,
+  );
   const link: LinkNetwork = {
     ssid: linkSsid(linkIdOf(roster)),
     passphrase: wanted.linkPassphrase,
@@ -129,7 +135,7 @@ export function planDevice(
   const isAllowed = ({ part }: Operation): boolean => parts.includes(part);
   const edits = [
     ...networks.conversion,
-    ...ownedOperations(held, owned, partOf).map(markRefinement),
+    ...ownedOperations(held, owned, partOf).map((operation) => markCabling(markRefinement(operation), settings)),
     ...borrowingOperations(held, borrowed),
     ...closeSetup(held),
     ...(parts.includes('record') ? [] : raiseRecordVersion(held)),

@@ -4,13 +4,12 @@ import type { SkipReason } from '@/types/skip';
 import { oncePer } from '@/utils/oncePer';
 import { answersOnDnsPort, layoutOf } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
+import { usesSubnet } from '../read/vlansInUse';
 import { wiringOf } from '../read/wiring';
 import { opensToAnyone } from '../read/zones';
 import { isOwned, named, ofType, OWNED_PREFIX, text, words, type UciSection } from '../uci';
 import type { Borrowed } from './operations';
 import { PRIVATE_RANGES, publicRuleName, servedSections, type Served } from './servedSections';
-
-const SUBNET_PREFIX = 24;
 
 /** What the device lacks to serve a network on `device`, such as "br-lan.40". */
 export function servingObstacle(snapshot: Snapshot, device: string): SkipReason | undefined {
@@ -26,15 +25,8 @@ export function servingObstacle(snapshot: Snapshot, device: string): SkipReason 
 
 /** The subnet that the interface has already, or else the first that overlaps none of the device's. */
 export function freeSubnet(snapshot: Snapshot, name: string, choices: readonly string[]): string | undefined {
-  const { attachments } = wiringOf(snapshot.sections);
-  const present = attachments.find((one) => one.name === name)?.addresses[0];
-  const taken = [
-    ...(snapshot.interfaces ?? []).flatMap((live) => live['ipv4-address']),
-    ...attachments.flatMap(({ addresses }) => addresses.map((address) => ({ address, mask: SUBNET_PREFIX }))),
-  ];
-  const isFree = (start: string): boolean =>
-    !taken.some(({ address, mask }) => inSameSubnet(address, `${start}.1`, Math.min(mask, SUBNET_PREFIX)));
-  return choices.find((start) => present === `${start}.1`) ?? choices.find(isFree);
+  const present = wiringOf(snapshot.sections).attachments.find((one) => one.name === name)?.addresses[0];
+  return choices.find((start) => present === `${start}.1`) ?? choices.find((start) => !usesSubnet(snapshot, start));
 }
 
 const isPublic = (address: string): boolean =>

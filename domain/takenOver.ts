@@ -1,0 +1,14 @@
+import type { Roster, Settings } from '@/types/localSite';
+import type { TakenOverNetwork, WirelessNetwork } from '@/types/network';
+
+/** The first release knew a stand-in only by its name. */
+export const standInFor = ({ config, standIns }: Settings, ssid: string): WirelessNetwork | undefined =>
+  config.networks.find((network) => (standIns?.[ssid] ? network.id === standIns[ssid] : network.ssid === ssid));
+
+export function listTakenOver(settings: Settings, { members }: Roster): TakenOverNetwork[] {
+  const held = settings.takenOver.filter(({ deviceId }) => members.some(({ id }) => id === deviceId));
+  return [...new Set(held.map(({ ssid }) => ssid))].map((ssid) => ({
+    ssid,
+    networkId: standInFor(settings, ssid)?.id,
+  }));
+}
