@@ -20,12 +20,14 @@ export interface SetUpOptions {
   stay?: boolean;
   clientRules?: RuleDraft[];
   installHelpers?: boolean;
+  /** Default: the shop's Wi-Fi alone. The phone joins that one. */
+  networks?: NetworkDraft[];
 }
 
 export async function setUpSite(
   lab: Lab,
   ports: Ports,
-  { devices, phone = lab.phone, stay, clientRules, installHelpers }: SetUpOptions = {},
+  { devices, phone = lab.phone, stay, clientRules, installHelpers, networks = [SHOP_WIFI] }: SetUpOptions = {},
 ): Promise<SiteApi> {
   const chosen = devices?.map((name) => lab.device(name)) ?? lab.devices.filter(({ spec }) => spec.type !== 'extender');
   const finder = createFinder(ports);
@@ -38,7 +40,7 @@ export async function setUpSite(
   const api = await createLocalSite(ports, {
     details: SHOP_DETAILS,
     admin: SHOP_ADMIN,
-    networks: [SHOP_WIFI],
+    networks,
     clientRules,
     finder,
   });

@@ -4,7 +4,7 @@ import type { SiteApi } from '@/api/SiteApi';
 import { worstOpenSeverity } from '@/domain/alertGroups';
 import { log } from '@/platform/log';
 import type { Site } from '@/types/site';
-import { connectTo, eraseSaved } from './drivers';
+import { connectTo, eraseSaved, tidyStorage } from './drivers';
 import { checkPhoneObstacle } from './phoneObstacle';
 import { pollInForeground } from './polling';
 import { listSite, loadSiteList, rememberOpen, unlistSite, useSiteList } from './siteList';
@@ -113,7 +113,8 @@ export async function removeSite(site: Site): Promise<void> {
 export async function resumeLastSite(): Promise<void> {
   if (currentSite()) return;
   await loadSiteList();
-  const { entries, lastOpenId } = useSiteList.getState();
+  const { entries, lastOpenId, fault } = useSiteList.getState();
+  if (!fault) await tidyStorage(entries.map(({ site }) => site)).catch(log.catching('tidying storage'));
   const last = entries.find((entry) => entry.site.id === lastOpenId);
   if (last) await openSite(last.site).catch(log.catching('opening the last site'));
 }

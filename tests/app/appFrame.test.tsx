@@ -15,6 +15,7 @@ import { currentSite } from '@/store/openSite';
 import { listSite, rememberOpen } from '@/store/siteList';
 
 jest.mock('@/store/drivers', () => ({
+  tidyStorage: async () => {},
   connectTo: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
 jest.mock('@/platform/ports', () => {

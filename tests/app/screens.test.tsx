@@ -12,7 +12,8 @@ import { FAKE_ADMIN } from '@/mocks/fakeData';
 import { createFakeSite } from '@/mocks/fakeSite';
 import { enterSite } from '@/store/openSite';
 
-jest.mock('@/store/drivers', () => ({}));
+jest.mock('@/store/drivers', () => ({
+  tidyStorage: async () => {},}));
 jest.mock('@/store/siteList', () => ({ listSite: async () => {}, rememberOpen: async () => {} }));
 jest.mock('@/platform/ports', () => ({ ports: { crypto: { randomBytes: (count) => new Uint8Array(count) } } }));
 

@@ -27,6 +27,7 @@ jest.mock('@/api/local', () => ({
   createLocalSite: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
 jest.mock('@/store/drivers', () => ({
+  tidyStorage: async () => {},
   salvageSites: async () => [],
   connectTo: async () => jest.requireActual('@/mocks/fakeSite').createFakeSite(),
 }));
