@@ -10,6 +10,7 @@ const LOCAL_RANGES = [
   ['127.0.0.0', 8],
 ] as const;
 
+const HTTP_PORT = 80;
 const HTTPS_PORT = 443;
 
 const toNumber = (ip: string): number => ip.split('.').reduce((sum, part) => sum * 256 + Number(part), 0);
@@ -61,7 +62,8 @@ export function parseLocalAddress(typed: string): string {
       'That address is on the internet. Enter one on your own network, such as 192.168.1.20.',
       'address',
     );
-  return toAddress(ip, Number(port));
+  // The address of a plain web page names the device, and not the port that the app needs.
+  return toAddress(ip, Number(port) === HTTP_PORT ? HTTPS_PORT : Number(port));
 }
 
 /** The other hosts of the phone's subnet, or of the 1,024 addresses around it. Its own /24 comes first. */

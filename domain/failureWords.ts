@@ -2,6 +2,7 @@
 import { isSiteError, ownerMessage, SiteError, type SiteErrorKind } from '@/types/errors';
 import type { Failure, FailureCode } from '@/types/failure';
 import { namesIn, PROOF_WORDS } from './proofWords';
+import { SKIPS } from './skipWords';
 
 const silent =
   (advice: string) =>
@@ -15,6 +16,11 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   holdsOther: 'It holds a different change from another phone. Restore it from the Network tab first.',
   notAccepted: 'It did not accept the new settings, so nothing was changed. Restart it and try again.',
   noRoom: 'Its storage is full, so nothing was changed. Remove software that it does not need, then try again.',
+  oldRelease:
+    'Its OpenWrt is too old to change safely, so it was left as it is. Upgrade it to 24.10 or later in LuCI, under System, Backup / Flash Firmware, then retry.',
+  lacksGrants:
+    'It does not let Lanward make and check changes, so it was left as it is. Install the full LuCI on it (the luci-ssl package), then retry.',
+  unknownLayout: `It ${SKIPS.layout.cause}, so it was left as it is. ${SKIPS.layout.next}`,
   cleared: 'It no longer holds this site’s settings, so nothing was sent to it. Open it under Devices.',
   lacksKey: (failure) =>
     `This phone does not know the password of ${namesIn(failure)}. Enter it on the Network tab, then try again.`,

@@ -1,14 +1,18 @@
 // What a push amounts to as a whole. It never reads as done while any device is in doubt.
+import type { FailureCode } from '@/types/failure';
 import type { DevicePush, PushReport } from '@/types/push';
 import { countOf } from '@/utils/text';
 
-export type PushOutcome = 'running' | 'done' | 'clientsMissing' | 'pending' | 'unverified' | 'partial' | 'failed';
+export type PushOutcome =
+  'running' | 'done' | 'limited' | 'clientsMissing' | 'pending' | 'unverified' | 'partial' | 'failed';
 
 export const devicesIn = (report: PushReport, ...states: DevicePush['state'][]): DevicePush[] =>
   report.devices.filter((device) => states.includes(device.state));
 
 /** Once a push has ended, a device that still listens for radar holds the change but is not on air with it yet. */
 const AWAITED = ['pending', 'radar'] as const;
+
+const UNCHECKED: FailureCode[] = ['noInternet', 'notCheckable'];
 
 /** The site has taken the change, even if some devices are still to follow. */
 export const wasKept = (report: PushReport): boolean =>
@@ -20,6 +24,7 @@ export function outcomeOf(report: PushReport): PushOutcome {
   if (failed + devicesIn(report, 'ok', ...AWAITED).length < report.devices.length) return 'unverified';
   if (failed > 0) return wasKept(report) ? 'partial' : 'failed';
   if (devicesIn(report, ...AWAITED).length > 0) return 'pending';
+  if (report.shortfalls?.length || devicesIn(report, 'ok').some(({ reason }) => reason)) return 'limited';
   return report.missingClients.length > 0 ? 'clientsMissing' : 'done';
 }
 
@@ -32,6 +37,13 @@ export function describeOutcome(report: PushReport): { title: string; summary: s
     case 'done':
     case 'clientsMissing':
       return { title: 'Change applied', summary: working > 0 ? `The change is working on ${all}.` : 'Saved.' };
+    case 'limited': {
+      const isUnchecked = report.devices.some(({ failure }) => failure && UNCHECKED.includes(failure.code));
+      return {
+        title: isUnchecked ? 'Applied, not fully checked' : 'Applied, with a limit',
+        summary: report.shortfalls?.join(' ') || `The change is saved on ${all}. The list says what is left open.`,
+      };
+    }
     case 'pending':
       return { title: 'Change saved', summary: 'It is not working on every device yet. Lanward keeps checking.' };
     case 'unverified':

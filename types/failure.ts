@@ -28,6 +28,9 @@ export const FAILURE_CODES = [
   'holdsOther', // the same, found before the review
   'notAccepted',
   'noRoom', // for the copy that would undo the change after a power cut
+  'oldRelease',
+  'lacksGrants',
+  'unknownLayout',
   'cleared', // it no longer holds the site
   'lacksKey', // it needs a Wi-Fi password that this phone does not know
   'unsettled', // an earlier change to it is still unverified

@@ -77,6 +77,7 @@ const journalSchema = z.object({
   dismissed: z.boolean(),
   phoneCut: phoneCutSchema.nullable(),
   devices: z.array(verdictSchema.extend({ deviceId: z.string() })),
+  shortfalls: z.array(z.string()).optional(),
   watchedClients: z.array(z.object({ mac: z.string(), name: z.string() })),
 });
 export type Journal = z.infer<typeof journalSchema>;

@@ -70,6 +70,8 @@ export interface PushReport {
   mayBeOnAir?: WifiJoin;
   /** Clients that were connected before a change of security or passphrase and have not come back. */
   missingClients: string[];
+  /** What the change does not achieve even where it is kept. */
+  shortfalls?: string[];
   canUndo: boolean;
   /** The owner has closed the result. Undo stays possible. */
   dismissed: boolean;

@@ -19,6 +19,7 @@ const MISSING_NAMED_MAX = 10;
 export const OUTCOME_TONES: Record<PushOutcome, Tone> = {
   running: 'info',
   done: 'accent',
+  limited: 'warning',
   clientsMissing: 'accent',
   pending: 'info',
   unverified: 'warning',

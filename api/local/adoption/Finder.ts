@@ -17,7 +17,7 @@ import { DISCOVERY_LIMIT_MS } from '@/constants/timing';
 import { addressesToScan, localUrl, parseLocalAddress } from '@/domain/address';
 import { deviceTypeSchema } from '@/types/device';
 import type { DiscoveryOptions, FoundDevice } from '@/types/discovery';
-import { isSiteError, SiteError } from '@/types/errors';
+import { isSiteError, SiteError, type SiteErrorKind } from '@/types/errors';
 import { defaultName, identify } from '@/api/openwrt/read/identity';
 import type { LocalSite } from '../device/LocalSite';
 import { followHost } from '../device/Relocator';
@@ -27,6 +27,12 @@ export interface Candidate extends Host {
   /** Set once the device has accepted a password. */
   opened?: { password: string; snapshot: Snapshot };
 }
+
+const ADD_HTTPS = 'install the luci-ssl package on it, restart it and try again.';
+const LACKS_HTTPS = `It does not answer over HTTPS, and Lanward sends no password without that. If its page opens at that address, ${ADD_HTTPS}`;
+const SILENT = `It did not answer. Check its power and cable, and that this phone is on the same network. If its page opens only without HTTPS, ${ADD_HTTPS}`;
+const LACKS_UBUS =
+  'Something is at that address, and it did not answer Lanward. If it is starting, wait a minute. Otherwise it needs OpenWrt with LuCI and the uhttpd-mod-ubus package.';
 
 export class Finder implements DeviceFinder {
   /** The site that devices are being found for. Its own members are followed, not listed. */
@@ -78,11 +84,19 @@ export class Finder implements DeviceFinder {
   readonly findByAddress = async (typed: string): Promise<FoundDevice> => {
     const address = parseLocalAddress(typed);
     await this.requireWifi();
+    const explain =
+      (message: string, ...kinds: SiteErrorKind[]) =>
+      (error: unknown): never => {
+        throw isSiteError(error, ...kinds) ? new SiteError('field', message).because(error.message) : error;
+      };
     try {
-      const host = { address, pin: await probeCertificate(this.ports, localUrl(address)) };
+      const pin = await probeCertificate(this.ports, localUrl(address)).catch(
+        explain(/^\s*http:/i.test(typed) ? LACKS_HTTPS : SILENT, 'unreachable'),
+      );
+      const host = { address, pin };
       if (this.isMember(host))
         throw new SiteError('field', 'That device is already part of this site. Find it under Devices.');
-      await this.tryEmptyPassword(host);
+      await this.tryEmptyPassword(host).catch(explain(LACKS_UBUS, 'unreachable'));
       return this.describe(host.pin);
     } catch (error) {
       throw isSiteError(error) ? new SiteError('field', error.message, 'address') : error;

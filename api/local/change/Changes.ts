@@ -138,12 +138,12 @@ export class Changes {
   /** True if nothing answered on a typed VLAN, so that the change's reviewed alternative is due. */
   private async rollOut(prepared: PreparedChange): Promise<boolean> {
     const { site } = this;
-    const { review, intent, steps, unavailable, watchedClients, isRetry } = prepared;
+    const { review, intent, steps, unavailable, watchedClients, shortfalls, isRetry } = prepared;
     const devices = [...steps, ...[...unavailable].map(([deviceId, failure]) => ({ deviceId, failure }))];
     const { id, changes, phoneCut } = review;
     const { before, after, undoable } = intent;
     await site.store.commit(
-      pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, isRetry }),
+      pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, shortfalls, isRetry }),
     );
     for (const deviceId of prepared.triesVlansOn)
       site.store.apply(memberEdited(deviceId, { unreachedVlans: undefined }));

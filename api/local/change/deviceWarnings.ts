@@ -5,6 +5,7 @@ import type { WirelessNetwork } from '@/types/network';
 import { isSame } from '@/utils/isSame';
 import { listInWords, quoted } from '@/utils/text';
 import type { Planned } from '@/api/openwrt/plan/disruption';
+import { crowdedRadios, fastRoaming } from '@/api/openwrt/plan/limits';
 import type { LocalSite } from '../device/LocalSite';
 import type { Intent, SettingsChange } from './nextSettings';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
@@ -29,15 +30,32 @@ export function deviceWarnings(
       );
       if (!isCarried && network.enabled && (change.kind === 'saveNetwork' || change.kind === 'setGuest'))
         throw new SiteError('field', `${who} ${cause}. ${next}`, field);
-      return `${who} ${cause}, and so will not carry ${quoted(network.ssid)}.`;
+      const advice = field === 'isGuest' ? ` ${next}` : '';
+      return `${who} ${cause}, and so will not carry ${quoted(network.ssid)}.${advice}`;
     });
     const twins = planned.filter(({ deviceId, snapshot }) =>
       otherNetworksOn(deviceId, snapshot).some(({ ssid, enabled }) => enabled && ssid === network.ssid),
     );
     if (twins.length > 0 && change.kind !== 'takeOver')
       warnings.push(`A network that Lanward did not make is also called ${quoted(network.ssid)}, and stays as it is.`);
-    return warnings;
+    return [...warnings, ...roamingWarnings(network)];
   };
+
+  const namesOf = (devices: Planned[]): string =>
+    listInWords(devices.map(({ deviceId }) => site.member(deviceId).name));
+  function roamingWarnings({ id, ssid }: WirelessNetwork): string[] {
+    const old = before.config.networks.find((network) => network.id === id);
+    const roaming = (device: Planned): ReturnType<typeof fastRoaming> => fastRoaming(device, old?.ssid ?? ssid, ssid);
+    if (!broadcasters.some((device) => roaming(device).had)) return [];
+    const lacking = broadcasters.filter((device) => !roaming(device).has && (!old || roaming(device).had));
+    return lacking.length > 0 ? [`${quoted(ssid)} will have no fast roaming on ${namesOf(lacking)}.`] : [];
+  }
+  const crowding = broadcasters.flatMap((device) =>
+    crowdedRadios(device).map(
+      ({ band, networksMax }) =>
+        `${namesOf([device])} has room for only ${networksMax} networks${band ? ` on ${band} GHz` : ''}, so it will probably refuse this. Delete one, or leave that band out.`,
+    ),
+  );
 
   const blocksSomeone = after.config.clientRules.some(
     (rule) => rule.action === 'block' && !before.config.clientRules.some((old) => isSame(old, rule)),
@@ -49,6 +67,7 @@ export function deviceWarnings(
     ...after.config.networks
       .filter((network) => !before.config.networks.some((old) => isSame(old, network)))
       .flatMap(warnAboutNetwork),
+    ...crowding,
     ...(blocksSomeone && hasOthers
       ? ['A block does not cover networks that Lanward did not make, until you take them over.']
       : []),

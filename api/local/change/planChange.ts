@@ -30,6 +30,7 @@ import { deviceWarnings } from './deviceWarnings';
 import { editedConfig, intentOf, isConfigEdit, type Intent, type SettingsChange } from './nextSettings';
 import { inOrder, stageOf, type DeviceStep } from './order';
 import { requireWayBack } from './wayBack';
+import { shortfallsOf } from './shortfalls';
 
 export interface PreparedChange {
   review: ChangePlan;
@@ -45,6 +46,7 @@ export interface PreparedChange {
   dropsPhone: boolean;
   triesVlansOn: string[];
   watchedClients: AwaitedClient[];
+  shortfalls: string[];
   retagsLinks: boolean;
 }
 
@@ -134,9 +136,10 @@ export async function planChange(
   if (changes.length === 0 || onlyWithdraws) unavailable.clear();
   for (const [id, { code }] of areChosen ? [] : unavailable)
     if (code === 'unreachable' && needsOnlyRecord(site, id, intent)) unavailable.delete(id);
+  const shortfalls = shortfallsOf(intent.before.config, intent.after.config, available, [...site.seen.values()]);
 
   return {
-    ...{ intent, base, steps, unavailable, dropsPhone, triesVlansOn },
+    ...{ intent, base, steps, unavailable, dropsPhone, triesVlansOn, shortfalls },
     isRetry: change.kind === 'retry',
     suppliesKey: suppliesKey(change, intent),
     watchedClients: awaited,
@@ -156,6 +159,7 @@ export async function planChange(
         ...(replaced.length > 0 ? [`This replaces another phone’s change on ${names(replaced)}.`] : []),
         ...intent.warnings,
         ...effects.warnings,
+        ...shortfalls,
         ...deviceWarnings(site, change, intent, available),
         ...(!phoneCut && dropsPhone ? ['This phone drops off the Wi-Fi for a moment and comes back by itself.'] : []),
       ],

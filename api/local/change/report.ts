@@ -36,6 +36,7 @@ export function reportOf(site: LocalSite, changes: Changes, connectedMacs: () =>
     missingClients: journal.watchedClients
       .filter(({ mac }) => connected?.has(mac) === false)
       .map(({ mac, name }) => clientLabel(site.settings.config, mac, name)),
+    shortfalls: journal.shortfalls,
     canUndo: !running && canUndo(site),
     dismissed: journal.dismissed,
   };

@@ -1,5 +1,7 @@
 // Changing the site's admin password, and giving it to the devices that lack it.
+import { unfitness } from '@/api/openwrt/read/fitness';
 import { holdsSite, readRoster } from '@/api/openwrt/read/siteRecord';
+import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { setRootPassword } from '@/api/openwrt/rpc/password';
 import { validated } from '@/domain/editConfig';
 import { Refusal } from '@/domain/failureWords';
@@ -23,13 +25,20 @@ export function giveSitePassword(site: LocalSite, deviceId: string): Promise<voi
     const { needsSitePassword, adoption } = site.record(deviceId);
     if (!needsSitePassword) return;
     const connection = site.connection(deviceId);
-    if (!adoption) {
-      const { sections } = (await connection.open()).snapshot;
+    const session = await connection.signIn();
+    const read = async (): Promise<Snapshot> => (await connection.open(undefined, session)).snapshot;
+    if (adoption) {
+      // A password has no rollback, so a device that cannot be managed is found out first. It may have been mended since.
+      const seen = site.seen.get(deviceId);
+      const fault = (!seen || unfitness(seen, session.grants)) && unfitness(await read(), session.grants);
+      if (fault) throw new Refusal('unsupported', fault);
+    } else {
+      const { sections } = await read();
       if (!holdsSite(sections)) throw new Refusal('refused', { code: 'cleared' });
       if (Math.max(roster.passwordChanges, readRoster(sections)?.passwordChanges ?? 0) > passwordChanges)
         throw outOfDate();
     }
-    await setRootPassword(connection, password);
+    await setRootPassword(connection, password, session);
     site.store.apply(sitePasswordTaken(deviceId, password));
   });
 }

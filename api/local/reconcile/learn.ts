@@ -2,12 +2,11 @@
 import { sealedKey, unsealedKey } from '@/api/openwrt/plan/keySeals';
 import { heldLinkPassphrase, linkSsid } from '@/api/openwrt/plan/links';
 import { rosterSumOf } from '@/api/openwrt/plan/recordSections';
-import { silentNetworks } from '@/api/openwrt/read/onAir';
+import { hasSilentNetwork } from '@/api/openwrt/read/onAir';
 import { markersOf, readRoster, readSettings, requireKnownVersion, rosterSum } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import type { Reading } from '@/api/openwrt/rpc/Connection';
 import { isRecordConfirmed } from '@/api/openwrt/transaction/confirm';
-import { isOwned } from '@/api/openwrt/uci';
 import { standingOf } from '@/domain/revisions';
 import { linkIdOf, mergeRosters } from '@/domain/roster';
 import type { Roster, Settings } from '@/types/localSite';
@@ -47,7 +46,7 @@ function newsOn(site: LocalSite, deviceId: string, snapshot: Snapshot): { settin
   const { roster } = site.data;
   const theirs = rosterSum(sections) === rosterSumOf(roster) ? null : readRoster(sections);
   // A power cut keeps a change that was never confirmed. One that does not work is known by its silence.
-  const isAhead = standingOf(markers, site.settings) === 'ahead' && !silentNetworks(snapshot).some(isOwned);
+  const isAhead = standingOf(markers, site.settings) === 'ahead' && !hasSilentNetwork(snapshot);
   return {
     settings: (isAhead && readSettings(sections, site.id)) || undefined,
     roster: theirs && mergeRosters(roster, theirs) !== roster ? theirs : undefined,

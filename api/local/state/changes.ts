@@ -8,7 +8,7 @@ import { oncePerClient } from './awaited';
 import { recordOf, settingsOf } from './selectors';
 import { transition, withRecord, type Transition } from './transition';
 
-export interface Push extends Pick<Journal, 'id' | 'changes' | 'undoable' | 'phoneCut'> {
+export interface Push extends Pick<Journal, 'id' | 'changes' | 'undoable' | 'phoneCut' | 'shortfalls'> {
   watchedClients: AwaitedClient[];
   before: Settings;
   after: Settings;

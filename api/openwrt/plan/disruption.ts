@@ -2,7 +2,7 @@
 import { DEADLINE_OPTION, HOURS_OPTION } from './expiryJob';
 import { SEAL_OPTION } from './keySeals';
 import { isSectionOf } from './networks';
-import { afterOperations, changedOptions } from './operations';
+import { changedOptions, wirelessAfter } from './operations';
 import type { DevicePlan } from './planDevice';
 import { layoutOf } from '@/api/openwrt/read/layout';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
@@ -64,10 +64,7 @@ const letsIn = ({ options }: UciSection, mac: string): boolean =>
   !options.macfilter || words(options.maclist).includes(mac) === (options.macfilter === 'allow');
 
 function onAirAfter({ snapshot, plan }: Planned): UciSection[] {
-  const after = afterOperations(
-    snapshot.sections.filter(({ config }) => config === 'wireless'),
-    plan.operations.filter(({ config }) => config === 'wireless'),
-  );
+  const after = wirelessAfter(snapshot.sections, plan.operations);
   return wifiOf(after).filter((wifi) => isSwitchedOn(after, wifi));
 }
 
@@ -89,6 +86,9 @@ function successorsOf(device: Planned, wifi: UciSection): UciSection[] {
     [securityOf(other), ...['ssid', 'key', 'network'].map((option) => text(other.options[option]))].join('\n');
   return onAirAfter(device).filter((other) => looksLike(other) === looksLike(wifi));
 }
+
+const isMoved = ({ plan }: Planned, wifi: UciSection): boolean =>
+  plan.operations.some((operation) => operation.name === wifi.name && changedOptions(operation).includes('network'));
 
 /** A network from which the phone can reach the devices, `preferred` if that one will do. */
 export function networkToJoin(
@@ -127,12 +127,14 @@ export function phoneCutBy(planned: Planned[], phone: PhonePlace, after: SiteCon
             .map(({ mac }) => mac)
             .filter((mac) => letsIn(wifi, mac));
       if (successors.some((other) => macs.every((mac) => letsIn(other, mac)))) continue;
-      const rejoin = networkToJoin(after, phone, now, wifi);
-      return {
-        certain,
-        rejoin,
-        message: describeCut(quoted(text(wifi.options.ssid)), certain, successors.length > 0, rejoin),
-      };
+      // That the phone manages the site from a VLAN says nothing of any other.
+      const stray = isMoved(device, wifi)
+        ? after.networks.find((one) => isSectionOf(one, wifi) && one.vlan !== MAIN_VLAN)
+        : undefined;
+      const rejoin = networkToJoin(after, phone, now, stray ? undefined : wifi);
+      const cut = describeCut(quoted(text(wifi.options.ssid)), certain, successors.length > 0, rejoin);
+      const why = stray ? `From VLAN ${stray.vlan}, this phone could not manage the site. ` : '';
+      return { certain, rejoin, message: why + cut };
     }
   }
   return null;

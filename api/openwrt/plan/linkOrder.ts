@@ -3,7 +3,7 @@
 import type { Snapshot } from '../read/snapshot';
 import { radiosOf, wifiOf } from '../read/wifi';
 import { isOwned, isTrue, type UciSection } from '../uci';
-import { afterOperations, type Operation } from './operations';
+import { wirelessAfter, type Operation } from './operations';
 
 const hasVlanList = (wifi: UciSection | undefined): boolean => wifi?.options.network_vlan !== undefined;
 
@@ -12,15 +12,10 @@ const isAffected = ({ firmware }: Snapshot): boolean => firmware.startsWith('Ope
 const networksOn = (sections: UciSection[], radio: UciSection): UciSection[] =>
   wifiOf(sections).filter(({ options }) => options.device === radio.name);
 
-function wirelessAfter({ sections }: Snapshot, operations: Operation[]): UciSection[] {
-  const isWireless = ({ config }: { config: string }): boolean => config === 'wireless';
-  return afterOperations(sections.filter(isWireless), operations.filter(isWireless));
-}
-
 /** To follow `operations`. */
 export function linkOrderOperations(snapshot: Snapshot, operations: Operation[]): Operation[] {
   if (!isAffected(snapshot)) return [];
-  const after = wirelessAfter(snapshot, operations);
+  const after = wirelessAfter(snapshot.sections, operations);
   return radiosOf(after).flatMap((radio) =>
     networksOn(after, radio)
       .filter((wifi, position) => position > 0 && isOwned(wifi) && hasVlanList(wifi))
@@ -31,7 +26,7 @@ export function linkOrderOperations(snapshot: Snapshot, operations: Operation[])
 /** True when a link is moved or removed. Only a restart, in place of the reload, is then safe. */
 export function vacatesLinkPosition(snapshot: Snapshot, operations: Operation[]): boolean {
   if (!isAffected(snapshot) || !wifiOf(snapshot.sections).some(hasVlanList)) return false;
-  const after = wirelessAfter(snapshot, operations);
+  const after = wirelessAfter(snapshot.sections, operations);
   const running = (sections: UciSection[], radio: UciSection): UciSection[] =>
     networksOn(sections, radio).filter(({ options }) => !isTrue(options.disabled));
   return radiosOf(after).some((radio) => {

@@ -132,6 +132,12 @@ export function afterOperations(held: UciSection[], operations: Operation[]): Uc
   return [...sections.values()];
 }
 
+/** The same for the Wi-Fi settings alone, which spares going through the site record. */
+export function wirelessAfter(held: UciSection[], operations: Operation[]): UciSection[] {
+  const isWireless = ({ config }: { config: ConfigName }): boolean => config === 'wireless';
+  return afterOperations(held.filter(isWireless), operations.filter(isWireless));
+}
+
 export function toCalls(operation: Operation): UbusCall[] {
   const { config, name: section } = operation;
   if (operation.action === 'add')

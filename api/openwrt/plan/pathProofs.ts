@@ -4,7 +4,7 @@ import type { Proof, ProofOf } from '@/types/proof';
 import { outsideNameOf } from '../read/reachability';
 import { layoutOf, poolOn } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
-import { wifiOf } from '../read/wifi';
+import { clientNetworks, wifiOf } from '../read/wifi';
 import { PROBE_PREFIX, portEntries, wiringOf, type Attachment } from '../read/wiring';
 import { admits, leadsTo, zoneOf } from '../read/zones';
 import { isOwned, isTrue, named, ofType, text, words, type UciSection } from '../uci';
@@ -82,6 +82,11 @@ function proofsOfPath(path: Path, isPoolNew: boolean): Proof[] {
   ];
 }
 
+/** One more network beside ours on the shop's own takes the very path that they do. */
+const isMainInUse = (snapshot: Snapshot, name: string): boolean =>
+  name === layoutOf(snapshot).main?.name &&
+  clientNetworks(snapshot).some(({ wifi }) => isOwned(wifi) && wifi.options.network === name);
+
 /** `planned` holds the app's own sections, as they will be. */
 export function pathProofs(snapshot: Snapshot, planned: UciSection[], operations: Operation[]): Proof[] {
   const changes = new Map(operations.filter(({ part }) => part === 'settings').map((one) => [sectionKey(one), one]));
@@ -108,7 +113,7 @@ export function pathProofs(snapshot: Snapshot, planned: UciSection[], operations
       isRebuilt ? isServed || isOn(wifi) : isOn(wifi) && alters(wifi, ['network', 'disabled']),
     );
     const reopened = isServed ? attached.filter((wifi) => isOn(wifi) && alters(wifi, ADMITTING_OPTIONS)) : [];
-    if (renewed.length + reopened.length === 0) return [];
+    if (renewed.length + reopened.length === 0 || (!isRebuilt && isMainInUse(snapshot, name))) return [];
 
     after ??= { ...snapshot, sections: afterOperations(snapshot.sections, operations) };
     const attachment = wiringOf(after.sections).attachments.find((one) => one.name === name);

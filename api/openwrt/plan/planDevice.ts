@@ -64,7 +64,7 @@ export interface DevicePlan {
   /** The device will have to turn a network off by itself, so it needs the expiry job and a right clock. */
   needsExpiryJob: boolean;
   /** What must be seen, beyond being on air, before it is confirmed. */
-  proofs?: Proof[];
+  proofs: Proof[];
 }
 
 function partOf({ config, name }: UciSection): Part {
@@ -160,7 +160,13 @@ export function planDevice(
 export function planRemoval(snapshot: Snapshot): DevicePlan {
   const held = snapshot.sections;
   const operations = [...ownedOperations(held, [], partOf), ...borrowingOperations(held, [])];
-  return { operations, skipped: [], restartsNetwork: vacatesLinkPosition(snapshot, operations), needsExpiryJob: false };
+  return {
+    operations,
+    skipped: [],
+    restartsNetwork: vacatesLinkPosition(snapshot, operations),
+    needsExpiryJob: false,
+    proofs: [],
+  };
 }
 
 function adminLogin({ settings, member }: Wanted): UciSection[] {

@@ -40,7 +40,8 @@ export class PatientProver implements Prover {
 
     const isFirst = this.wantingSince === undefined;
     this.wantingSince ??= startedAt;
-    if (isFirst || clock.elapsed() - this.wantingSince < finding.patienceMs) return { state: 'waiting' };
+    if (isFirst || clock.elapsed() - this.wantingSince < finding.patienceMs)
+      return { state: 'waiting', lacks: finding.isOnlyCaveat ? undefined : told(finding.code) };
     if (!finding.isOnlyCaveat) return { state: 'failed', failure: told(finding.code) };
     return (this.verdict = { state: 'proved', caveat: told(finding.code) });
   }

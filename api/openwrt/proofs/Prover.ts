@@ -5,8 +5,8 @@ import type { Session } from '../rpc/Connection';
 export type Sight =
   /** `caveat` says what could not be checked. The change is kept, and shown as not fully checked. */
   | { state: 'proved'; caveat?: Failure }
-  /** `soon` asks for the next look without the usual pause. */
-  | { state: 'waiting'; soon?: boolean }
+  /** `soon` asks for the next look without the usual pause. `lacks` is the reason to give if time runs out. */
+  | { state: 'waiting'; soon?: boolean; lacks?: Failure }
   | { state: 'radar' }
   | { state: 'failed'; failure: Failure };
 

@@ -44,11 +44,11 @@ export async function examineWayOut(proof: ProofOf<'wayOut'>, snapshot: Snapshot
   const found = await lookUp(resolver);
   if (!found) return { holds: true, caveat: 'notCheckable' };
   const hosts = found.length > 0 || !proof.isRequired ? found : ((await lookUp(ownResolver(snapshot))) ?? []);
-  let fault: FailureCode | undefined;
+  let isShopOnline = false;
   for (const host of hosts.slice(0, HOSTS_TRIED)) {
-    if (found.length > 0 && (await answers(host, from))) return { holds: true };
+    if (await answers(host, from)) return found.length > 0 ? { holds: true } : broken('noNames');
     // A name can come from a cache during an outage, so only a ping shows that the shop is online.
-    if (proof.isRequired && !fault && (await answers(host))) fault = found.length > 0 ? 'noWayOut' : 'noNames';
+    isShopOnline ||= proof.isRequired && (await answers(host));
   }
-  return fault ? broken(fault) : unchecked;
+  return isShopOnline ? broken('noWayOut') : unchecked;
 }

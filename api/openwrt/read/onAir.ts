@@ -54,6 +54,10 @@ export function sparableNetworks(snapshot: Snapshot): UciSection[] {
 export const silentNetworks = (snapshot: Snapshot): UciSection[] =>
   switchedOn(snapshot).filter((wifi) => !isLoaded(snapshot, wifi) || !isBroadcasting(snapshot, wifi));
 
+/** Whether a network of the app's should be on air and is not, other than on a band that it can do without. */
+export const hasSilentNetwork = (snapshot: Snapshot): boolean =>
+  silentNetworks(snapshot).some((wifi) => isOwned(wifi) && !sparableNetworks(snapshot).includes(wifi));
+
 function radiosHaveReloaded(snapshot: Snapshot): boolean {
   const wanted = new Set(switchedOn(snapshot).flatMap((wifi) => liveNamesOf(snapshot, wifi)));
   const radios = radiosOf(snapshot.sections);

@@ -5,6 +5,7 @@ import { MINUTE, REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { DISARM, GUARD, isDisarmed } from '../helpers/guard';
+import type { Grants } from './grants';
 import { loginReply, zonesReply } from './replies';
 import {
   hasMac,
@@ -43,7 +44,7 @@ export interface Session {
   mark: number;
   /** While a change awaits confirmation, rpcd answers root's sign-in with that change's session. */
   handedOver: boolean;
-  canRollBack: boolean;
+  grants: Grants;
   /** It may run the helper that undoes a change after a power cut. */
   canGuard: boolean;
   /** It was opened just after the device accepted a confirmation, which no restart can now undo. */
@@ -122,26 +123,25 @@ export class Connection {
     );
   }
 
-  /** Confirms the change of `confirming` just before, in the same request. */
-  async signIn(timeoutMs?: number, confirming?: Session): Promise<Session> {
+  /** Confirms the change of `confirming` just before, in the same request, and runs `then` in that session. */
+  async signIn(timeoutMs?: number, confirming?: Session, then: UbusCall[] = []): Promise<Session> {
     const [high = 0, low = 0] = this.ports.crypto.randomBytes(2);
     const mark = SHORTEST_SESSION_S + ((high * 256 + low) % SESSION_MARKS);
-    const calls: UbusCall[] = [['uci', 'confirm'], ...(confirming?.canGuard ? [DISARM] : [])];
+    const calls: UbusCall[] = [['uci', 'confirm'], ...then, ...(confirming?.canGuard ? [DISARM] : [])];
     const confirm = confirming ? calls.map((call) => [confirming.id, call] as const) : [];
     for (const password of new Set(this.target().passwords)) {
       const answers = await this.sendAll([...confirm, [NO_SESSION, loginCall(password, mark)]], timeoutMs);
       const reply = answers.at(-1);
       const login = dataOf(reply, loginReply);
       if (login) {
-        const canRollBack = login.acls?.ubus?.uci?.includes('rollback') ?? false;
         return {
           id: login.ubus_rpc_session,
           mark: login.timeout,
           handedOver: login.timeout !== mark,
-          canRollBack,
+          grants: login.acls?.ubus ?? {},
           canGuard: login.acls?.file?.[GUARD] !== undefined,
           followsConfirm:
-            confirming !== undefined && succeeded(answers[0]) && (!confirming.canGuard || isDisarmed(answers[1])),
+            confirming !== undefined && succeeded(answers[0]) && (!confirming.canGuard || isDisarmed(answers.at(-2))),
         };
       }
       // Anything else means that rpcd is still starting.

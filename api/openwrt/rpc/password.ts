@@ -1,6 +1,6 @@
 import { SiteError } from '@/types/errors';
 import { toHex } from '@/utils/text';
-import { loginCall, type Connection } from './Connection';
+import { loginCall, type Connection, type Session } from './Connection';
 import { NO_SESSION, STATUS, succeeded, type UbusCall } from './ubus';
 
 const CHECK_SESSION_S = 5;
@@ -22,8 +22,8 @@ export async function acceptsOnly(
 }
 
 /** A password has no rollback: the caller stores the old and the new one first. */
-export async function setRootPassword(connection: Connection, password: string): Promise<void> {
-  const session = await connection.signIn();
+export async function setRootPassword(connection: Connection, password: string, signedIn?: Session): Promise<void> {
+  const session = signedIn ?? (await connection.signIn());
   const change: UbusCall = ['luci', 'setPassword', { username: 'root', password }];
   if (!(await acceptsOnly(connection, password, 'root', [[session.id, change]])))
     throw new SiteError('refused', 'It did not take the admin password. Restart it and try again.');

@@ -50,7 +50,10 @@ export async function sendBatch(
   const { data } = await http.post<unknown>('/ubus', body, { timeout: timeoutMs });
   const replies = repliesSchema.safeParse(data).data;
   if (replies?.length !== entries.length)
-    throw new SiteError('unsupported', 'It does not answer like an OpenWrt device with LuCI. Check the address.');
+    throw new SiteError(
+      'unsupported',
+      'It does not answer like an OpenWrt device with LuCI. Check the address, or install the uhttpd-mod-ubus package on it.',
+    );
   return replies.map(({ result, error }) => ({
     status: result?.[0] ?? error?.code ?? STATUS.noAccess,
     data: result?.[1],

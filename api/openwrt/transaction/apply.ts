@@ -2,6 +2,7 @@
 import { noAnswer } from '@/api/http';
 import { SECOND } from '@/constants/timing';
 import { Refusal } from '@/domain/failureWords';
+import type { Failure } from '@/types/failure';
 import type { PendingApply } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
 import { isSame } from '@/utils/isSame';
@@ -9,12 +10,16 @@ import { armCall, guardLacksRoom } from '../helpers/guard';
 import { RESTART_CRON, setsCronLogLevel } from '../plan/expiryJob';
 import { changedOptions, reloadsNetwork, sectionKey, type Operation } from '../plan/operations';
 import { heldZone, type DevicePlan } from '../plan/planDevice';
+import { firewallFault } from '../proofs/keptApart';
+import { probeCalls } from '../proofs/probes';
+import { unfitness } from '../read/fitness';
 import { airName, judgeAir, silentNetworks } from '../read/onAir';
 import { markersOf } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import { wifiOf } from '../read/wifi';
 import type { Connection, Reading, Session } from '../rpc/Connection';
-import { STATUS, type UbusCall } from '../rpc/ubus';
+import { isGranted } from '../rpc/grants';
+import { STATUS, succeeded, type UbusCall } from '../rpc/ubus';
 import { CONFIGS, isOwned } from '../uci';
 import type { Goal } from './goal';
 import { busy, expiryJobCalls, setClockCall, stage, type Staged } from './stage';
@@ -31,6 +36,8 @@ export interface Applied {
   pending: PendingApply;
   /** Absent when there was nothing to apply. */
   session?: Session;
+  /** Set when the device took the settings and refused what has to follow them. */
+  refusal?: Failure;
 }
 
 /** Null when it was postponed. Each session serves one try, because after a rollback it holds the undone edits again. */
@@ -46,8 +53,10 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
     if (plan.operations.length === 0)
       return { pending: describeApply(connection, goal, session, plan, { before: snapshot, draft: snapshot }) };
 
+    await requireReady(connection, goal, { session, snapshot }, plan);
     const setsClock = (plan.needsExpiryJob || goal.setsClock) && !snapshot.clock.isSynchronised;
     const staged = await stage(connection, session, plan, [
+      ...probeCalls(pathProofs(goal, plan), snapshot),
       ...(setsClock ? [setClockCall(goal.now())] : []),
       ...(plan.needsExpiryJob ? expiryJobCalls(snapshot, true) : []),
     ]);
@@ -58,13 +67,32 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
 
     const pending = describeApply(connection, goal, session, plan, { before, draft });
     await goal.remember?.(pending, before);
-    await send(connection, session, plan, goal.rollbackMs);
-    return { pending, session };
+    return { pending, session, refusal: await send(connection, session, plan, goal.rollbackMs) };
   }
   throw noAnswer().because('staging never held still');
 }
 
-async function send(connection: Connection, session: Session, plan: DevicePlan, rollbackMs: number): Promise<void> {
+/** Old settings are put back whether or not they worked. */
+const pathProofs = (goal: Goal, plan: DevicePlan): Proof[] => (goal.maySilence === 'any' ? [] : plan.proofs);
+
+async function requireReady(
+  connection: Connection,
+  goal: Goal,
+  { session, snapshot }: Reading,
+  plan: DevicePlan,
+): Promise<void> {
+  if (plan.restartsNetwork && !isGranted(session.grants, 'rc', 'init'))
+    throw new Refusal('unsupported', unfitness(snapshot, session.grants) ?? { code: 'lacksGrants' });
+  const fault = await firewallFault(pathProofs(goal, plan), snapshot, (calls) => connection.send(session, calls));
+  if (fault) throw new Refusal('refused', fault);
+}
+
+async function send(
+  connection: Connection,
+  session: Session,
+  plan: DevicePlan,
+  rollbackMs: number,
+): Promise<Failure | undefined> {
   const arming = session.canGuard ? [armCall(session.id, rollbackMs)] : [];
   const calls: UbusCall[] = [...arming, ['uci', 'apply', { rollback: true, timeout: Math.round(rollbackMs / SECOND) }]];
   if (plan.operations.some(setsCronLogLevel)) calls.push(RESTART_CRON);
@@ -75,6 +103,9 @@ async function send(connection: Connection, session: Session, plan: DevicePlan, 
     .catch(connection.ports.log.catching('reply to an apply'));
   if (replies?.[arming.length]?.status === STATUS.denied) throw busy();
   if (guardLacksRoom(replies?.[0])) throw new Refusal('refused', { code: 'noRoom' });
+  const restart = plan.restartsNetwork && succeeded(replies?.[arming.length]) ? replies?.at(-1) : undefined;
+  const isRefused = [STATUS.denied, STATUS.noAccess, STATUS.notFound].some((status) => status === restart?.status);
+  return isRefused ? { code: 'restartRefused' } : undefined;
 }
 
 type Read = { [Moment in keyof Staged]: Snapshot };
@@ -112,6 +143,9 @@ function describeApply(
     touched: CONFIGS.flatMap((file) => telling.filter(({ config }) => config === file).slice(0, TOUCHED_PER_FILE)).map(
       sectionKey,
     ),
-    proofs: operations.length === 0 || operations.some(reloadsNetwork) ? [onAirProof(goal, plan, read)] : [],
+    proofs:
+      operations.length === 0 || operations.some(reloadsNetwork)
+        ? [onAirProof(goal, plan, read), ...pathProofs(goal, plan)]
+        : [],
   };
 }

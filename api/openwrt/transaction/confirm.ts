@@ -1,15 +1,37 @@
 // Keeping a change, and telling whether what a device shows has been kept.
 import { isSame } from '@/utils/isSame';
+import { probeRemoval } from '../proofs/probes';
 import { markersOf } from '../read/siteRecord';
-import { toSections } from '../read/snapshot';
+import { toSections, type Snapshot } from '../read/snapshot';
 import type { Connection, Reading, Session } from '../rpc/Connection';
-import { STATUS, type UbusCall } from '../rpc/ubus';
+import { STATUS, succeeded, type UbusCall } from '../rpc/ubus';
 import { ofType, type UciSection } from '../uci';
-import { BUSY_PROBE } from './stage';
+import { BUSY_PROBE, hasPendingChange } from './stage';
 
-/** Signs in again in the same request, which gives a new session to verify from. */
-export const confirm = (connection: Connection, applier: Session): Promise<Session> =>
-  connection.signIn(connection.quickTimeoutMs, applier);
+/**
+ * Signs in again in the same request, which gives a new session to verify from. The change's probes go in that request
+ * too, unless it could arrive after the rollback: their removal would then apply the undone change again.
+ */
+export const confirm = (
+  connection: Connection,
+  applier: Session,
+  snapshot: Snapshot,
+  leftMs: number,
+): Promise<Session> =>
+  connection.signIn(
+    connection.quickTimeoutMs,
+    applier,
+    leftMs > connection.quickTimeoutMs ? probeRemoval(snapshot) : [],
+  );
+
+/** For those that outlast their change, as through a power cut. Failing this, the next write takes them away. */
+export async function removeProbes(connection: Connection, snapshot: Snapshot): Promise<void> {
+  const calls = probeRemoval(snapshot);
+  if (calls.length === 0) return;
+  const session = await connection.signIn();
+  if (session.handedOver || (await hasPendingChange(connection, session))) return;
+  if (!(await connection.send(session, calls)).every(succeeded)) connection.ports.log.note('a probe was not removed');
+}
 
 const HEADS = ['lanward_change', 'lanward_members'];
 const READ_HEADS = HEADS.map((type): UbusCall => ['uci', 'get', { config: 'luci', type }]);

@@ -12,12 +12,15 @@ export function proveAll(proofs: Proof[], connection: Connection): Prover {
     startOver: () => provers.forEach((prover) => prover.startOver()),
     async look(session, snapshot) {
       let caveat: Failure | undefined;
+      let listensForRadar = false;
       for (const prover of provers) {
         const sight = await prover.look(session, snapshot);
-        if (sight.state !== 'proved') return sight;
-        caveat ??= sight.caveat;
+        // A radar check can outlast the window, and a network's path does not depend on it.
+        if (sight.state === 'radar') listensForRadar = true;
+        else if (sight.state === 'proved') caveat ??= sight.caveat;
+        else return sight;
       }
-      return { state: 'proved', caveat };
+      return listensForRadar ? { state: 'radar' } : { state: 'proved', caveat };
     },
   };
 }

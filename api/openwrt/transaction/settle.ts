@@ -14,7 +14,7 @@ import type { Prover, Sight } from '../proofs/Prover';
 import { markersOf } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import type { Connection, Session } from '../rpc/Connection';
-import { confirm } from './confirm';
+import { confirm, removeProbes } from './confirm';
 import type { Goal, Outcome, Step } from './goal';
 import { proveAll } from './prove';
 import { rollBack } from './rollBack';
@@ -37,7 +37,8 @@ export const settle = (
   goal: Goal,
   pending: PendingApply,
   applier?: Session,
-): Promise<Outcome> => new Settling(connection, goal, pending, applier).run();
+  refusal?: Failure,
+): Promise<Outcome> => new Settling(connection, goal, pending, applier, refusal ?? null).run();
 
 class Settling {
   private readonly prover: Prover;
@@ -45,8 +46,6 @@ class Settling {
   private readonly startedAt: number;
   private readonly deadline: number;
   private sight: Sight = { state: 'waiting' };
-  /** Why the change is being left to roll back. */
-  private givenUp: Failure | null = null;
   private lostContact = false;
   private missedWindow = false;
 
@@ -55,6 +54,8 @@ class Settling {
     private readonly goal: Goal,
     private readonly pending: PendingApply,
     private applier: Session | undefined,
+    /** Why the change is being left to roll back. */
+    private givenUp: Failure | null,
   ) {
     const { clock } = connection.ports;
     this.prover = proveAll(pending.proofs, connection);
@@ -111,7 +112,7 @@ class Settling {
       return (await rollBack(connection, applier)) ? this.verify() : undefined;
     }
     if (!isReady) return undefined;
-    if (verdict === 'confirm') return this.verify(await confirm(connection, applier));
+    if (verdict === 'confirm') return this.verify(await confirm(connection, applier, snapshot, this.leftMs));
     // The proofs are looked at once more after the wait.
     if (goal.gate) await withDeadline(connection.ports.clock, this.leftMs, connection.signal, goal.gate.decided);
     return undefined;
@@ -145,6 +146,12 @@ class Settling {
     const snapshot = (await connection.read(session, 'whole'))?.snapshot;
     if (!snapshot) return undefined;
     connection.keepForPolls(session);
+    const outcome = await this.judge(session, snapshot);
+    if (outcome) await removeProbes(connection, snapshot);
+    return outcome;
+  }
+
+  private async judge(session: Session, snapshot: Snapshot): Promise<Outcome | undefined> {
     const notHeld = this.outcomeIfNotHeld(snapshot);
     if (notHeld) return notHeld;
     if (session.followsConfirm && this.sight.state === 'proved')
@@ -181,7 +188,9 @@ class Settling {
       return { result: 'undone', failure: failureOf(error) };
     }
     if (unfinished.size === 0) return undefined;
-    const failure = this.givenUp ?? { code: this.missedWindow ? 'notReached' : 'notKept' };
+    const lacked = this.sight.state === 'waiting' && !this.missedWindow ? this.sight.lacks : undefined;
+    const failure = this.givenUp ??
+      (this.leftMs <= 0 ? lacked : undefined) ?? { code: this.missedWindow ? 'notReached' : 'notKept' };
     return { result: pending.touched.every((key) => unfinished.has(key)) ? 'undone' : 'mixed', failure };
   }
 
