@@ -13,7 +13,7 @@ export function writeOrResume(site: LocalSite, deviceId: string, goal: Goal, ope
     const connection = site.connection(deviceId);
     const { pending } = site.record(deviceId);
     const outcome = await (pending?.goalId === goal.id
-      ? settle(connection, goal, pending)
+      ? settle(connection, goal, { pending })
       : write(connection, goal, opened));
     if (outcome.result === 'kept' && site.find(deviceId)) site.seen.set(deviceId, outcome.snapshot);
     if (outcome.result !== 'kept')

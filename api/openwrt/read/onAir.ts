@@ -1,6 +1,7 @@
 // Whether a device is running the settings that it has saved. It needs only the grants that stock LuCI gives.
 //
 // "up" and the name in iwinfo prove nothing: both hold for a radio that failed, and for the old settings.
+import { isSame } from '@/utils/isSame';
 import type { LiveInterface } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
 import { isOwned, isTrue, ofType, OWNED_PREFIX, text, words, type UciSection } from '../uci';
@@ -58,6 +59,12 @@ export const silentNetworks = (snapshot: Snapshot): UciSection[] =>
 export const hasSilentNetwork = (snapshot: Snapshot): boolean =>
   silentNetworks(snapshot).some((wifi) => isOwned(wifi) && !sparableNetworks(snapshot).includes(wifi));
 
+/** Needs no reading of the radios, since the app gives its networks fixed names. */
+export const hasEveryCarrier = (snapshot: Snapshot, excused: string[]): boolean =>
+  switchedOn(snapshot)
+    .filter((wifi) => wifi.options.ifname && !excused.includes(airName(wifi)))
+    .every(({ options }) => snapshot.links[text(options.ifname)]?.link?.carrier === true);
+
 function radiosHaveReloaded(snapshot: Snapshot): boolean {
   const wanted = new Set(switchedOn(snapshot).flatMap((wifi) => liveNamesOf(snapshot, wifi)));
   const radios = radiosOf(snapshot.sections);
@@ -97,9 +104,7 @@ function isLoaded(snapshot: Snapshot, wifi: UciSection): boolean {
     (['ssid', 'key', 'encryption', 'macfilter'] as const).every(
       (option) => text(config[option]) === text(wifi.options[option]),
     ) &&
-    (['maclist', 'network'] as const).every(
-      (option) => words(config[option]).join() === words(wifi.options[option]).join(),
-    )
+    (['maclist', 'network'] as const).every((option) => isSame(words(config[option]), words(wifi.options[option])))
   );
 }
 

@@ -7,7 +7,7 @@ import { CRONTAB_PATH } from '../plan/expiryJob';
 import { timeFromWallClock } from './deviceTime';
 import * as replies from '../rpc/replies';
 import { dataOf, STATUS, succeeded, type UbusCall, type UbusReply } from '../rpc/ubus';
-import { CONFIGS, named, text, type ConfigName, type UciSection } from '../uci';
+import { CONFIGS, inConfig, named, text, type ConfigName, type UciSection } from '../uci';
 import { wiringOf } from './wiring';
 
 export interface Station {
@@ -37,6 +37,8 @@ export interface Snapshot {
   clock: { now: number | undefined; isSynchronised: boolean };
   /** Changes when any settings file is saved. Empty when they cannot be listed. */
   configStamp: string;
+  /** When each was last saved, by the device's clock. */
+  savedAt: number[];
   supportsWpa3: boolean;
   /** Which are set to start. Plain access points often have them off. Undefined where services may not be listed. */
   services: Record<'firewall' | 'dnsmasq' | 'odhcpd', boolean> | undefined;
@@ -98,8 +100,17 @@ export type Depth = keyof typeof DEPTHS;
 export const stationCalls = (ifnames: string[]): UbusCall[] =>
   ifnames.map((device) => ['iwinfo', 'assoclist', { device }]);
 
-export const snapshotCalls = (depth: Depth, ifnames: string[]): UbusCall[] => [
-  ...Object.values(DEPTHS[depth]),
+/** The parts of a reading that grow with the access rules, and an earlier reading to take them from. */
+export interface Reuse {
+  from: Snapshot;
+  parts: ('wireless' | 'luci' | 'radios')[];
+}
+
+const callsAt = (depth: Depth, reuse?: Reuse): [string, UbusCall][] =>
+  Object.entries(DEPTHS[depth]).filter(([key]) => !reuse?.parts.some((part) => part === key));
+
+export const snapshotCalls = (depth: Depth, ifnames: string[], reuse?: Reuse): UbusCall[] => [
+  ...callsAt(depth, reuse).map(([, call]) => call),
   ...stationCalls(ifnames),
 ];
 
@@ -143,15 +154,21 @@ export function toSnapshot(
   ifnames: string[],
   earlier?: Snapshot,
   address = '',
+  reuse?: Reuse,
 ): Snapshot {
-  const keys = Object.keys(DEPTHS[depth]);
+  const keys = callsAt(depth, reuse).map(([key]) => key);
+  const reused = (key: string): Snapshot | undefined =>
+    reuse?.parts.some((part) => part === key) ? reuse.from : undefined;
+  const sectionsOf = (config: ConfigName): UciSection[] => {
+    const from = reused(config);
+    return from ? inConfig(from.sections, config) : toSections(config, reply(config));
+  };
   const reply = (key: keyof typeof WHOLE): UbusReply | undefined => answers[keys.indexOf(key)];
   const isEnabled = (key: keyof typeof WHOLE): boolean =>
     Object.values(dataOf(reply(key), replies.serviceReply) ?? {}).some((script) => script.enabled);
 
   const links = dataOf(reply('links'), replies.linksReply) ?? {};
-  const sections =
-    depth === 'status' && earlier ? earlier.sections : CONFIGS.flatMap((config) => toSections(config, reply(config)));
+  const sections = depth === 'status' && earlier ? earlier.sections : CONFIGS.flatMap(sectionsOf);
   const info = dataOf(reply('info'), replies.infoReply);
   const seconds = dataOf(reply('unixTime'), replies.timeReply)?.result;
   const filesIn = (key: keyof typeof WHOLE): replies.ListedFile[] =>
@@ -173,6 +190,7 @@ export function toSnapshot(
     configStamp: filesIn('configFiles')
       .map(({ name, size, mtime, inode }) => [name, size, mtime, inode].join(' '))
       .join(),
+    savedAt: filesIn('configFiles').map(({ mtime = 0 }) => mtime * SECOND),
   };
   if (depth === 'status' && earlier) return { ...earlier, ...running };
 
@@ -182,7 +200,7 @@ export function toSnapshot(
     ...running,
     sections,
     hasDraft: Object.keys(dataOf(reply('changes'), replies.changesReply)?.changes ?? {}).length > 0,
-    radios: dataOf(reply('radios'), replies.radiosReply) ?? {},
+    radios: reused('radios')?.radios ?? dataOf(reply('radios'), replies.radiosReply) ?? {},
     mac: macOf(sections, dataOf(reply('boardFile'), replies.boardFileReply)?.system?.label_macaddr, links),
     model: board?.model ?? 'OpenWrt device',
     hostname: board?.hostname ?? '',

@@ -1,7 +1,7 @@
 // Sessions with one device. The pin is checked in every handshake, so a password reaches only that device.
 import { createHttp, noAnswer } from '@/api/http';
 import type { Ports } from '@/api/ports';
-import { MINUTE, REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
+import { REQUEST_TIMEOUT_MS, SECOND } from '@/constants/timing';
 import { localUrl } from '@/domain/address';
 import { SiteError } from '@/types/errors';
 import { DISARM, GUARD, isDisarmed } from '../helpers/guard';
@@ -14,9 +14,11 @@ import {
   toSnapshot,
   toStations,
   type Depth,
+  type Reuse,
   type Snapshot,
 } from '../read/snapshot';
-import { isSteady, isStillAsRead } from '../read/unchanged';
+import { LastReading } from '../read/LastReading';
+import { isStillAsRead } from '../read/unchanged';
 import {
   dataOf,
   NO_SESSION,
@@ -60,10 +62,6 @@ export interface Reading {
 const SHORTEST_SESSION_S = 900;
 const SESSION_MARKS = 2048;
 const QUICKEST_TIMEOUT_MS = 5 * SECOND;
-/** Two saves of one size within a second leave the same stamp on a file. */
-const STAMP_SETTLES_MS = 2 * SECOND;
-/** File stamps are untried on flash, so the settings are read this often regardless. */
-const WHOLE_READ_GAP_MS = 30 * MINUTE;
 
 /** Some builds answer a session that has ended with "denied". */
 const hasEnded = (answers: UbusReply[]): boolean =>
@@ -71,6 +69,12 @@ const hasEnded = (answers: UbusReply[]): boolean =>
 
 const refusesCalls = (): SiteError =>
   new SiteError('unsupported', 'It accepts the password and then refuses every request. Restart it.');
+
+interface ReadOptions {
+  then?: UbusCall[];
+  timeoutMs?: number;
+  reuse?: Reuse;
+}
 
 export interface ConnectionEvents {
   onAnswer?(): void;
@@ -89,7 +93,7 @@ export class Connection {
   /** Short, because a request that hangs while the Wi-Fi restarts delays the confirmation. Longer on a slow device. */
   quickTimeoutMs = QUICKEST_TIMEOUT_MS;
   zoneRules: Map<string, string> | undefined;
-  private lastWhole: { snapshot: Snapshot; readAt: number; stampSeenAt: number } | undefined;
+  private readonly last = new LastReading();
   private ifnames: string[] = [];
   private pollSession: Session | null = null;
 
@@ -156,23 +160,23 @@ export class Connection {
   async read(
     session: Session,
     depth: Depth,
-    { then = [], timeoutMs }: { then?: UbusCall[]; timeoutMs?: number } = {},
+    { then = [], timeoutMs, reuse }: ReadOptions = {},
   ): Promise<{ snapshot: Snapshot; answers: UbusReply[] } | null> {
     const ifnames = depth === 'onAir' ? [] : this.ifnames;
-    const calls = snapshotCalls(depth, ifnames);
+    const calls = snapshotCalls(depth, ifnames, reuse);
     const sentAt = this.ports.clock.elapsed();
     const answers = await this.send(session, [...calls, ...then], timeoutMs);
-    if (depth === 'whole')
+    if (depth === 'whole' && !reuse)
       this.quickTimeoutMs = Math.min(Math.max(QUICKEST_TIMEOUT_MS, 3 * (this.lastAnswer - sentAt)), REQUEST_TIMEOUT_MS);
     if (hasEnded(answers)) return null;
     const { mac, address } = this.target();
-    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.lastWhole?.snapshot, address);
+    const snapshot = toSnapshot(answers.slice(0, calls.length), depth, ifnames, this.last.snapshot, address, reuse);
     if (depth !== 'onAir' && mac !== '' && snapshot.mac !== '' && !hasMac(snapshot, mac))
       throw new SiteError(
         'certificate',
         'Another device is answering with its certificate. Reset that device, then adopt it.',
       );
-    if (depth === 'whole') this.keepWhole(snapshot);
+    if (depth === 'whole' && !reuse?.parts.includes('wireless')) this.last.keep(snapshot, this.lastAnswer);
     this.events.onRead?.(snapshot);
     this.ifnames = clientNetworks(snapshot).map(({ ifname }) => ifname);
     return { snapshot, answers: answers.slice(calls.length) };
@@ -181,9 +185,26 @@ export class Connection {
   /** A new session and all that the device holds. */
   async open(timeoutMs?: number, signedIn?: Session): Promise<Reading> {
     const session = signedIn ?? (await this.signIn(timeoutMs));
-    const snapshot = (await this.readWithClients(session, 'whole'))?.snapshot;
+    const snapshot = ((await this.reread(session)) ?? (await this.readWithClients(session, 'whole')))?.snapshot;
     if (!snapshot) throw refusesCalls();
     return { session, snapshot };
+  }
+
+  /**
+   * A whole reading that leaves out the large parts while nothing shows a change to them. Null when something does, or
+   * when the session has ended. `then` has run either way.
+   */
+  async reread(session: Session, then?: UbusCall[]): ReturnType<Connection['read']> {
+    const from = this.last.trustedAt(this.ports.clock.elapsed());
+    if (!from) return this.readWithClients(session, 'whole', { then });
+    const read = await this.readWithClients(session, 'whole', {
+      then,
+      reuse: { from, parts: ['wireless', 'luci', 'radios'] },
+    });
+    if (!read || read.snapshot.hasDraft) return read;
+    if (isStillAsRead(from, read.snapshot)) return { ...read, snapshot: this.last.refresh(read.snapshot) };
+    this.last.distrust();
+    return null;
   }
 
   /**
@@ -192,8 +213,8 @@ export class Connection {
    */
   poll(then: UbusCall[] = []): Promise<Reading & { answers: UbusReply[] }> {
     return this.withPollSession(async (session) => {
-      const known = this.trustedWhole();
-      const first = await this.readWithClients(session, known ? 'status' : 'whole', then);
+      const known = this.last.trustedAt(this.ports.clock.elapsed());
+      const first = await this.readWithClients(session, known ? 'status' : 'whole', { then });
       const isOutdated = known && first && !isStillAsRead(known, first.snapshot);
       const last = isOutdated ? await this.readWithClients(session, 'whole') : first;
       return first && last && { session, snapshot: last.snapshot, answers: first.answers };
@@ -230,24 +251,10 @@ export class Connection {
     return result;
   }
 
-  private keepWhole(snapshot: Snapshot): void {
-    const readAt = this.lastAnswer;
-    const earlier = this.lastWhole?.snapshot.configStamp === snapshot.configStamp ? this.lastWhole : undefined;
-    this.lastWhole = { snapshot, readAt, stampSeenAt: earlier?.stampSeenAt ?? readAt };
-  }
-
-  /** The last whole reading, if a poll would notice any change to it. */
-  private trustedWhole(): Snapshot | undefined {
-    if (!this.lastWhole) return undefined;
-    const { snapshot, readAt, stampSeenAt } = this.lastWhole;
-    const isFresh = this.ports.clock.elapsed() - readAt < WHOLE_READ_GAP_MS;
-    return isFresh && readAt - stampSeenAt >= STAMP_SETTLES_MS && isSteady(snapshot) ? snapshot : undefined;
-  }
-
   /** Clients are listed by interface, so one that is new since the last read takes a second request. */
-  private async readWithClients(session: Session, depth: Depth, then?: UbusCall[]): ReturnType<Connection['read']> {
+  private async readWithClients(session: Session, depth: Depth, options?: ReadOptions): ReturnType<Connection['read']> {
     const asked = this.ifnames;
-    const read = await this.read(session, depth, { then });
+    const read = await this.read(session, depth, options);
     const missed = this.ifnames.filter((ifname) => !asked.includes(ifname));
     if (!read || missed.length === 0) return read;
     const stations = [...read.snapshot.stations, ...toStations(await this.send(session, stationCalls(missed)), missed)];

@@ -1,7 +1,10 @@
 // The parts of OpenWrt's replies that the app reads. Anything else in them is dropped here.
 import { z } from 'zod';
 
-const uciValue = z.union([z.string(), z.array(z.string())]);
+/** Checked in place, since a schema for each entry would copy thousands of addresses at every reading. */
+const uciValue = z.custom<string | string[]>(
+  (value) => typeof value === 'string' || (Array.isArray(value) && value.every((item) => typeof item === 'string')),
+);
 
 export const uciConfigReply = z.object({
   values: z.record(
@@ -68,7 +71,9 @@ export const linksReply = z.record(
     mac: z.string().optional(),
     master: z.string().optional(),
     ifindex: z.number().optional(),
-    link: z.object({ carrier: z.boolean().optional(), speed: z.number().optional() }).optional(),
+    link: z
+      .object({ carrier: z.boolean().optional(), speed: z.number().optional(), changes: z.number().optional() })
+      .optional(),
     stats: z.object({ rx_bytes: z.number(), tx_bytes: z.number() }).optional(),
   }),
 );

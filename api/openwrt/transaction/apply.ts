@@ -36,6 +36,8 @@ export interface Applied {
   pending: PendingApply;
   /** Absent when there was nothing to apply. */
   session?: Session;
+  /** What the device holds if the apply has arrived. */
+  draft?: Snapshot;
   /** Set when the device took the settings and refused what has to follow them. */
   refusal?: Failure;
 }
@@ -67,7 +69,7 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
 
     const pending = describeApply(connection, goal, session, plan, { before, draft });
     await goal.remember?.(pending, before);
-    return { pending, session, refusal: await send(connection, session, plan, goal.rollbackMs) };
+    return { pending, session, draft, refusal: await send(connection, session, plan, goal.rollbackMs) };
   }
   throw noAnswer().because('staging never held still');
 }

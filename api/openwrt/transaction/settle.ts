@@ -14,8 +14,10 @@ import type { Prover, Sight } from '../proofs/Prover';
 import { markersOf } from '../read/siteRecord';
 import type { Snapshot } from '../read/snapshot';
 import type { Connection, Session } from '../rpc/Connection';
+import type { Applied } from './apply';
 import { confirm, removeProbes } from './confirm';
 import type { Goal, Outcome, Step } from './goal';
+import { Looks } from './Looks';
 import { proveAll } from './prove';
 import { rollBack } from './rollBack';
 import { hasPendingChange } from './stage';
@@ -32,16 +34,17 @@ const LONGEST_RADAR_MS = 11 * MINUTE;
 /** Time after the deadline for the old network to come back, and the phone with it. */
 const RETURN_MS = 45 * SECOND;
 
-export const settle = (
-  connection: Connection,
-  goal: Goal,
-  pending: PendingApply,
-  applier?: Session,
-  refusal?: Failure,
-): Promise<Outcome> => new Settling(connection, goal, pending, applier, refusal ?? null).run();
+/** After a restart of the app, `applied` has only the stored part. */
+export const settle = (connection: Connection, goal: Goal, applied: Applied): Promise<Outcome> =>
+  new Settling(connection, goal, applied).run();
 
 class Settling {
+  private readonly pending: PendingApply;
   private readonly prover: Prover;
+  private readonly looks: Looks;
+  private applier: Session | undefined;
+  /** Why the change is being left to roll back. */
+  private givenUp: Failure | null;
   /** Both on the clock that cannot jump. */
   private readonly startedAt: number;
   private readonly deadline: number;
@@ -52,11 +55,12 @@ class Settling {
   constructor(
     private readonly connection: Connection,
     private readonly goal: Goal,
-    private readonly pending: PendingApply,
-    private applier: Session | undefined,
-    /** Why the change is being left to roll back. */
-    private givenUp: Failure | null,
+    { pending, session: applier, draft, refusal }: Applied,
   ) {
+    this.pending = pending;
+    this.applier = applier;
+    this.givenUp = refusal ?? null;
+    this.looks = new Looks(connection, pending.proofs, draft);
     const { clock } = connection.ports;
     this.prover = proveAll(pending.proofs, connection);
     this.startedAt = clock.elapsed();
@@ -99,7 +103,7 @@ class Settling {
   /** Inside the window, in the session that applied the change. */
   private async watch(applier: Session): Promise<Outcome | undefined> {
     const { connection, goal } = this;
-    const snapshot = (await connection.read(applier, 'onAir', { timeoutMs: connection.quickTimeoutMs }))?.snapshot;
+    const snapshot = await this.looks.next(applier);
     // A draft means that the apply never arrived, or that it was rolled back.
     if (!snapshot || snapshot.hasDraft || this.leftMs < -connection.quickTimeoutMs) return this.verify();
     this.lostContact = false;
@@ -143,7 +147,8 @@ class Settling {
     if (session.handedOver || (!session.followsConfirm && (await hasPendingChange(connection, session))))
       return isOverdue ? { result: 'unknown' } : undefined;
 
-    const snapshot = (await connection.read(session, 'whole'))?.snapshot;
+    const reuse = session.followsConfirm && this.sight.state === 'proved' ? this.looks.radios : undefined;
+    const snapshot = (await connection.read(session, 'whole', { reuse }))?.snapshot;
     if (!snapshot) return undefined;
     connection.keepForPolls(session);
     const outcome = await this.judge(session, snapshot);

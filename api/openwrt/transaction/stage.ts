@@ -81,7 +81,7 @@ export interface Staged {
   draft: Snapshot | null;
 }
 
-/** Null when the session has ended. The caller has seen that the session holds no draft. */
+/** Null when the session has ended, or the device has changed since it was read. The caller has seen that the session holds no draft. */
 export async function stage(
   connection: Connection,
   session: Session,
@@ -93,7 +93,7 @@ export async function stage(
   const readBack = configs.map((config): UbusCall => ['uci', 'get', { config }]);
   const [first = [], ...rest] = inBatches(session, [BUSY_PROBE, ...edits, ...readBack]);
 
-  const opening = await connection.read(session, 'whole', { then: first });
+  const opening = await connection.reread(session, first);
   if (!opening) return null;
   const [probe, ...answers]: UbusReply[] = opening.answers;
   if (probe?.status === STATUS.denied) throw busy();

@@ -7,7 +7,5 @@ import { settle } from './settle';
 /** Throws only while the device is still unchanged. `opened` is a session that has read it and done nothing else. */
 export async function write(connection: Connection, goal: Goal, opened?: Reading): Promise<Outcome> {
   const applied = await apply(connection, goal, opened);
-  return applied
-    ? settle(connection, goal, applied.pending, applied.session, applied.refusal)
-    : { result: 'postponed' };
+  return applied ? settle(connection, goal, applied) : { result: 'postponed' };
 }
