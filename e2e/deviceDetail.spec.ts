@@ -50,7 +50,7 @@ test('a stock device is left with a password of its own, and a dead one is forgo
   await expectAccessible(page);
   await page.getByLabel('Password to leave on it').fill('left-for-the-office');
   await confirm(page, 'Remove');
-  await stepUntil(page.getByText('is no longer part of this site.'));
+  await stepUntil(page.getByText('is no longer part of this site.'), 90);
   expect(office.password).toBe('left-for-the-office');
   expect(new Set(office.onAir().map(({ ssid }) => ssid))).toEqual(new Set(['Back-Office']));
 

@@ -1,13 +1,19 @@
 // A new password for the network that the phone itself is on.
 import { providerShop } from '@/lab';
 import { SHOP_WIFI } from '@/mocks/labSite';
+import { withoutGuard } from '@/tests/api/local/shop';
 import { expect, expectAccessible, test } from './support';
 import { changeMoves, keysOnAir } from './support/changes';
 
 const NEW_KEY = 'a-new-password';
 
-async function confirmNewPassword(page, launch) {
-  const world = await launch({ scenario: providerShop, site: true, path: '/network' });
+async function confirmNewPassword(page, launch, prepare = (_lab) => {}) {
+  const world = await launch({
+    scenario: providerShop,
+    site: true,
+    path: '/network',
+    before: ({ lab }) => prepare(lab),
+  });
   const moves = changeMoves(page, world);
   const { button, sheet, review } = moves;
   await page.getByRole('button', { name: /^Shop-WiFi/ }).click();
@@ -56,11 +62,20 @@ test('the owner never rejoins: the old password returns, and the app says so', a
   await expect(page.getByRole('textbox', { name: 'Wi-Fi password' })).toHaveValue(NEW_KEY);
 });
 
-test('after a power cut in the countdown the new password stays in view, and joining settles it', async ({
+test('after a power cut in the countdown the old password is back, and the app says so', async ({ page, launch }) => {
+  const { lab, stepUntil, button, sheet, keys } = await confirmNewPassword(page, launch);
+  await button('Apply and rejoin').click();
+  await stepUntil(() => keys().includes(NEW_KEY));
+  lab.device('ap').reboot();
+  await stepUntil(sheet('The change was not kept'), 120);
+  expect(keys()).toEqual([SHOP_WIFI.passphrase]);
+});
+
+test('without helpers, a power cut leaves the new password in view, and joining settles it', async ({
   page,
   launch,
 }) => {
-  const { lab, stepUntil, button, sheet, snackBar, keys } = await confirmNewPassword(page, launch);
+  const { lab, stepUntil, button, sheet, snackBar, keys } = await confirmNewPassword(page, launch, withoutGuard('ap'));
   await button('Apply and rejoin').click();
   await stepUntil(() => keys().includes(NEW_KEY));
   lab.device('ap').reboot();

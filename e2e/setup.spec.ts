@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { providerShop } from '@/lab';
 import { SHOP_ADMIN, SHOP_WIFI } from '@/mocks/labSite';
+import { shopOf } from '@/tests/api/local/shop';
 import { expect, expectAccessible, type Launched, test } from './support';
 import { heading, tap } from './support/byName';
 
@@ -74,6 +75,29 @@ test('acceptance 2: the wizard puts Shop-WiFi on air on one access point behind 
       .onAir()
       .map(({ ssid }) => ssid),
   ).toEqual(['Shop-WiFi', 'Shop-WiFi']);
+});
+
+test('the review offers the helpers for a device in use, and unticking installs nothing', async ({ page, launch }) => {
+  const scenario = shopOf({ prepared: false, inUse: { ssid: 'Office', key: 'office-key-1' } });
+  const { lab, step, stepUntil } = await launch({ scenario });
+  await tap(page, 'Set up a new network');
+  await tap(page, 'Allow access and find devices');
+  await stepUntil(page.getByRole('checkbox'));
+  await page.getByRole('checkbox').click();
+  await fillIn(page);
+  const offer = page.getByRole('checkbox', { name: /^Install helpers/ });
+  await expect(offer).toBeChecked();
+  await expectAccessible(page);
+  await offer.click();
+  await tap(page, 'Apply');
+  await stepUntil(() =>
+    lab
+      .device('ap1')
+      .onAir()
+      .some(({ ssid }) => ssid === SHOP_WIFI.ssid),
+  );
+  await step(15);
+  expect(lab.requests.filter(({ calls }) => calls.includes('file write'))).toEqual([]);
 });
 
 test('Back keeps what was typed, and a switch alone is not enough', async ({ page, launch }) => {
