@@ -20,16 +20,13 @@ const WHAT_REMOVING_DOES: Record<Device['family'], string> = {
     'The dashboard tells it to drop its settings, Wi-Fi included, and then deletes it for everyone. Nothing confirms that it did, so it may keep your Wi-Fi passwords. Reset it before you pass it on.',
 };
 
+const VLAN_SETUP_STAYS =
+  'One change stays: its ports remain set up for VLANs, because undoing that could cut it off. They work as before.';
+
 function whatRemovingDoes({ family, helpers, keepsVlanSetup }: Device): string {
   if (family !== 'stock') return WHAT_REMOVING_DOES[family];
-  return [
-    WHAT_REMOVING_DOES.stock,
-    helpers === 'installed' ? 'So do Lanward’s helpers.' : 'This takes a minute or two.',
-    keepsVlanSetup &&
-      'One change stays: its ports remain set up for VLANs, because undoing that could cut it off. They work as before.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const then = helpers === 'installed' ? 'So do Lanward’s helpers.' : 'This takes a minute or two.';
+  return `${WHAT_REMOVING_DOES.stock} ${then}${keepsVlanSetup ? `\n\n${VLAN_SETUP_STAYS}` : ''}`;
 }
 
 const isOutOfReach = ({ status, problem }: Device): boolean =>

@@ -70,6 +70,18 @@ test('a copy whose watcher was killed is not put over settings that were saved l
   expect(CONFIGS.map((config) => device.saved(config).mine.note)).toEqual(['new', 'next week']);
 });
 
+test('a file that is dated ahead, and that only another session had staged, does not stop the undo', async () => {
+  const { device, stage, arm, apply, cut } = await guarded();
+  const before = device.flash();
+  device.write('/var/run/rpcd/uci-other/system', 'draft');
+  utimesSync(`${device.root}/etc/config/system`, now() + 604_800, now() + 604_800);
+  stage('new');
+  await arm();
+  apply();
+  await cut();
+  expect(device.flash()).toEqual(before);
+});
+
 test('a copy that a power cut left unfinished is thrown away', async () => {
   const { device, cut } = await guarded();
   const before = device.flash();
