@@ -110,7 +110,10 @@ export class Rollout {
 
       this.queue = later;
       const mayPostpone =
-        step.stage !== 'gateway' && !postponed.has(step.deviceId) && later.some((next) => !isAfterPhone(next));
+        step.stage !== 'gateway' &&
+        step.stage !== 'relay' &&
+        !postponed.has(step.deviceId) &&
+        later.some((next) => !isAfterPhone(next));
       const sent = this.start(step, follows, rollbackMs, mayPostpone);
       if ((await sent.applied) === null) {
         postponed.add(step.deviceId);

@@ -5,10 +5,10 @@ import type { Reading } from '@/api/openwrt/rpc/Connection';
 import type { DeviceType } from '@/types/device';
 
 /**
- * A gateway gives the leases, and a switch carries the tags, that access points must prove. A parent takes on an extender's VLANs only when that
- * reconnects, so an extender that is retagged follows every parent.
+ * Access points must prove a lease, which a gateway gives and which may have to pass a switch, or another access point
+ * as a relay. A parent takes on an extender's VLANs only when that reconnects, so a retagged one follows every parent.
  */
-const STAGES = ['gateway', 'path', 'extender', 'wired', 'phone', 'retaggedExtender'] as const;
+const STAGES = ['gateway', 'path', 'relay', 'extender', 'wired', 'phone', 'retaggedExtender'] as const;
 export type Stage = (typeof STAGES)[number];
 
 /** One device's part in a push. */
@@ -25,9 +25,10 @@ export interface DeviceStep {
   mayReplace: string[];
 }
 
-export function stageOf(type: DeviceType, plan: DevicePlan, carriesPhone: boolean): Stage {
+export function stageOf(type: DeviceType, plan: DevicePlan, carriesPhone: boolean, relays: boolean): Stage {
   if (startsServing(plan.operations)) return 'gateway';
   if (type === 'extender' && plan.restartsNetwork) return 'retaggedExtender';
+  if (relays) return type === 'switch' ? 'path' : 'relay';
   if (carriesPhone) return 'phone';
   return type === 'switch' ? 'path' : type === 'extender' ? 'extender' : 'wired';
 }

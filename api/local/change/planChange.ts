@@ -3,6 +3,7 @@ import { awaitWave } from '@/api/clock';
 import { droppedClients, phoneCutBy, type Planned } from '@/api/openwrt/plan/disruption';
 import { retagsLinks } from '@/api/openwrt/plan/links';
 import { reloadsNetwork } from '@/api/openwrt/plan/operations';
+import { relaysNewVlan } from '@/api/openwrt/plan/vlans';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureWords } from '@/domain/failureWords';
 import { withEdit } from '@/domain/roster';
@@ -121,7 +122,12 @@ export async function planChange(
     return {
       deviceId,
       reading: checked.readings.get(deviceId) ?? null,
-      stage: stageOf(site.member(deviceId).type, plan, carriesPhone),
+      stage: stageOf(
+        site.member(deviceId).type,
+        plan,
+        carriesPhone,
+        !phoneCut && relaysNewVlan(snapshot, plan.operations),
+      ),
       reloads: plan.operations.some(reloadsNetwork),
       decides: deciders.includes(device),
       carriesPhone,

@@ -37,14 +37,15 @@ interface Licence {
   suppliesKey?: boolean;
 }
 
+export const publicRangesAt = (site: LocalSite): string[] =>
+  [...new Set([...site.seen.values()].flatMap(publicRangesOf))].sort();
+
 /** Fixes the site as it is now, so that a write does not chase later edits. */
 export function plannerFor(site: LocalSite, deviceId: string, wishes: Wishes): (snapshot: Snapshot) => DevicePlan {
   const { settings, linkPassphrase } = site;
   const { roster = site.data.roster } = wishes;
   // A poll's check for drift has no use for them.
-  const publicRanges = wishes.parts.includes('tidy')
-    ? [...new Set([...site.seen.values()].flatMap(publicRangesOf))].sort()
-    : [];
+  const publicRanges = wishes.parts.includes('tidy') ? publicRangesAt(site) : [];
   const wanted = { settings, member: site.member(deviceId), linkPassphrase, pairing: null, publicRanges, ...wishes };
   return (snapshot) => {
     // Owed writes leave a damaged record alone, so whatever restores its settings restores its roster too.

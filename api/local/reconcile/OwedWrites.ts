@@ -4,13 +4,15 @@ import { lacksJob } from '@/api/openwrt/plan/expiryJob';
 import { isPairingOver } from '@/api/openwrt/plan/links';
 import type { Part } from '@/api/openwrt/plan/operations';
 import { rosterSumOf } from '@/api/openwrt/plan/recordSections';
+import { isPublicRule } from '@/api/openwrt/plan/servedSections';
+import { servesOwnPool } from '@/api/openwrt/plan/serving';
 import { hasSettingsSum, rosterSum } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { restoreExpiryJob } from '@/api/openwrt/transaction/stage';
 import { MINUTE } from '@/constants/timing';
 import { lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
-import { goalFor, plannerFor } from '../device/goals';
+import { goalFor, plannerFor, publicRangesAt } from '../device/goals';
 import type { LocalSite } from '../device/LocalSite';
 import { isClearOfSetup, isOnSetup, placePhoneOn } from '../device/phonePlace';
 import { writeOrThrow } from '../device/writeDevice';
@@ -89,11 +91,14 @@ export class OwedWrites {
     const assessment = assess(site, deviceId, snapshot);
     if (parts.includes('record') && (assessment.standing === 'behind' || !hasSettingsSum(snapshot.sections)))
       return true;
-    if (this.settled.get(assessment) === parts.join()) return false;
+    // The provider can give the router another address at any time, and guests must be kept from that one.
+    const premise = [...parts, ...(servesOwnPool(snapshot) ? publicRangesAt(site) : [])].join();
+    if (this.settled.get(assessment) === premise) return false;
     const onDevice = parts.filter((part) => part !== 'record' && part !== 'roster');
     const { operations } = plannerFor(site, deviceId, { parts: onDevice })(snapshot);
-    if (operations.some(({ config, part }) => config === 'wireless' || part === 'links')) return true;
-    this.settled.set(assessment, parts.join());
+    if (operations.some(({ config, part, name }) => config === 'wireless' || part === 'links' || isPublicRule(name)))
+      return true;
+    this.settled.set(assessment, premise);
     return false;
   }
 

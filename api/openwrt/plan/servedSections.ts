@@ -22,6 +22,8 @@ export const gatewayAddressing = (subnet: string): UciOptions => ({
 
 export const publicRuleName = (name: string): string => `${name}_public`;
 
+export const isPublicRule = (section: string): boolean => section.endsWith(publicRuleName(''));
+
 export function servedSections({ name, subnet, exitZones, poolOptions, publicRanges = [] }: Served): UciSection[] {
   const firewall = (section: string, type: string, options: UciOptions): UciSection => ({
     config: 'firewall',

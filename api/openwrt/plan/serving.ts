@@ -36,11 +36,11 @@ const isPublic = (address: string): boolean =>
 
 /** The public addresses at which a device answers. A shop's own network may be a public range too. */
 export const publicRangesOf = oncePer((snapshot: Snapshot): string[] => {
-  const provider = layoutOf(snapshot).wan.map(({ name }) => name);
+  const isProviders = (name: string): boolean => layoutOf(snapshot).wan.some((one) => one.name === name);
   return (snapshot.interfaces ?? []).flatMap((live) =>
     live['ipv4-address']
       .filter(({ address }) => isPublic(address))
-      .map(({ address, mask }) => (provider.includes(live.interface) ? address : `${address}/${mask}`)),
+      .map(({ address, mask }) => (isProviders(live.interface) ? address : `${address}/${mask}`)),
   );
 });
 
@@ -66,6 +66,8 @@ export function planServed(snapshot: Snapshot, served: Omit<Served, 'exitZones'>
     },
   });
 }
+
+export const servesOwnPool = ({ sections }: Snapshot): boolean => ofType(sections, 'dhcp', 'dhcp').some(isOwned);
 
 /** A dnsmasq that listens only where it is told must be told of each pool in `planned`. */
 export function listeningOptions(snapshot: Snapshot, planned: UciSection[]): Borrowed[] {

@@ -4,7 +4,7 @@ import type { SkipReason } from '@/types/skip';
 import { layoutOf } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
 import { filterFor, portEntries, portName, wiringOf, type Attachment, type Bridge } from '../read/wiring';
-import { isOwned, isTrue, named, ofType, OWNED_PREFIX, type UciOptions, type UciSection } from '../uci';
+import { isOwned, isTrue, named, ofType, OWNED_PREFIX, words, type UciOptions, type UciSection } from '../uci';
 import type { Operation } from './operations';
 
 export interface VlanWish {
@@ -31,6 +31,8 @@ const CONVERSION = 'lanward_vlan1';
 
 export const holdsConversion = ({ sections }: Snapshot): boolean =>
   named(sections, 'network', CONVERSION) !== undefined;
+
+const VLAN_FILTER_PREFIX = `${OWNED_PREFIX}vlan`;
 
 export const vlanInterface = (vlan: number): string => `${OWNED_PREFIX}v${vlan}`;
 
@@ -110,7 +112,7 @@ export function planVlans(snapshot: Snapshot, wishes: VlanWish[]): VlanPlan {
       const filter = filterFor(bridge, vlan);
       if (!filter || isOwned(filter)) {
         const options = filterOptions(bridge, vlan, tagsCables ? portsToTag(snapshot, bridge) : [], 't');
-        plan.sections.push({ config: 'network', name: `lw_vlan${vlan}`, type: 'bridge-vlan', options });
+        plan.sections.push({ config: 'network', name: `${VLAN_FILTER_PREFIX}${vlan}`, type: 'bridge-vlan', options });
       }
       if (!carrier) {
         // Without "ipv6", a device whose firewall is stopped shows its admin page on a link-local address.
@@ -122,3 +124,12 @@ export function planVlans(snapshot: Snapshot, wishes: VlanWish[]): VlanPlan {
   if (bridge?.filters.length === 0 && plan.bridged.length > 0) plan.conversion = conversionOf(snapshot, bridge);
   return plan;
 }
+
+/** Whether a new VLAN goes on several cables that are in use, so that another device may get it only through this one. */
+export const relaysNewVlan = ({ links }: Snapshot, operations: Operation[]): boolean =>
+  operations.some(
+    (operation) =>
+      operation.action === 'add' &&
+      operation.name.startsWith(VLAN_FILTER_PREFIX) &&
+      words(operation.set.ports).filter((entry) => links[portName(entry)]?.link?.carrier).length > 1,
+  );

@@ -78,6 +78,16 @@ test('guests of an access point cannot open the managed router at its public add
     });
 });
 
+test('the rule that shuts the public address follows the router’s', async () => {
+  const owner = await openShop({ devices: ['router', 'floor'] });
+  await owner.push(GUESTS);
+  const fixed = { proto: 'static', ipaddr: '198.51.100.77', netmask: '255.255.255.0', gateway: '198.51.100.1' };
+  owner.lab.device('router').editAsLuci('network', 'wan', { ...fixed, dns: ['198.51.100.1'] });
+  await owner.watch(40);
+  expect(owner.lab.device('floor').saved('firewall').lw_guest_public.dest_ip).toEqual([fixed.ipaddr]);
+  expect(owner.device('floor').problem).toBeUndefined();
+});
+
 test('moving the phone’s only network to a VLAN says that the phone could not manage from there', async () => {
   const owner = await openShop({ scenario: shopOf({}, {}), prepare: (lab) => lab.serveVlan(20) });
   const plan = await owner.plan(owner.edit({ vlan: 20 }));

@@ -20,17 +20,3 @@ export async function adoptOwners(site, spec = {}, prepare = (_lab) => {}) {
 export const resultOf = (owner) => owner.api.getPush().devices[0];
 
 export const probesOn = (device) => Object.keys(device.saved('network')).filter((name) => name.includes('probe'));
-
-/** A settings file from its sections, each on one line: "interface lan device=br-lan proto=dhcp ports+lan1". */
-export const uci = (...sections) =>
-  sections
-    .map((section) => {
-      const [type, ...parts] = section.split(' ');
-      const name = /[=+]/.test(parts[0] ?? '=') ? '' : ` '${parts.shift()}'`;
-      const lines = parts.map((part) => {
-        const [, option, sign, value] = /^(\w+)([=+])(.*)$/.exec(part);
-        return `\t${sign === '+' ? 'list' : 'option'} ${option} '${value}'\n`;
-      });
-      return `config ${type}${name}\n${lines.join('')}`;
-    })
-    .join('\n');

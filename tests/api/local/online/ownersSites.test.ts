@@ -3,7 +3,7 @@ import { createLocalSite } from '@/api/local';
 import { labPorts } from '@/mocks/nodePorts';
 import { OFFICE, ownersSite } from '../../../lab/sites';
 import { onAir, SHOP_ADMIN, SHOP_DETAILS, SHOP_WIFI } from '../shop';
-import { adoptOwners, GUESTS, ONLINE, ONLINE_AND_APART, resultOf, uci } from './owners';
+import { adoptOwners, GUESTS, ONLINE, ONLINE_AND_APART, resultOf } from './owners';
 
 const OK = { state: 'ok', reason: null };
 const sectionsOf = (device, config, type) =>
@@ -63,7 +63,10 @@ test('guests are refused where a rule of the owner’s would let anyone at the a
   await expect(owner.plan(GUESTS)).rejects.toThrow('would let guests into your own network');
 });
 
-const NO_BRIDGE = { configs: { network: uci('interface lan device=lan1 proto=dhcp') }, inUse: undefined };
+const NO_BRIDGE = {
+  configs: { network: 'config interface lan\n option device lan1\n option proto dhcp\n' },
+  inUse: undefined,
+};
 
 test.each([
   ['is too old', 'openwrt-23-05', {}, 'Upgrade it'],

@@ -48,6 +48,17 @@ describe.each([
   });
 });
 
+test('a VLAN reaches an access point that is cabled through the phone’s own', async () => {
+  const prepare = (lab) => {
+    lab.serveVlan(20);
+    lab.addDevice({ name: 'far', pluggedInto: { device: lab.device('ap1'), port: 'lan2' } });
+  };
+  const owner = await openShop({ scenario: shopOf({}), prepare });
+  await owner.push(owner.add(TILLS));
+  expect(owner.states()).toEqual({ ap1: 'ok', far: 'ok' });
+  expect(owner.lab.visit(owner.lab.device('far'), 'Tills').reach()).toMatchObject(ONLINE);
+});
+
 test('with the firewall stopped, guests never go on air', async () => {
   const { owner, lab, ap } = await oneAccessPoint({ prepared: false });
   ap.services.run('firewall', 'stop');
