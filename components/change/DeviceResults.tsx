@@ -35,7 +35,7 @@ const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyp
 
 const NOT_SENT: (typeof LOOKS)['failed'] = { words: 'Not sent: has its old settings', tone: 'warning', icon: X };
 
-const isQuiet = ({ state }: DevicePush): boolean => state === 'ok' || state === 'waiting';
+const isQuiet = ({ state, reason }: DevicePush): boolean => (state === 'ok' && !reason) || state === 'waiting';
 
 interface Props {
   devices: DevicePush[];
