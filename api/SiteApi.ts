@@ -33,7 +33,7 @@ export interface SiteAbilities {
   adminPassword: boolean;
   history: boolean;
   /** It can serve a network that is kept apart. */
-  keptApart?: boolean;
+  keptApart: boolean;
   /** Its devices are on the site's time, and so can keep guests' opening hours. */
   openingHours: boolean;
   /** Alerts come from a server that watches all the time, and show under the Time and Severity tabs. */

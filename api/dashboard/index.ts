@@ -29,6 +29,7 @@ const ABILITIES: SiteAbilities = {
   appUsage: false,
   locate: false,
   adminPassword: false,
+  keptApart: false,
   openingHours: false,
   history: false,
   serverAlerts: true,
