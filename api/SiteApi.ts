@@ -4,6 +4,7 @@
 // `onChange` fires when any of them may have. Everything else rejects only with a SiteError.
 import type { SiteAlert } from '@/types/alert';
 import type { AwaitedClient, RuleDraft, WifiClient } from '@/types/client';
+import type { ChannelChoice, ChannelClash, TunedBand } from '@/types/channels';
 import type { GuestAccess, NetworkEdit, SiteChange, SiteConfig } from '@/types/config';
 import type { Device, DeviceDetail } from '@/types/device';
 import type {
@@ -11,6 +12,7 @@ import type {
   AdoptionProgress,
   DiscoveryOptions,
   ExtenderCode,
+  ExtenderOptions,
   FoundDevice,
   OpenSetup,
 } from '@/types/discovery';
@@ -42,7 +44,10 @@ export interface SiteAbilities {
 
 /** Finding devices. It needs no site, so the setup wizard uses it before there is one. */
 export interface DeviceFinder {
-  /** Resolves within 30 s, or when aborted. Rejects as "permission" or "noWifi" before any scan starts. */
+  /**
+   * Resolves with the first sweep that finds anything. Late devices reach `onFound` for up to 30 s, or until it is
+   * aborted. Rejects as "permission" or "noWifi" before any scan starts.
+   */
   discover(options: DiscoveryOptions): Promise<FoundDevice[]>;
   /** Takes an address as people type it. Faults show against the field "address". */
   findByAddress(address: string): Promise<FoundDevice>;
@@ -96,10 +101,12 @@ interface Adopting extends DeviceFinder {
   /** Resolves once the device has them, in about a minute. If it stops answering, a later poll finishes the install. */
   installHelpers(deviceId: string): Promise<void>;
   /** Lists the extender as adopting at once, and resolves when it is online or has failed. */
-  addExtender(code: ExtenderCode): Promise<AdoptionProgress>;
+  addExtender(code: ExtenderCode, options?: ExtenderOptions): Promise<AdoptionProgress>;
   /** Makes this site, which has no devices yet, the one that an unlocked "otherSite" device holds. */
   joinExisting(foundId: string): Promise<void>;
   retryAdoption(deviceId: string): Promise<AdoptionProgress>;
+  /** Several at once, in an order that keeps this phone connected for longest. */
+  retryAdoptions(deviceIds: string[]): Promise<AdoptionProgress[]>;
   /** The latest adoptions and pairings, and every one that is unfinished. */
   getAdoptions(): AdoptionProgress[];
   /** Null once every setup network is closed. A poll closes them as soon as it sees the phone on another network. */
@@ -123,6 +130,15 @@ interface DeviceActions {
   forgetDevice(deviceId: string): Promise<void>;
 }
 
+/** A channel is changed like any other setting, by a plan. */
+interface Tuning {
+  /** A scan takes several seconds, during which the radio's clients lose packets. */
+  getChannelChoices(deviceId: string, band: TunedBand, options?: { scan?: boolean }): Promise<ChannelChoice[]>;
+  /** Null when no overlap could be mended, or the owner has chosen to leave it. */
+  getChannelClash(): ChannelClash | null;
+  dismissClash(): void;
+}
+
 interface Stacking {
   addStack(address: string, signIn: SignIn): Promise<Device>;
   getStack(deviceId: string): Promise<SwitchStack>;
@@ -132,7 +148,7 @@ interface Stacking {
   getStackMembers(): StackMember[];
 }
 
-export interface SiteApi extends Monitoring, Configuring, Adopting, DeviceActions, Stacking {
+export interface SiteApi extends Monitoring, Configuring, Adopting, DeviceActions, Tuning, Stacking {
   readonly abilities: SiteAbilities;
   getSite(): Site;
   /** `editable` is false where the password alone signs in. */

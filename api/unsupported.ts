@@ -17,11 +17,18 @@ export const unsupported = (message: string) => (): Promise<never> =>
 
 type FindingCall = 'discover' | 'findByAddress' | 'unlock' | 'blink';
 type AdoptingCall =
-  'adopt' | 'addExtender' | 'joinExisting' | 'retryAdoption' | 'installHelpers' | 'closeSetupNetworks';
+  | 'adopt'
+  | 'addExtender'
+  | 'joinExisting'
+  | 'retryAdoption'
+  | 'retryAdoptions'
+  | 'installHelpers'
+  | 'closeSetupNetworks';
+type TuningCall = 'getChannelChoices' | 'getChannelClash' | 'dismissClash';
 
 export function withoutAdoption(
   message: string,
-): Pick<SiteApi, FindingCall | AdoptingCall | 'getAdoptions' | 'getOpenSetup'> {
+): Pick<SiteApi, FindingCall | AdoptingCall | TuningCall | 'getAdoptions' | 'getOpenSetup'> {
   const refuse = unsupported(message);
   return {
     discover: refuse,
@@ -32,6 +39,10 @@ export function withoutAdoption(
     addExtender: refuse,
     joinExisting: refuse,
     retryAdoption: refuse,
+    retryAdoptions: refuse,
+    getChannelChoices: refuse,
+    getChannelClash: () => null,
+    dismissClash: () => undefined,
     installHelpers: refuse,
     closeSetupNetworks: refuse,
     getAdoptions: () => NO_ADOPTIONS,

@@ -1,6 +1,7 @@
 // The owner's words for a failed write: what happened, then the next step.
 import { isSiteError, ownerMessage, SiteError, type SiteErrorKind } from '@/types/errors';
 import type { Failure, FailureCode } from '@/types/failure';
+import { ADOPTION_WORDS } from './adoptionWords';
 import { namesIn, PROOF_WORDS } from './proofWords';
 import { SKIPS } from './skipWords';
 
@@ -45,7 +46,9 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   undoneWithSite:
     'The change could not be finished on the other devices, so this one went back to its old settings too. Try again.',
   withdrawn: 'You undid the change, so its old settings were put back.',
+  wrongChannel: 'Its radio did not go to that channel, so the change was undone. Choose another channel.',
   ...PROOF_WORDS,
+  ...ADOPTION_WORDS,
 
   contactLost:
     'It stopped answering, so it may have the old or the new settings. Lanward finds out as soon as it answers again.',

@@ -1,6 +1,7 @@
 import type { Severity } from '@/types/alert';
 import type { Device, DeviceProblem } from '@/types/device';
 import type { Problem, ProblemCode } from '@/types/problem';
+import { RESET_EXTENDER } from './adoptionWords';
 
 interface Words {
   /** Chooses the button that screens offer. */
@@ -77,9 +78,19 @@ const WORDS: Record<ProblemCode, Words> = {
   },
 };
 
-export const describeProblem = ({ code, detail }: Problem): DeviceProblem => ({
+/** Discover never lists an extender, and it has no cable. */
+const ON_AN_EXTENDER: Partial<Record<ProblemCode, string>> = {
+  certificate: `Something at its address shows a different certificate, so Lanward sends it nothing. If it is your extender, ${RESET_EXTENDER}, then scan its label.`,
+};
+
+export const offlineAdvice = (type: Device['type']): string =>
+  type === 'extender'
+    ? 'Check its power, and that it is within reach of an access point that is online. If you have reset it, scan its label again.'
+    : 'Check its power and its cable. If they are fine, unplug it for ten seconds.';
+
+export const describeProblem = ({ code, detail }: Problem, type?: Device['type']): DeviceProblem => ({
   kind: WORDS[code].kind,
-  message: [WORDS[code].message, detail].filter(Boolean).join(' '),
+  message: [(type === 'extender' && ON_AN_EXTENDER[code]) || WORDS[code].message, detail].filter(Boolean).join(' '),
 });
 
 /** Stacks and dashboards report one at a time. */

@@ -13,8 +13,13 @@ export const EMPTY_ROSTER: Roster = {
   history: [],
 };
 
-const isLater = (one: Member, other: Member): boolean =>
-  one.edits === other.edits ? `${one.name}${one.address}` > `${other.name}${other.address}` : one.edits > other.edits;
+const tieBreak = ({ name, address, pin, channels }: Member): string =>
+  [name + address, pin, channels?.['2.4'], channels?.['5']].join();
+
+function isLater(one: Member, other: Member): boolean {
+  const lead = (one.generation ?? 0) - (other.generation ?? 0) || one.edits - other.edits;
+  return lead === 0 ? tieBreak(one) > tieBreak(other) : lead > 0;
+}
 
 /** Its removal may be among those that `roster` no longer lists, so its absence there must count as one. */
 const isLongGone = ({ id, since = 0 }: Member, roster: Roster): boolean =>
@@ -42,7 +47,7 @@ export function mergeRosters(ours: Roster, theirs: Roster): Roster {
   });
 }
 
-export type MemberEdit = Partial<Omit<Member, 'id' | 'edits' | 'since'>>;
+export type MemberEdit = Partial<Omit<Member, 'id' | 'edits' | 'since' | 'generation'>>;
 
 export const withEdit = (roster: Roster, id: string, edit: MemberEdit): Roster => ({
   ...roster,
@@ -62,14 +67,13 @@ export function without(roster: Roster, ids: string[]): Roster {
   };
 }
 
-/** A device that was reset comes back as a new member, in place of the one with its MAC address. */
+/** A device that was reset, or that replaces another, comes under that member's id, so all that refers to it holds. */
 export function withMember(roster: Roster, member: Member): Roster {
-  const replaced = roster.members.filter(({ mac, pin }) => pin === member.pin || (mac !== '' && mac === member.mac));
-  const rest = without(
-    roster,
-    replaced.map(({ id }) => id),
-  );
-  return { ...rest, members: [...rest.members, { ...member, since: rest.earlierRemovals + rest.removedIds.length }] };
+  const { members, earlierRemovals, removedIds } = roster;
+  const old = members.find(({ id }) => id === member.id);
+  if (!old) return { ...roster, members: [...members, { ...member, since: earlierRemovals + removedIds.length }] };
+  const successor = { ...member, since: old.since, generation: (old.generation ?? 0) + 1 };
+  return { ...roster, members: members.map((one) => (one === old ? successor : one)) };
 }
 
 export const withEvent = (roster: Roster, entry: HistoryEntry): Roster => ({

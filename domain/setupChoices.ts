@@ -1,5 +1,6 @@
 // Which found devices a new site can start from, and in what order.
 import type { FoundDevice } from '@/types/discovery';
+import { listInWords, quoted } from '@/utils/text';
 
 export const canAdopt = (device: FoundDevice): boolean => device.access === 'new';
 
@@ -23,3 +24,12 @@ export function adoptionOrder(chosen: FoundDevice[], primaryId: string | null): 
   const primary = choices.find((device) => device.id === primaryId) ?? choices[0];
   return primary ? [primary, ...chosen.filter((device) => device !== primary)] : chosen;
 }
+
+/** For each of `ssids` that a chosen device already broadcasts by itself. */
+export const twinNetworkWarnings = (chosen: FoundDevice[], ssids: string[]): string[] =>
+  ssids.flatMap((ssid) => {
+    const names = chosen.filter((device) => device.ssids?.includes(ssid)).map(({ name }) => name);
+    return names.length > 0
+      ? `There is already a ${quoted(ssid)} on ${listInWords(names)}. After setup, Lanward offers to take it over, so that only one password works.`
+      : [];
+  });

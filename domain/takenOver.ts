@@ -1,5 +1,10 @@
+import { MAIN_VLAN } from '@/constants/limits';
 import type { Roster, Settings } from '@/types/localSite';
 import type { TakenOverNetwork, WirelessNetwork } from '@/types/network';
+
+/** The clients of an original, which is always on the shop's own network, would be as well off on this one. */
+export const canStandIn = ({ enabled, isGuest, keptApart, vlan }: WirelessNetwork): boolean =>
+  enabled && !isGuest && !keptApart && vlan === MAIN_VLAN;
 
 /** The first release knew a stand-in only by its name. */
 export const standInFor = ({ config, standIns }: Settings, ssid: string): WirelessNetwork | undefined =>

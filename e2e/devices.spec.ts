@@ -27,7 +27,7 @@ test('Discover adopts many at once, and a stock device keeps its network', async
   const { lab, stepUntil } = await launch(ROUTER_ONLY);
   const office = lab.device('office');
   await tap(page, 'Discover');
-  await tap(page, /^Blink Switch/);
+  await tap(page, /^Locate Switch/);
   await expect.poll(() => lab.device('switch').blinking).toBe(true);
 
   await tap(page, 'Add by address');

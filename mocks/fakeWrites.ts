@@ -71,6 +71,7 @@ export class FakeWrites {
       case 'repair':
         return this.config;
       case 'renameDevice':
+      case 'setChannels':
       case 'takeOver':
       case 'giveBack':
         throw new SiteError('unsupported', 'These devices cannot be changed in that way.');

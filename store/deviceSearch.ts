@@ -4,13 +4,15 @@ import type { LinkState, PhoneLink } from '@/api/ports';
 import type { DeviceFinder } from '@/api/SiteApi';
 import { canAdopt } from '@/domain/setupChoices';
 import { log } from '@/platform/log';
-import type { FoundDevice } from '@/types/discovery';
+import type { AdoptionOptions, FoundDevice } from '@/types/discovery';
 import { isSiteError, ownerMessage } from '@/types/errors';
 
 export type SearchObstacle = { kind: 'permission' | 'noWifi' } | { kind: 'failed'; message: string };
 
 export interface DeviceSearchState {
   phase: 'idle' | 'searching' | 'stopped' | 'finished';
+  /** The list is ready, and late devices may still be added to it. */
+  isLookingOn: boolean;
   obstacle: SearchObstacle | null;
   /** How the phone was connected when the search ended, to explain an empty list. */
   link: LinkState | null;
@@ -20,9 +22,13 @@ export interface DeviceSearchState {
   picks: Record<string, boolean>;
   /** For the picked devices that lack them. */
   installHelpers: boolean;
+  /** Those that the owner has given, by device. `devices` shows them too. */
+  names: Record<string, string>;
   start(): Promise<void>;
   stop(): void;
-  pick(ids: string[], picked: boolean): void;
+  /** `only` drops every other pick. */
+  pick(ids: string[], picked: boolean, only?: boolean): void;
+  rename(id: string, name: string): void;
   chooseHelpers(installHelpers: boolean): void;
   /** These reject with a SiteError, for the form that asked. */
   addByAddress(address: string): Promise<FoundDevice>;
@@ -34,6 +40,12 @@ export type DeviceSearch = StoreApi<DeviceSearchState>;
 
 export const pickedDevices = ({ devices, picks }: Pick<DeviceSearchState, 'devices' | 'picks'>): FoundDevice[] =>
   devices.filter((device) => canAdopt(device) && picks[device.id]);
+
+/** What the owner has chosen for the picked devices. */
+export const adoptionOptions = ({ installHelpers, names }: DeviceSearchState): AdoptionOptions => ({
+  installHelpers,
+  names,
+});
 
 function obstacleOf(error: unknown): SearchObstacle {
   log.note('searching for devices', error);
@@ -50,7 +62,12 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
     function show(found: FoundDevice[]): void {
       const latest = new Map([...found, ...byHand.values()].map((device) => [device.id, device]));
       const order = new Set([...get().devices.map((device) => device.id), ...latest.keys()]);
-      set({ devices: [...order].flatMap((id) => latest.get(id) ?? []) });
+      const { names } = get();
+      const named = (device: FoundDevice): FoundDevice => {
+        const name = names[device.id] ?? device.name;
+        return name === device.name ? device : { ...device, name };
+      };
+      set({ devices: [...order].flatMap((id) => latest.get(id) ?? []).map(named) });
     }
 
     function keep(device: FoundDevice): FoundDevice {
@@ -65,6 +82,8 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
       link: null,
       devices: [],
       picks: {},
+      names: {},
+      isLookingOn: false,
       installHelpers: true,
 
       async start() {
@@ -73,9 +92,12 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
         const onFound = (found: FoundDevice[]): void => {
           if (running === search) show(found);
         };
-        set({ phase: 'searching', obstacle: null });
+        const onLookingOn = (isLookingOn: boolean): void => {
+          if (running === search) set({ isLookingOn });
+        };
+        set({ phase: 'searching', obstacle: null, isLookingOn: false });
         show([]);
-        const obstacle = await finder.discover({ onFound, signal: search.signal }).then((found) => {
+        const obstacle = await finder.discover({ onFound, onLookingOn, signal: search.signal }).then((found) => {
           onFound(found);
           return null;
         }, obstacleOf);
@@ -86,10 +108,17 @@ export function createDeviceSearch(finder: DeviceFinder, phoneLink: PhoneLink): 
       stop() {
         running?.abort();
         running = null;
+        set({ isLookingOn: false });
         if (get().phase === 'searching') set({ phase: 'stopped' });
       },
 
-      pick: (ids, picked) => set({ picks: { ...get().picks, ...Object.fromEntries(ids.map((id) => [id, picked])) } }),
+      rename(id, name) {
+        set({ names: { ...get().names, [id]: name } });
+        show(get().devices);
+      },
+
+      pick: (ids, picked, only) =>
+        set({ picks: { ...(only ? {} : get().picks), ...Object.fromEntries(ids.map((id) => [id, picked])) } }),
       chooseHelpers: (installHelpers) => set({ installHelpers }),
       addByAddress: async (address) => keep(await finder.findByAddress(address)),
       unlock: async (id, password) => keep(await finder.unlock(id, password)),

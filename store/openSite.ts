@@ -25,6 +25,7 @@ const readSite = (api: SiteApi) => ({
   push: api.getPush(),
   adoptions: api.getAdoptions(),
   openSetup: api.getOpenSetup(),
+  channelClash: api.getChannelClash(),
   stackMembers: api.getStackMembers(),
 });
 type OpenSite = ReturnType<typeof readSite>;

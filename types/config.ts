@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ChannelMove } from './channels';
 import { clientNameSchema, clientRuleSchema, type ClientName, type RuleDraft } from './client';
 import { wirelessNetworkSchema, type NetworkDraft } from './network';
 import type { OpeningHours } from './openingHours';
@@ -56,6 +57,7 @@ export type ConfigEdit =
 export type SiteChange =
   | ConfigEdit
   | { kind: 'renameDevice'; deviceId: string; name: string }
+  | { kind: 'setChannels'; moves: ChannelMove[] }
   | { kind: 'takeOver'; ssid: string; allow?: RuleDraft[] }
   /** Switches the original on again, and deletes the network that stands in for it. */
   | { kind: 'giveBack'; ssid: string }

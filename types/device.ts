@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { DEVICE_NAME_MAX } from '@/constants/limits';
+import type { TunedBand } from './channels';
 import { requiredText, wordFrom } from './fields';
 import type { Band } from './network';
 
 export const deviceNameSchema = requiredText('a name for the device', DEVICE_NAME_MAX);
+export const deviceNameFormSchema = z.object({ name: deviceNameSchema });
 export const deviceTypeSchema = wordFrom(['ap', 'extender', 'switch']);
 export type DeviceType = z.infer<typeof deviceTypeSchema>;
 
@@ -50,6 +52,8 @@ export const deviceSchema = z.object({
   keepsVlanSetup: z.boolean().optional(),
   /** It missed the change that turned guests off. */
   letsGuestsIn: z.boolean().optional(),
+  /** The owner has restarted it, and it is not back yet. */
+  restarting: z.boolean().optional(),
   /** The most pressing of `problems`. Both are absent when there is none. */
   problem: deviceProblemSchema.optional(),
   problems: z.array(deviceProblemSchema).optional(),
@@ -62,6 +66,18 @@ export interface DeviceDetail {
   cpuPercent: number | null;
   memory: { usedBytes: number; totalBytes: number } | null;
   ports: { name: string; up: boolean; speedMbps: number | null }[];
-  radios: { name: string; band: Band | null; channel: number | null; on: boolean; clients: number }[];
+  radios: {
+    name: string;
+    band: Band | null;
+    channel: number | null;
+    on: boolean;
+    clients: number;
+    /** Set where the owner can choose its channel. */
+    movesIn?: TunedBand;
+    /** It is on the channel of the network that it joins. */
+    follows?: boolean;
+  }[];
+  /** An extender's. `parentId` is null when that is none of the devices that have been read. */
+  link?: { parentId: string | null; signalDbm: number; isGood: boolean };
   events: { time: string | null; message: string }[];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { DeviceType } from './device';
+import type { Failure } from './failure';
 import type { WifiJoin } from './push';
 import type { SiteDetails } from './site';
 
@@ -17,6 +18,8 @@ export interface FoundDevice {
   access: 'new' | 'needsPassword' | 'otherSite';
   /** It already broadcasts networks of its own, which it keeps. */
   inUse: boolean;
+  /** The names of those networks. */
+  ssids?: string[];
   /** It was not prepared, so adopting it can install the helpers. */
   lacksHelpers?: boolean;
   /** A device of this site that was reset: adopting it trusts its new certificate. */
@@ -32,22 +35,35 @@ export interface FoundDevice {
 export interface DiscoveryOptions {
   /** Called with the whole list each time it changes. */
   onFound: (devices: FoundDevice[]) => void;
+  /** True when the search resolves and goes on looking for late devices, and false when that ends. */
+  onLookingOn?: (isLooking: boolean) => void;
   signal?: AbortSignal;
 }
 
 export interface AdoptionOptions {
   /** On each device that lacks them. They go on in the background once it is online. */
   installHelpers?: boolean;
+  /** The owner's names, by found device. */
+  names?: Record<string, string>;
+  /** A dead member, whose name, channels and role the one found device takes over. */
+  replaces?: string;
 }
+
+export type ExtenderOptions = Pick<AdoptionOptions, 'replaces'> & { name?: string };
 
 export interface AdoptionProgress {
   deviceId: string;
+  /** The found device that it came from. An extender has none until it has joined. */
+  foundId?: string;
   name: string;
   state: 'running' | 'done' | 'failed';
   /** From 0 to 1. */
   fraction: number;
   /** The step under way, or why it failed and what to do next. */
   message: string;
+  failure?: Failure;
+  /** This phone is off the Wi-Fi, which came from the device called `carrier` if that is known. */
+  phoneAway?: { carrier?: string };
 }
 
 /** Setup networks are still on air, and stay so until the phone is seen on `join`. */

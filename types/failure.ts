@@ -1,5 +1,6 @@
 // Why a write to a device was not made, or not kept. `domain/failureWords.ts` has the owner's words for each.
 import { z } from 'zod';
+import { ADOPTION_CODES, ADOPTION_STEPS } from './adoption';
 
 /** What the proofs beyond being on air can find. */
 const PROOF_CODES = [
@@ -43,6 +44,7 @@ export const FAILURE_CODES = [
   'keyRefused',
   'radioRefused',
   'radarNeverEnded',
+  'wrongChannel',
   'notReached',
   'notKept',
   'unreached', // the tags of a network kept apart do not get to it
@@ -54,6 +56,7 @@ export const FAILURE_CODES = [
   'phoneNotBack',
   'appClosed',
   'notRestored',
+  ...ADOPTION_CODES,
   /** Anything else. `message` has the words of the error that was raised. */
   'other',
 ] as const;
@@ -63,6 +66,8 @@ export const failureSchema = z.object({
   /** The networks that it is about. */
   ssids: z.array(z.string()).optional(),
   vlan: z.number().optional(),
+  /** Where an adoption stood. */
+  step: z.enum(ADOPTION_STEPS).optional(),
   message: z.string().optional(),
 });
 export type Failure = z.infer<typeof failureSchema>;

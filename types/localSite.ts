@@ -44,6 +44,8 @@ const deviceRecordSchema = z.object({
   needsSitePassword: z.boolean(),
   /** The owner has agreed to the helpers on a device that was not prepared. */
   wantsHelpers: z.boolean().optional(),
+  /** The owner has been told that its channel overlaps another device's, and has left it so. */
+  clashIsKnown: z.boolean().optional(),
   /** Null once adopted. */
   adoption: z.object({ failure: failureSchema.nullable() }).nullable(),
   pending: pendingApplySchema.nullable(),
@@ -56,6 +58,8 @@ const pairingSchema = z.object({
   serial: z.string(),
   pairingCode: z.string(),
   model: z.string().optional(),
+  /** The owner's name for it. */
+  name: z.string().optional(),
   failure: failureSchema.nullable(),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
@@ -98,6 +102,8 @@ export const localSiteSchema = z.object({
   roster: rosterSchema,
   devices: z.record(z.string(), deviceRecordSchema),
   pairings: z.array(pairingSchema),
+  /** By serial. They still hold the site, so their labels do not work. */
+  forgottenExtenders: z.array(z.string()).optional(),
   journal: journalSchema.nullable(),
   awaitedClients: z.array(awaitedClientSchema).optional(),
 });

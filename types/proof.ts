@@ -7,6 +7,8 @@ const onAirSchema = z.object({
   silentBefore: z.array(z.string()),
   /** Set when nothing on the device would show the reload, so that only time can. */
   holdMs: z.number(),
+  /** Radios that must be seen on a new channel. */
+  retuned: z.array(z.string()).optional(),
 });
 
 /** The networks that share a path, and its VLAN if it is not the shop's own network. */

@@ -1,5 +1,6 @@
 // What every device of a local site holds, and each phone mirrors: the settings and the roster.
 import { z } from 'zod';
+import { channelsSchema } from './channels';
 import { siteConfigSchema } from './config';
 import { deviceTypeSchema } from './device';
 import { gatewaySchema } from './gateway';
@@ -27,6 +28,8 @@ export const settingsSchema = z.object({
   standIns: z.record(z.string(), z.string()).optional(),
   /** One for each VLAN that is kept apart. */
   gateways: z.array(gatewaySchema).optional(),
+  /** By device: those that the owner chose, which come before the member's own. */
+  channels: z.record(z.string(), channelsSchema).optional(),
   history: z.array(historyEntrySchema),
 });
 export type Settings = z.infer<typeof settingsSchema>;
@@ -37,6 +40,8 @@ export const memberSchema = z.object({
   edits: countSchema,
   /** How many removals the site had seen when it joined. */
   since: countSchema.optional(),
+  /** Counts the times that it was reset or replaced. No edit to an earlier box brings that box's pin back. */
+  generation: countSchema.optional(),
   name: z.string(),
   type: deviceTypeSchema,
   family: z.enum(['prepared', 'stock']),
@@ -45,6 +50,10 @@ export const memberSchema = z.object({
   mac: z.string(),
   pin: z.string().regex(/^[0-9a-f]{64}$/),
   address: z.string(),
+  /** Chosen when it was adopted. A device that was already in use has none, and keeps its own. */
+  channels: channelsSchema.optional(),
+  /** Legal ones that its radios cannot use. */
+  lacksChannels: z.array(z.number()).optional(),
   uplinkBand: z.enum(BANDS).optional(),
   /** Names the network that an extender joins. A new one, with a new key, is made when the site has no extender. */
   linkId: z.string().optional(),

@@ -37,6 +37,8 @@ function toPlan(state: SiteState, changes: string[], rows: DeviceRow[], more?: P
 export async function planChange(state: SiteState, change: SiteChange): Promise<Planned> {
   const { clock, crypto } = state.ports;
   switch (change.kind) {
+    case 'setChannels':
+      throw new SiteError('unsupported', 'Channels are set in the dashboard, on each device’s own page.');
     case 'takeOver':
     case 'giveBack':
       throw new SiteError('unsupported', 'That network comes from another template. Change it on the dashboard.');

@@ -18,6 +18,7 @@ import { OwedWrites } from './reconcile/OwedWrites';
 import type { AlertLog } from './state/AlertLog';
 import { clientsAccountedFor } from './state/awaited';
 import { logDocument } from './state/documents';
+import { pairingEnded } from './state/members';
 
 /** How long after an adoption the owner is taken to be still moving the phone off the setup network. */
 const SETTING_UP_MS = 10 * MINUTE;
@@ -52,7 +53,10 @@ export class Scheduler {
     this.problems = new DeviceProblems(site, this.monitor, (id) => this.changes.progress.of(id) !== undefined);
     this.siteAlerts = new SiteAlerts(site, this.monitor, this.problems, alerts);
     this.adopter = new Adopter(site, this.relocator);
-    this.pairer = new Pairer(site, this.adopter, () => this.monitor.answering());
+    this.pairer = new Pairer(site, this.adopter, {
+      usable: () => this.monitor.answering(),
+      isAlive: (id) => this.isAlive(id),
+    });
     this.owedWrites = new OwedWrites(site);
     this.helpers = new HelperInstalls(site);
     const log = logDocument(ports, site.id);
@@ -62,6 +66,12 @@ export class Scheduler {
   /** Devices not worth waiting for. When none answers, the phone may just have come back, so all are tried. */
   knownDead(): string[] {
     return this.monitor.presence.offline ? [] : this.monitor.idsWhere(({ presence }) => presence.offline);
+  }
+
+  /** It is adopted, and answered its latest poll. */
+  isAlive(deviceId: string): boolean {
+    const { answering, presence } = this.monitor.watch(deviceId);
+    return answering === true && !presence.offline && !this.site.record(deviceId).adoption;
   }
 
   async poll(): Promise<void> {
@@ -130,7 +140,13 @@ export class Scheduler {
   private resumeAdoptions(): void {
     const { site } = this;
     const { roster, pairings } = site.data;
-    const isIdle = (id: string): boolean => !this.adopter.progress.has(id);
+    const isIdle = (id: string): boolean => !this.adopter.states.of(id);
+    // An extender that was scanned again in vain may come back by itself.
+    for (const { deviceId, failure } of pairings) {
+      if (!failure || !site.find(deviceId) || !this.isAlive(deviceId)) continue;
+      site.store.apply(pairingEnded(deviceId));
+      this.adopter.states.forget(deviceId);
+    }
     const wired = roster.members.filter(
       ({ id }) =>
         site.record(id).adoption?.failure === null && isIdle(id) && !pairings.some(({ deviceId }) => deviceId === id),

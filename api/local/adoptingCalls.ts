@@ -2,13 +2,18 @@
 import { Mutex } from 'async-mutex';
 import { readRecord } from '@/api/openwrt/read/siteRecord';
 import type { SiteApi } from '@/api/SiteApi';
-import type { AdoptionProgress } from '@/types/discovery';
+import { isForLackOfPhone } from '@/domain/adoptionWords';
+import { validated } from '@/domain/editConfig';
+import { deviceNameSchema } from '@/types/device';
+import type { AdoptionOptions, AdoptionProgress } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
+import { quoted } from '@/utils/text';
+import { enrol, formerSelf, requireFit } from './adoption/enrol';
+import { progressOf } from './adoptionViews';
 import { learnKeys } from './reconcile/learn';
 import { siteJoined } from './state/learning';
 import { helpersWanted } from './state/members';
 import type { Scheduler } from './Scheduler';
-import { identify } from '../openwrt/read/identity';
 import { followHost } from './device/Relocator';
 
 type AdoptingCall =
@@ -19,6 +24,7 @@ type AdoptingCall =
   | 'adopt'
   | 'addExtender'
   | 'retryAdoption'
+  | 'retryAdoptions'
   | 'installHelpers'
   | 'joinExisting'
   | 'closeSetupNetworks';
@@ -27,45 +33,60 @@ export function adoptingCalls(scheduler: Scheduler): Pick<SiteApi, AdoptingCall>
   const { site, finder, adopter, pairer } = scheduler;
   const enrolling = new Mutex();
 
-  function progressOf(deviceId: string): AdoptionProgress {
-    const progress = adopter.progress.get(deviceId);
-    if (!progress) throw new SiteError('refused', 'The site was closed. Open it again to carry on.');
-    return progress;
-  }
-
-  function forgetFinished(): void {
-    for (const [deviceId, { state }] of adopter.progress) if (state === 'done') adopter.progress.delete(deviceId);
+  function resultOf(deviceId: string): AdoptionProgress {
+    const state = adopter.states.of(deviceId);
+    if (!state) throw new SiteError('refused', 'The site was closed. Open it again to carry on.');
+    return progressOf(site, deviceId, state);
   }
 
   function requireAdmin(): void {
     if (site.data.password === '') throw new SiteError('signIn', 'Set the site’s admin password first.');
   }
 
+  function requireDead(deviceId: string | undefined): void {
+    if (deviceId !== undefined && scheduler.isAlive(site.member(deviceId).id))
+      throw new SiteError(
+        'refused',
+        `${quoted(site.member(deviceId).name)} is still answering. Unplug it, wait until it shows as offline, then try again.`,
+      );
+  }
+
   /** A second tap on Adopt carries on with the same member. */
-  async function enrol(foundId: string): Promise<string> {
+  async function enrolFound(foundId: string, { names, replaces }: AdoptionOptions): Promise<string> {
     const member = site.data.roster.members.find(({ pin }) => pin === foundId);
     if (member) return member.id;
     const { address, pin, opened } = finder.candidate(foundId);
-    const { name, access } = finder.describe(foundId);
-    if (!opened || access !== 'new')
+    if (!opened || finder.describe(foundId).access !== 'new')
       throw new SiteError(
         'refused',
         'That device needs its password, or belongs to another site. Tap it in the list first.',
       );
-    const id = site.ports.crypto.uuid();
-    await adopter.enrol(
-      { ...identify(opened.snapshot), id, name, edits: 0, address, pin },
-      opened.password,
-      opened.snapshot,
-    );
+    requireDead(replaces);
+    if (replaces !== undefined) requireFit(site, site.member(replaces), opened.snapshot);
+    const {
+      id = site.ports.crypto.uuid(),
+      uplinkBand,
+      linkId,
+    } = site.find(replaces ?? '') ?? formerSelf(site, opened.snapshot) ?? {};
+    await enrol(site, { address, pin, ...opened }, { id, name: names?.[foundId], uplinkBand, linkId });
     return id;
   }
 
-  async function adoptOne(deviceId: string): Promise<AdoptionProgress> {
-    const pairing = site.data.pairings.find((one) => one.deviceId === deviceId);
-    await (pairing ? pairer.pair(pairing) : adopter.adoptAll([site.member(deviceId).id]));
+  /** Wired devices go together, and extenders after them, one at a time. */
+  async function carryOn(deviceIds: string[]): Promise<AdoptionProgress[]> {
+    const pairings = site.data.pairings.filter(({ deviceId }) => deviceIds.includes(deviceId));
+    const wired = deviceIds.filter((id) => !pairings.some(({ deviceId }) => deviceId === id));
+    if (wired.length > 0) await adopter.adoptAll(wired.map((id) => site.member(id).id));
+    for (const pairing of pairings) await pairer.pair(pairing);
     await scheduler.afterAdoption();
-    return progressOf(deviceId);
+    return deviceIds.map(resultOf);
+  }
+
+  async function retryAdoption(deviceId: string): Promise<AdoptionProgress> {
+    const lackedPhone = (id: string): boolean => isForLackOfPhone(site.record(id).adoption?.failure);
+    const memberIds = site.data.roster.members.map(({ id }) => id);
+    await carryOn(lackedPhone(deviceId) ? memberIds.filter(lackedPhone) : [deviceId]);
+    return resultOf(deviceId);
   }
 
   return {
@@ -73,24 +94,32 @@ export function adoptingCalls(scheduler: Scheduler): Pick<SiteApi, AdoptingCall>
     findByAddress: finder.findByAddress,
     unlock: finder.unlock,
     blink: finder.blink,
-    retryAdoption: adoptOne,
+    retryAdoption,
+    retryAdoptions: carryOn,
     installHelpers: (deviceId) => scheduler.helpers.install(deviceId),
     closeSetupNetworks: () => scheduler.owedWrites.closeSetupNetworks(),
 
-    async adopt(foundIds, { installHelpers = false } = {}) {
+    async adopt(foundIds, options = {}) {
       requireAdmin();
-      forgetFinished();
-      const deviceIds = await enrolling.runExclusive(() => Promise.all([...new Set(foundIds)].map(enrol)));
-      if (installHelpers) await site.store.commit(helpersWanted(deviceIds));
-      await adopter.adoptAll(deviceIds);
-      await scheduler.afterAdoption();
-      return deviceIds.map(progressOf);
+      const chosen = [...new Set(foundIds)];
+      if (options.replaces !== undefined && chosen.length !== 1)
+        throw new SiteError('refused', 'One device takes the place of another. Choose just one.');
+      // Before any of them is enrolled, so that a bad name leaves nothing half begun.
+      for (const name of Object.values(options.names ?? {})) validated(deviceNameSchema, name, 'name');
+      adopter.states.forgetFinished();
+      const deviceIds = await enrolling.runExclusive(() => Promise.all(chosen.map((id) => enrolFound(id, options))));
+      if (options.installHelpers) await site.store.commit(helpersWanted(deviceIds));
+      return carryOn(deviceIds);
     },
 
-    async addExtender(code) {
+    async addExtender(code, options = {}) {
       requireAdmin();
-      forgetFinished();
-      return adoptOne(pairer.add(code));
+      requireDead(options.replaces);
+      adopter.states.forgetFinished();
+      const pairing = pairer.pairingFor(code, options);
+      await pairer.pair(pairing);
+      await scheduler.afterAdoption();
+      return resultOf(pairing.deviceId);
     },
 
     async joinExisting(foundId) {

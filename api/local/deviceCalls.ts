@@ -13,7 +13,8 @@ import type { Site } from '@/types/site';
 import type { Scheduler } from './Scheduler';
 import { clearDevice } from './adoption/removeDevice';
 import { quoted } from '@/utils/text';
-import { memberRemoved, pairingEnded } from './state/members';
+import { withAirFacts } from './channelCalls';
+import { extenderForgotten, memberRemoved, pairingEnded } from './state/members';
 import { carriesPhone } from './views';
 
 type DeviceCall =
@@ -68,6 +69,7 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
         ? pairingEnded(deviceId)
         : memberRemoved(deviceId, site.historyEntry(`Remove ${quoted(name)} from the site.`)),
     );
+    scheduler.pairer.cancel(deviceId);
     monitor.redraw();
     void scheduler.finishOwedWrites();
   }
@@ -75,7 +77,11 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
   return {
     requestDump: dumps.requestDump,
     getDump: dumps.getDump,
-    forgetDevice,
+    async forgetDevice(deviceId) {
+      const member = site.find(deviceId);
+      await forgetDevice(deviceId);
+      if (member?.type === 'extender') site.store.apply(extenderForgotten(member.serial));
+    },
     carriesPhone: (deviceId) => carriesPhone(site, deviceId),
 
     async getDeviceDetail(deviceId) {
@@ -90,7 +96,7 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
         cpuTicks.get(deviceId),
       );
       cpuTicks.set(deviceId, ticks);
-      return detail;
+      return withAirFacts(site, deviceId, snapshot, detail);
     },
 
     async getAppUsage(window) {
@@ -126,11 +132,15 @@ export function deviceCalls(scheduler: Scheduler, getSite: () => Site): Pick<Sit
         if (reply && !succeeded(reply))
           throw new SiteError('refused', 'It refused to restart. Unplug it for ten seconds instead.');
       });
+      monitor.restarts.asked(deviceId);
     },
 
     async locate(deviceId) {
       if (isStack(scheduler, deviceId))
-        throw new SiteError('unsupported', 'Lanward cannot blink a switch stack. Look for its serial number instead.');
+        throw new SiteError(
+          'unsupported',
+          'Lanward cannot make a switch stack’s lights flash. Look for its serial number instead.',
+        );
       const hasHelpers = site.member(deviceId).family === 'prepared' || Boolean(site.seen.get(deviceId)?.helpers);
       await site.withDevice(deviceId, () => blinkLights(site.connection(deviceId), hasHelpers));
     },

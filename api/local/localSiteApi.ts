@@ -15,11 +15,13 @@ import { reportOf } from './change/report';
 import { deviceCalls } from './deviceCalls';
 import type { Scheduler } from './Scheduler';
 import { mergeOtherNetworks } from '../openwrt/read/otherNetworks';
+import { listAdoptions } from './adoptionViews';
+import { channelCalls } from './channelCalls';
 import { changeAdminPassword } from './reconcile/adminPassword';
 import { signIn } from './reconcile/signIn';
 import { clientsAccountedFor } from './state/awaited';
 import { reportDismissed } from './state/changes';
-import { listAdoptions, listDevices, listHistory, openSetupOf } from './views';
+import { listDevices, listHistory, openSetupOf } from './views';
 
 const ABILITIES: SiteAbilities = {
   adoption: true,
@@ -63,6 +65,8 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
     };
   });
 
+  const channels = channelCalls(site);
+
   const renames = new WeakMap<ChangePlan, () => Promise<void>>();
   async function plan(change: SiteChange): Promise<ChangePlan> {
     if (change.kind !== 'renameDevice') return changes.plan(change, scheduler.knownDead());
@@ -95,6 +99,8 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
     ...namedWrites(plan),
     ...adoptingCalls(scheduler),
     ...deviceCalls(scheduler, getSite),
+    ...channels,
+    getChannelClash: view(channels.getChannelClash),
     abilities: ABILITIES,
     getSite,
     getDevices,
@@ -113,10 +119,10 @@ export function localSiteApi(scheduler: Scheduler, listed: Site, eraseData: () =
     getOtherNetworks: view(() =>
       mergeOtherNetworks(
         site.adopted().flatMap(({ id }) => monitor.otherNetworksOn(id)),
-        site.settings.config.networks.map(({ ssid }) => ssid),
+        site.settings.config.networks,
       ),
     ),
-    getAdoptions: view(() => listAdoptions(getDevices(), scheduler.adopter)),
+    getAdoptions: view(() => listAdoptions(site, getDevices(), scheduler.adopter.states)),
     getOpenSetup: view(() => openSetupOf(site, monitor)),
     getAlerts: () => alerts.alerts,
     ackAlert: (alertId) => alerts.acknowledge(alertId),

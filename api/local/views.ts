@@ -7,24 +7,23 @@ import type { Device } from '@/types/device';
 import type { Failure } from '@/types/failure';
 import type { ListedChange } from '@/types/history';
 import type { Problem } from '@/types/problem';
-import type { AdoptionProgress, OpenSetup } from '@/types/discovery';
+import type { OpenSetup } from '@/types/discovery';
 import { toIso } from '@/utils/time';
-import type { Adopter } from './adoption/Adopter';
+import { pairingName } from './adoption/joinExtender';
 import type { DeviceProblems } from './monitor/DeviceProblems';
 import { hasOpenSetup } from './reconcile/assess';
 import type { HelperInstalls } from './reconcile/HelperInstalls';
 import { holdsConversion } from '../openwrt/plan/vlans';
 import { networkToJoin } from '../openwrt/plan/disruption';
 import { mayAdmitGuests } from '../openwrt/plan/expiryJob';
-import { defaultName } from '../openwrt/read/identity';
 import type { LocalSite } from './device/LocalSite';
 import type { Monitor } from './monitor/Monitor';
 import { isOnSetup, placePhone } from './device/phonePlace';
 
 type State = Pick<Device, 'status' | 'problem' | 'problems'>;
 
-function stateWith(status: Device['status'], found: Problem[]): State {
-  const problems = found.map(describeProblem);
+function stateWith(status: Device['status'], found: Problem[], type?: Device['type']): State {
+  const problems = found.map((problem) => describeProblem(problem, type));
   return problems.length > 0 ? { status, problem: problems[0], problems } : { status };
 }
 
@@ -47,8 +46,7 @@ export function listDevices(
   const { roster, pairings } = site.data;
   const members = roster.members.map(({ id, type, model, serial, mac, address, name, family }): Device => {
     const { presence, last } = monitor.watch(id);
-    const { adoption } = site.record(id);
-    const pairing = pairings.find(({ deviceId }) => deviceId === id);
+    const adoption = pairings.find(({ deviceId }) => deviceId === id) ?? site.record(id).adoption;
     const problems = adoption ? [] : deviceProblems.of(id);
     const isRefusing = problems[0] !== undefined && problems[0] === site.refusals.get(id);
     const seen = site.seen.get(id);
@@ -59,38 +57,22 @@ export function listDevices(
       helpers: helpers.stateOf(id),
       ...(family === 'stock' && seen && holdsConversion(seen) && { keepsVlanSetup: true }),
       ...(letsGuestsIn(site, id) && { letsGuestsIn: true }),
+      ...(monitor.restarts.isRestarting(id) && { restarting: true }),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption
-        ? adoptionState((pairing ?? adoption).failure)
-        : stateWith(isRefusing ? 'error' : presence.offline ? 'offline' : 'online', problems)),
+        ? adoptionState(adoption.failure)
+        : stateWith(isRefusing ? 'error' : presence.offline ? 'offline' : 'online', problems, type)),
     };
   });
   const awaited = pairings
     .filter(({ deviceId }) => !site.find(deviceId))
-    .map(({ deviceId: id, serial, model = 'Extender', failure }): Device => ({
-      ...{
-        id,
-        siteId: site.id,
-        type: 'extender',
-        family: 'prepared',
-        name: defaultName('extender', serial),
-        model,
-        serial,
-      },
-      ...{ mac: '', ip: '', firmware: '', lastSeen: null, ...adoptionState(failure) },
+    .map((pairing): Device => ({
+      ...{ id: pairing.deviceId, siteId: site.id, type: 'extender', family: 'prepared', serial: pairing.serial },
+      ...{ name: pairingName(site, pairing), model: pairing.model ?? 'Extender' },
+      ...{ mac: '', ip: '', firmware: '', lastSeen: null, ...adoptionState(pairing.failure) },
     }));
   return [...members, ...awaited];
 }
-
-/** This run's adoptions, and those that an earlier run left unfinished. */
-export const listAdoptions = (devices: Device[], { progress }: Adopter): AdoptionProgress[] =>
-  devices.flatMap(({ id: deviceId, name, status, problem }): AdoptionProgress[] => {
-    const known = progress.get(deviceId);
-    if (known) return [{ ...known, name }];
-    if (problem?.kind === 'adoption')
-      return [{ deviceId, name, state: 'failed', fraction: 0, message: problem.message }];
-    return status === 'adopting' ? [{ deviceId, name, state: 'running', fraction: 0, message: 'Starting' }] : [];
-  });
 
 export function openSetupOf(site: LocalSite, monitor: Monitor): OpenSetup | null {
   const isOpen = site.adopted().some(({ id }) => {

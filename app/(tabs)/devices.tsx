@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { BlankState } from '@/components/states/BlankState';
 import { Button } from '@/components/controls/Button';
 import { AddDeviceButtons } from '@/components/devices/AddDeviceButtons';
+import { ClashNotice } from '@/components/devices/ClashNotice';
 import { DeviceCard } from '@/components/devices/DeviceCard';
 import { DeviceListTools } from '@/components/devices/DeviceListTools';
 import { Screen } from '@/components/layout/Screen';
@@ -51,6 +52,7 @@ export default function DevicesTab(): ReactElement {
         ListHeaderComponent={
           <>
             <AddDeviceButtons />
+            <ClashNotice />
             {devices.length > 0 && <DeviceListTools view={view} onChange={setView} />}
           </>
         }

@@ -1,70 +1,64 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '@/components/display/AppText';
-import { Button } from '@/components/controls/Button';
-import { Card } from '@/components/layout/Card';
-import { DeviceIcon } from '@/components/display/DeviceIcon';
+import { ExtenderConfirm } from '@/components/devices/ExtenderConfirm';
 import { ExtenderEntry } from '@/components/devices/ExtenderEntry';
 import { ExtenderJoining } from '@/components/devices/ExtenderJoining';
-import { Notice } from '@/components/states/Notice';
-import { Row } from '@/components/layout/Row';
-import { Sheet } from '@/components/overlays/Sheet';
-import { useTask } from '@/components/hooks/useTask';
-import { useOpenSite, useSiteApi } from '@/store/openSite';
+import { reportError } from '@/platform/log';
+import { refreshSite, useOpenSite, useSiteApi } from '@/store/openSite';
 import type { ExtenderCode } from '@/types/discovery';
 
 export default function AddExtender(): ReactElement {
+  const { replace: replaces } = useLocalSearchParams<{ replace?: string }>();
   const api = useSiteApi();
   const [code, setCode] = useState<ExtenderCode | null>(null);
   const [stage, setStage] = useState<'entering' | 'confirming' | 'confirmed'>('entering');
   const [triedSerial, setTriedSerial] = useState<string | null>(null);
-  const adding = useTask(async (confirmed: ExtenderCode) => {
+  const [error, setError] = useState<string | null>(null);
+  const known = useOpenSite(({ devices }) =>
+    devices.find(({ id, serial }) => (replaces ? id === replaces : serial === code?.serial)),
+  );
+  const progress = useOpenSite(({ adoptions }) => adoptions.find(({ deviceId }) => deviceId === known?.id));
+
+  // Not a task that blocks the next: the owner may correct the code while the last one is still awaited.
+  async function add(confirmed: ExtenderCode, name: string | undefined): Promise<void> {
+    setError(null);
     setStage('confirmed');
     // A mistyped serial would stay in the list as an extender that never joined.
     const mistyped = api.getDevices().find(({ serial, ip }) => serial === triedSerial && ip === '');
-    if (mistyped && triedSerial !== confirmed.serial) await api.forgetDevice(mistyped.id);
     setTriedSerial(confirmed.serial);
-    await api.addExtender(confirmed);
-  });
-  const progress = useOpenSite(({ devices, adoptions }) => {
-    const extender = devices.find((device) => device.serial === code?.serial);
-    return adoptions.find((adoption) => adoption.deviceId === extender?.id);
-  });
+    try {
+      if (mistyped && triedSerial !== confirmed.serial) await api.forgetDevice(mistyped.id);
+      await api.addExtender(confirmed, { name, replaces });
+      await refreshSite();
+    } catch (cause) {
+      setError(reportError('adding an extender', cause));
+      setStage('confirming');
+    }
+  }
 
   function offer(next: ExtenderCode): void {
     // The camera keeps reading behind the sheet, and must not swap the code that is being confirmed.
     if (stage !== 'entering') return;
-    adding.clear();
+    setError(null);
     setCode(next);
     setStage('confirming');
   }
 
   if (!api.abilities.adoption) return <Redirect href="/discover" />;
-  if (stage === 'confirmed' && progress && !adding.error)
+  if (stage === 'confirmed' && progress)
     return <ExtenderJoining progress={progress} onCorrect={() => setStage('entering')} />;
   return (
     <>
       <ExtenderEntry earlier={code} onCode={offer} />
-      {code && (
-        <Sheet
-          visible={stage !== 'entering'}
-          title="Add this extender?"
-          onClose={adding.busy ? undefined : () => setStage('entering')}
-          footer={<Button large label="Add extender" onPress={() => void adding.run(code)} busy={adding.busy} />}
-        >
-          <Card flush>
-            <Row
-              title={code.model ?? 'Extender'}
-              caption={`Serial number ${code.serial}`}
-              leading={<DeviceIcon type="extender" />}
-            />
-          </Card>
-          <AppText variant="secondary">
-            Check that this matches its label, and that it is plugged in near an access point. Your Wi-Fi may pause for
-            a few seconds while it joins.
-          </AppText>
-          <Notice tone="danger" message={adding.error} />
-        </Sheet>
+      {code && stage !== 'entering' && (
+        <ExtenderConfirm
+          code={code}
+          place={known?.ip ? known : undefined}
+          busy={stage === 'confirmed'}
+          error={error}
+          onConfirm={(name) => void add(code, name)}
+          onClose={() => setStage('entering')}
+        />
       )}
     </>
   );

@@ -8,21 +8,19 @@ import { showToast } from '@/store/toast';
 import type { Device } from '@/types/device';
 import { quoted } from '@/utils/text';
 import { Button } from '@/components/controls/Button';
+import { useLocate } from '@/components/devices/useLocate';
 import { Notice } from '@/components/states/Notice';
 import { useTask } from '@/components/hooks/useTask';
 import { LinkCutDialog } from './LinkCutDialog';
 
 export function DeviceButtons({ device }: { device: Device }): ReactElement {
   const api = useSiteApi();
-  const disabled = useEditsDisabled() || device.status !== 'online';
+  const disabled = useEditsDisabled() || device.status !== 'online' || device.restarting;
   const [asking, setAsking] = useState(false);
   const [answer, setAnswer] = useState<string>();
   const name = quoted(device.name);
 
-  const locate = useTask(async () => {
-    await api.locate(device.id);
-    showToast(`Look for the blinking lights on ${name}.`);
-  });
+  const locate = useLocate(device.name, () => api.locate(device.id));
   const reboot = useTask(async () => {
     const said = await api.reboot(device.id);
     setAsking(false);

@@ -1,23 +1,27 @@
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState, type ReactElement } from 'react';
 import { useOpenSite } from '@/store/openSite';
 import type { DeviceDetail } from '@/types/device';
 import { durationInWords, momentInWords } from '@/utils/format';
-import { countOf } from '@/utils/text';
 import { AppText } from '@/components/display/AppText';
 import { Card } from '@/components/layout/Card';
 import { Fact } from '@/components/display/Fact';
 import { FigureStrip } from '@/components/display/FigureStrip';
 import { Row } from '@/components/layout/Row';
-import { StatusBadge } from '@/components/display/StatusBadge';
 import { useNow } from '@/components/hooks/useNow';
+import { ParentLink, Radios } from './Radios';
 
 const UNREPORTED = '–';
 const FIRST_SHOWN = 5;
 
-export function DeviceReadings({ detail }: { detail: DeviceDetail }): ReactElement {
-  const { uptimeSeconds, cpuPercent, memory, radios, ports } = detail;
+interface Props {
+  deviceId: string;
+  detail: DeviceDetail;
+  onChanged: () => void;
+}
+
+export function DeviceReadings({ deviceId, detail, onChanged }: Props): ReactElement {
+  const { uptimeSeconds, cpuPercent, memory, radios, ports, link } = detail;
   return (
     <>
       <Card>
@@ -32,7 +36,8 @@ export function DeviceReadings({ detail }: { detail: DeviceDetail }): ReactEleme
           ]}
         />
       </Card>
-      {radios.length > 0 && <Radios radios={radios} />}
+      {link && <ParentLink link={link} />}
+      {radios.length > 0 && <Radios deviceId={deviceId} radios={radios} onChanged={onChanged} />}
       {ports.length > 0 && <Ports ports={ports} />}
     </>
   );
@@ -46,26 +51,6 @@ function useFirstFew<Item>(items: Item[]): { shown: Item[]; link?: { label: stri
     shown: all ? items : items.slice(0, FIRST_SHOWN),
     link: { label: all ? 'See fewer' : `See all ${items.length}`, onPress: () => setAll(!all) },
   };
-}
-
-function Radios({ radios }: Pick<DeviceDetail, 'radios'>): ReactElement {
-  return (
-    <Card flush title="Radios">
-      {radios.map(({ name, band, channel, on, clients }, index) => (
-        <Row
-          key={name}
-          divider={index > 0}
-          icon={RadioTower}
-          tone={on ? 'accent' : 'neutral'}
-          title={band ? `${band} GHz` : name}
-          caption={
-            on ? [channel && `Channel ${channel}`, countOf(clients, 'client')].filter(Boolean).join(' · ') : undefined
-          }
-          trailing={<StatusBadge label={on ? 'On' : 'Off'} tone={on ? 'accent' : 'neutral'} />}
-        />
-      ))}
-    </Card>
-  );
 }
 
 const speedInWords = (mbps: number): string => (mbps >= 1000 ? `${mbps / 1000} Gbps` : `${mbps} Mbps`);

@@ -18,6 +18,7 @@ import { RoundButton } from '@/components/controls/RoundButton';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useLoad } from '@/components/hooks/useLoad';
+import { AbsenceNotice } from './AbsenceNotice';
 import { DeviceButtons } from './DeviceButtons';
 import { DeviceFacts } from './DeviceFacts';
 import { DeviceEvents, DeviceReadings } from './DeviceReadings';
@@ -31,7 +32,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
   const api = useSiteApi();
   const editsDisabled = useEditsDisabled();
   const [panel, setPanel] = useState<'rename' | 'remove' | null>(null);
-  const online = status === 'online';
+  const online = status === 'online' && !device.restarting;
   const detail = useLoad(useCallback(async () => (online ? api.getDeviceDetail(id) : null), [api, id, online]));
   const actions = (
     <>
@@ -66,17 +67,12 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
         mark={<DeviceIcon large type={device.type} tone={online ? 'accent' : 'neutral'} />}
         name={device.name}
         caption={device.model}
-        badge={<DeviceBadge status={status} />}
+        badge={<DeviceBadge status={status} restarting={device.restarting} />}
       >
         <DeviceButtons device={device} />
       </IdentityCard>
       <ProblemNotice device={device} />
-      {status === 'offline' && !device.problem && !editsDisabled && (
-        <Notice
-          tone="warning"
-          message="It is not answering. Check its power and cable. To replace it, remove it with the bin above, then plug in the new one and tap Discover under Devices."
-        />
-      )}
+      <AbsenceNotice device={device} />
       {status === 'adopting' && (
         <Notice tone="info" message="It is being brought into service. Its readings show once it is online." />
       )}
@@ -97,7 +93,7 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
         actions={[{ label: 'Retry', onPress: detail.reload, busy: detail.loading }]}
       />
       {detail.data ? (
-        <DeviceReadings detail={detail.data} />
+        <DeviceReadings deviceId={id} detail={detail.data} onChanged={detail.reload} />
       ) : (
         online && !detail.error && <Loading label="Reading the device…" />
       )}

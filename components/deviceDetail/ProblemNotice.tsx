@@ -32,7 +32,9 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
     case 'setupOpen':
       return { label: 'Finish setup', onPress: () => router.push('/setup/finish') };
     case 'certificate':
-      return { label: 'Adopt it again', onPress: () => router.push('/discover') };
+      return device.type === 'extender'
+        ? { label: 'Scan its label', onPress: () => router.push('/extenders/new') }
+        : { label: 'Adopt it again', onPress: () => router.push('/discover') };
     case 'signIn':
       return { label: 'Enter the admin password', onPress: () => router.push('/sign-in') };
     case 'notOnAir':

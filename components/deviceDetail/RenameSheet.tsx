@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { deviceNameSchema, type Device } from '@/types/device';
+import { deviceNameFormSchema, type Device } from '@/types/device';
 import { Button } from '@/components/controls/Button';
 import { useFormChange } from '../change/useFormChange';
 import { FormField } from '@/components/fields/FormField';
 import { FormSheet } from '@/components/overlays/FormSheet';
 
-const formSchema = z.object({ name: deviceNameSchema });
-
 export function RenameSheet({ device, onClose }: { device: Device; onClose: () => void }): ReactElement {
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: device.name }, mode: 'onChange' });
+  const form = useForm({
+    resolver: zodResolver(deviceNameFormSchema),
+    defaultValues: { name: device.name },
+    mode: 'onChange',
+  });
   const { isDirty, isValid } = form.formState;
   const { propose, busy, refusal } = useFormChange(form, onClose);
   const save = form.handleSubmit(({ name }) => propose({ kind: 'renameDevice', deviceId: device.id, name }));

@@ -6,6 +6,7 @@ import type { DeviceSearchState } from '@/store/deviceSearch';
 import type { FoundDevice } from '@/types/discovery';
 import { quoted } from '@/utils/text';
 import { FoundCard } from './FoundCard';
+import { NameSheet } from './NameSheet';
 import { SearchResults } from './SearchResults';
 import { UnlockSheet } from './UnlockSheet';
 
@@ -14,21 +15,27 @@ interface Props {
   intro?: ReactNode;
   emptyHint?: string;
   offerStack?: boolean;
+  notes?: ReactNode;
+  /** Only one device can be picked, and it takes another's name. */
+  single?: boolean;
+  /** Of the devices that the site already has. */
+  takenNames?: string[];
 }
 
 /** Every found device, to tick for adoption. One that cannot simply be ticked asks its question first. */
-export function AdoptableList({ search, ...words }: Props): ReactElement {
-  const { devices, picks, pick, unlock, blink } = search;
+export function AdoptableList({ search, single, takenNames = [], ...words }: Props): ReactElement {
+  const { devices, picks, pick, unlock, blink, rename } = search;
   const [asking, setAsking] = useState<FoundDevice | null>(null);
+  const [naming, setNaming] = useState<FoundDevice | null>(null);
   const close = (): void => setAsking(null);
 
   const choose = useCallback(
     (device: FoundDevice, picked = false): void => {
       const simple = canAdopt(device) && (picked || !device.replacesDeviceId);
       setAsking(simple ? null : device);
-      if (simple) pick([device.id], !picked);
+      if (simple) pick([device.id], !picked, single);
     },
-    [pick],
+    [pick, single],
   );
 
   return (
@@ -39,9 +46,28 @@ export function AdoptableList({ search, ...words }: Props): ReactElement {
         devices={devices}
         onTyped={choose}
         renderDevice={(device) => (
-          <FoundCard device={device} picked={picks[device.id] === true} onPress={choose} onBlink={blink} />
+          <FoundCard
+            device={device}
+            picked={picks[device.id] === true}
+            single={single}
+            onPress={choose}
+            onName={setNaming}
+            onLocate={blink}
+          />
         )}
       />
+      {naming && (
+        <NameSheet
+          name={naming.name}
+          otherNames={[...takenNames, ...devices.filter(({ id }) => id !== naming.id).map(({ name }) => name)]}
+          onLocate={() => blink(naming.id)}
+          onSave={(name) => {
+            rename(naming.id, name);
+            setNaming(null);
+          }}
+          onClose={() => setNaming(null)}
+        />
+      )}
       {asking?.access === 'needsPassword' && (
         <UnlockSheet
           title={`Unlock ${asking.name}`}
@@ -74,7 +100,7 @@ export function AdoptableList({ search, ...words }: Props): ReactElement {
           onCancel={close}
           onConfirm={() => {
             close();
-            pick([asking.id], true);
+            pick([asking.id], true, single);
           }}
         />
       )}

@@ -1,3 +1,6 @@
+import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Radar from 'lucide-react-native/icons/radar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,8 +21,18 @@ const LOOKS = {
   failed: { status: 'error', tone: 'danger' },
 } as const;
 
-export function AdoptionCard({ progress }: { progress: AdoptionProgress }): ReactElement {
-  const { deviceId, name, state, fraction, message } = progress;
+interface Props {
+  progress: AdoptionProgress;
+  /** The screen has one Retry for all its devices. */
+  sharesRetry?: boolean;
+}
+
+/** After a reset there is nothing to retry: the device must be found again. */
+export const wasReset = ({ failure }: AdoptionProgress): boolean =>
+  failure?.code === 'wasReset' || failure?.code === 'extenderWasReset';
+
+export function AdoptionCard({ progress, sharesRetry }: Props): ReactElement {
+  const { deviceId, name, state, fraction, message, failure } = progress;
   const api = useSiteApi();
   const type = useOpenSite(({ devices }) => devices.find((device) => device.id === deviceId)?.type ?? null);
   const retry = useTask(() => api.retryAdoption(deviceId).then(refreshSite));
@@ -40,8 +53,20 @@ export function AdoptionCard({ progress }: { progress: AdoptionProgress }): Reac
           {(failed && retry.error) || message}
         </AppText>
       )}
-      {failed && (
+      {failed && !sharesRetry && !wasReset(progress) && (
         <Button label="Retry" spokenLabel={`Retry ${name}`} icon={RotateCw} onPress={retry.run} busy={retry.busy} />
+      )}
+      {(failure?.code === 'wasReset' || failure?.code === 'wentSilent') && (
+        <Button
+          kind={wasReset(progress) ? undefined : 'secondary'}
+          label="Discover"
+          spokenLabel={`Discover ${name} again`}
+          icon={Radar}
+          onPress={() => router.replace('/discover')}
+        />
+      )}
+      {failure?.code === 'extenderWasReset' && (
+        <Button label="Scan its label" icon={QrCode} onPress={() => router.replace('/extenders/new')} />
       )}
     </Card>
   );

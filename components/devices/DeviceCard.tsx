@@ -27,7 +27,7 @@ function Summary({ device }: { device: Device }): ReactElement {
         <AppText variant="secondary" style={styles.words}>
           {dotted(ip, firmware)}
         </AppText>
-        <DeviceBadge status={status} />
+        <DeviceBadge status={status} restarting={device.restarting} />
       </View>
       {problem && (
         <AppText variant="secondary" tone={problem.kind === 'setupOpen' ? 'warning' : 'danger'}>

@@ -33,7 +33,7 @@ export function ExtenderJoining({ progress, onCorrect }: Props): ReactElement {
           message="It now carries your Wi-Fi. You can move it to a socket about halfway between an access point and the weak spot."
         />
       )}
-      {state === 'failed' && <Button kind="secondary" label="Check the code" onPress={onCorrect} />}
+      {state !== 'done' && <Button kind="secondary" label="Use another code" onPress={onCorrect} />}
     </Screen>
   );
 }

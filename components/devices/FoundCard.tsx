@@ -1,4 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/display/AppText';
@@ -7,11 +8,10 @@ import { Card } from '@/components/layout/Card';
 import { DeviceIcon } from '@/components/display/DeviceIcon';
 import { Row } from '@/components/layout/Row';
 import { StatusBadge, type BadgeLook } from '@/components/display/StatusBadge';
-import { useTask } from '@/components/hooks/useTask';
 import { space } from '@/constants/theme';
 import { deviceKindName } from '@/domain/deviceKind';
-import { showToast } from '@/store/toast';
 import type { FoundDevice } from '@/types/discovery';
+import { useLocate } from './useLocate';
 
 /** Enough to tell one box from another: what it is, then its address and serial. */
 export function foundCaption({ name, type, isRouter, model, ip, serial }: FoundDevice): string {
@@ -31,21 +31,29 @@ interface Props {
   device: FoundDevice;
   picked: boolean;
   onPress: (device: FoundDevice, picked: boolean) => void;
-  onBlink: (id: string) => Promise<void>;
+  /** Only one device can be picked. */
+  single?: boolean;
+  onName: (device: FoundDevice) => void;
+  onLocate: (id: string) => Promise<void>;
 }
 
-export const FoundCard = memo(function FoundCard({ device, picked, onPress, onBlink }: Props): ReactElement {
+export const FoundCard = memo(function FoundCard({
+  device,
+  picked,
+  single,
+  onPress,
+  onName,
+  onLocate,
+}: Props): ReactElement {
   const adoptable = device.access === 'new';
-  const blinking = useTask(async () => {
-    await onBlink(device.id);
-    showToast('Its lights blink for 30 seconds.');
-  });
+  const locating = useLocate(device.name, () => onLocate(device.id));
   return (
     <Card flush>
       <Row
         title={device.name}
         caption={foundCaption(device)}
         leading={<DeviceIcon type={device.type} tone={adoptable ? 'accent' : 'neutral'} />}
+        single={single}
         checked={adoptable ? picked : undefined}
         onPress={() => onPress(device, picked)}
       />
@@ -53,20 +61,29 @@ export const FoundCard = memo(function FoundCard({ device, picked, onPress, onBl
         <View style={styles.fill}>
           <StatusBadge {...standing(device)} />
         </View>
+        {adoptable && !single && (
+          <Button
+            kind="plain"
+            icon={Pencil}
+            label="Name"
+            spokenLabel={`Name ${device.name}`}
+            onPress={() => onName(device)}
+          />
+        )}
         {adoptable && (
           <Button
             kind="plain"
             icon={Lightbulb}
-            label="Blink"
-            spokenLabel={`Blink ${device.name}`}
-            onPress={blinking.run}
-            busy={blinking.busy}
+            label="Locate"
+            spokenLabel={`Locate ${device.name}`}
+            onPress={locating.run}
+            busy={locating.busy}
           />
         )}
       </View>
-      {blinking.error && (
+      {locating.error && (
         <AppText role="alert" variant="secondary" tone="danger" style={styles.fault}>
-          {blinking.error}
+          {locating.error}
         </AppText>
       )}
     </Card>
@@ -74,8 +91,14 @@ export const FoundCard = memo(function FoundCard({ device, picked, onPress, onBl
 });
 
 const styles = StyleSheet.create({
-  foot: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingBottom: space.xs },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingBottom: space.xs,
+  },
   badgeOnly: { paddingBottom: space.md },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1 },
   fault: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

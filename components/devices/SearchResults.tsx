@@ -22,11 +22,13 @@ interface Props {
   emptyHint?: string;
   /** "Add by address" also leads to adding a switch stack. */
   offerStack?: boolean;
+  /** Under the list. */
+  notes?: ReactNode;
 }
 
 /** The live list of a search, with its progress, its obstacles and "Add by address". It fills a Screen. */
 export function SearchResults(props: Props): ReactElement {
-  const { search, devices, renderDevice, onTyped, intro, emptyHint, offerStack } = props;
+  const { search, devices, renderDevice, onTyped, intro, emptyHint, offerStack, notes } = props;
   const { phase, obstacle, link, start } = search;
   const [typing, setTyping] = useState(false);
   const troubled = obstacle !== null || (phase === 'finished' && devices.length === 0);
@@ -48,7 +50,12 @@ export function SearchResults(props: Props): ReactElement {
           )
         }
         ListFooterComponent={
-          cutOff ? null : <Button kind="plain" icon={Keyboard} label="Add by address" onPress={() => setTyping(true)} />
+          cutOff ? null : (
+            <View style={styles.top}>
+              {notes}
+              <Button kind="plain" icon={Keyboard} label="Add by address" onPress={() => setTyping(true)} />
+            </View>
+          )
         }
       />
       {typing && (
@@ -67,7 +74,7 @@ export function SearchResults(props: Props): ReactElement {
 }
 
 function SearchProgress({ search, count }: { search: DeviceSearchState; count: number }): ReactElement {
-  const searching = search.phase === 'searching';
+  const searching = search.phase === 'searching' || search.isLookingOn;
   const found = `${countOf(count, 'device')} found`;
   return (
     <View style={styles.progress}>

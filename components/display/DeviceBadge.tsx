@@ -10,6 +10,8 @@ export const DEVICE_STATUS_LOOKS: Record<Device['status'], BadgeLook> = {
   error: { label: 'Error', tone: 'danger' },
 };
 
-export function DeviceBadge({ status }: Pick<Device, 'status'>): ReactElement {
-  return <StatusBadge {...DEVICE_STATUS_LOOKS[status]} />;
+const RESTARTING: BadgeLook = { label: 'Restarting', tone: 'info' };
+
+export function DeviceBadge({ status, restarting }: Pick<Device, 'status' | 'restarting'>): ReactElement {
+  return <StatusBadge {...(restarting ? RESTARTING : DEVICE_STATUS_LOOKS[status])} />;
 }

@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { AppText } from '@/components/display/AppText';
 import { Button } from '@/components/controls/Button';
 import { NumberedSteps } from '@/components/devices/NumberedSteps';
 import { SearchTrouble } from '@/components/devices/SearchTrouble';
 import { SettingsButton } from '@/components/devices/SettingsButton';
 import { Notice } from '@/components/states/Notice';
 import { Screen } from '@/components/layout/Screen';
-import { Sheet } from '@/components/overlays/Sheet';
 import { useTask } from '@/components/hooks/useTask';
 import { onForegroundChange } from '@/platform/appState';
 import { ports } from '@/platform/ports';
 import { CableDrawing } from './CableDrawing';
+import { EquipmentSheet } from './EquipmentSheet';
 import { PageIntro } from './PageIntro';
 import { StepHeader } from './StepHeader';
 import type { Wizard } from './useWizard';
@@ -23,7 +22,7 @@ const STEPS = [
 
 export function ConnectStep({ wizard: { search, next } }: { wizard: Wizard }): ReactElement {
   const [denied, setDenied] = useState(false);
-  const [unlabelled, setUnlabelled] = useState(false);
+  const [explaining, setExplaining] = useState(false);
 
   const asking = useTask(async () => {
     if ((await ports.link.askPermission()) === 'denied') return setDenied(true);
@@ -52,22 +51,15 @@ export function ConnectStep({ wizard: { search, next } }: { wizard: Wizard }): R
         </>
       }
     >
-      <PageIntro title="Plug in and join" />
+      <PageIntro
+        title="Plug in and join"
+        message="You need an access point that runs OpenWrt. One with no Lanward label may need a computer first."
+      />
+      <Button kind="plain" label="Will my equipment work?" onPress={() => setExplaining(true)} />
       <CableDrawing />
       <NumberedSteps steps={STEPS} />
       <SettingsButton page="wifi" kind="secondary" />
-      <Button kind="plain" label="My device has no label" onPress={() => setUnlabelled(true)} />
-      <Sheet visible={unlabelled} title="A device with no label" onClose={() => setUnlabelled(false)}>
-        <AppText variant="title">If it already runs OpenWrt on your network</AppText>
-        <AppText>
-          Stay on your usual Wi-Fi and carry on. Lanward finds it, asks for its password and keeps its networks.
-        </AppText>
-        <AppText variant="title">If OpenWrt was only just installed</AppText>
-        <AppText>
-          Its Wi-Fi is off, so a phone cannot reach it yet. It must be prepared once from a computer, with the
-          prepare.sh script that comes with Lanward. That makes the label. Whoever supplied the device can do it.
-        </AppText>
-      </Sheet>
+      <EquipmentSheet visible={explaining} onClose={() => setExplaining(false)} />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export function FindStep({ wizard: { search, chosen, next } }: { wizard: Wizard 
         intro={
           <PageIntro
             title="Your devices"
-            message="Untick any that are not yours. You add extenders afterwards, by their QR code."
+            message="Untick any that are not yours, and name the rest after where they are. You add extenders afterwards, by their QR code."
           />
         }
       />

@@ -26,7 +26,7 @@ export function PrimaryStep({ wizard: { search, chosen, setPrimary, next } }: { 
         ListHeaderComponent={
           <PageIntro
             title="Primary device"
-            message="Lanward turns to this one first. Any will do, as long as it stays switched on."
+            message="If you later keep your tills apart, this device connects them to the internet, unless Lanward manages your router. Choose one that stays switched on."
           />
         }
         renderItem={({ item }) => (

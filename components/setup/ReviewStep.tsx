@@ -4,6 +4,7 @@ import User from 'lucide-react-native/icons/user';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/controls/Button';
+import { ChoiceWarnings } from '@/components/devices/ChoiceWarnings';
 import { HelpersOffer } from '@/components/devices/HelpersOffer';
 import { Card } from '@/components/layout/Card';
 import { Notice } from '@/components/states/Notice';
@@ -24,7 +25,9 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
   const applying = useTask(() => wizard.apply().then(onApplied));
   const fault = selectionFault(chosen);
   const foundLater = search.devices.filter((device) => isUnused(device) && !(device.id in search.picks));
-  const inUse = chosen.filter((device) => device.inUse).map((device) => device.name);
+  const inUse = chosen
+    .filter(({ inUse, ssids }) => inUse && !ssids?.includes(network.ssid))
+    .map((device) => device.name);
   const chooseDevices = [{ label: 'Choose devices', onPress: () => correct('find') }];
 
   return (
@@ -60,6 +63,7 @@ export function ReviewStep({ wizard, onApplied }: { wizard: Wizard; onApplied: (
           actions={[{ label: 'Change the admin password', onPress: () => correct('admin') }]}
         />
       )}
+      <ChoiceWarnings chosen={chosen} ssids={[network.ssid]} />
       <Card flush>
         <Row
           icon={Router}

@@ -7,7 +7,7 @@ import { useDeviceSearch } from '@/components/devices/useDeviceSearch';
 import { guessSiteDetails } from '@/components/fields/SiteDetailsFields';
 import { NEW_NETWORK } from '@/domain/networks';
 import { adoptionOrder } from '@/domain/setupChoices';
-import { pickedDevices, type DeviceSearchState } from '@/store/deviceSearch';
+import { adoptionOptions, pickedDevices, type DeviceSearchState } from '@/store/deviceSearch';
 import { newFinder, startSite } from '@/store/newSite';
 import type { FoundDevice } from '@/types/discovery';
 import { networkDraftSchema, type NetworkDraft } from '@/types/network';
@@ -61,7 +61,7 @@ export function useWizard(): Wizard {
       admin: adminSchema.parse(admin.getValues()),
       network: networkDraftSchema.parse(network.getValues()),
       foundIds: chosen.map((device) => device.id),
-      options: { installHelpers: search.installHelpers },
+      options: adoptionOptions(search),
     });
   }
 

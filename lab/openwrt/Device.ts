@@ -76,6 +76,7 @@ export class Device extends Host implements LabDevice {
   readonly programs: Map<string, Program>;
   readonly passwordsReceived: string[] = [];
   readonly refusedSsids = new Set<string>();
+  readonly stuckChannels: LabDevice['stuckChannels'] = {};
   readonly crashes: LabDevice['crashes'] = [];
   readonly scans: LabDevice['scans'] = [];
   /** Its ARP table: MACs by address. */

@@ -168,6 +168,8 @@ export interface LabDevice extends LabHost {
   readonly scans: { band: Band; clients: number }[];
   /** Names that the driver refuses, which silences the radio that is given one. */
   readonly refusedSsids: Set<string>;
+  /** A driver that stays on these channels, whatever it is told. */
+  readonly stuckChannels: Partial<Record<Band, number>>;
   /** By path. Those under /tmp go at a restart. */
   readonly files: Map<string, string>;
   /** Folders that a write finds absent. */

@@ -1,32 +1,22 @@
 // Discovery. An unknown device is only ever tried with the empty password, or with one that the owner typed for it.
-import { withDeadline } from '@/api/clock';
 import { probeCertificate } from '@/api/http';
+import { requireLocalAccess } from '@/api/localAccess';
 import { readAnnouncement } from '@/api/openwrt/rpc/announcement';
 import { Connection } from '@/api/openwrt/rpc/Connection';
 import { blinkLights } from '@/api/openwrt/locate';
-import { layoutOf } from '@/api/openwrt/read/layout';
-import { markersOf, readRecord, requireKnownVersion } from '@/api/openwrt/read/siteRecord';
-import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import { NO_HELPERS } from '@/api/openwrt/helpers/version';
-import { clientNetworks, isForSetup } from '@/api/openwrt/read/wifi';
+import { markersOf, requireKnownVersion } from '@/api/openwrt/read/siteRecord';
 import { isRecordConfirmed } from '@/api/openwrt/transaction/confirm';
 import { busy } from '@/api/openwrt/transaction/stage';
 import type { Ports } from '@/api/ports';
 import type { DeviceFinder } from '@/api/SiteApi';
-import { DISCOVERY_LIMIT_MS } from '@/constants/timing';
 import { addressesToScan, localUrl, parseLocalAddress } from '@/domain/address';
-import { deviceTypeSchema } from '@/types/device';
 import type { DiscoveryOptions, FoundDevice } from '@/types/discovery';
 import { isSiteError, SiteError, type SiteErrorKind } from '@/types/errors';
-import { defaultName, identify } from '@/api/openwrt/read/identity';
 import type { LocalSite } from '../device/LocalSite';
 import { followHost } from '../device/Relocator';
-import { PROBE_TIMEOUT_MS, searchHosts, type Host } from '../device/search';
-
-export interface Candidate extends Host {
-  /** Set once the device has accepted a password. */
-  opened?: { password: string; snapshot: Snapshot };
-}
+import type { Host } from '../device/search';
+import { describeFound, type Candidate } from './describeFound';
+import { sweep } from './sweep';
 
 const ADD_HTTPS = 'install the luci-ssl package on it, restart it and try again.';
 const LACKS_HTTPS = `It does not answer over HTTPS, and Lanward sends no password without that. If its page opens at that address, ${ADD_HTTPS}`;
@@ -41,43 +31,19 @@ export class Finder implements DeviceFinder {
 
   constructor(private readonly ports: Ports) {}
 
-  readonly discover = async ({ onFound, signal: cancelled }: DiscoveryOptions): Promise<FoundDevice[]> => {
+  readonly discover = async ({ onFound, onLookingOn, signal }: DiscoveryOptions): Promise<FoundDevice[]> => {
     const addresses = addressesToScan(await this.requireWifi());
-    const met = new Set<string>();
-    const listed = new Set<string>();
-    const found = (): FoundDevice[] =>
-      [...listed].filter((pin) => this.candidates.has(pin)).map((pin) => this.describe(pin));
-
-    await withDeadline(this.ports.clock, DISCOVERY_LIMIT_MS, cancelled, async (signal) => {
-      const meet = async (host: Host): Promise<void> => {
-        if (this.isMember(host)) return;
-        if (met.has(host.pin)) return;
-        met.add(host.pin);
-        try {
-          await this.tryEmptyPassword(host, signal);
-          listed.add(host.pin);
-          if (!signal.aborted) onFound(found());
-        } catch (error) {
-          this.ports.log.note('meet a host', error);
-          if (isSiteError(error, 'unreachable')) met.delete(host.pin);
-        }
-      };
-      // Later passes are for devices that are still starting, or slow to shake hands.
-      for (
-        let probeTimeoutMs = PROBE_TIMEOUT_MS;
-        listed.size === 0 && !signal.aborted;
-        probeTimeoutMs = 2 * PROBE_TIMEOUT_MS
-      ) {
-        const meetings: Promise<void>[] = [];
-        await searchHosts(this.ports, {
-          addresses,
-          signal,
-          probeTimeoutMs,
-          onHost: (host) => meetings.push(meet(host)),
-        });
-        await Promise.all(meetings);
-      }
-    });
+    const listed: string[] = [];
+    const found = (): FoundDevice[] => listed.map((pin) => this.describe(pin));
+    const meet = async (host: Host, searching: AbortSignal): Promise<boolean> => {
+      if (this.isMember(host)) return false;
+      await this.tryEmptyPassword(host, searching);
+      listed.push(host.pin);
+      if (!searching.aborted) onFound(found());
+      return true;
+    };
+    const isAbandoned = (): boolean => this.site?.signal.aborted === true;
+    await sweep(this.ports, { addresses, signal, meet, onLookingOn, isAbandoned });
     return found();
   };
 
@@ -127,51 +93,11 @@ export class Finder implements DeviceFinder {
   }
 
   describe(foundId: string): FoundDevice {
-    const { pin: id, address: ip, txt, opened } = this.candidate(foundId);
-    const belongsElsewhere = (recordId: string | undefined): boolean =>
-      Boolean(recordId) && recordId !== this.site?.settings.recordId;
-    if (!opened) {
-      const type = deviceTypeSchema.safeParse(txt?.type).data ?? null;
-      const name = type ? defaultName(type, txt?.sn ?? '') : 'OpenWrt device';
-      const access = belongsElsewhere(txt?.site) ? 'otherSite' : 'needsPassword';
-      return { id, ip, name, type, model: txt?.model ?? null, serial: txt?.sn ?? null, access, inUse: false };
-    }
-
-    const { name, type, family, model, serial, mac } = identify(opened.snapshot);
-    const replaces = this.site?.data.roster.members.find((member) => mac !== '' && member.mac === mac);
-    const inUse = clientNetworks(opened.snapshot).some(({ wifi }) => !isForSetup(wifi));
-    const { isRouter } = layoutOf(opened.snapshot);
-    const lacksHelpers = family === 'stock' && opened.snapshot.helpers === NO_HELPERS;
-    const device = {
-      id,
-      ip,
-      name: replaces?.name ?? name,
-      type,
-      isRouter,
-      model,
-      serial: serial || null,
-      inUse,
-      ...(lacksHelpers && { lacksHelpers }),
-    };
-    const record = readRecord(opened.snapshot.sections, '');
-    if (!record || !belongsElsewhere(record.settings.recordId))
-      return { ...device, access: 'new', replacesDeviceId: replaces?.id };
-    const devices = record.roster.members.map((member) => ({
-      name: member.name,
-      type: member.type,
-      model: member.model,
-      ip: member.address,
-    }));
-    const { recordId, config } = record.settings;
-    return { ...device, access: 'otherSite', site: { recordId, details: config.details, devices } };
+    return describeFound(this.candidate(foundId), this.site);
   }
 
   private async requireWifi(): Promise<{ address: string; prefix: number }> {
-    if ((await this.ports.link.askPermission()) === 'denied')
-      throw new SiteError(
-        'permission',
-        'Lanward needs local network access to find your devices. Allow it in the phone’s settings.',
-      );
+    await requireLocalAccess(this.ports.link);
     const { wifi, mobileData } = await this.ports.link.read();
     if (wifi) return wifi;
     const cause = mobileData ? 'Devices cannot be found over mobile data.' : 'This phone is not on Wi-Fi.';

@@ -1,169 +1,122 @@
-// Pairing an extender: open its pairing network, claim it there, move it to the site's link, and only then close the first.
-import { radioFor, uplinkSsid, type PairingNetwork } from '@/api/openwrt/plan/links';
-import type { Part } from '@/api/openwrt/plan/operations';
-import { EXTENDER_LIMIT_MS, MINUTE } from '@/constants/timing';
+// Pairs extenders one at a time, since an access point has one pairing network. The owner's latest scan comes first.
 import { validated } from '@/domain/editConfig';
-import { failureOf } from '@/domain/failureWords';
-import { linkIdOf } from '@/domain/roster';
-import { extenderCodeSchema, type ExtenderCode } from '@/types/discovery';
-import { ownerMessage, SiteError } from '@/types/errors';
+import { deviceNameSchema } from '@/types/device';
+import { extenderCodeSchema, type ExtenderCode, type ExtenderOptions } from '@/types/discovery';
+import { SiteError } from '@/types/errors';
 import type { Pairing } from '@/types/localSite';
-import { toHex } from '@/utils/text';
-import type { Adopter } from './Adopter';
-import { findExtender, pairingSecrets, type FoundExtender } from './findExtender';
-import { goalFor } from '../device/goals';
-import { writeOrThrow } from '../device/writeDevice';
-import { linkKeyKnown, memberEdited, pairingEnded, pairingFailed, pairingStarted } from '../state/members';
-import { defaultName, identify } from '@/api/openwrt/read/identity';
+import { quoted } from '@/utils/text';
 import type { LocalSite } from '../device/LocalSite';
+import type { Adopter } from './Adopter';
+import { failPairing, joinExtender, startPairing } from './joinExtender';
+import { closePairing } from './pairingNetwork';
 
-/** The access points close the pairing network by themselves after this long, even if the app is gone. */
-const PAIRING_OPEN_MS = 5 * MINUTE;
+interface Turn {
+  pairing: Pairing;
+  stop: AbortController;
+  isFound: boolean;
+  done: Promise<void>;
+}
+
+interface Members {
+  /** Those that are not known to be offline, and accept the password. */
+  usable(): string[];
+  /** It answered its latest poll. */
+  isAlive(deviceId: string): boolean;
+}
 
 export class Pairer {
-  private running: { deviceId: string; done: Promise<void> } | null = null;
+  private turn: Turn | null = null;
 
   constructor(
     private readonly site: LocalSite,
     private readonly adopter: Adopter,
-    /** The members that answer and accept the password. */
-    private readonly answering: () => string[],
+    private readonly members: Members,
   ) {}
 
   get isBusy(): boolean {
-    return this.running !== null;
+    return this.turn !== null;
   }
 
-  /** Returns the extender's id. Scanning the same one again carries on with it, under the code given now. */
-  add(typed: ExtenderCode): string {
+  /** Scanning an extender of the site again, or one that is still awaited, carries on with it under this code. */
+  pairingFor(typed: ExtenderCode, { name, replaces }: ExtenderOptions): Pairing {
     const { site } = this;
     const code = validated(extenderCodeSchema, typed);
-    const earlier = site.data.pairings.find(({ serial }) => serial === code.serial);
-    const twin = site.adopted().find(({ serial }) => serial === code.serial);
-    if (twin && this.answering().includes(twin.id))
+    const twin = site.data.roster.members.find(({ serial }) => serial === code.serial);
+    if (twin && (this.members.isAlive(twin.id) || twin.type !== 'extender' || (replaces ?? twin.id) !== twin.id))
       throw new SiteError(
         'refused',
         `That extender is already part of this site, as ${twin.name}. Find it under Devices.`,
       );
+    if (replaces && site.member(replaces).type !== 'extender')
+      throw new SiteError('refused', `${quoted(site.member(replaces).name)} is no extender. Use Discover instead.`);
     if (this.parentIds().length === 0)
       throw new SiteError(
         'refused',
         'An extender needs a working access point to join. Adopt one first, or check its power.',
       );
-    const deviceId = earlier?.deviceId ?? site.ports.crypto.uuid();
-    this.requireFree(deviceId);
-    site.store.apply(pairingStarted({ ...code, deviceId, failure: null }));
-    return deviceId;
+    const earlier = site.data.pairings.find(({ serial }) => serial === code.serial);
+    const deviceId = twin?.id ?? replaces ?? earlier?.deviceId ?? site.ports.crypto.uuid();
+    const chosen = name === undefined ? earlier?.name : validated(deviceNameSchema, name, 'name');
+    return { ...code, deviceId, ...(chosen && { name: chosen }), failure: null };
   }
 
+  /** Lists it as adopting at once. Resolves when it is online or has failed, under this code or a later one. */
   async pair(pairing: Pairing): Promise<void> {
-    this.requireFree(pairing.deviceId);
-    this.running ??= { deviceId: pairing.deviceId, done: this.run(pairing).finally(() => (this.running = null)) };
-    await this.running.done;
+    if (!this.isUnderWay(pairing)) this.begin(pairing);
+    while (this.turn?.pairing.deviceId === pairing.deviceId) await this.turn.done;
   }
 
-  private requireFree(deviceId: string): void {
-    if (this.running && this.running.deviceId !== deviceId)
-      throw new SiteError('busy', 'Another extender is still joining. Wait for it, then try again.');
+  /** For an extender that is forgotten while it is awaited. */
+  cancel(deviceId: string): void {
+    const { turn } = this;
+    if (turn?.pairing.deviceId !== deviceId || turn.isFound) return;
+    turn.stop.abort();
+    this.follow(turn.pairing, () => closePairing(this.site, this.parentIds())).stop.abort();
+  }
+
+  /** A turn that has failed, and is only closing its pairing network, is over. */
+  private isActive(turn: Turn | null): turn is Turn {
+    const isRunning = this.adopter.states.of(turn?.pairing.deviceId ?? '')?.state === 'running';
+    return turn !== null && isRunning && !turn.stop.signal.aborted;
+  }
+
+  private isUnderWay({ deviceId, serial, pairingCode }: Pairing): boolean {
+    const { turn } = this;
+    if (!this.isActive(turn) || turn.pairing.deviceId !== deviceId) return false;
+    return turn.isFound || (turn.pairing.serial === serial && turn.pairing.pairingCode === pairingCode);
+  }
+
+  private begin(pairing: Pairing): void {
+    const { site, adopter, turn: earlier } = this;
+    if (this.isActive(earlier)) {
+      if (earlier.isFound)
+        throw new SiteError('busy', 'Another extender is still joining. Wait for it, then try again.');
+      earlier.stop.abort();
+      failPairing(site, adopter, earlier.pairing, { code: 'gaveWay' });
+    }
+    startPairing(site, adopter, pairing);
+    this.follow(pairing, async (turn) => {
+      const onFound = (): void => void (turn.isFound = true);
+      const { signal } = turn.stop;
+      if (!signal.aborted)
+        await joinExtender({ site, adopter, pairing, signal, onFound, parentIds: () => this.parentIds() });
+    });
+  }
+
+  /** Runs `work` once the turn before it has stopped writing. */
+  private follow(pairing: Pairing, work: (turn: Turn) => Promise<void>): Turn {
+    const turn: Turn = {
+      pairing,
+      stop: new AbortController(),
+      isFound: false,
+      done: Promise.resolve(this.turn?.done)
+        .then(() => work(turn))
+        .finally(() => this.turn === turn && (this.turn = null)),
+    };
+    return (this.turn = turn);
   }
 
   private parentIds(): string[] {
-    return this.answering().filter((id) => this.site.member(id).type === 'ap' && !this.site.isUnresolved(id));
-  }
-
-  private async run(pairing: Pairing): Promise<void> {
-    const { site, adopter } = this;
-    const { deviceId, serial } = pairing;
-    const name = defaultName('extender', serial);
-    const show = (fraction: number, message: string): void =>
-      adopter.report({ deviceId, name, state: 'running', fraction, message });
-    const { clock } = site.ports;
-    const giveUpAt = clock.elapsed() + EXTENDER_LIMIT_MS;
-    try {
-      site.store.apply(pairingStarted({ ...pairing, failure: null }));
-      show(0.05, 'Getting the access points ready');
-      const { ssid, passphrase, firstPassword } = await pairingSecrets(site.ports.crypto, pairing);
-      const open = (): Promise<void> =>
-        this.tellParents(['pairing', 'links', 'roster'], {
-          serial,
-          ssid,
-          passphrase,
-          until: site.now() + PAIRING_OPEN_MS,
-        });
-      await site.store.saved();
-      await open();
-
-      const failedToMove = pairing.failure !== null && site.find(deviceId) !== undefined;
-      if (!site.find(deviceId)) {
-        show(0.1, 'Waiting for it to join');
-        const found = await findExtender(site, serial, firstPassword, giveUpAt - clock.elapsed());
-        if (!found)
-          throw new SiteError(
-            'unreachable',
-            'It did not join within 3 minutes. Plug it in near an access point, check the code on its label, then retry.',
-          );
-        if (!site.data.pairings.some((other) => other.deviceId === deviceId)) return await this.close();
-        await this.enrol(deviceId, found, firstPassword);
-      }
-      const beforeSettings = async (): Promise<void> => {
-        if (failedToMove) await this.fallBackIfStillPairing(deviceId, ssid);
-        await open();
-      };
-      await adopter.adopt(deviceId, { beforeSettings });
-      const failure = site.record(deviceId).adoption?.failure;
-      if (site.signal.aborted) return;
-      // The pairing network stays for a while, as its way back.
-      if (failure) return site.store.apply(pairingFailed(deviceId, failure));
-      site.store.apply(pairingEnded(deviceId));
-    } catch (error) {
-      if (site.signal.aborted) return;
-      site.ports.log.note(`pair ${deviceId}`, error);
-      site.store.apply(pairingFailed(deviceId, failureOf(error)));
-      adopter.report({ deviceId, name, state: 'failed', fraction: 0.1, message: ownerMessage(error) });
-    }
-    await this.close();
-  }
-
-  private enrol(id: string, { snapshot, address, pin }: FoundExtender, firstPassword: string): Promise<void> {
-    const { site } = this;
-    const has5 = (deviceId: string): boolean =>
-      [site.seen.get(deviceId) ?? []].flat().some((parent) => radioFor(parent, '5'));
-    const uplinkBand = radioFor(snapshot, '5') && this.parentIds().some(has5) ? '5' : '2.4';
-    const linkId = linkIdOf(site.data.roster) || toHex(site.ports.crypto.randomBytes(6));
-    if (site.linkPassphrase === '') site.store.apply(linkKeyKnown(linkId, toHex(site.ports.crypto.randomBytes(16))));
-    return this.adopter.enrol(
-      { ...identify(snapshot), id, edits: 0, address, pin, uplinkBand, linkId },
-      firstPassword,
-      snapshot,
-    );
-  }
-
-  /** It was heard on 2.4 GHz, which reaches further. One that did move must keep the link that it moved to. */
-  private async fallBackIfStillPairing(deviceId: string, pairingSsid: string): Promise<void> {
-    const { site } = this;
-    const { snapshot } = await site.connection(deviceId).open();
-    const isStillPairing = uplinkSsid(snapshot.sections) === pairingSsid;
-    if (isStillPairing && site.member(deviceId).uplinkBand !== '2.4')
-      site.store.apply(memberEdited(deviceId, { uplinkBand: '2.4' }));
-  }
-
-  private close(): Promise<void> {
-    return this.tellParents(['pairing'], null).catch(this.site.ports.log.catching('close the pairing network'));
-  }
-
-  /** One access point is enough. The others catch up later. */
-  private async tellParents(parts: Part[], pairing: PairingNetwork | null): Promise<void> {
-    const { site } = this;
-    const goalId = site.ports.crypto.uuid();
-    const results = await Promise.allSettled(
-      this.parentIds().map((id) => writeOrThrow(site, id, goalFor(site, id, goalId, { parts, pairing }))),
-    );
-    for (const result of results) if (result.status === 'rejected') site.ports.log.note('tell a parent', result.reason);
-    if (results.some(({ status }) => status === 'fulfilled')) return;
-    const [first] = results;
-    throw new SiteError(
-      'refused',
-      `No access point could get ready for it. ${first?.status === 'rejected' ? ownerMessage(first.reason) : 'Check their power, then retry.'}`,
-    );
+    return this.members.usable().filter((id) => this.site.member(id).type === 'ap' && !this.site.isUnresolved(id));
   }
 }

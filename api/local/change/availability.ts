@@ -80,13 +80,14 @@ export function obstacleOn(site: LocalSite, device: Planned, change: SettingsCha
   return suppliesKey(change, intent) ? null : lackedKeys(snapshot, intent.after, plan);
 }
 
-const onTheAir = ({ config, takenOver, gateways }: Settings): unknown => [
+const onTheAir = ({ config, takenOver, gateways, channels }: Settings): unknown => [
   config.networks,
   config.clientRules.map(({ mac, action }) => mac + action),
   config.allowedOnly,
   config.details.country,
   takenOver,
   gateways,
+  channels,
 ];
 
 /** A device that would get only the record has not failed by being out of reach: it gets that when it returns. */

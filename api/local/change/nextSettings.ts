@@ -8,7 +8,7 @@ import { lackingGateway } from '@/domain/gateways';
 import { mergeHistories } from '@/domain/history';
 import { keyIdsFor } from '@/domain/keys';
 import { isOnAir, lacksPassphrase } from '@/domain/networks';
-import { standInFor } from '@/domain/takenOver';
+import { canStandIn, standInFor } from '@/domain/takenOver';
 import { nextRevision } from '@/domain/revisions';
 import type { RuleDraft } from '@/types/client';
 import type { ConfigEdit, SiteChange, SiteConfig } from '@/types/config';
@@ -18,6 +18,7 @@ import { isSame } from '@/utils/isSame';
 import { listInWords, quoted } from '@/utils/text';
 import type { LocalSite } from '../device/LocalSite';
 import { unresolvedOn, versionOf } from '../state/selectors';
+import { channelChange, describeChannels } from './channelChange';
 import { arrangeGateways, type Arrangement } from './gateways';
 
 export type SettingsChange =
@@ -34,13 +35,13 @@ export interface Intent extends Pick<Journal, 'undoable' | 'changes'> {
   otherwise?: Arrangement['otherwise'];
 }
 
-type Content = Pick<Settings, 'config'> & Partial<Pick<Settings, 'takenOver' | 'standIns' | 'gateways'>>;
+type Content = Pick<Settings, 'config'> & Partial<Pick<Settings, 'takenOver' | 'standIns' | 'gateways' | 'channels'>>;
 
 export const editedConfig = (site: LocalSite, edit: ConfigEdit): SiteConfig =>
   editConfig(site.settings.config, edit, { siteId: site.id, now: site.now(), newId: () => site.ports.crypto.uuid() });
 
 export const isConfigEdit = (change: SettingsChange): change is ConfigEdit =>
-  !['takeOver', 'giveBack', 'undo', 'retry', 'repair', 'otherwise'].includes(change.kind);
+  !['setChannels', 'takeOver', 'giveBack', 'undo', 'retry', 'repair', 'otherwise'].includes(change.kind);
 
 /** True while no one has changed the site since, and some device has, or may have, the change. */
 export function canUndo({ data }: LocalSite): boolean {
@@ -95,11 +96,15 @@ function takeOver(
 ): Intent {
   const { draft, deviceIds } = draftForTakeOver(snapshots, ssid);
   const rules = allowing(site, allow);
-  const config = { ...editedConfig(site, { kind: 'saveNetwork', draft }), clientRules: rules.clientRules };
+  const hasStandIn = site.settings.config.networks.some((one) => one.ssid === ssid && canStandIn(one));
+  const { networks } = hasStandIn ? rules : editedConfig(site, { kind: 'saveNetwork', draft });
+  const config = { ...rules, networks };
   const takenOver = [...site.settings.takenOver, ...deviceIds.map((deviceId) => ({ deviceId, ssid }))];
   const standIns = { ...site.settings.standIns, [ssid]: config.networks.find((one) => one.ssid === ssid)?.id ?? '' };
   return revise(site, { config, takenOver, standIns }, [
-    `Take over ${quoted(ssid)}. It keeps its name and password, and goes on every access point.`,
+    hasStandIn
+      ? `Switch off the older ${quoted(ssid)}. Yours takes its place, and only its password works.`
+      : `Take over ${quoted(ssid)}. It keeps its name and password, and goes on every access point.`,
     ...describeChanges(site.settings.config, rules),
   ]);
 }
@@ -149,7 +154,7 @@ function undo(site: LocalSite): Intent {
   if (data.changeId !== afterId) return { ...unchanged(site), changes: withdrawal, withdraws };
 
   const old = versionOf(data, beforeId);
-  const { takenOver, standIns, gateways } = old;
+  const { takenOver, standIns, gateways, channels } = old;
   requireKeys(site, old);
   // Guest access whose time has passed meanwhile does not come back.
   const networks = old.config.networks.map(({ guestUntil, ...network }) =>
@@ -167,6 +172,7 @@ function undo(site: LocalSite): Intent {
   );
   const changes = [
     ...describeChanges(settings.config, { ...old.config, networks: keysAside }),
+    ...describeChannels(site, settings, { ...settings, channels }),
     ...rekeyed.map(({ ssid }) => `Go back to the earlier password for ${quoted(ssid)}.`),
     ...(settings.takenOver.length > old.takenOver.length ? ['Switch the original network back on.'] : []),
     ...(settings.takenOver.length < takenOver.length ? ['Switch the original network off again.'] : []),
@@ -178,7 +184,12 @@ function undo(site: LocalSite): Intent {
   const staysOff = ended.map(({ ssid }) => `${quoted(ssid)} stays off, because its time limit has passed.`);
   if (changes.length === 0 && staysOff.length > 0)
     throw new SiteError('refused', `${staysOff.join(' ')} Turn it on under Access control if you need it.`);
-  const intent = revise(site, { config: { ...old.config, networks }, takenOver, standIns, gateways }, changes, old);
+  const intent = revise(
+    site,
+    { config: { ...old.config, networks }, takenOver, standIns, gateways, channels },
+    changes,
+    old,
+  );
   return {
     ...intent,
     undoable: false,
@@ -193,6 +204,11 @@ export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map
   const { journal } = data;
   if (isConfigEdit(change)) return arranged(site, arrangeGateways(site, editedConfig(site, change), snapshots));
   switch (change.kind) {
+    case 'setChannels': {
+      const { channels, changes, warnings } = channelChange(site, change.moves, snapshots);
+      if (changes.length === 0) return unchanged(site);
+      return { ...revise(site, { config: settings.config, channels }, changes), warnings };
+    }
     case 'takeOver':
       return takeOver(site, change, snapshots);
     case 'giveBack':

@@ -1,5 +1,6 @@
 // A device's name changes no setting, so it stays out of the journal and reaches the devices with the roster.
 import type { Stacks } from '@/api/restconf';
+import { twinNameWarning } from '@/domain/deviceNames';
 import { validated } from '@/domain/editConfig';
 import { deviceNameSchema } from '@/types/device';
 import type { ChangePlan } from '@/types/push';
@@ -17,8 +18,15 @@ export function planRename(
   const old = (stack ?? site.member(deviceId)).name;
   const changes = name === old ? [] : [`Rename ${quoted(old)} to ${quoted(name)}.`];
   const devices = [{ deviceId, name: old, unavailable: null }];
+  const others = [...site.data.roster.members, ...stacks.getDevices()].filter(({ id }) => id !== deviceId);
+  const warnings = [
+    twinNameWarning(
+      name,
+      others.map((other) => other.name),
+    ) ?? [],
+  ].flat();
   return {
-    review: { id: site.ports.crypto.uuid(), changes, devices, clientsDropped: 0, warnings: [], phoneCut: null },
+    review: { id: site.ports.crypto.uuid(), changes, devices, clientsDropped: 0, warnings, phoneCut: null },
     rename: () =>
       stack
         ? stacks.rename(deviceId, name)

@@ -46,7 +46,7 @@ export class LocalSite {
     this.time = new SiteTime(ports.clock);
     let { roster } = store.data;
     store.onChange = () => {
-      if (roster !== store.data.roster) this.forgetFormerMembers();
+      if (roster !== store.data.roster) this.forgetFormerBoxes(roster);
       ({ roster } = store.data);
       this.changed();
     };
@@ -155,8 +155,12 @@ export class LocalSite {
     return saved;
   }
 
-  private forgetFormerMembers(): void {
+  private forgetFormerBoxes(earlier: Roster): void {
+    const isGone = (id: string): boolean => {
+      const [was, is] = [membersById(earlier).get(id), this.find(id)];
+      return !is || (was !== undefined && was.pin !== is.pin);
+    };
     for (const byDevice of [this.seen, this.refusals, this.connections])
-      for (const id of byDevice.keys()) if (!this.find(id)) byDevice.delete(id);
+      for (const id of byDevice.keys()) if (isGone(id)) byDevice.delete(id);
   }
 }

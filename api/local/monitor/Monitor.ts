@@ -22,6 +22,7 @@ import type { LocalSite } from '../device/LocalSite';
 import { otherNetworksOn } from '@/api/openwrt/read/otherNetworks';
 import type { Relocator } from '../device/Relocator';
 import { Health } from './Health';
+import { Restarts } from './Restarts';
 
 export interface Watch {
   presence: Presence;
@@ -31,6 +32,8 @@ export interface Watch {
   asking?: Promise<void>;
   counters?: Counters;
   uptime?: number;
+  /** Of the box whose uptime that is. */
+  pin?: string;
   /** How many polls in a row found one of our networks switched on and not on air. */
   silentPolls: number;
 }
@@ -53,6 +56,7 @@ export class Monitor {
   readonly presence: Presence;
   readonly saver: CoalescedSaver;
   readonly health: Health;
+  readonly restarts: Restarts;
   samples: UsageSample[];
   clientCount: number | null;
   /** When the site came back after no device had answered, on the clock that cannot jump. */
@@ -72,6 +76,7 @@ export class Monitor {
     this.returnedAt = site.ports.clock.elapsed();
     this.presence = new Presence(site.ports.clock, () => this.wentOffline(), saved?.presence);
     this.health = new Health(site, this);
+    this.restarts = new Restarts(site);
     site.onAnswer = (deviceId) => this.heard(deviceId);
     this.samples = saved?.samples ?? [];
     this.clientCount = saved?.clientCount ?? null;
@@ -146,13 +151,16 @@ export class Monitor {
     const bootedAt = snapshot.uptime === undefined ? null : this.site.now() - snapshot.uptime * SECOND;
     // Clocks drift and jump, so the boot must be later by a clear margin, and the uptime must not have grown.
     const wasUp = (snapshot.uptime ?? 0) > (watch.uptime ?? Infinity);
-    watch.uptime = snapshot.uptime;
+    const wasAsked = this.restarts.heard(deviceId, snapshot.uptime && snapshot.uptime * SECOND);
+    const pin = this.site.find(deviceId)?.pin;
+    if ((watch.pin ?? pin) !== pin) watch.last = { ...watch.last, bootedAt: null };
+    Object.assign(watch, { pin, uptime: snapshot.uptime });
     if (bootedAt !== null && watch.last.bootedAt !== null && bootedAt > watch.last.bootedAt + MINUTE / 2 && !wasUp)
       this.alerts.raise({
         severity: 'info',
         deviceId,
         message: `${this.site.member(deviceId).name} restarted`,
-        detail: 'If you did not restart it, check its power supply.',
+        detail: wasAsked ? 'You restarted it from this phone.' : 'If you did not restart it, check its power supply.',
       });
     watch.last = { ...watch.last, bootedAt, firmware: snapshot.firmware };
   }

@@ -1,6 +1,6 @@
 // Turns what the polls see into alerts: one when a condition begins, and for some one when it ends.
 import { describeTrouble, outsideWords } from '@/domain/healthWords';
-import { alertFor, describeProblem } from '@/domain/problemWords';
+import { alertFor, describeProblem, offlineAdvice } from '@/domain/problemWords';
 import type { Member, Settings } from '@/types/localSite';
 import { PROBLEM_CODES } from '@/types/problem';
 import type { LocalSite } from '../device/LocalSite';
@@ -25,6 +25,7 @@ export class SiteAlerts {
     const { site, monitor, alerts } = this;
     this.onOtherPhones();
     if (monitor.presence.offline) {
+      if (monitor.restarts.isUnderWay) return;
       const detail = 'Either this phone is away from the site, or the site has lost power. Join its Wi-Fi to check.';
       return alerts.begin('site', { severity: 'warning', message: 'No device is answering', detail });
     }
@@ -78,7 +79,7 @@ export class SiteAlerts {
     }
   }
 
-  private onProblems({ id: deviceId, name }: Member, quiet: Record<string, boolean>): void {
+  private onProblems({ id: deviceId, name, type }: Member, quiet: Record<string, boolean>): void {
     const problems = this.problems.of(deviceId);
     const isKnown = this.monitor.watch(deviceId).answering && !this.site.isUnresolved(deviceId);
     for (const code of PROBLEM_CODES) {
@@ -90,22 +91,22 @@ export class SiteAlerts {
           severity,
           deviceId,
           message: `${name} ${words}`,
-          detail: describeProblem(problem).message,
+          detail: describeProblem(problem, type).message,
         });
     }
   }
 
-  private onPresence({ id: deviceId, name }: Member): void {
+  private onPresence({ id: deviceId, name, type }: Member): void {
     const { monitor, alerts } = this;
     const watch = monitor.watch(deviceId);
     if (!watch.presence.offline)
       return alerts.end(`offline ${deviceId}`, { severity: 'info', deviceId, message: `${name} is back online` });
-    if (monitor.isOfflineAlone(watch) && !this.site.refusals.has(deviceId))
+    if (monitor.isOfflineAlone(watch) && !this.site.refusals.has(deviceId) && !monitor.restarts.isUnderWay)
       alerts.begin(`offline ${deviceId}`, {
         severity: 'critical',
         deviceId,
         message: `${name} is offline`,
-        detail: 'Check its power and its cable. If they are fine, unplug it for ten seconds.',
+        detail: offlineAdvice(type),
       });
   }
 }

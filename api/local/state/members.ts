@@ -2,14 +2,17 @@
 import { withEdit, withEvent, withMember, without, type MemberEdit } from '@/domain/roster';
 import type { Failure } from '@/types/failure';
 import type { HistoryEntry } from '@/types/history';
-import type { Member, Pairing, PendingApply } from '@/types/localSite';
+import type { DeviceRecord, Member, Pairing, PendingApply } from '@/types/localSite';
 import { NO_RECORD } from './selectors';
 import { transition, withRecord, type Transition } from './transition';
 
+const marking = (deviceIds: string[], mark: Partial<DeviceRecord>): Transition =>
+  transition((data) => deviceIds.reduce((so, id) => ({ ...so, devices: withRecord(so, id, mark) }), data));
+
 /** Its present password is stored with it, before it is told the site's. */
-export const memberEnrolled = (member: Member, password: string): Transition =>
+export const memberEnrolled = (member: Member, password: string, entry?: HistoryEntry): Transition =>
   transition(({ roster, devices }) => ({
-    roster: withMember(roster, member),
+    roster: withMember(entry ? withEvent(roster, entry) : roster, member),
     devices: {
       ...devices,
       [member.id]: {
@@ -42,10 +45,7 @@ export const adoptionFinished = (deviceId: string, entry: HistoryEntry): Transit
     roster: withEvent(data.roster, entry),
   }));
 
-export const helpersWanted = (deviceIds: string[]): Transition =>
-  transition((data) =>
-    deviceIds.reduce((so, id) => ({ ...so, devices: withRecord(so, id, { wantsHelpers: true }) }), data),
-  );
+export const helpersWanted = (deviceIds: string[]): Transition => marking(deviceIds, { wantsHelpers: true });
 
 /** `entry` is for edits that the owner asked for. */
 export const memberEdited = (deviceId: string, edit: MemberEdit, entry?: HistoryEntry): Transition =>
@@ -56,6 +56,15 @@ export const memberRemoved = (deviceId: string, entry: HistoryEntry): Transition
     pairings: pairings.filter((pairing) => pairing.deviceId !== deviceId),
     roster: withEvent(without(roster, [deviceId]), entry),
   }));
+
+export const extenderForgotten = (serial: string, isForgotten = true): Transition =>
+  transition(({ forgottenExtenders: serials = [] }) =>
+    serials.includes(serial) === isForgotten
+      ? null
+      : { forgottenExtenders: isForgotten ? [...serials, serial] : serials.filter((one) => one !== serial) },
+  );
+
+export const clashDismissed = (deviceIds: string[]): Transition => marking(deviceIds, { clashIsKnown: true });
 
 export const pairingStarted = (pairing: Pairing): Transition =>
   transition(({ pairings }) => ({

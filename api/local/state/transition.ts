@@ -11,8 +11,23 @@ export type Transition = ((data: LocalSiteData) => LocalSiteData) & { readonly [
 export const transition = (edit: (data: LocalSiteData) => Partial<LocalSiteData> | null): Transition =>
   ((data: LocalSiteData) => {
     const parts = edit(data);
-    return parts ? withoutLeftovers({ ...data, ...parts }, 'roster' in parts) : data;
+    if (!parts) return data;
+    const rest = parts.roster ? withoutFormerBoxes(data, parts.roster) : data;
+    return withoutLeftovers({ ...rest, ...parts }, 'roster' in parts);
   }) as Transition;
+
+/** What was known of a member's earlier box is not so of the one that now has its id. */
+function withoutFormerBoxes(data: LocalSiteData, { members }: LocalSiteData['roster']): LocalSiteData {
+  const pins = new Map(data.roster.members.map(({ id, pin }) => [id, pin]));
+  const renewed = members.filter(({ id, pin }) => (pins.get(id) ?? pin) !== pin).map(({ id }) => id);
+  if (renewed.length === 0) return data;
+  const { devices, journal } = data;
+  return {
+    ...data,
+    devices: Object.fromEntries(Object.entries(devices).filter(([id]) => !renewed.includes(id))),
+    journal: journal && { ...journal, devices: journal.devices.filter(({ deviceId }) => !renewed.includes(deviceId)) },
+  };
+}
 
 export const withRecord = (
   { devices, roster }: LocalSiteData,

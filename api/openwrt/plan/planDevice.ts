@@ -1,4 +1,5 @@
 // A pure function of the wanted site and what one device holds. No difference, no operations.
+import { plannedChannels } from '@/domain/channels';
 import { linkIdOf } from '@/domain/roster';
 import type { Member, Roster, Settings } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
@@ -21,6 +22,7 @@ import {
   UPLINK_SECTION,
   wifiOf,
 } from '../read/wifi';
+import { tuningOptions } from './channels';
 import {
   LINK_PREFIX,
   linkSsid,
@@ -128,6 +130,7 @@ export function planDevice(
     ...factoryNetworks(held),
     ...uplink,
     ...radioOptions(held, onAir, uplink, settings.config.details.country),
+    ...tuningOptions(snapshot, plannedChannels(settings, member)),
     ...replacedNetworks(held, takenOver),
     ...listeningOptions(snapshot, onAir),
     ...systemOptions(held, wanted, hasDeadline || snapshot.crontab?.includes(EXPIRY_MARK) === true, zoneRules),

@@ -2,6 +2,7 @@
 import { SECOND } from '@/constants/timing';
 import type { Failure, FailureCode } from '@/types/failure';
 import type { ProofOf } from '@/types/proof';
+import { isOnItsChannel } from '../read/channels';
 import { causeOfSilence, LOG_CALLS, toLog, type SilenceCause } from '../read/log';
 import { airName, judgeAir, sparableNetworks } from '../read/onAir';
 import type { Snapshot } from '../read/snapshot';
@@ -14,6 +15,8 @@ const LOG_GAP_MS = 3 * SECOND;
 const LOGGED_FAILURE_MS = 10 * SECOND;
 /** Choosing a channel can take half a minute. */
 const UNEXPLAINED_FAILURE_MS = 60 * SECOND;
+/** A radio may stay on air on its old channel while it announces the move. */
+const MISTUNED_MS = 20 * SECOND;
 const SPARABLE_BAND_MS = 20 * SECOND;
 
 const CODES: Record<'passphrase' | 'refused', FailureCode> = { passphrase: 'keyRefused', refused: 'radioRefused' };
@@ -40,7 +43,10 @@ export class OnAirProver implements Prover {
   async look(session: Session, snapshot: Snapshot): Promise<Sight> {
     const now = this.connection.ports.clock.elapsed();
     const verdict = judgeAir(snapshot, this.proof.silentBefore);
-    if (verdict.state === 'live') {
+    const isTuned = (this.proof.retuned ?? []).every((radio) =>
+      isOnItsChannel(snapshot, radio, this.proof.silentBefore),
+    );
+    if (verdict.state === 'live' && isTuned) {
       this.waitingSince = null;
       this.liveLooks += 1;
       if (this.liveLooks === 1) return { state: 'waiting', soon: true };
@@ -48,6 +54,10 @@ export class OnAirProver implements Prover {
     }
     this.liveLooks = 0;
     this.waitingSince ??= now;
+    if (verdict.state === 'live')
+      return now - this.waitingSince < MISTUNED_MS
+        ? { state: 'waiting' }
+        : { state: 'failed', failure: { code: 'wrongChannel' } };
     if (verdict.state === 'starting') this.cause = null;
     else if (now - Math.max(this.waitingSince, this.logReadAt) >= LOG_GAP_MS) {
       this.logReadAt = now;

@@ -73,6 +73,9 @@ function radiosHaveReloaded(snapshot: Snapshot): boolean {
     const live = snapshot.radios[name];
     if (!live) return true;
     if (live.pending || (live.disabled ?? false) !== isTrue(options.disabled)) return false;
+    // "auto" and no channel at all are echoed in several ways.
+    if (!live.disabled && Number(options.channel) > 0 && (live.config?.channel ?? options.channel) !== options.channel)
+      return false;
     return (
       live.disabled ||
       (text(live.config?.country) === text(options.country) && live.interfaces.every((one) => wanted.has(one.section)))

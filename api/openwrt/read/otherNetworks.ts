@@ -6,8 +6,9 @@ import { layoutOf } from './layout';
 import { bandUnder } from './radios';
 import { isForSetup, isKeptDormant, isSwitchedOn, securityOf, wifiOf } from './wifi';
 import { NEW_NETWORK } from '@/domain/networks';
+import { canStandIn } from '@/domain/takenOver';
 import { SiteError } from '@/types/errors';
-import { networkDraftSchema, type NetworkDraft, type OtherNetwork } from '@/types/network';
+import { networkDraftSchema, type NetworkDraft, type OtherNetwork, type WirelessNetwork } from '@/types/network';
 import { isSame } from '@/utils/isSame';
 import { oncePer } from '@/utils/oncePer';
 
@@ -50,7 +51,7 @@ export const otherNetworksOn = (deviceId: string, snapshot: Snapshot): OtherNetw
   }));
 
 /** One entry for each name. */
-export function mergeOtherNetworks(networks: OtherNetwork[], ourSsids: string[]): OtherNetwork[] {
+export function mergeOtherNetworks(networks: OtherNetwork[], ours: WirelessNetwork[]): OtherNetwork[] {
   const bySsid = new Map<string, OtherNetwork>();
   for (const network of networks) {
     const known = bySsid.get(network.ssid) ?? network;
@@ -63,7 +64,7 @@ export function mergeOtherNetworks(networks: OtherNetwork[], ourSsids: string[])
         known.canTakeOver &&
         network.canTakeOver &&
         known.security === network.security &&
-        !ourSsids.includes(network.ssid),
+        ours.every((one) => one.ssid !== network.ssid || (known.enabled && canStandIn(one))),
     });
   }
   return [...bySsid.values()];

@@ -68,3 +68,6 @@ export const joinedClients = oncePer((snapshot: Snapshot): (Station & { wifi: Uc
     snapshot.stations.filter((station) => station.ifname === ifname).map((station) => ({ ...station, wifi })),
   ),
 );
+
+/** It broadcasts more than a network for setting it up. */
+export const isInUse = (snapshot: Snapshot): boolean => clientNetworks(snapshot).some(({ wifi }) => !isForSetup(wifi));

@@ -38,6 +38,7 @@ const liveInterface = z.object({
   }),
   iwinfo: z
     .object({
+      channel: z.number().optional(),
       encryption: z.object({ enabled: z.boolean(), authentication: z.array(z.string()).optional() }).optional(),
     })
     .optional(),
@@ -50,7 +51,7 @@ export const radiosReply = z.record(
     pending: z.boolean().optional(),
     disabled: z.boolean().optional(),
     retry_setup_failed: z.boolean().optional(),
-    config: z.object({ country: z.string().optional() }).optional(),
+    config: z.object({ country: z.string().optional(), channel: z.coerce.string().optional() }).optional(),
     interfaces: z.array(liveInterface).default([]),
     iwinfo: z
       .object({

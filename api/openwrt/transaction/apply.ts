@@ -7,6 +7,7 @@ import type { PendingApply } from '@/types/localSite';
 import type { Proof } from '@/types/proof';
 import { isSame } from '@/utils/isSame';
 import { armCall, guardLacksRoom } from '../helpers/guard';
+import { retunedRadios } from '../plan/channels';
 import { RESTART_CRON, setsCronLogLevel } from '../plan/expiryJob';
 import { changedOptions, reloadsNetwork, sectionKey, type Operation } from '../plan/operations';
 import { heldZone, type DevicePlan } from '../plan/planDevice';
@@ -121,7 +122,8 @@ function onAirProof(goal: Goal, plan: DevicePlan, { before, draft }: Read): Proo
   );
   const silentBefore = (goal.maySilence === 'any' ? wifiOf(draft.sections) : wasSilent).map(airName);
   const leavesNoTrace = plan.restartsNetwork || judgeAir(draft, silentBefore).state === 'live';
-  return { kind: 'onAir', silentBefore, holdMs: plan.operations.length > 0 && leavesNoTrace ? BLIND_HOLD_MS : 0 };
+  const holdMs = plan.operations.length > 0 && leavesNoTrace ? BLIND_HOLD_MS : 0;
+  return { kind: 'onAir', silentBefore, holdMs, retuned: retunedRadios(plan.operations) };
 }
 
 function describeApply(

@@ -42,6 +42,20 @@ export class Radio {
     return this.links.map(({ end }) => end).find((end) => end instanceof Uplink);
   }
 
+  /** The radio and the network that its station has joined. */
+  get parent(): { radio: Radio; link: WifiLink } | undefined {
+    const beacon = this.uplink?.beacon;
+    return (beacon ? this.device.world.devices : [])
+      .flatMap(({ netifd }) => netifd.radios)
+      .flatMap((radio) => radio.links.map((link) => ({ radio, link })))
+      .find(({ link }) => link.end === beacon);
+  }
+
+  /** A station takes its radio to its parent's channel. */
+  channelUnder({ band, channel }: RadioPlan): number {
+    return this.parent?.radio.plan?.channel ?? this.device.stuckChannels[band] ?? channel;
+  }
+
   /** While a station searches, every network on its radio is silent. */
   get audible(): boolean {
     return this.state === 'on' && this.uplink?.beacon !== null;

@@ -1,8 +1,10 @@
-// A small part of the regulatory database: the Americas, China and Japan, and Europe's rules for everywhere else.
+// A small part of the regulatory database. Europe is taken as it was before some of it opened the upper 5 GHz channels.
 import type { Band } from '../../types/equipment';
 
 const AMERICAS = ['US', 'CA', 'MX', 'PR', 'TW'];
-const WITH_UPPER_5_GHZ = [...AMERICAS, '', 'AU', 'NZ', 'CN', 'IN', 'BR'];
+const WITHOUT_UPPER_5_GHZ =
+  `AT BE BG CH CY CZ DE DK EE EG ES FI FR GB GR HR HU IE IL IS IT JP LT LU LV MA MT NL NO PL PT
+  RO RS SE SI SK TR ZA`.split(/\s+/);
 const WITHOUT_6_GHZ = ['', 'CN', 'IN', 'ID', 'EG', 'NG'];
 
 const every = (step: number, first: number, last: number): number[] =>
@@ -16,7 +18,7 @@ export function channelsIn(band: Band, given: string): number[] {
   return [
     ...every(4, 36, 64),
     ...(country === 'CN' ? [] : every(4, 100, 140)),
-    ...(WITH_UPPER_5_GHZ.includes(country) ? every(4, 149, 165) : []),
+    ...(WITHOUT_UPPER_5_GHZ.includes(country) ? [] : every(4, 149, 165)),
   ];
 }
 

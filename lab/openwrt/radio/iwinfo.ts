@@ -54,12 +54,13 @@ function peerReply(mac: string, station: Station, now: number): object {
 }
 
 /** An extender's own link lists its parent, and nothing marks an extender among a parent's clients. */
-const assoclist: RadioMethod = ({ device }, _, link) => {
+const assoclist: RadioMethod = (radio, _, link) => {
+  const { device } = radio;
   const now = device.world.clock.now();
   const end = link?.end;
   if (end instanceof Uplink) {
-    const parent = end.beacon?.owner.device;
-    return { results: parent ? [peerReply(`06:00${parent.id.slice(5)}`, end, now)] : [] };
+    const { parent } = radio;
+    return { results: parent ? [peerReply(parent.link.mac, end, now)] : [] };
   }
   const stations = [...(end?.stations ?? [])];
   if (stations.length <= MOST_PEERS) return { results: stations.map((it) => peerReply(it.mac, it, now)) };

@@ -27,7 +27,8 @@ export const encryptionReply = (security: Security): object =>
 export const qualityOf = (signal: number): number => Math.max(0, Math.min(70, signal + 110));
 
 export function radioInfo(radio: Radio, plan: RadioPlan): object {
-  const tuned = radio.links.length > 0 && { channel: plan.channel, txpower: 20, frequency: frequencyOf(plan) };
+  const channel = radio.channelUnder(plan);
+  const tuned = radio.links.length > 0 && { channel, txpower: 20, frequency: frequencyOf({ ...plan, channel }) };
   const chip = radio.device.spec.chips?.[plan.band];
   const hardware = chip && { hardware: { id: CHIPS[chip].id, name: `MediaTek ${chip}` } };
   return { noise: -92, country: plan.country || '00', phy: radio.phy, ...tuned, ...CAPABILITIES, ...hardware };

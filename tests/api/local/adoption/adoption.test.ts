@@ -67,9 +67,10 @@ describe('adoption', () => {
     const ap = owner.lab.device('ap1');
     onceAt(owner.lab, 'ap1', 'system board', { before: () => ap.powerOff() });
     const adoption = owner.api.adopt(pinsOf(owner.lab, ['ap1', 'ap2']));
-    await owner.clock.advance(119_000);
+    while (ap.powered) await owner.clock.advance(500);
+    await owner.clock.advance(118_000);
     expect([owner.device('ap1').status, owner.device('ap2').status]).toEqual(['adopting', 'online']);
-    await owner.clock.advance(3000);
+    await owner.clock.advance(4000);
     expect(owner.device('ap1')).toMatchObject({
       status: 'error',
       problem: { message: expect.stringContaining('Sending the site’s settings') },
