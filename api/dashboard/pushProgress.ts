@@ -1,7 +1,8 @@
 // How each device stands with the last push. The dashboard saves at once, and devices pick the change up later.
 import { MINUTE } from '@/constants/timing';
-import type { PushReport } from '@/types/push';
+import type { DevicePush, PushReport } from '@/types/push';
 import { isSame } from '@/utils/isSame';
+import { listInWords, quoted } from '@/utils/text';
 import { isInService } from './devices';
 import type { DeviceRow } from './replies';
 import type { SavedPush, SavedSite } from './savedSite';
@@ -65,11 +66,23 @@ export function canUndo({ push, config, deviceRows }: SavedSite): boolean {
   return deviceRows.some(({ id, name }) => id === undo.deviceId && name === undo.left);
 }
 
+function vlanCaveat({ onVlans: ssids = [] }: SavedPush): Pick<DevicePush, 'reason' | 'failure'> | null {
+  if (ssids.length === 0) return null;
+  const reason = `It has the settings, but the dashboard cannot tell whether a VLAN leads anywhere. Join ${listInWords(ssids.map(quoted))} and open a web page to check.`;
+  return { reason, failure: { code: 'notCheckable', ssids } };
+}
+
 export const toReport = (push: SavedPush, running: boolean, undoable: boolean): PushReport => ({
   id: push.id,
   changes: push.changes,
   running,
-  devices: push.devices.map(({ deviceId, name, state, reason }) => ({ deviceId, name, state, reason })),
+  devices: push.devices.map(({ deviceId, name, state, reason }) => ({
+    deviceId,
+    name,
+    state,
+    reason,
+    ...(state === 'ok' && vlanCaveat(push)),
+  })),
   rejoin: null,
   missingClients: [],
   canUndo: !running && undoable,

@@ -32,6 +32,8 @@ const savedPushSchema = z.object({
   ),
   undo: undoSchema.nullable(),
   dismissed: z.boolean(),
+  /** The networks that it sends on a VLAN. A device reports only that it took its settings. */
+  onVlans: z.array(z.string()).optional(),
 });
 export type SavedPush = z.infer<typeof savedPushSchema>;
 

@@ -1,5 +1,7 @@
 // Carries out a reviewed plan on the dashboard. Polls then follow each device until it has applied or refused it.
+import { MAIN_VLAN } from '@/constants/limits';
 import { SECOND } from '@/constants/timing';
+import { carriedVlan } from '@/domain/networks';
 import { isSiteError, ownerMessage, SiteError } from '@/types/errors';
 import type { ChangePlan, PushReport } from '@/types/push';
 import { isSame } from '@/utils/isSame';
@@ -52,6 +54,16 @@ async function saveTemplate(state: SiteState, read: TemplateRow | undefined, bod
   await readBack();
 }
 
+function sentOnVlans({ data }: SiteState, work: Work): string[] {
+  if (work.kind === 'rename') return [];
+  const [before, after] =
+    work.kind === 'edit' ? [work.before.networks, work.after.networks] : [[], data.config.networks];
+  return after
+    .filter((network) => network.enabled && carriedVlan(network) !== MAIN_VLAN)
+    .filter((network) => !before.some((old) => isSame(old, network)))
+    .map(({ ssid }) => ssid);
+}
+
 /** Resolves with the push as it stands once the dashboard has it. */
 async function send(state: SiteState, plan: ChangePlan, work: Work): Promise<SavedPush> {
   const rows = work.kind === 'edit' && plan.devices.length > 0 ? await readDevices(state) : [];
@@ -61,7 +73,14 @@ async function send(state: SiteState, plan: ChangePlan, work: Work): Promise<Sav
     // A change to a device itself is marked before the reply.
     ...{ queued: work.kind !== 'edit', wasModified: behind.has(deviceId), sentAt: state.ports.clock.now() },
   }));
-  const push = { id: plan.id, changes: plan.changes, devices, undo: null, dismissed: false };
+  const push = {
+    id: plan.id,
+    changes: plan.changes,
+    devices,
+    undo: null,
+    dismissed: false,
+    onVlans: sentOnVlans(state, work),
+  };
 
   if (work.kind === 'edit') {
     if (work.body) await saveTemplate(state, work.read, work.body);

@@ -1,5 +1,6 @@
 import { openDashboardSite } from '@/api/dashboard';
 import { DashboardClient } from '@/api/dashboard/DashboardClient';
+import { describeOutcome } from '@/domain/pushOutcome';
 import type { World } from '.';
 import { connect, memoryPhone } from '../bench';
 import { handMadeTemplate, SHOP } from './rendering';
@@ -45,6 +46,16 @@ export function pushTests(world: World) {
   ])('what a dashboard cannot deliver is refused, even from a file: %#', async (settings, reason) => {
     const edit = { kind: 'replace', networks: [{ ...SHOP, ...settings }], clientRules: [], allowedOnly: false };
     await expect(world.api.plan(edit)).rejects.toThrow(reason);
+  });
+
+  test('a VLAN is never called working, since a device reports only that it took its settings', async () => {
+    const { api, counter, poll } = world;
+    await world.apply(api.saveWirelessNetwork({ draft: { ...SHOP, vlan: 20 } }));
+    await counter.says('applied');
+    await poll();
+    const devices = api.getPush().devices.filter(({ state }) => state === 'ok');
+    expect(devices).toMatchObject([{ reason: expect.stringContaining('cannot tell whether a VLAN leads anywhere') }]);
+    expect(describeOutcome({ ...api.getPush(), devices }).title).toBe('Applied, not fully checked');
   });
 
   test('a client’s name is kept on the dashboard, and reaches no device', async () => {

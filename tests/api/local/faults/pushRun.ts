@@ -1,5 +1,6 @@
 // One push with one fault, judged by what the lab's devices really hold. Returns the promises that were broken.
 import { isDeepStrictEqual } from 'node:util';
+import { USUAL_HOURS } from '@/domain/openingHours';
 import { keysOnAir, onAir, openShop, secondPhone, SHOP_WIFI } from '../shop';
 import { arm, FAULTS, recover, seeded, threeAccessPoints } from './faults';
 
@@ -36,6 +37,10 @@ const CHANGES = {
       until: new Date(owner.clock.now() + 86_400_000).toISOString(),
       create: { ...SHOP_WIFI, ssid: 'Guests' },
     }),
+    ...added('Guests'),
+  },
+  'guests with hours': {
+    make: (owner) => owner.add({ ssid: 'Guests', isGuest: true, openingHours: USUAL_HOURS }),
     ...added('Guests'),
   },
   block: {
