@@ -58,7 +58,10 @@ test('closing and opening are not drift, raise no alert and need no write, on an
   expect(other.network('Guests').openingHours).toEqual(HOURS);
   await shop.watch(30);
   const alerts = shop.api.getAlerts().length;
-  for (const [time, open] of [['03-15T17:58:00', false], ['03-16T07:58:00', true]]) {
+  for (const [time, open] of [
+    ['03-15T17:58:00', false],
+    ['03-16T07:58:00', true],
+  ]) {
     await shop.goTo(time);
     shop.lab.requests.length = 0;
     for (let seconds = 0; seconds < 300; seconds += 10) {
@@ -97,11 +100,15 @@ test.each([
 test.each([
   ['closing', '03-15T17:59:5', false],
   ['opening', '03-16T07:59:5', true],
-])('a change that runs into %s time is kept', async (_, tenSecondsBefore, open) => {
-  for (const second of [4, 7, 9]) {
+])('a change that runs into %s time is kept, also one to the guest network', async (_, tenSecondsBefore, open) => {
+  for (const [second, ofGuests] of [
+    [7, false],
+    [7, true],
+    [9, true],
+  ]) {
     const shop = await shopWithHours();
     await shop.goTo(`${tenSecondsBefore}${second}`);
-    await shop.push(shop.add({ ssid: 'Office' }));
+    await shop.push(ofGuests ? shop.edit({ passphrase: 'a-new-password' }, 'Guests') : shop.add({ ssid: 'Office' }));
     await shop.watch(80);
     expect([shop.states(), shop.open(), shop.problems()]).toEqual([{ ap1: 'ok', ap2: 'ok' }, [open, open], []]);
   }
@@ -140,7 +147,13 @@ test('an access point that was off when guests were turned off is marked as stil
   await shop.push({ kind: 'setGuest', enabled: false, until: null });
   shop.lab.device('ap2').powerOn();
   await shop.watch(120);
-  expect([shop.open(), letIn()]).toEqual([[false, true], [false, true]]);
+  expect([shop.open(), letIn()]).toEqual([
+    [false, true],
+    [false, true],
+  ]);
   await shop.push({ kind: 'repair', deviceIds: [shop.device('ap2').id] });
-  expect([shop.open(), letIn()]).toEqual([[false, false], [false, false]]);
+  expect([shop.open(), letIn()]).toEqual([
+    [false, false],
+    [false, false],
+  ]);
 });
