@@ -32,6 +32,7 @@ import {
   type LinkNetwork,
   type PairingNetwork,
 } from './links';
+import { guestOrderOperations } from './guestOrder';
 import { linkOrderOperations, vacatesLinkPosition } from './linkOrder';
 import { pathProofs } from './pathProofs';
 import { listeningOptions } from './serving';
@@ -143,7 +144,7 @@ export function planDevice(
     ...closeSetup(held),
     ...(parts.includes('record') ? [] : raiseRecordVersion(held)),
   ].filter(isAllowed);
-  const operations = [...edits, ...linkOrderOperations(snapshot, edits).filter(isAllowed)];
+  const operations = [...edits, ...guestOrderOperations(snapshot, edits), ...linkOrderOperations(snapshot, edits).filter(isAllowed)];
 
   // A parent applies an extender's VLAN list only when the extender reconnects.
   const retagsUplink = (operation: Operation): boolean =>

@@ -114,6 +114,19 @@ test.each([
   }
 });
 
+test('on 25.12, where a radio’s first network takes the rest with it, guests are moved off that place', async () => {
+  const shop = await shopWithHours();
+  const firstOn = (device, radio) =>
+    Object.values(device.saved('wireless'))
+      .filter((wifi) => wifi.device === radio && wifi.disabled !== '1')
+      .sort((one, other) => one['.index'] - other['.index'])[0].ssid;
+  await shop.push(shop.edit({ bands: ['2.4'] }));
+  await shop.push(shop.add({ ssid: 'Office' }));
+  await shop.watch(20);
+  expect([shop.states(), shop.problems()]).toEqual([{ ap1: 'ok', ap2: 'ok' }, []]);
+  expect(['radio0', 'radio1'].map((radio) => firstOn(shop.lab.device('ap2'), radio)).sort()).toEqual(['Office', SHOP_WIFI.ssid]);
+});
+
 test('a job that was taken out of the crontab is put back before it is missed', async () => {
   const shop = await shopWithHours();
   const [device] = shop.lab.devices;
