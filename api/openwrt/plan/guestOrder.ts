@@ -15,7 +15,9 @@ export function guestOrderOperations({ firmware, sections }: Snapshot, operation
     operation.action === 'edit' &&
     Object.keys(operation.set).join() === 'disabled' &&
     sections.some((held) => held.name === operation.name && isTimedGuest(held));
-  const changesWifi = operations.some((one) => one.config === 'wireless' && one.part === 'settings' && !isJobsWork(one));
+  const changesWifi = operations.some(
+    (one) => one.config === 'wireless' && one.part === 'settings' && !isJobsWork(one),
+  );
   if (!changesWifi || firmware.startsWith('OpenWrt 24.')) return [];
 
   const after = wirelessAfter(sections, operations);

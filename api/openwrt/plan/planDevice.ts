@@ -144,7 +144,11 @@ export function planDevice(
     ...closeSetup(held),
     ...(parts.includes('record') ? [] : raiseRecordVersion(held)),
   ].filter(isAllowed);
-  const operations = [...edits, ...guestOrderOperations(snapshot, edits), ...linkOrderOperations(snapshot, edits).filter(isAllowed)];
+  const operations = [
+    ...edits,
+    ...guestOrderOperations(snapshot, edits),
+    ...linkOrderOperations(snapshot, edits).filter(isAllowed),
+  ];
 
   // A parent applies an extender's VLAN list only when the extender reconnects.
   const retagsUplink = (operation: Operation): boolean =>

@@ -124,7 +124,10 @@ test('on 25.12, where a radio’s first network takes the rest with it, guests a
   await shop.push(shop.add({ ssid: 'Office' }));
   await shop.watch(20);
   expect([shop.states(), shop.problems()]).toEqual([{ ap1: 'ok', ap2: 'ok' }, []]);
-  expect(['radio0', 'radio1'].map((radio) => firstOn(shop.lab.device('ap2'), radio)).sort()).toEqual(['Office', SHOP_WIFI.ssid]);
+  expect(['radio0', 'radio1'].map((radio) => firstOn(shop.lab.device('ap2'), radio)).sort()).toEqual([
+    'Office',
+    SHOP_WIFI.ssid,
+  ]);
 });
 
 test('a job that was taken out of the crontab is put back before it is missed', async () => {
