@@ -21,10 +21,10 @@ import { siteFileName } from '@/utils/fileName';
 import { countOf } from '@/utils/text';
 
 export default function ExportSite(): ReactElement {
-  const { site, config, devices, stackMembers } = useOpenSite((open) => open);
+  const { api, site, config, devices, stackMembers } = useOpenSite((open) => open);
   const share = useTask(async () => {
     const now = ports.clock.now();
-    const text = writeSiteFile({ site, config, devices, stack: stackMembers }, now);
+    const text = writeSiteFile({ site, config, devices: api.getDevices(), stack: stackMembers }, now);
     const path = await ports.files.write(siteFileName(site, 'site', now), text).catch((error: unknown) => {
       log.note('writing a site file', error);
       throw new SiteError('storage', 'This phone could not save the file. Free some space on it and try again.');

@@ -1,5 +1,6 @@
 // The one open site: its SiteApi, a copy of what that last saw for screens to select from, and its polling.
-import { create } from 'zustand';
+import { createContext, use } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import type { SiteApi } from '@/api/SiteApi';
 import { worstOpenSeverity } from '@/domain/alertGroups';
 import { log } from '@/platform/log';
@@ -8,6 +9,7 @@ import { connectTo, eraseSaved, tidyStorage } from './drivers';
 import { checkPhoneObstacle } from './phoneObstacle';
 import { pollInForeground } from './polling';
 import { listSite, loadSiteList, rememberOpen, unlistSite, useSiteList } from './siteList';
+import { steadyDevices } from './steadyDevices';
 import { hideToast } from './toast';
 
 const readSite = (api: SiteApi) => ({
@@ -30,14 +32,29 @@ const readSite = (api: SiteApi) => ({
 });
 type OpenSite = ReturnType<typeof readSite>;
 
-const useStore = create<{ open: OpenSite | null }>(() => ({ open: null }));
+type SiteStore = StoreApi<{ open: OpenSite | null }>;
+
+const live: SiteStore = createStore(() => ({ open: null }));
 let stopWatching: (() => void) | undefined;
 
-export const currentSite = (): OpenSite | null => useStore.getState().open;
+export const currentSite = (): OpenSite | null => live.getState().open;
+
+/** What the hooks below select from. A screen provides a copy of its own, which stands still while it is hidden. */
+export const ShownSite = createContext(live);
+
+export function copySite(): { copy: SiteStore; follow: () => () => void } {
+  const copy: SiteStore = createStore(live.getState);
+  const catchUp = (): void => copy.setState(live.getState(), true);
+  function follow(): () => void {
+    catchUp();
+    return live.subscribe(catchUp);
+  }
+  return { copy, follow };
+}
 
 /** For screens that also show while no site is open. `select` must return a stored value, not build a new one. */
 export const useSiteIfOpen = <Part>(select: (open: OpenSite | null) => Part): Part =>
-  useStore(({ open }) => select(open));
+  useStore(use(ShownSite), ({ open }) => select(open));
 
 /** For screens inside a site. `select` must return a stored value, not build a new one. */
 export const useOpenSite = <Part>(select: (open: OpenSite) => Part): Part =>
@@ -65,8 +82,9 @@ const summarise = ({ site, devices, alerts }: OpenSite): Promise<void> =>
 
 function mirror(api: SiteApi): void {
   const open = readSite(api);
-  const reachChanged = open.status.offlineSince !== currentSite()?.status.offlineSince;
-  useStore.setState({ open });
+  const before = currentSite();
+  const reachChanged = open.status.offlineSince !== before?.status.offlineSince;
+  live.setState({ open: { ...open, devices: steadyDevices(before?.devices, open.devices) } });
   if (reachChanged) void checkPhoneObstacle(api);
   // A summary that fails to save is tried again at the next change.
   summarise(open).catch(log.catching('saving the site list'));
@@ -103,7 +121,7 @@ export async function removeSite(site: Site): Promise<void> {
     await open.api.erase();
     hideToast();
     stopWatching?.();
-    await unlistSite(site.id).finally(() => useStore.setState({ open: null }));
+    await unlistSite(site.id).finally(() => live.setState({ open: null }));
   } else {
     await eraseSaved(site);
     await unlistSite(site.id);

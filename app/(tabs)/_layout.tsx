@@ -7,6 +7,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StillWhileHidden } from '@/components/shell/StillWhileHidden';
 import { TapShield } from '@/components/shell/TapShield';
 import { colors, sizes, systemFont, textStyles, tones } from '@/constants/theme';
 import { useOpenSite } from '@/store/openSite';
@@ -29,6 +30,7 @@ export default function SiteTabs(): ReactElement {
   return (
     <>
       <Tabs
+        screenLayout={({ children }) => <StillWhileHidden>{children}</StillWhileHidden>}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: colors.accent,

@@ -38,10 +38,7 @@ function Summary({ device }: { device: Device }): ReactElement {
   );
 }
 
-/** Every poll moves `lastSeen`, which a card does not show. */
-const shown = (device: Device): string => JSON.stringify({ ...device, lastSeen: null });
-
-export const DeviceCard = memo(Summary, (before, after) => shown(before.device) === shown(after.device));
+export const DeviceCard = memo(Summary);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -1,11 +1,12 @@
 import { Redirect, router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { refreshSite, useSiteApi, useSiteIfOpen } from '@/store/openSite';
 import { BlankState } from '@/components/states/BlankState';
 import { Button } from '@/components/controls/Button';
 import { Header } from '@/components/layout/Header';
 import { goToSiteList } from './navigation';
+import { StillWhileHidden } from './StillWhileHidden';
 import { Screen } from '@/components/layout/Screen';
 import { useTask } from '@/components/hooks/useTask';
 
@@ -24,7 +25,7 @@ function InsideSite({ route, children }: { route: string; children: ReactNode })
   if (!siteId) return <Redirect href="/" />;
   if (blocked === 'signIn' && route !== 'sign-in') return <Redirect href="/sign-in" />;
   if (blocked === 'certificate' && !ADOPTS_AGAIN.includes(route)) return <CertificateWarning />;
-  return <Fragment key={siteId}>{children}</Fragment>;
+  return <StillWhileHidden key={siteId}>{children}</StillWhileHidden>;
 }
 
 function CertificateWarning(): ReactElement {

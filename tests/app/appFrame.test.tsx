@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard, Platform, Text } from 'react-native';
 import * as frame from '@/app/_layout';
 import SiteListPage from '@/app/index';
 import SiteDetailsPage from '@/app/settings/details';
@@ -11,7 +11,7 @@ import OverviewTab from '@/app/(tabs)/overview';
 import { Header } from '@/components/layout/Header';
 import { FAKE_SITE } from '@/mocks/fakeData';
 import { NEW_NETWORK } from '@/domain/networks';
-import { currentSite } from '@/store/openSite';
+import { currentSite, useOpenSite } from '@/store/openSite';
 import { listSite, rememberOpen } from '@/store/siteList';
 
 jest.mock('@/store/drivers', () => ({
@@ -47,6 +47,13 @@ function TwoSteps() {
   return second ? <Header title="Second step" onBack={() => setSecond(false)} /> : <Header title="First step" />;
 }
 
+const drawn = jest.fn();
+function AlertCount() {
+  const count = useOpenSite(({ alerts }) => alerts.filter(({ acknowledged }) => !acknowledged).length);
+  drawn(count);
+  return <Text>{count} open</Text>;
+}
+
 async function startApp() {
   await listSite(FAKE_SITE);
   await rememberOpen(FAKE_SITE.id);
@@ -57,6 +64,7 @@ async function startApp() {
     'settings/details': SiteDetailsPage,
     broken: Broken,
     steps: TwoSteps,
+    count: AlertCount,
   });
   await settle();
   await settle();
@@ -114,6 +122,22 @@ test('the screen stays on while a change is pushed, and no longer', async () => 
     if (held.at(-1) !== mockScreen.heldOn) held.push(mockScreen.heldOn);
   }
   expect(held).toEqual([0, 1, 0]);
+  api.faults.delayMs = 0;
+});
+
+test('a covered screen is not redrawn, and is up to date when it shows again', async () => {
+  await startApp();
+  act(() => router.push('/count'));
+  await settle();
+  const [count] = drawn.mock.lastCall;
+  drawn.mockClear();
+  act(() => router.push('/steps'));
+  await settle();
+  const { api, alerts } = currentSite();
+  await act(() => api.ackAlert(alerts.find(({ acknowledged }) => !acknowledged).id));
+  expect(drawn).not.toHaveBeenCalled();
+  act(() => router.back());
+  expect(screen.getByText(`${count - 1} open`)).toBeOnTheScreen();
 });
 
 test('a screen that throws gives way to a message that does not quote the error', async () => {
