@@ -48,7 +48,8 @@ test('guests are added by purpose, get a sign, and are given other hours', async
   await button('Save').click();
   await world.stepUntil(review);
   await expect(review).toContainText('is out of hours');
-  await apply();
+  await apply(button('Done'));
+  await button('Done').click();
   expect(keysOnAir(router, GUESTS)).toEqual([]);
   await expect(page.getByRole('switch', { name: 'Guest Wi-Fi' })).toBeChecked();
   await expect(page.getByText(/Closed until.*Its name/)).toBeVisible();

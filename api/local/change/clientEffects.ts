@@ -4,7 +4,7 @@ import { isSectionOf } from '@/api/openwrt/plan/networks';
 import { strandedClients } from '@/api/openwrt/plan/strandedClients';
 import { mergeClients } from '@/api/openwrt/read/clients';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import { outOfHoursWarnings, shutOutWarnings, unlistedPhoneWarning } from '@/domain/accessWarnings';
+import { shutOutWarnings, unlistedPhoneWarning } from '@/domain/accessWarnings';
 import type { AwaitedClient } from '@/types/client';
 import type { SiteConfig } from '@/types/config';
 import type { ChangePlan } from '@/types/push';
@@ -33,10 +33,6 @@ export function clientEffects(
       const network = wifi && after.networks.find((one) => isSectionOf(one, wifi));
       return network && !network.isGuest && !isThisPhone ? { mac, name: name ?? '', networkId: network.id } : [];
     }),
-    warnings: [
-      ...shutOutWarnings(before, after, clients),
-      ...(phoneWarning ? [phoneWarning] : []),
-      ...outOfHoursWarnings(before, after, site.now()),
-    ],
+    warnings: [...shutOutWarnings(before, after, clients), ...(phoneWarning ? [phoneWarning] : [])],
   };
 }

@@ -5,6 +5,7 @@ import { retagsLinks } from '@/api/openwrt/plan/links';
 import { reloadsNetwork } from '@/api/openwrt/plan/operations';
 import { relaysNewVlan } from '@/api/openwrt/plan/vlans';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
+import { outOfHoursWarnings } from '@/domain/accessWarnings';
 import { failureWords } from '@/domain/failureWords';
 import { withEdit } from '@/domain/roster';
 import type { AwaitedClient } from '@/types/client';
@@ -142,7 +143,10 @@ export async function planChange(
   if (changes.length === 0 || onlyWithdraws) unavailable.clear();
   for (const [id, { code }] of areChosen ? [] : unavailable)
     if (code === 'unreachable' && needsOnlyRecord(site, id, intent)) unavailable.delete(id);
-  const shortfalls = shortfallsOf(intent.before.config, intent.after.config, available, [...site.seen.values()]);
+  const shortfalls = [
+    ...shortfallsOf(intent.before.config, intent.after.config, available, [...site.seen.values()]),
+    ...outOfHoursWarnings(intent.before.config, intent.after.config, site.now()),
+  ];
 
   return {
     ...{ intent, base, steps, unavailable, dropsPhone, triesVlansOn, shortfalls },

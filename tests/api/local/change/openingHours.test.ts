@@ -1,3 +1,4 @@
+import { outcomeOf } from '@/domain/pushOutcome';
 import { createManualClock } from '@/lab';
 import { setUpSite } from '@/mocks/labSite';
 import { labPorts } from '@/mocks/nodePorts';
@@ -78,6 +79,7 @@ test('guests added out of hours are said to be unchecked, and open by themselves
   const shop = await shopWithHours('2027-03-15T22:00:00Z');
   expect(shop.review.warnings).toEqual([expect.stringMatching(/cannot be checked now. It opens at 08:00 on 16 Mar/)]);
   expect([shop.states(), shop.open()]).toEqual([{ ap1: 'ok', ap2: 'ok' }, [false, false]]);
+  expect(outcomeOf(shop.api.getPush())).toBe('limited');
   await shop.goTo('03-16T08:01:00');
   expect(shop.lab.devices.map((device) => shop.lab.visit(device, 'Guests').reach())).toMatchObject(
     Array(2).fill({ internet: true, lan: false }),
