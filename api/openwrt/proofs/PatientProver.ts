@@ -15,7 +15,7 @@ export type Examine = (snapshot: Snapshot, ask: UbusReader) => Finding | Promise
 
 export class PatientProver implements Prover {
   private verdict: Sight | undefined;
-  private wantingSince: number | undefined;
+  private wanting: { code: FailureCode; since: number } | undefined;
 
   constructor(
     private readonly connection: Connection,
@@ -24,7 +24,7 @@ export class PatientProver implements Prover {
   ) {}
 
   startOver(): void {
-    this.wantingSince = undefined;
+    this.wanting = undefined;
   }
 
   async look(session: Session, snapshot: Snapshot): Promise<Sight> {
@@ -38,9 +38,9 @@ export class PatientProver implements Prover {
     const told = (code: FailureCode): Failure => ({ code, ssids, ...(vlan === undefined ? {} : { vlan }) });
     if (finding.holds) return (this.verdict = { state: 'proved', caveat: finding.caveat && told(finding.caveat) });
 
-    const isFirst = this.wantingSince === undefined;
-    this.wantingSince ??= startedAt;
-    if (isFirst || clock.elapsed() - this.wantingSince < finding.patienceMs)
+    const since = this.wanting?.code === finding.code ? this.wanting.since : undefined;
+    this.wanting = { code: finding.code, since: since ?? startedAt };
+    if (since === undefined || clock.elapsed() - since < finding.patienceMs)
       return { state: 'waiting', lacks: finding.isOnlyCaveat ? undefined : told(finding.code) };
     if (!finding.isOnlyCaveat) return { state: 'failed', failure: told(finding.code) };
     return (this.verdict = { state: 'proved', caveat: told(finding.code) });

@@ -19,7 +19,7 @@ const POOL_MS = 20 * SECOND;
 export const wasProvedEarlier = ({ sections }: Snapshot, name: string): boolean =>
   name.startsWith(PROBE_PREFIX) && !named(sections, 'network', name);
 
-export function examineLease(proof: ProofOf<'lease'>, snapshot: Snapshot): Finding {
+export function examineLease(proof: Pick<ProofOf<'lease'>, 'interface'>, snapshot: Snapshot): Finding {
   const isLeased = Boolean(liveOf(snapshot.interfaces, proof.interface)?.['ipv4-address'].length);
   return isLeased || wasProvedEarlier(snapshot, proof.interface)
     ? { holds: true }

@@ -8,7 +8,7 @@ import { isIpv4, lookUpCall, ownResolver, pingCall, toLookUp, wasAnswered } from
 import { defaultRouteOf, liveOf } from '../read/layout';
 import type { Snapshot } from '../read/snapshot';
 import type { UbusReader } from '../rpc/ubus';
-import { wasProvedEarlier } from './address';
+import { examineLease, wasProvedEarlier } from './address';
 import type { Finding } from './PatientProver';
 
 const PATIENCE_MS = 8 * SECOND;
@@ -30,6 +30,9 @@ function clientsPath(
 
 export async function examineWayOut(proof: ProofOf<'wayOut'>, snapshot: Snapshot, ask: UbusReader): Promise<Finding> {
   if (wasProvedEarlier(snapshot, proof.interface)) return { holds: true };
+  // A radio that starts makes the device renew its leases, and the firewall can cost a probe its own for 15 s or so.
+  const lease = liveOf(snapshot.interfaces, proof.interface)?.proto === 'dhcp' && examineLease(proof, snapshot);
+  if (lease && !lease.holds) return lease;
   const { resolver, from } = clientsPath(proof, snapshot);
   const lookUp = async (server: string | undefined): Promise<string[] | undefined> =>
     server ? toLookUp((await ask([lookUpCall(proof.outsideName, server)]))[0])?.addresses : [];
