@@ -1,7 +1,7 @@
 // The smallest edits that turn what a device holds into what is wanted.
 import { isSame } from '@/utils/isSame';
 import type { UbusCall } from '../rpc/ubus';
-import { isOwned, OWNED_PREFIX, text, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
+import { isOwned, OWNED_PREFIX, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
 
 /** What an operation is for. A write names the parts that it may touch. */
 export type Part =
@@ -158,8 +158,3 @@ export const changedOptions = (operation: Operation): string[] =>
 /** These configs reload the network, so a change to them must be seen working. */
 export const reloadsNetwork = ({ config }: Operation): boolean =>
   ['wireless', 'network', 'dhcp', 'firewall'].includes(config);
-
-export const onlySwitchesOff = (operation: Operation): boolean =>
-  operation.action === 'edit' &&
-  changedOptions(operation).join() === 'disabled' &&
-  text(operation.set.disabled) === '1';
