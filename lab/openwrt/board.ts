@@ -55,7 +55,7 @@ export const fixedAddressOf = (spec: DeviceSpec, given: GivenFiles): string | un
 /** Given files come from a working device, so they also tell its ports, its hostapd and whether it is a router. */
 export function describeBoard(spec: DeviceSpec, mac: string, given: GivenFiles): Board {
   const { network, wireless } = given;
-  const { release = '24.10', wpa3 = true } = spec;
+  const { release = '24.10', wpa3 = true, wanInterface = 'wan' } = spec;
   const swconfig = spec.swconfig ?? ofType(network, 'switch').length > 0;
   const shopInterface = shopInterfaceIn(spec, given);
   const switching = network && new Switching(network, mac, swconfig);
@@ -63,14 +63,14 @@ export function describeBoard(spec: DeviceSpec, mac: string, given: GivenFiles):
   const portsOf = (name: string): string[] => exitsOf(name).map(([port]) => port);
 
   const shop = network?.get(shopInterface);
-  const hasOwnWayOut = shopInterface !== 'wan' && textOf(shop, 'proto') === 'static' && !textOf(shop, 'gateway');
-  const router = spec.router ?? (hasOwnWayOut && exitsOf('wan').length > 0);
-  const wanExit = exitsOf('wan')[0] ?? (router ? ([swconfig ? 'eth0.2' : 'wan', UNTAGGED] satisfies Stop) : null);
+  const hasOwnWayOut = shopInterface !== wanInterface && textOf(shop, 'proto') === 'static' && !textOf(shop, 'gateway');
+  const router = spec.router ?? (hasOwnWayOut && exitsOf(wanInterface).length > 0);
+  const wanExit = exitsOf(wanInterface)[0] ?? (router ? ([swconfig ? 'eth0.2' : 'wan', UNTAGGED] satisfies Stop) : null);
   // Only switches name their bridge so, and they have no radios to give a default file to.
   const isSwitch = network && attachmentOf(network, shopInterface)?.bridge === 'switch' && !wireless;
   const type = spec.type ?? (isSwitch ? 'switch' : 'ap');
   const usualPorts = swconfig ? ['eth0.1'] : Array.from({ length: PORT_COUNTS[type] }, (_, index) => `lan${index + 1}`);
-  const givenPorts = portsOf(shopInterface === 'wan' ? 'lan' : shopInterface);
+  const givenPorts = portsOf(shopInterface === wanInterface ? 'lan' : shopInterface);
   const wanPort = wanExit?.[0] ?? givenPorts.find((port) => port === 'wan') ?? null;
   const lanPorts = givenPorts.length > 0 ? givenPorts.filter((port) => port !== wanPort) : usualPorts;
   const otherPorts = ofType(network, 'interface').flatMap(({ name }) => (name === 'loopback' ? [] : portsOf(name)));
@@ -80,7 +80,7 @@ export function describeBoard(spec: DeviceSpec, mac: string, given: GivenFiles):
     boardName: `lab,${model.toLowerCase().replace(/\W+/g, '-')}`,
     bands: spec.bands ?? (type === 'switch' ? [] : ['2g', '5g']),
     cable: exitsOf(shopInterface)[0] ?? [lanPorts[0] ?? '', UNTAGGED],
-    wan: shopInterface === 'wan' ? null : wanExit,
+    wan: shopInterface === wanInterface ? null : wanExit,
     ports: [...new Set([...lanPorts, ...(wanPort ? [wanPort] : []), ...otherPorts])],
     fullHostapd: ofType(wireless, 'wifi-iface').some((section) => isSet(section, 'bss_transition')),
   };

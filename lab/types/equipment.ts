@@ -80,6 +80,8 @@ export interface DeviceSpec {
   configs?: Record<string, string>;
   /** The interface in `configs` that is cabled to the shop's network. Default: the one that its Wi-Fi is on, or "lan". */
   shopInterface?: string;
+  /** The one that is on the provider's line. Default "wan". */
+  wanInterface?: string;
   /** Its cable goes to this port of another device, not to the shop's switch. */
   pluggedInto?: { device: LabDevice; port: string };
   /** Disabled, and so never started. */
