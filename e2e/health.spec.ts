@@ -9,24 +9,18 @@ test('an outage and a stopped firewall are each named, where the owner would loo
   const arrange = async (api) => api.push(await api.plan(guests));
   const { lab, stepUntil } = await launch({ site: { devices: ['router', 'floor'], arrange } });
   await stepUntil(shown(page, 'The internet is working'));
-  await page.screenshot({ path: '/tmp/labnet_1.png' });
   lab.internet = false;
   await stepUntil(shown(page, 'Restart the provider’s box'));
-  await page.screenshot({ path: '/tmp/labnet_2.png' });
 
   lab.internet = true;
   lab.device('floor').services.run('firewall', 'stop');
   await stepUntil(shown(page, /^Wi-Fi problem: “Guests” is not kept apart/));
-  await page.screenshot({ path: '/tmp/labnet_3.png' });
   await expectAccessible(page);
   await page.getByRole('tab', { name: /Network/ }).click();
   await expect(shown(page, /^Not kept apart$/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/labnet_4.png' });
   await tap(page, /^Access control/);
   await expect(shown(page, /the firewall has stopped. Restart the device/).last()).toBeVisible();
-  await page.waitForTimeout(600); await page.screenshot({ path: '/tmp/labnet_5.png' });
   await expectAccessible(page);
   await tap(page, 'Open Access point 0002');
   await expect(page.getByRole('button', { name: /^(Reboot|Restart)/ })).toBeVisible();
-  await page.waitForTimeout(600); await page.screenshot({ path: '/tmp/labnet_6.png' });
 });
