@@ -1,6 +1,5 @@
 // An OpenWrt device: flash that survives a power cut, and daemons that do not.
 import type { Air } from '../air/Air';
-import { Host } from '../Host';
 import type { Fabric, Segment } from '../net/Fabric';
 import type { IpNode } from '../net/types';
 import type {
@@ -21,6 +20,7 @@ import { describeBoard, type Board, type GivenFiles } from './board';
 import { guestReach, onAir } from './clientView';
 import { Cron } from './Cron';
 import { Firewall } from './firewall/Firewall';
+import { Hardware } from './Hardware';
 import { Helpers } from './helpers/Helpers';
 import { Cabling } from './network/Cabling';
 import { deviceNode } from './network/deviceNode';
@@ -52,7 +52,7 @@ export interface Surroundings extends Pick<Lab, 'clock' | 'internet' | 'passesTa
 
 const UPTIME_AT_START_MS = 600_000;
 
-export class Device extends Host implements LabDevice {
+export class Device extends Hardware implements LabDevice {
   readonly board: Board;
   readonly flash: Flash;
   readonly preparation: Preparation | null;
@@ -85,8 +85,6 @@ export class Device extends Host implements LabDevice {
   lacksRoom = false;
   private readonly factoryFiles: Map<string, Package>;
   private readonly objects: UbusObjects;
-  private readonly timers = new Set<() => void>();
-  private linkSignal = -52;
   private poweredAt: number;
   private blockedUntil = 0;
   private replyDelayMs = 0;
@@ -137,56 +135,6 @@ export class Device extends Host implements LabDevice {
     return this.world.fabric.segmentAt(this.netifd.switching.pointOfInterface(this.board.shopInterface));
   }
 
-  get cabled(): boolean {
-    return this.cabling.state.cabled;
-  }
-
-  set cabled(cabled: boolean) {
-    this.cabling.set({ cabled });
-  }
-
-  get wanCabled(): boolean {
-    return this.cabling.state.wanCabled;
-  }
-
-  set wanCabled(wanCabled: boolean) {
-    this.cabling.set({ wanCabled });
-  }
-
-  get cablePassesTags(): boolean {
-    return this.cabling.state.passesTags;
-  }
-
-  set cablePassesTags(cablePassesTags: boolean) {
-    this.cabling.set({ passesTags: cablePassesTags });
-  }
-
-  get linkSignalDbm(): number {
-    return this.linkSignal;
-  }
-
-  set linkSignalDbm(linkSignalDbm: number) {
-    this.linkSignal = linkSignalDbm;
-    for (const { uplink } of this.netifd.radios) if (uplink) uplink.signalDbm = linkSignalDbm;
-  }
-
-  get clockBehindMs(): number {
-    return this.time.behindMs;
-  }
-
-  set clockBehindMs(clockBehindMs: number) {
-    this.time.synchronised = false;
-    this.time.behindMs = clockBehindMs;
-  }
-
-  get timeSynchronised(): boolean {
-    return this.time.synchronised;
-  }
-
-  set timeSynchronised(timeSynchronised: boolean) {
-    this.time.synchronised = timeSynchronised;
-  }
-
   get applyPending(): boolean {
     return this.applier.pending !== null;
   }
@@ -206,25 +154,6 @@ export class Device extends Host implements LabDevice {
 
   get uptimeMs(): number {
     return this.world.clock.now() - this.poweredAt;
-  }
-
-  /** By its own clock. */
-  now(): number {
-    return this.world.clock.now() - this.time.behindMs;
-  }
-
-  /** A timer that a power cut cancels. */
-  after(delayMs: number, callback: () => void): () => void {
-    const cancel = (): void => {
-      cancelOnClock();
-      this.timers.delete(cancel);
-    };
-    const cancelOnClock = this.world.clock.after(delayMs, () => {
-      this.timers.delete(cancel);
-      callback();
-    });
-    this.timers.add(cancel);
-    return cancel;
   }
 
   /** rpcd does one thing at a time, so a slow call holds up every reply. */
@@ -280,14 +209,13 @@ export class Device extends Host implements LabDevice {
   }
 
   override powerOff(): void {
-    super.powerOff();
     this.services.halt();
+    super.powerOff();
     this.dhcp.given.clear();
     this.applier.forget();
     this.sessions.clear();
     this.systemLog.clear();
     this.neighbours.clear();
-    for (const cancel of [...this.timers]) cancel();
     for (const path of this.files.keys()) if (path.startsWith('/tmp/')) this.files.delete(path);
   }
 

@@ -65,7 +65,8 @@ export function describeBoard(spec: DeviceSpec, mac: string, given: GivenFiles):
   const shop = network?.get(shopInterface);
   const hasOwnWayOut = shopInterface !== wanInterface && textOf(shop, 'proto') === 'static' && !textOf(shop, 'gateway');
   const router = spec.router ?? (hasOwnWayOut && exitsOf(wanInterface).length > 0);
-  const wanExit = exitsOf(wanInterface)[0] ?? (router ? ([swconfig ? 'eth0.2' : 'wan', UNTAGGED] satisfies Stop) : null);
+  const wanExit =
+    exitsOf(wanInterface)[0] ?? (router ? ([swconfig ? 'eth0.2' : 'wan', UNTAGGED] satisfies Stop) : null);
   // Only switches name their bridge so, and they have no radios to give a default file to.
   const isSwitch = network && attachmentOf(network, shopInterface)?.bridge === 'switch' && !wireless;
   const type = spec.type ?? (isSwitch ? 'switch' : 'ap');
