@@ -9,7 +9,14 @@ const mostly = (usual, ...others) =>
 
 export const anyLayout = fc.record(
   {
-    role: fc.constantFrom('router', 'routerOnOneBridge', 'dhcpClient', 'fixed', 'fixedWithoutDns', 'fixedWithoutGateway'),
+    role: fc.constantFrom(
+      'router',
+      'routerOnOneBridge',
+      'dhcpClient',
+      'fixed',
+      'fixedWithoutDns',
+      'fixedWithoutGateway',
+    ),
     names: fc.constantFrom(
       { lan: 'lan', bridge: 'br-lan', zone: 'lan', wan: 'wan' },
       { lan: 'office', bridge: 'br0', zone: 'trusted', wan: 'fibre' },
@@ -17,7 +24,13 @@ export const anyLayout = fc.record(
     ),
     bridge: mostly('plain', 'vlan1', 'vlan4', 'tagged10', 'oldStyle'),
     vlan20: mostly('unused', 'onPort', 'inTable', 'onOtherPort', 'ownPool'),
-    dnsmasq: mostly({}, { interface: 'main' }, { noresolv: '1' }, { noresolv: '1', server: ['9.9.9.9'] }, { port: '54' }),
+    dnsmasq: mostly(
+      {},
+      { interface: 'main' },
+      { noresolv: '1' },
+      { noresolv: '1', server: ['9.9.9.9'] },
+      { port: '54' },
+    ),
     pools: mostly('dnsmasq', 'odhcpd', 'strict'),
     firewall: mostly('stock', 'allOpen', 'anySource', 'wildcardZone', 'masqueradesLan', 'noOutput'),
     service: mostly('running', 'firewall stop', 'firewall disable', 'dnsmasq stop', 'dnsmasq disable'),
@@ -55,16 +68,20 @@ function networkFile(layout) {
   const isOldStyle = layout.bridge === 'oldStyle' && !native;
   const ports = ['lan1', 'lan2'];
   const table = (vlan, members) => section('bridge-vlan', '', { device: names.bridge, vlan, ports: members });
-  const main = isOldStyle ? { type: 'bridge', ifname: 'lan1 lan2' } : { device: names.bridge + (native ? `.${native}` : '') };
+  const main = isOldStyle
+    ? { type: 'bridge', ifname: 'lan1 lan2' }
+    : { device: names.bridge + (native ? `.${native}` : '') };
   const isOnPort = vlan20 === 'onPort' || vlan20 === 'ownPool';
   const iot = vlan20 === 'ownPool' ? { proto: 'static', ipaddr: '10.20.0.1/24' } : { proto: 'none' };
   return file(
     section('interface', 'loopback', { device: 'lo', proto: 'static', ipaddr: '127.0.0.1/8' }),
-    !isOldStyle && section('device', '', { name: names.bridge, type: 'bridge', ports: sharesBridge ? [...ports, 'wan'] : ports }),
+    !isOldStyle &&
+      section('device', '', { name: names.bridge, type: 'bridge', ports: sharesBridge ? [...ports, 'wan'] : ports }),
     native && table(native, [native === 10 ? 'lan1:t' : 'lan1:u*', 'lan2:u*']),
     section('interface', names.lan, { ...main, ...addressing(layout) }),
     sharesBridge && table(7, ['wan:t']),
-    isRouter(layout) && section('interface', names.wan, { device: sharesBridge ? `${names.bridge}.7` : 'wan', proto: 'dhcp' }),
+    isRouter(layout) &&
+      section('interface', names.wan, { device: sharesBridge ? `${names.bridge}.7` : 'wan', proto: 'dhcp' }),
     vlan20 === 'inTable' && table(20, ['lan1:t']),
     vlan20 === 'onOtherPort' && table(20, ['lan2:u']),
     isOnPort && section('device', '', { name: 'br-iot', type: 'bridge', ports: ['lan1.20'] }),
@@ -74,7 +91,8 @@ function networkFile(layout) {
 
 function dhcpFile(layout) {
   const { names, dnsmasq, pools, vlan20 } = layout;
-  const pool = (name, ignore) => section('dhcp', name, { interface: name, start: 100, limit: 150, dhcpv4: 'server', ignore });
+  const pool = (name, ignore) =>
+    section('dhcp', name, { interface: name, start: 100, limit: 150, dhcpv4: 'server', ignore });
   return file(
     section('dnsmasq', '', { ...dnsmasq, interface: dnsmasq.interface && [names.lan] }),
     pool(names.lan, !isRouter(layout) && '1'),
@@ -87,7 +105,11 @@ function firewallFile(layout) {
   const { names, firewall, vlan20 } = layout;
   const policies = (inward, output = 'ACCEPT') => ({ input: inward, output, forward: inward });
   return file(
-    section('defaults', '', policies(firewall === 'allOpen' ? 'ACCEPT' : 'REJECT', firewall === 'noOutput' ? 'REJECT' : 'ACCEPT')),
+    section(
+      'defaults',
+      '',
+      policies(firewall === 'allOpen' ? 'ACCEPT' : 'REJECT', firewall === 'noOutput' ? 'REJECT' : 'ACCEPT'),
+    ),
     section('zone', '', {
       name: names.zone,
       network: vlan20 === 'ownPool' ? [names.lan, 'iot'] : [names.lan],
