@@ -115,7 +115,8 @@ function wifiVerdict({ troubles }: SiteHealth, networks: WirelessNetwork[], devi
     return { tone: 'danger', title: `Wi-Fi problem: ${title}`, message, deviceId };
   }
   const down = devices.filter(
-    ({ type, status, problem }) => type !== 'switch' && (status === 'offline' || problem?.kind === 'notOnAir'),
+    ({ type, status, problem, restarting }) =>
+      type !== 'switch' && !restarting && (status === 'offline' || problem?.kind === 'notOnAir'),
   );
   const [first] = down;
   if (!first) return undefined;
@@ -133,6 +134,7 @@ function wifiVerdict({ troubles }: SiteHealth, networks: WirelessNetwork[], devi
 export function siteVerdict(health: SiteHealth, networks: WirelessNetwork[], devices: Device[]): Verdict {
   const { outside } = health;
   const router = devices.find(({ isRouter }) => isRouter);
+  if (router?.restarting) return { tone: 'neutral', title: 'The router is restarting' };
   const fault = outsideWords(router?.status === 'offline' ? 'routerSilent' : outside);
   if (fault) return { tone: 'danger', ...fault, deviceId: router?.id };
   const wifi = wifiVerdict(health, networks, devices);

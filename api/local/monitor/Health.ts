@@ -1,10 +1,10 @@
 // Keeps checking that clients can get online. The checks ride in the polls, and a fault counts once it is seen twice.
 import { callsOf, repliesTo } from '@/api/openwrt/health/Check';
 import { canSeeOutside, outsideCheck, type OutsideSight } from '@/api/openwrt/health/outside';
-import { servedBy, servedCheck, type ServedFault } from '@/api/openwrt/health/served';
+import { servedInterfaces, servedCheck, type ServedFault } from '@/api/openwrt/health/served';
 import type { Attachment } from '@/api/openwrt/read/wiring';
 import type { UbusCall, UbusReply } from '@/api/openwrt/rpc/ubus';
-import { POLL_INTERVAL_MS } from '@/constants/timing';
+import { MINUTE, POLL_INTERVAL_MS } from '@/constants/timing';
 import { carriedVlan, isOnAir } from '@/domain/networks';
 import { PATH_FAULTS, type NetworkTrouble, type Outside, type PathFault, type SiteHealth } from '@/types/health';
 import type { LocalSite } from '../device/LocalSite';
@@ -13,6 +13,7 @@ import type { Monitor } from './Monitor';
 /** Every fourth poll, which with the second look keeps a fault's wait under a minute. */
 const HEALTHY_GAP_MS = 3.5 * POLL_INTERVAL_MS;
 const FAULTY_GAP_MS = 1.5 * POLL_INTERVAL_MS;
+const LONGEST_REST_MS = 30 * MINUTE;
 /** These also show when the whole shop is offline, so they count only once it has been seen online since. */
 const NEEDS_INTERNET: PathFault[] = ['noNames', 'noWayOut'];
 
@@ -26,7 +27,8 @@ interface Looks<Finding> {
 
 export interface DueChecks {
   calls: UbusCall[];
-  note(replies: UbusReply[]): void;
+  /** What was seen while a change was under way does not count. */
+  note(replies: UbusReply[], wasUndisturbed: boolean): void;
 }
 
 function withLook<Finding>(
@@ -47,6 +49,7 @@ export class Health {
   private lookoutId: string | undefined;
   private outside: Looks<OutsideSight> | undefined;
   private verdict: Outside = 'checking';
+  private readonly unanswered = new Map<string, { at: number; count: number }>();
   private readonly served = new Map<string, Looks<ServedFault[]>>();
 
   constructor(
@@ -65,7 +68,7 @@ export class Health {
 
   dueFor(deviceId: string): DueChecks {
     const now = this.site.ports.clock.elapsed();
-    const snapshot = this.site.isUnresolved(deviceId) ? undefined : this.site.seen.get(deviceId);
+    const snapshot = this.mayCheck(deviceId, now) ? this.site.seen.get(deviceId) : undefined;
     const last = this.outside?.latest;
     const isAwaited = (): boolean =>
       [...this.served.values()].some((looks) => looks.faultyLooks > 0 && looks.faultySince >= (this.outside?.at ?? 0));
@@ -76,9 +79,13 @@ export class Health {
     if (looksIn && !served) this.served.delete(deviceId);
 
     const calls = callsOf(outside, served);
+    const count = (this.unanswered.get(deviceId)?.count ?? 0) + 1;
+    if (calls.length > 0) this.unanswered.set(deviceId, { at: now, count });
     return {
       calls,
-      note: (replies) => {
+      note: (replies, wasUndisturbed) => {
+        if (calls.length > 0) this.unanswered.delete(deviceId);
+        if (!wasUndisturbed) return;
         const replyTo = repliesTo(calls, replies);
         if (outside && deviceId === this.lookoutId) this.noteOutside(outside.read(replyTo), now);
         const faults = served?.read(replyTo);
@@ -98,13 +105,11 @@ export class Health {
     const { site, monitor } = this;
     const offline = monitor.idsWhere((watch) => monitor.isOfflineAlone(watch));
     const faults = [
-      ...this.monitor
-        .answering()
-        .flatMap((deviceId) => this.faultsOn(deviceId).map((found) => ({ ...found, deviceId }))),
-      ...offline.flatMap((deviceId) =>
-        this.servedOn(deviceId).flatMap(({ vlan }) =>
-          vlan === undefined ? [] : [{ vlan, fault: 'gatewayOffline', deviceId }],
-        ),
+      ...monitor.answering().flatMap((deviceId) => this.faultsOn(deviceId).map((found) => ({ ...found, deviceId }))),
+      ...(site.settings.gateways ?? []).flatMap(({ vlan, served }) =>
+        served && offline.includes(served.deviceId)
+          ? [{ vlan, fault: 'gatewayOffline', deviceId: served.deviceId }]
+          : [],
       ),
     ];
     const troubles = PATH_FAULTS.flatMap((fault) =>
@@ -120,9 +125,16 @@ export class Health {
     return { outside: this.verdict, troubles };
   }
 
+  /** A device too slow to answer them in time is asked ever more rarely, or it would always look offline. */
+  private mayCheck(deviceId: string, now: number): boolean {
+    const { at = -Infinity, count = 0 } = this.unanswered.get(deviceId) ?? {};
+    const isRested = now - at >= Math.min(HEALTHY_GAP_MS * 4 ** (count - 1), LONGEST_REST_MS);
+    return isRested && this.monitor.watch(deviceId).answering !== false && !this.site.isUnresolved(deviceId);
+  }
+
   private servedOn(deviceId: string): Attachment[] {
     const snapshot = this.site.seen.get(deviceId);
-    return snapshot ? servedBy(snapshot.sections) : [];
+    return snapshot ? servedInterfaces(snapshot.sections) : [];
   }
 
   private noteOutside(sight: OutsideSight, at: number): void {

@@ -195,7 +195,7 @@ export class Monitor {
     try {
       const checks = this.health.dueFor(deviceId);
       const reading = await site.connection(deviceId).poll(checks.calls);
-      if (!reading.session.handedOver && wasLeftAlone()) checks.note(reading.answers);
+      checks.note(reading.answers, !reading.session.handedOver && wasLeftAlone());
       this.noteBoot(deviceId, reading.snapshot);
       this.count(watch, reading.snapshot, round);
       watch.answering = true;

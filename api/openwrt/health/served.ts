@@ -19,7 +19,7 @@ export interface ServedFault {
 }
 
 /** Guests count only while they are switched on here. A VLAN may have its clients on other devices. */
-export const servedBy = oncePer((sections: UciSection[]): Attachment[] => {
+export const servedInterfaces = oncePer((sections: UciSection[]): Attachment[] => {
   const inUse = wifiOf(sections).flatMap((wifi) => (isSwitchedOn(sections, wifi) ? words(wifi.options.network) : []));
   return wiringOf(sections).attachments.filter(
     ({ section, addresses, vlan, name }) =>
@@ -30,11 +30,11 @@ export const servedBy = oncePer((sections: UciSection[]): Attachment[] => {
 /** `outsideHost` is one that answers the shop's own network. Without it, the way out is not tried. */
 export function servedCheck(snapshot: Snapshot, outsideHost: string | undefined): Check<ServedFault[]> | undefined {
   const { sections } = snapshot;
-  if (servedBy(sections).length === 0) return undefined;
+  if (servedInterfaces(sections).length === 0) return undefined;
   const { dhcpServer = 'dnsmasq', firewallAdmitsAdmin } = layoutOf(snapshot);
   const firewall: UbusCall = ['rc', 'list', { name: 'firewall', skip_running_check: true }];
   const server: UbusCall = ['rc', 'list', { name: dhcpServer }];
-  const paths = servedBy(sections).map((served) => {
+  const paths = servedInterfaces(sections).map((served) => {
     const [gateway = ''] = served.addresses;
     const lookUp = lookUpCall(outsideHost ? outsideNameOf(sections) : 'localhost', gateway);
     return { served, lookUp, ping: outsideHost ? pingCall(outsideHost, gateway) : undefined };
@@ -56,7 +56,8 @@ export function servedCheck(snapshot: Snapshot, outsideHost: string | undefined)
             : startsByItself
               ? 'firewallStopped'
               : 'firewallDisabled';
-        if (ruleset?.enforces(name, [`${name}_private`]) === false) return 'notKeptApart';
+        const walls = served.vlan === undefined ? [`${name}_private`] : [`${name}_private`, `${name}_in`];
+        if (ruleset?.enforces(name, walls) === false) return 'notKeptApart';
         if (!isServing || !poolOn(sections, served) || (!ping && names?.wasHeard === false)) return 'noAddress';
         // The device's own ping is not forwarded, so only the rules show that its clients' packets would be.
         if (ruleset?.enforces(name, [`${name}_out`]) === false) return 'noWayOut';

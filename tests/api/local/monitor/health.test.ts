@@ -98,6 +98,34 @@ describe('a guest network', () => {
   });
 });
 
+test('a device too slow for the checks is asked for them ever more rarely, and stays online', async () => {
+  const owner = await withGuests();
+  const sent = owner.lab.requests.length;
+  const isCheck = ({ host, body }) => host === 'ap2' && body.includes('/usr/sbin/nft');
+  owner.lab.fault = (request) => (isCheck(request) ? { lose: 'reply' } : undefined);
+  await owner.watch(600);
+  expect([owner.lab.requests.slice(sent).filter(isCheck).length, owner.device('ap2').status]).toEqual([3, 'online']);
+});
+
+test('tills are in trouble when their gateway loses its firewall or its power, also after a relaunch', async () => {
+  const owner = await openShop({ scenario: shopOf({}, {}) });
+  await owner.push(owner.add({ ssid: 'Tills', keptApart: true }));
+  await justChecked(owner);
+  const [gateway, other] = owner.lab.devices;
+  const on = { networkId: owner.network('Tills').id, deviceIds: [owner.device('ap1').id] };
+  owner.phone.roam(other);
+  gateway.services.run('firewall', 'stop');
+  await owner.watch(60);
+  expect(troubles(owner)).toEqual([{ ...on, fault: 'firewallStopped' }]);
+
+  gateway.powerOff();
+  await owner.run(owner.api.close());
+  await owner.relaunch();
+  await owner.watch(50);
+  expect(owner.lab.visit(other, 'Tills').reach().address).toBeNull();
+  expect(troubles(owner)).toEqual([{ ...on, fault: 'gatewayOffline' }]);
+});
+
 describe('the first line', () => {
   const behindProvider = () => openShop({ scenario: providerShop });
   async function withOwnRouter() {
