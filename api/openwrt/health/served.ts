@@ -45,7 +45,7 @@ export function servedCheck(snapshot: Snapshot, outsideHost: string | undefined)
     read(replyTo) {
       const ruleset = toRuleset(replyTo(RULESET_CALL));
       const startsByItself = dataOf(replyTo(firewall), serviceReply)?.firewall?.enabled !== false;
-      const isServing = dataOf(replyTo(server), serviceReply)?.[dhcpServer]?.running !== false;
+      const isListed = dataOf(replyTo(server), serviceReply)?.[dhcpServer]?.running !== false;
 
       function faultOf({ served, lookUp, ping }: (typeof paths)[number]): PathFault | undefined {
         const { name } = served;
@@ -56,6 +56,8 @@ export function servedCheck(snapshot: Snapshot, outsideHost: string | undefined)
             : startsByItself
               ? 'firewallStopped'
               : 'firewallDisabled';
+        // `rc list` has been seen to call a dnsmasq stopped while it answered.
+        const isServing = isListed || (dhcpServer === 'dnsmasq' && names?.wasHeard === true);
         const walls = served.vlan === undefined ? [`${name}_private`] : [`${name}_private`, `${name}_in`];
         if (ruleset?.enforces(name, walls) === false) return 'notKeptApart';
         if (!isServing || !poolOn(sections, served) || (!ping && names?.wasHeard === false)) return 'noAddress';

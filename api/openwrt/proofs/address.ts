@@ -44,14 +44,15 @@ export async function examinePool(proof: ProofOf<'pool'>, ask: UbusReader): Prom
     ...(readsLog ? LOG_CALLS : []),
   ]);
   const wanting = { holds: false, code: 'poolNotServed', patienceMs: POOL_MS } as const;
-  if (dataOf(service, serviceReply)?.[server]?.running === false) return wanting;
+  const isListening = toLookUp(lookUp)?.wasHeard;
+  // `rc list` has been seen to call a dnsmasq stopped while it answered.
+  if (dataOf(service, serviceReply)?.[server]?.running === false && !(readsLog && isListening)) return wanting;
   if (!isOurs) return { holds: true };
 
   const log = toLog(logged);
   const hasPool = readsLog ? startedWithPool(log, gateway) : true;
   const hasRival = proof.vlan !== undefined && log.some(({ message }) => message.includes('already running DHCP'));
   if (hasPool === false) return hasRival ? { ...wanting, code: 'otherServer' } : wanting;
-  const isListening = toLookUp(lookUp)?.wasHeard;
   if (isListening === false) return wanting;
   if (isListening === undefined) return { holds: true, caveat: 'notCheckable' };
   return hasPool || !isNew ? { holds: true } : { ...wanting, code: 'notCheckable', isOnlyCaveat: true };

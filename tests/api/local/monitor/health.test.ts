@@ -89,6 +89,17 @@ describe('a guest network', () => {
     expect(alerts(owner)).toEqual(['The internet is back', 'The internet is down']);
   });
 
+  test('is proved and stays clear where a dnsmasq that answers is listed as stopped', async () => {
+    const owner = await openShop({ scenario: shopOf({}) });
+    const { services } = owner.lab.device('ap1');
+    const isRunning = services.isRunning.bind(services);
+    const listedAsStopped = { before: () => (services.isRunning = (name) => name !== 'dnsmasq' && isRunning(name)) };
+    owner.lab.fault = () => ({ ...listedAsStopped, after: () => (services.isRunning = isRunning) });
+    await owner.push(GUESTS);
+    await owner.watch(60);
+    expect([owner.states(), troubles(owner)]).toEqual([{ ap1: 'ok' }, []]);
+  });
+
   test('costs no further request, and the firewall is read in one poll of four', async () => {
     const owner = await withGuests();
     const sent = owner.lab.requests.length;
