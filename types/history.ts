@@ -13,4 +13,8 @@ export const historyEntrySchema = z.object({
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
-export type ListedChange = HistoryEntry & { byThisPhone: boolean };
+export interface ListedChange extends HistoryEntry {
+  byThisPhone: boolean;
+  /** The one that Undo would take back, while the last push can be undone. */
+  isLastPush: boolean;
+}

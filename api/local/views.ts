@@ -96,8 +96,13 @@ export function carriesPhone(site: LocalSite, deviceId: string): boolean {
   );
 }
 
-export const listHistory = ({ settings, data }: LocalSite): ListedChange[] =>
-  mergeHistories(settings.history, data.roster.history).map((entry) => ({
+export function listHistory({ settings, data }: LocalSite): ListedChange[] {
+  const { journal, versions, changeId, roster, phoneId } = data;
+  const before = journal?.afterId === changeId ? versions[journal.beforeId] : undefined;
+  const lastPush = before && settings.history.find(({ id }) => !before.history.some((entry) => entry.id === id));
+  return mergeHistories(settings.history, roster.history).map((entry) => ({
     ...entry,
-    byThisPhone: entry.phoneId === data.phoneId,
+    byThisPhone: entry.phoneId === phoneId,
+    isLastPush: entry === lastPush,
   }));
+}

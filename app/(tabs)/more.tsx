@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -12,8 +13,10 @@ import { Section } from '@/components/layout/Section';
 import { SiteHeader } from '@/components/layout/SiteHeader';
 import { TaskTile } from '@/components/controls/TaskTile';
 import { TileGrid } from '@/components/layout/TileGrid';
+import { useSiteApi } from '@/store/openSite';
 
 export default function MoreTab(): ReactElement {
+  const { abilities } = useSiteApi();
   return (
     <Screen header={<SiteHeader title="More" />}>
       <Section title="Get help">
@@ -34,6 +37,14 @@ export default function MoreTab(): ReactElement {
       </Section>
       <Section title="Your site">
         <TileGrid>
+          {abilities.history && (
+            <TaskTile
+              icon={Clock}
+              title="History"
+              caption="See what was changed, and when"
+              onPress={() => router.push('/history')}
+            />
+          )}
           <TaskTile
             icon={FileUp}
             title="Export site"

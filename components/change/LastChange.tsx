@@ -20,23 +20,21 @@ export function UnsettledChange(): ReactElement | null {
   return <Notice tone={OUTCOME_TONES[outcome]} title={title} message={summary} actions={actions} />;
 }
 
+export function UndoButton({ label }: { label: string }): ReactElement | null {
+  const canUndo = useOpenSite((open) => open.push?.canUndo);
+  const editsDisabled = useEditsDisabled();
+  if (!canUndo) return null;
+  return <Button kind="secondary" icon={Undo2} label={label} disabled={editsDisabled} onPress={undoLastChange} />;
+}
+
 export function LastChange(): ReactElement | null {
   const report = useOpenSite((open) => open.push);
-  const editsDisabled = useEditsDisabled();
   if (!report || report.running) return null;
   return (
     <Card title="Last change" link={{ label: 'Details', onPress: showReport }}>
       <ChangeList changes={report.changes} quiet />
       <StatusBadge label={describeOutcome(report).title} tone={OUTCOME_TONES[outcomeOf(report)]} />
-      {report.canUndo && (
-        <Button
-          kind="secondary"
-          icon={Undo2}
-          label="Undo last change"
-          disabled={editsDisabled}
-          onPress={undoLastChange}
-        />
-      )}
+      <UndoButton label="Undo last change" />
     </Card>
   );
 }

@@ -47,6 +47,7 @@ test('adoptions and removals count, and do not use up the last change’s Undo',
   await watchTogether([owner, other], 30);
   expect(wordsOf(other).slice(0, 3)).toEqual([name, name, 'Staff'].map((word) => expect.stringContaining(word)));
   expect(owner.api.getPush().canUndo).toBe(true);
+  expect(owner.api.getHistory().map(({ isLastPush }) => isLastPush)).toEqual([false, false, true, false]);
 });
 
 test('a change that no device kept is not listed, and one that needed Retry is listed once', async () => {
