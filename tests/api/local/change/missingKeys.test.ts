@@ -1,6 +1,6 @@
 // A phone that has lost its secure store does what is right, or refuses. It never guesses a key.
 import { atApply, onAir, SHOP_ADMIN, SHOP_WIFI } from '../shop';
-import { AP, errorOf, keysOf, loseSecrets, NEW_KEY, openSite, retry, SWITCH, switchOff } from '../smallSite';
+import { AP, errorOf, keysOf, loseSecrets, NEW_KEY, openSite, retry, STOCK, SWITCH, switchOff } from '../smallSite';
 
 const OLD_KEY = SHOP_WIFI.passphrase;
 
@@ -59,7 +59,7 @@ test('Undo of a change that replaced no key works', async () => {
 });
 
 test('a device that is owed its old settings gets them with their keys', async () => {
-  const owner = await openSite(AP);
+  const owner = await openSite(STOCK);
   const [device] = owner.lab.devices;
   device.refusedSsids.add('Events');
   atApply(owner.lab, device.name, { after: () => device.powerOff() });

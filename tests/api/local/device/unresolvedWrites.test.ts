@@ -1,4 +1,4 @@
-// A device that loses power after an apply loses its rollback too. The app owes it its old settings until it is back.
+// A device without helpers that loses power after an apply loses its rollback too. The app owes it its old settings until it is back.
 import { atApply, keysOnAir, onAir, SHOP_WIFI } from '../shop';
 import { AP, keysOf, NEW_KEY, openSite, otherPhone, problemsOf, retry, STOCK, watchTogether } from '../smallSite';
 
@@ -31,7 +31,7 @@ const MEANWHILE = {
 };
 
 describe.each([
-  ['first', 0, AP],
+  ['first', 0, STOCK],
   ['last', 1, STOCK],
 ])('the %s device of a push, silenced by it and then off,', (_place, position, spec) => {
   test.each(Object.keys(MEANWHILE))('gets working settings back after %s', async (meanwhile) => {
@@ -48,7 +48,7 @@ describe.each([
 });
 
 test('a change that only an unverified device holds does not become the site’s, on either phone', async () => {
-  const owner = await openSite(AP);
+  const owner = await openSite(STOCK);
   const [device] = owner.lab.devices;
   const other = await otherPhone(owner);
   await silence(owner, device);
@@ -61,7 +61,7 @@ test('a change that only an unverified device holds does not become the site’s
 });
 
 test('a restore that loses power as well is still owed', async () => {
-  const owner = await openSite(AP, AP);
+  const owner = await openSite(AP, STOCK);
   const device = owner.lab.devices[1];
   await silence(owner, device);
   owner.lab.fault = ({ host, calls }) =>
@@ -77,7 +77,7 @@ test('a restore that loses power as well is still owed', async () => {
 });
 
 test('a device whose good change was undone elsewhere while it was off is flagged, and the site stays undone', async () => {
-  const owner = await openSite(AP, AP);
+  const owner = await openSite(AP, STOCK);
   const device = owner.lab.devices[1];
   atApply(owner.lab, device.name, { after: () => device.powerOff() });
   await owner.push(owner.edit({ passphrase: NEW_KEY }));
