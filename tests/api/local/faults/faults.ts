@@ -1,6 +1,8 @@
 // The seven things that can go wrong at any request, and the site that they go wrong in.
 import { createLab } from '@/lab';
 
+export const withPrefix = (prefix) => (link) => ({ ...link, wifi: link.wifi && { ...link.wifi, prefix } });
+
 /** Both releases, prepared and stock, with the phone on the first. */
 export function threeAccessPoints(options, without = '') {
   const lab = createLab(options);
@@ -13,6 +15,9 @@ export function threeAccessPoints(options, without = '') {
     password: 'office-admin-1',
     inUse: { ssid: 'Back-Office', key: 'ledger-and-stock' },
   });
+  // No device moves here, and sweeping a whole subnet for a dead one would be much of a run's cost.
+  const { read } = lab.phone.link;
+  lab.phone.link.read = () => read().then(withPrefix(30));
   lab.phone.join(front.label.setup.ssid, front.label.setup.key);
   return lab;
 }

@@ -30,6 +30,17 @@ const CHANGES = {
     },
     ...added('Tills'),
   },
+  tills: { make: (owner) => owner.add({ ssid: 'Tills', keptApart: true }), ...added('Tills') },
+  'opening hours': {
+    make: () => ({
+      kind: 'setGuest',
+      enabled: true,
+      until: null,
+      openingHours: [{ days: ['mon'], from: '08:00', to: '18:00' }],
+      create: { ...SHOP_WIFI, ssid: 'Guests' },
+    }),
+    ...added('Guests'),
+  },
   guests: {
     make: (owner) => ({
       kind: 'setGuest',
