@@ -119,6 +119,14 @@ export const CHANGES = {
       return taken && { change: { kind: 'giveBack', ssid: taken.ssid } };
     },
   ],
+  channel: [
+    2,
+    ({ phone, random }) => {
+      const { id } = random.pick(phone.api.getDevices().filter(({ type }) => type === 'ap'));
+      const moves = [{ deviceId: id, band: '2.4', channel: random.pick([1, 6, 11]) }];
+      return { change: { kind: 'setChannels', moves } };
+    },
+  ],
   'device name': [
     2,
     ({ shop, phone, random }) => {

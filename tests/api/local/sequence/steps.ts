@@ -8,6 +8,7 @@ import { withMishaps } from './mishaps';
 import { calmDown, push } from './pushing';
 
 const PHONES_MAX = 3;
+const DEVICES_MAX = 6;
 
 const anyDevice = ({ shop, random }, test = (_device) => true) => random.pick(shop.lab.devices.filter(test));
 
@@ -34,7 +35,7 @@ const changes = Object.entries(CHANGES).map(([name, [weight, make]]) => [
   ],
 ]);
 
-async function adopt(device, { shop, phone }) {
+async function adopt(device, { shop, phone }, replaces = undefined) {
   const { judge } = shop;
   judge.removed.delete(device);
   judge.requests += 1;
@@ -42,7 +43,7 @@ async function adopt(device, { shop, phone }) {
     if (device.spec.type === 'extender') return [await api.addExtender(device.label)];
     const { id, access } = await api.findByAddress(device.address);
     if (access !== 'new') await api.unlock(id, device.password);
-    return api.adopt([id]);
+    return api.adopt([id], { replaces });
   });
   for (const { state, message } of result ?? []) shop.note(`${phone.name} shows it ${state}. ${message}`);
 }
@@ -123,6 +124,21 @@ export const STEPS = {
       const { id } = phone.listing(device);
       return withMishaps(context, () => shop.told(phone, 'install helpers', (api) => api.installHelpers(id)));
     }),
+  ],
+  replacement: [
+    1,
+    onDevice(
+      (device, context) =>
+        device.name === 'back' && isSpareMember(device, context) && context.shop.lab.devices.length < DEVICES_MAX,
+      (device, context) => {
+        const { shop, phone } = context;
+        const { id } = phone.listing(device);
+        reset(device, context);
+        device.powerOff();
+        const successor = shop.lab.addDevice({ name: `new${shop.next()}`, address: shop.freeAddress() });
+        return withMishaps(context, () => adopt(successor, context, id));
+      },
+    ),
   ],
   'admin password': [3, (context) => withMishaps(context, () => changePassword(context))],
   'power off': [4, onDevice(isOn, (device) => device.powerOff())],
