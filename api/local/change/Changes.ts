@@ -142,12 +142,19 @@ export class Changes {
     const devices = [...steps, ...[...unavailable].map(([deviceId, failure]) => ({ deviceId, failure }))];
     const { id, changes, phoneCut } = review;
     const { before, after, undoable } = intent;
-    await site.store.commit(
-      pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, shortfalls, isRetry }),
-    );
-    for (const deviceId of prepared.triesVlansOn)
-      site.store.apply(memberEdited(deviceId, { unreachedVlans: undefined }));
-    await tagCablesFor(site, prepared.triesVlansOn);
+    // What is stored says "stopped" until a device is applied to, which must not show while it waits for its turn.
+    for (const { deviceId } of steps) this.progress.set(deviceId, { state: 'waiting' });
+    try {
+      await site.store.commit(
+        pushStarted({ id, changes, phoneCut, before, after, undoable, devices, watchedClients, shortfalls, isRetry }),
+      );
+      for (const deviceId of prepared.triesVlansOn)
+        site.store.apply(memberEdited(deviceId, { unreachedVlans: undefined }));
+      await tagCablesFor(site, prepared.triesVlansOn);
+    } catch (error) {
+      for (const { deviceId } of steps) this.progress.end(deviceId);
+      throw error;
+    }
 
     let isUnserved = false;
     await new Rollout(site, this.relocator, this.progress, prepared, (deviceId, verdict) => {

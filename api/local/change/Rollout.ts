@@ -62,7 +62,6 @@ export class Rollout {
 
   async run(): Promise<void> {
     const { site, changeId } = this;
-    for (const { deviceId } of this.queue) this.progress.set(deviceId, { state: 'waiting' });
     try {
       if (this.queue.some(({ reloads }) => reloads)) await this.sendInOrder();
       else await this.sendAtOnce();

@@ -101,6 +101,14 @@ describe('one device tries a change first', () => {
     expect([onAir(second, 'Events').length, onAir(third, 'Events').length]).toEqual([2, 0]);
   });
 
+  test('no device shows as failed while it waits for its turn', async () => {
+    const owner = await openSite(AP, AP);
+    const shown = new Set();
+    owner.api.onChange(() => owner.api.getPush()?.devices.forEach(({ state }) => shown.add(state)));
+    await owner.push(BLOCK);
+    expect([shown.has('waiting'), shown.has('failed')]).toEqual([true, false]);
+  });
+
   test('a failure on a later device stops nothing', async () => {
     const owner = await openSite(AP, AP, AP);
     owner.lab.devices[1].refusedSsids.add('Events');

@@ -65,9 +65,12 @@ export class Judge {
       if (attempt.states.get(deviceId)?.state === state) continue;
       const { mac } = api.getDevices().find(({ id }) => id === deviceId) ?? {};
       const device = this.shop.lab.devices.find(({ id }) => id === mac);
-      attempt.states.set(deviceId, { state, device, request: this.requests });
+      const earlier = attempt.states.get(deviceId);
+      const hasFailed = earlier?.state === 'failed' && earlier.reportId === report.id;
+      attempt.states.set(deviceId, { state, device, request: this.requests, reportId: report.id });
       if (!device) continue;
       if (reason || state === 'ok') this.shop.note(`${phone.name} shows ${device.name} ${state}. ${reason ?? ''}`);
+      if (hasFailed) this.object(`${phone.name} showed ${device.name} as failed, and then carried on with it`);
       if (state === 'ok') this.checkOk(phone, attempt, device);
     }
   }

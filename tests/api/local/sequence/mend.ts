@@ -1,5 +1,5 @@
 // The owner does what the app says, and nothing else. That must bring every device and every phone into step.
-import { differences, liveNetworks } from './holdings';
+import { differences, liveNetworks, savedNetworks } from './holdings';
 import { calmDown, newKey, push, repair, signIn } from './pushing';
 
 const ROUNDS_MAX = 16;
@@ -48,9 +48,20 @@ export async function followAdvice(shop, phone) {
   }
   for (const device of phone.members) {
     const problem = phone.api && phone.listing(device)?.problem;
-    if (!problem) continue;
+    if (!problem || phone.listing(device).status === 'offline') continue;
     shop.note(`${phone.name} flags ${device.name}: ${problem.message}`);
     await ADVICE[problem.kind]?.(shop, phone, device);
+  }
+}
+
+/** Discover finds a device that has moved. An extender that was reset is on no network until it is paired again. */
+async function lookForMissing(shop, phone) {
+  const missing = phone.members.filter((device) => phone.listing(device).status === 'offline');
+  if (missing.length > 0) await shop.told(phone, 'discover', (api) => api.discover({ onFound() {} }));
+  for (const device of missing.filter((one) => one.spec.type === 'extender' && savedNetworks(one).length === 0)) {
+    shop.judge.requests += 1;
+    shop.judge.removed.delete(device);
+    await shop.told(phone, `pair ${device.name} again`, (api) => api.addExtender(device.label));
   }
 }
 
@@ -113,9 +124,7 @@ export async function mend(shop) {
     if (shop.judge.violations.size > 0 || leftOver(shop).length === 0) return;
     const phone = shop.phones[round % shop.phones.length];
     await followAdvice(shop, phone);
-    const isMissing = ({ status }) => status === 'offline';
-    if (round % 4 === 3 && phone.api.getDevices().some(isMissing))
-      await shop.told(phone, 'discover', (api) => api.discover({ onFound() {} }));
+    if (round % 2 === 1) await lookForMissing(shop, phone);
     // A key that no device gives back is typed in anew.
     const lacking = round >= 2 * shop.phones.length && phone.networks.filter(({ passphrase }) => !passphrase);
     for (const network of lacking || []) await push(shop, phone, 'type a key', newKey(shop, network));

@@ -14,6 +14,7 @@ async function soak() {
   for (let seed = firstSeed; seed < firstSeed + count; seed += 1) {
     const { violations, trace } = await (values.shrink ? shrink(seed) : runSequence(seed));
     if (count === 1) console.log(trace.join('\n'));
+    if ((seed - firstSeed + 1) % 20 === 0) console.error(`${seed - firstSeed + 1} of ${count} have run`);
     if (violations.length === 0) continue;
     failures += 1;
     console.log(`seed ${seed}: ${violations.join('; ')}`);
