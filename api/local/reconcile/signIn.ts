@@ -24,6 +24,13 @@ async function tryOn(site: LocalSite, member: Member, password: string): Promise
   }
 }
 
+/** The record is written after the password, so this phone may have been given the latest one without its count. */
+async function isStillCurrent(site: LocalSite, deviceIds: string[], passwordChanges: number): Promise<boolean> {
+  const members = site.adopted().filter(({ id }) => deviceIds.includes(id));
+  const answers = await Promise.all(members.map((member) => tryOn(site, member, site.data.password)));
+  return answers.some((answer) => answer?.accepts && answer.passwordChanges >= passwordChanges);
+}
+
 export async function signIn(site: LocalSite, typed: SignIn, knownDead: string[]): Promise<void> {
   const members = site.adopted();
   if (members.length === 0) return site.store.commit(adminChosen(validated(adminSchema, typed)));
@@ -46,7 +53,9 @@ export async function signIn(site: LocalSite, typed: SignIn, knownDead: string[]
 
   // It is the site's if most devices have it, or if those that do say that the site's has changed.
   const passwordChanges = Math.max(...answers.map((answer) => (answer?.accepts ? answer.passwordChanges : 0)));
-  const isLater = site.data.password === '' || passwordChanges > site.data.passwordChanges;
+  const isLater =
+    site.data.password === '' ||
+    (passwordChanges > site.data.passwordChanges && !(await isStillCurrent(site, refusing, passwordChanges)));
   const lockedOut = refusing.filter((id) => site.data.password === '' || site.refusals.has(id));
   const isSites = accepting.length > members.length / 2 || (isLater && accepting.length >= lockedOut.length);
   if (isSites && password !== '')

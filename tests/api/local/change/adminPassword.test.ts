@@ -125,6 +125,22 @@ describe('a phone whose password is out of date', () => {
     expect(passwordsOf(owner)).toEqual([NEXT, NEXT, NEXT]);
   });
 
+  test('that is given the new one before the record tells of it, still knows one from LuCI for a stray', async () => {
+    const owner = await openSite(AP, AP, AP);
+    const other = await otherPhone(owner);
+    owner.lab.fault = ({ calls }) => (calls.includes('uci set') ? { lose: 'request' } : undefined);
+    await change(owner);
+    await signIn(other, NEXT);
+    owner.lab.fault = null;
+    await owner.watch(150);
+    setInLuci(owner.lab.devices[0], 'set-in-luci');
+    await other.watch(20);
+    await signIn(other, 'set-in-luci');
+    const spare = owner.lab.addDevice({ name: 'spare' });
+    await other.run(other.api.adopt([(await other.run(other.api.findByAddress(spare.address))).id]));
+    expect(passwordsOf(owner)).toEqual(['set-in-luci', NEXT, NEXT, NEXT]);
+  });
+
   test('does not put its older pending password over a later one', async () => {
     const owner = await openSite(AP, AP);
     const other = await otherPhone(owner);
