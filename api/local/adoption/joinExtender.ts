@@ -6,10 +6,12 @@ import { EXTENDER_LIMIT_MS } from '@/constants/timing';
 import { failureOf, Refusal } from '@/domain/failureWords';
 import { linkIdOf } from '@/domain/roster';
 import type { AdoptionStep } from '@/types/adoption';
+import { SiteError } from '@/types/errors';
 import type { Failure } from '@/types/failure';
 import type { Pairing } from '@/types/localSite';
 import { toHex } from '@/utils/text';
 import type { LocalSite } from '../device/LocalSite';
+import { learnKeys } from '../reconcile/learn';
 import {
   extenderForgotten,
   linkKeyKnown,
@@ -43,11 +45,25 @@ export function failPairing(site: LocalSite, adopter: Adopter, pairing: Pairing,
   adopter.states.set(pairing.deviceId, { name, state: 'failed', step: 'awaitingExtender', failure });
 }
 
+/** A link's id stands for one key. Two phones with different keys for it would overwrite each other's for ever. */
+function linkFor(site: LocalSite, deviceId: string): string {
+  learnKeys(site, [...site.seen.values()]);
+  if (site.linkPassphrase !== '') return linkIdOf(site.data.roster);
+  if (site.data.roster.members.some(({ id, linkId }) => linkId && id !== deviceId))
+    throw new SiteError(
+      'refused',
+      'This phone does not know the key that your other extenders use. Check that every access point is on, then try again.',
+    );
+  const { crypto } = site.ports;
+  const linkId = toHex(crypto.randomBytes(6));
+  site.store.apply(linkKeyKnown(linkId, toHex(crypto.randomBytes(16))));
+  return linkId;
+}
+
 function enrolExtender({ site, pairing, parentIds }: Joining, found: Newcomer): Promise<void> {
   const has5 = (id: string): boolean => [site.seen.get(id) ?? []].flat().some((parent) => radioFor(parent, '5'));
   const uplinkBand = radioFor(found.snapshot, '5') && parentIds().some(has5) ? '5' : '2.4';
-  const linkId = linkIdOf(site.data.roster) || toHex(site.ports.crypto.randomBytes(6));
-  if (site.linkPassphrase === '') site.store.apply(linkKeyKnown(linkId, toHex(site.ports.crypto.randomBytes(16))));
+  const linkId = linkFor(site, pairing.deviceId);
   return enrol(site, found, { id: pairing.deviceId, name: pairing.name, uplinkBand, linkId });
 }
 

@@ -37,8 +37,8 @@ export class Changes {
     private readonly alerts: AlertLog,
   ) {
     this.progress = new Progress(site);
-    // A push that the app's last run left inside its window is still under way.
-    for (const { id } of site.adopted()) {
+    // A push that the app's last run left inside its window is still under way, if this phone can sign in to finish it.
+    for (const { id } of site.data.password === '' ? [] : site.adopted()) {
       const { pending, unresolved } = site.record(id);
       const leftMs = Math.min((pending?.deadline ?? 0) - site.ports.clock.now(), pending?.windowMs ?? 0);
       if (unresolved && leftMs > 0) this.progress.show(id, 'checking', leftMs);

@@ -1,5 +1,5 @@
 // A phone that has lost its secure store does what is right, or refuses. It never guesses a key.
-import { atApply, onAir, SHOP_ADMIN, SHOP_WIFI } from '../shop';
+import { atApply, extenderCodeOf, onAir, openShop, shopOf, SHOP_ADMIN, SHOP_WIFI } from '../shop';
 import { AP, errorOf, keysOf, loseSecrets, NEW_KEY, openSite, retry, STOCK, SWITCH, switchOff } from '../smallSite';
 
 const OLD_KEY = SHOP_WIFI.passphrase;
@@ -67,6 +67,28 @@ test('a device that is owed its old settings gets them with their keys', async (
   device.powerOn();
   await restoredFromBackup(owner);
   expect([keysOf(owner), onAir(device, 'Events'), owner.network().passphrase]).toEqual([[OLD_KEY], [], OLD_KEY]);
+});
+
+test('an extender that is paired again before the first poll gets the link key that the access points have', async () => {
+  const owner = await openShop({ scenario: shopOf(AP, { name: 'extender', type: 'extender' }), stay: true });
+  const extender = owner.lab.device('extender');
+  const linkKey = () => extender.saved('wireless').lanward_uplink.key;
+  await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
+  const before = linkKey();
+  extender.factoryReset();
+  await owner.watch(50);
+  await loseSecrets(owner);
+  await owner.run(owner.api.signIn(SHOP_ADMIN));
+  const { state } = await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
+  expect([state, linkKey()]).toEqual(['done', before]);
+});
+
+test('a push that cannot be finished before the owner signs in does not show as running', async () => {
+  const owner = await openSite(AP);
+  atApply(owner.lab, 'ap1', { after: () => owner.kill() });
+  await errorOf(owner.push(owner.edit({ passphrase: NEW_KEY })));
+  await loseSecrets(owner);
+  expect([owner.api.getPush().running, owner.states().ap1]).toEqual([false, 'unverified']);
 });
 
 test.each([
