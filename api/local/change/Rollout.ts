@@ -5,6 +5,7 @@
 import { awaitWave, sleep } from '@/api/clock';
 import type { Step } from '@/api/openwrt/transaction/goal';
 import { REJOIN_ROLLBACK_MS, ROLLBACK_MS, SECOND } from '@/constants/timing';
+import { standingOf } from '@/domain/revisions';
 import type { Failure } from '@/types/failure';
 import type { Verdict } from '@/types/localSite';
 import type { LocalSite } from '../device/LocalSite';
@@ -104,6 +105,7 @@ export class Rollout {
       const later = this.queue.slice(1);
       const follows = !this.isTakenOn && (phoneCut ? later.some((next) => this.cutsPhone(next)) : !step.decides);
       const rollbackMs = this.windowFor(step, follows);
+      if (standingOf([this.change.intent.after], this.site.settings) === 'rival') this.halt ??= { code: 'rival' };
       if (rollbackMs < SHORTEST_WINDOW_MS) this.halt ??= { code: 'stopped' };
       if (this.halt) return;
 

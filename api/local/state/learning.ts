@@ -2,7 +2,7 @@
 import { withKeys, withKnownKeys } from '@/domain/keys';
 import { standingOf } from '@/domain/revisions';
 import { mergeRosters } from '@/domain/roster';
-import type { Roster, Settings } from '@/types/localSite';
+import type { LocalSiteData, Roster, Settings } from '@/types/localSite';
 import type { WirelessNetwork } from '@/types/network';
 import { settingsOf } from './selectors';
 import { transition, type Transition } from './transition';
@@ -23,6 +23,18 @@ export const rosterLearned = (theirs: Roster): Transition =>
     return roster === data.roster ? null : { roster };
   });
 
+/** A write that has lost to another phone's change is given up, since the site would not keep it. */
+const withoutLosers = ({ devices, versions }: LocalSiteData, winner: Settings): LocalSiteData['devices'] =>
+  Object.fromEntries(
+    Object.entries(devices).map(([id, record]) => {
+      const { unresolved } = record;
+      const written = unresolved && !unresolved.mustRestore && versions[unresolved.changeId];
+      return written && standingOf([written], winner) === 'rival'
+        ? [id, { ...record, unresolved: { ...unresolved, mustRestore: { code: 'rival' } } }]
+        : [id, record];
+    }),
+  );
+
 export const settingsLearned = (settings: Settings): Transition =>
   transition((data) =>
     standingOf([settings], settingsOf(data)) === 'ahead'
@@ -32,6 +44,7 @@ export const settingsLearned = (settings: Settings): Transition =>
             [settings.changeId]: withKnownKeys(settings, Object.values(data.versions)),
             ...data.versions,
           },
+          devices: withoutLosers(data, settings),
         }
       : null,
   );

@@ -51,6 +51,24 @@ describe('a change that is never confirmed', () => {
   });
 });
 
+test('a change that loses to another phone’s in mid-push is sent no further', async () => {
+  const owner = await openSite(AP, AP, AP);
+  const [first, second, third] = owner.lab.devices;
+  const other = await otherPhone(owner);
+  // Each phone reaches only some of the devices, and the other gets two changes in.
+  owner.lab.fault = ({ phone, host }) =>
+    (phone === other.phone.name) === (host === first.name) ? undefined : { lose: 'request' };
+  await watchTogether([owner, other], 40);
+  await other.push(BLOCK);
+  await other.push(other.add({ ssid: 'Staff' }));
+  const plan = await owner.plan(owner.edit({ passphrase: NEW_KEY }));
+  atApply(owner.lab, second.name, { after: () => second.powerOff() });
+  const push = owner.api.push(plan);
+  await owner.watch(30);
+  await owner.run(push);
+  expect([owner.states().ap3, keysOnAir(third), owner.network().passphrase]).toEqual(['failed', [OLD_KEY], OLD_KEY]);
+});
+
 describe('after one access point missed a new key', () => {
   /** The other phone has heard of the change only from the switch, and can reach only the access point that is behind. */
   async function heardFromTheSwitch() {
