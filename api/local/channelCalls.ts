@@ -39,7 +39,7 @@ export function channelCalls(site: LocalSite): Pick<SiteApi, 'getChannelChoices'
       const radio = tunedRadios(snapshot).find((one) => one.band === band);
       if (!radio) throw new SiteError('unsupported', `It has no ${band} GHz radio. Choose another band.`);
       const heard = scan ? await scanFrom(site, deviceId, radio) : undefined;
-      if (scan && !heard) throw new SiteError('refused', 'This radio could not scan. Try again in a minute.');
+      if (scan && !heard) throw new SiteError('refused', 'The scan did not finish. Try again in a minute.');
 
       const own = radiosBeside(site, deviceId);
       const current = radiosOfMember(site, member).find((one) => one.band === band)?.channel;

@@ -25,11 +25,11 @@ interface Props {
 const captionOf = ({ isCurrent, sharedWith, neighbours }: ChannelChoice): string =>
   [
     isCurrent && 'In use now',
-    sharedWith.length > 0 ? `Shared with ${listInWords(sharedWith)}` : 'None of your other devices',
+    sharedWith.length > 0 ? `Shared with ${listInWords(sharedWith)}` : 'Clear of your other devices',
     neighbours !== null && (neighbours > 0 ? countOf(neighbours, 'neighbouring network') : 'No neighbours'),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 
 export function ChannelSheet({ deviceId, band, onChanged, onClose }: Props): ReactElement {
   const api = useSiteApi();

@@ -48,7 +48,7 @@ export async function chooseFirstChannels(site: LocalSite, deviceId: string, onS
   for (const radio of type === 'extender' ? [] : untuned) {
     if (!servesNobody(site, deviceId, snapshot, radio)) continue;
     onScan();
-    const heard = await scanFrom(site, deviceId, radio).catch(site.ports.log.catching(`scan from ${deviceId}`));
+    const heard = await scanFrom(site, deviceId, radio);
     // A device that is slow to scan would be as slow again.
     if (!heard) break;
     neighbours.push(...heard);

@@ -56,7 +56,7 @@ export function describeChannels(site: LocalSite, before: Settings, after: Setti
     const [old, next] = [plannedChannels(before, member), plannedChannels(after, member)];
     return TUNED_BANDS.filter((band) => old[band] !== next[band]).map((band) =>
       next[band]
-        ? `Move ${quoted(member.name)} to channel ${next[band]} on ${band} GHz.`
+        ? `Set ${quoted(member.name)} to channel ${next[band]} on ${band} GHz.`
         : `Move ${quoted(member.name)} back to its own ${band} GHz channel.`,
     );
   });

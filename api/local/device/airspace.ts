@@ -25,7 +25,10 @@ export function radiosOfMember(site: LocalSite, member: Member): SiteRadio[] {
 export const radiosBeside = (site: LocalSite, deviceId: string): SiteRadio[] =>
   site.data.roster.members.filter(({ id }) => id !== deviceId).flatMap((member) => radiosOfMember(site, member));
 
+/** Undefined when the radio cannot scan, or takes longer over it than a request may. */
 export const scanFrom = (site: LocalSite, deviceId: string, radio: TunedRadio): Promise<Neighbour[] | undefined> =>
-  site.withDevice(deviceId, () =>
-    scanAround(site.connection(deviceId).ask, radio, new Set([...site.seen.values()].flatMap(addressesOf))),
-  );
+  site
+    .withDevice(deviceId, () =>
+      scanAround(site.connection(deviceId).ask, radio, new Set([...site.seen.values()].flatMap(addressesOf))),
+    )
+    .catch(site.ports.log.catching(`scan from ${deviceId}`));

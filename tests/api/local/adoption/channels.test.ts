@@ -55,7 +55,7 @@ test('devices in use that clash are mended through a review, and Undo and remova
   const { fix: moves, deviceIds } = owner.api.getChannelClash();
   expect(deviceIds).toHaveLength(2);
   const plan = await owner.plan({ kind: 'setChannels', moves });
-  expect(plan.changes).toContain(`Move “${owner.device('ap2').name}” to channel 6 on 2.4 GHz.`);
+  expect(plan.changes).toContain(`Set “${owner.device('ap2').name}” to channel 6 on 2.4 GHz.`);
   expect(plan.warnings.join()).toContain('narrower');
   await owner.run(owner.api.push(plan));
   expect([owner.lab.devices.map(channelsOf).flat(), owner.api.getChannelClash()]).toEqual([[1, 36, 6, 44], null]);

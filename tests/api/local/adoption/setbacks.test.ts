@@ -1,7 +1,7 @@
 import { sleep } from '@/api/clock';
 import { createFinder, createLocalSite } from '@/api/local';
+import { SHOP_ADMIN, SHOP_DETAILS, SHOP_WIFI } from '@/mocks/labSite';
 import { atApply, discover, extenderCodeOf, newLab, onAir, openShop, ownerOf, shopOf } from '../shop';
-import { SHOP_ADMIN, SHOP_DETAILS, SHOP_WIFI } from '../shop';
 import { AP, openSite, STOCK, switchOff } from '../smallSite';
 
 const EXTENDER = { name: 'extender', type: 'extender' };
