@@ -106,7 +106,7 @@ test('Back keeps what was typed, and a switch alone is not enough', async ({ pag
   await tap(page, 'Allow access and find devices');
   await stepUntil(page.getByText('4 devices found'));
   await expectAccessible(page);
-  const accessPoints = page.getByRole('checkbox', { name: /^Access point/ });
+  const accessPoints = page.getByRole('checkbox', { name: /^(Access point|Router)/ });
   for (const box of await accessPoints.all()) await box.click();
   await expect(page.getByText(/Tick an access point too/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
@@ -153,7 +153,9 @@ test('a device that goes silent fails with Retry, and setup carries on after a r
   await step(1);
   await tap(page, /^Retry Switch/);
   await stepUntil(heading(page, 'Join your Wi-Fi'), 90);
-  await joinNewWifi(page, world);
+  // Outside the wizard, it goes straight to the site.
+  await world.phone.visitSettings(() => lab.phone.join(SHOP_WIFI.ssid, SHOP_WIFI.passphrase));
+  await stepUntil(heading(page, 'Overview'));
   expect(lab.device('switch').password).toBe(SHOP_ADMIN.password);
   expect(lab.device('office').passwordsReceived).not.toContain(SHOP_ADMIN.password);
 });
