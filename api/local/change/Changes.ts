@@ -11,6 +11,7 @@ import type { Relocator } from '../device/Relocator';
 import type { AlertLog } from '../state/AlertLog';
 import { changeWithdrawn, pushStarted } from '../state/changes';
 import { tagCablesFor } from '../reconcile/vlanPaths';
+import { settingsLearned } from '../state/learning';
 import { memberEdited } from '../state/members';
 import { Delivery } from './Delivery';
 import type { SettingsChange } from './nextSettings';
@@ -121,6 +122,7 @@ export class Changes {
     this.isPushing = true;
     try {
       if (intent.withdraws) await site.store.commit(changeWithdrawn(intent.withdraws, { code: 'withdrawn' }));
+      if (intent.outranking) site.store.apply(settingsLearned(intent.outranking));
       if (intent.after === intent.before && intent.withdraws) return;
       if (await this.rollOut(prepared)) {
         const second = await planChange(site, this.relocator, { kind: 'otherwise', intent }, [

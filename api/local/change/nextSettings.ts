@@ -32,6 +32,8 @@ export interface Intent extends Pick<Journal, 'undoable' | 'changes'> {
   warnings: string[];
   /** A change that devices in doubt must give up, should they turn out to hold it. */
   withdraws?: string;
+  /** The same settings under a later revision than that change's, in case another phone finds it on a device first. */
+  outranking?: Settings;
   otherwise?: Arrangement['otherwise'];
 }
 
@@ -143,7 +145,7 @@ function requireKeys(site: LocalSite, { config, keyIds }: Settings): void {
     );
 }
 
-function undo(site: LocalSite): Intent {
+function undo(site: LocalSite, isInTouch: boolean): Intent {
   const { data, settings } = site;
   if (!data.journal || !canUndo(site)) throw overtaken();
   const { beforeId, afterId } = data.journal;
@@ -151,7 +153,13 @@ function undo(site: LocalSite): Intent {
   const withdrawal =
     inDoubt.length > 0 ? [`Put the old settings back on ${listInWords(inDoubt)} when it answers.`] : [];
   const withdraws = inDoubt.length > 0 ? afterId : undefined;
-  if (data.changeId !== afterId) return { ...unchanged(site), changes: withdrawal, withdraws };
+  if (data.changeId !== afterId) {
+    // A phone that no device answers might outrank a change that it has not heard of.
+    const outranking = isInTouch
+      ? nextRevision(settings, Object.values(data.versions), shortId(site.ports.crypto.uuid()))
+      : undefined;
+    return { ...unchanged(site), changes: withdrawal, withdraws, outranking };
+  }
 
   const old = versionOf(data, beforeId);
   const { takenOver, standIns, gateways, channels } = old;
@@ -214,7 +222,7 @@ export function intentOf(site: LocalSite, change: SettingsChange, snapshots: Map
     case 'giveBack':
       return giveBack(site, change.ssid);
     case 'undo':
-      return undo(site);
+      return undo(site, snapshots.size > 0);
     case 'retry': {
       if (!journal || ![journal.beforeId, journal.afterId].includes(data.changeId)) throw overtaken();
       const [before, after] = [versionOf(data, journal.beforeId), versionOf(data, journal.afterId)];

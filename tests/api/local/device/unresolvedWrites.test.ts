@@ -1,6 +1,17 @@
 // A device without helpers that loses power after an apply loses its rollback too. The app owes it its old settings until it is back.
 import { atApply, keysOnAir, onAir, SHOP_WIFI } from '../shop';
-import { AP, keysOf, NEW_KEY, openSite, otherPhone, problemsOf, retry, STOCK, watchTogether } from '../smallSite';
+import {
+  AP,
+  keysOf,
+  NEW_KEY,
+  openSite,
+  otherPhone,
+  problemsOf,
+  retry,
+  STOCK,
+  SWITCH,
+  watchTogether,
+} from '../smallSite';
 
 const BLOCK = { kind: 'setRule', rule: { mac: '00:11:22:33:44:55', action: 'block', note: '' } };
 const savedNames = (device) => Object.values(device.saved('wireless')).map(({ ssid }) => ssid);
@@ -58,6 +69,21 @@ test('a change that only an unverified device holds does not become the site’s
   await watchTogether([owner, other], 120);
   expect([owner.network('Events'), other.network('Events')]).toEqual([undefined, undefined]);
   expect([owner.states().ap1, onAir(device, SHOP_WIFI.ssid).length]).toEqual(['failed', 2]);
+});
+
+test('a working change that was undone while it was in doubt does not return through another phone', async () => {
+  const owner = await openSite(STOCK, SWITCH);
+  const [device] = owner.lab.devices;
+  const other = await otherPhone(owner);
+  atApply(owner.lab, device.name, { after: () => device.powerOff() });
+  await owner.push(owner.edit({ passphrase: NEW_KEY }));
+  await owner.push({ kind: 'undo' });
+  await owner.watch(20);
+  device.powerOn();
+  await other.watch(80);
+  await watchTogether([owner, other], 60);
+  const keys = [...keysOf(owner), owner.network().passphrase, other.network().passphrase];
+  expect([keys, problemsOf(other)]).toEqual([Array(3).fill(SHOP_WIFI.passphrase), {}]);
 });
 
 test('a restore that loses power as well is still owed', async () => {

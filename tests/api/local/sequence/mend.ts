@@ -120,8 +120,9 @@ export async function mend(shop) {
   }
   for (let round = 0; round < ROUNDS_MAX && (await calmDown(shop, shop.phones)); round += 1) {
     for (const phone of shop.phones) shop.judge.checkFlags(phone);
-    shop.judge.check();
-    if (shop.judge.violations.size > 0 || leftOver(shop).length === 0) return;
+    const isMended = leftOver(shop).length === 0;
+    shop.judge.check({ isCalm: isMended });
+    if (shop.judge.violations.size > 0 || isMended) return;
     const phone = shop.phones[round % shop.phones.length];
     await followAdvice(shop, phone);
     if (round % 2 === 1) await lookForMissing(shop, phone);
