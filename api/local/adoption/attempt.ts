@@ -35,7 +35,7 @@ function goalOf({ site, relocator, deviceId, show }: Attempt, closesSetup: boole
     ...goalFor(site, deviceId, GOAL_ID, { parts }, { adopts: true }),
     rollbackMs: site.member(deviceId).type === 'extender' ? REJOIN_ROLLBACK_MS : ROLLBACK_MS,
     setsClock: true,
-    onStep: (step) => show(step === 'unheard' || step === 'proved' ? 'checking' : step),
+    onStep: (step) => show(step === 'applying' || step === 'unheard' || step === 'proved' ? 'checking' : step),
     remember: (pending) => site.store.commit(adoptionApplied(deviceId, pending)),
     findAgain: relocator.searchNowAndThen,
   };

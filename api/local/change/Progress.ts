@@ -51,6 +51,6 @@ export class Progress {
     else if (step === 'unheard' && unresolved?.follows && leftMs <= 0) this.set(deviceId, { state: 'undoing' });
     else if (step === 'unheard') this.set(deviceId, { state: 'silent', deadline });
     else if (step === 'proved') this.set(deviceId, { state: unresolved?.follows ? 'held' : 'checking' });
-    else this.set(deviceId, { state: step });
+    else this.set(deviceId, { state: step === 'applying' ? 'sending' : step });
   }
 }

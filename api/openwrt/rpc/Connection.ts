@@ -228,6 +228,14 @@ export class Connection {
       return hasEnded(answers) ? null : answers.slice(1);
     });
 
+  /** For when a look has timed out. A device that answers a small call at once is slow, not gone. */
+  async allowLongerIfSlow(session: Session): Promise<void> {
+    const answers = await this.send(session, [['session', 'access']], this.quickTimeoutMs).catch(
+      this.ports.log.catching('ask a silent device'),
+    );
+    if (answers) this.quickTimeoutMs = Math.min(2 * this.quickTimeoutMs, REQUEST_TIMEOUT_MS);
+  }
+
   /** Hands over a session that will never write, which saves the next poll a sign-in. */
   keepForPolls(session: Session): void {
     this.pollSession = session.handedOver ? null : session;

@@ -70,7 +70,9 @@ export async function apply(connection: Connection, goal: Goal, opened?: Reading
 
     const pending = describeApply(connection, goal, session, plan, { before, draft });
     await goal.remember?.(pending, before);
-    return { pending, session, draft, refusal: await send(connection, session, plan, goal.rollbackMs) };
+    const sent = send(connection, session, plan, goal.rollbackMs);
+    goal.onStep?.('applying', goal.rollbackMs);
+    return { pending, session, draft, refusal: await sent };
   }
   throw noAnswer().because('staging never held still');
 }

@@ -3,8 +3,8 @@ import type { PendingApply } from '@/types/localSite';
 import type { DevicePlan } from '../plan/planDevice';
 import type { Snapshot } from '../read/snapshot';
 
-/** "checking" and every later step mean that the apply has been sent. */
-export type Step = 'sending' | 'checking' | 'radar' | 'proved' | 'unheard' | 'undoing';
+/** "applying" and every later step mean that the apply has been sent. */
+export type Step = 'sending' | 'applying' | 'checking' | 'radar' | 'proved' | 'unheard' | 'undoing';
 
 /** Holds back the confirmation of a change that is proved. */
 export interface ConfirmGate {

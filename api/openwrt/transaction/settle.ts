@@ -87,6 +87,7 @@ class Settling {
         if (connection.silentForMs >= connection.quickTimeoutMs || error.kind === 'certificate')
           this.goal.findAgain?.();
         if (this.leftMs < -RETURN_MS) break;
+        if (this.applier && this.leftMs > 0) await connection.allowLongerIfSlow(this.applier);
       }
       await this.pause(this.gapMs());
     }
