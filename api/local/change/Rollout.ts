@@ -204,7 +204,10 @@ export class Rollout {
     // Without the phone's own access point, the others would leave the site with two passwords.
     else if (this.cutsPhone(step) && !this.isTakenOn && (wasApplied || !follows))
       this.halt ??= { code: this.isProved ? 'stopped' : 'failedElsewhere' };
-    else if (verdict.state === 'failed' && (wasApplied || code === 'busy' || code === 'notAccepted'))
+    else if (
+      verdict.state === 'failed' &&
+      ((wasApplied && !step.catchesUp) || code === 'busy' || code === 'notAccepted')
+    )
       this.haltIfFirst();
     this.progress.end(step.deviceId);
     this.onVerdict(step.deviceId, verdict);

@@ -20,6 +20,8 @@ export interface DeviceStep {
   reloads: boolean;
   /** The change concerns it, so the site takes the change on if it works there. */
   decides: boolean;
+  /** It also gets settings that it missed, so a failure there may not be this change's. */
+  catchesUp: boolean;
   carriesPhone: boolean;
   /** Changes from another phone that the owner has agreed to replace. */
   mayReplace: string[];

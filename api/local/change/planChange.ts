@@ -131,6 +131,7 @@ export async function planChange(
       ),
       reloads: plan.operations.some(reloadsNetwork),
       decides: deciders.includes(device),
+      catchesUp: assessmentOf(device).differs,
       carriesPhone,
       mayReplace: replaced.includes(device) ? markersOf(snapshot.sections).map(({ changeId }) => changeId) : [],
     };

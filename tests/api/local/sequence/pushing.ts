@@ -40,13 +40,17 @@ export function newKey(shop, network) {
 export const signIn = (shop, phone, password) =>
   shop.told(phone, `sign in with ${password}`, (api) => api.signIn({ username: 'owner', password }));
 
-/** Polls until nothing has been written for two polls, and returns whether that came about. */
+/** Polls until nothing has been written or learnt for two polls, and returns whether that came about. */
 export async function calmDown(shop, phones) {
   const { lab } = shop;
   const isWriting = () =>
     lab.devices.some((device) => device.applyPending || (device.powered && device.reloading)) ||
     phones.some(({ api }) => api.getPush()?.running);
-  const files = () => JSON.stringify(lab.devices.map((device) => [device.saved('wireless'), device.saved('luci')]));
+  const files = () =>
+    JSON.stringify([
+      lab.devices.map((device) => [device.saved('wireless'), device.saved('luci')]),
+      phones.map(({ api }) => api.getConfig()),
+    ]);
   for (let calmPolls = 0, polls = 0; polls < 45; polls += 1) {
     const before = !isWriting() && files();
     for (const phone of phones) {
