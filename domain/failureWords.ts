@@ -28,7 +28,7 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
   unsettled: 'Lanward is still finding out whether it kept an earlier change. Check its power and cable.',
 
   failedElsewhere:
-    'The change did not work on the first device to try it, so it was not sent here. Fix that one first.',
+    'The change failed on another device first. Fix that one, then try again.',
   stopped: 'The change stopped before its turn, so it has its old settings. Try again.',
   missed: 'It was out of reach when this change was made. Try again.',
 

@@ -2,7 +2,7 @@
 import type { HelpersFault } from '@/types/device';
 
 export const HELPERS_OFFER =
-  'These small programs let a device undo a bad change by itself, even after a power cut, and change none of its networks.';
+  'These small programs undo a bad change, even after a power cut.';
 
 export const HELPERS_FAULTS: Record<HelpersFault, string> = {
   notAllowed: 'It does not let the app install them. Ask your installer to put the full LuCI on it, then retry.',

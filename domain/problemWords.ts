@@ -52,7 +52,7 @@ const WORDS: Record<ProblemCode, Words> = {
     message: 'Its copy of the site was edited outside Lanward. Restore the site’s settings on it.',
     alert: EDITED,
   },
-  behind: { kind: 'behind', message: 'It missed a change and still has older settings. Bring it up to date.' },
+  behind: { kind: 'behind', message: 'It missed a change and still has older settings.' },
   drift: {
     kind: 'drift',
     message: 'Its Wi-Fi settings were changed outside Lanward. Restore the site’s settings on it.',

@@ -8,6 +8,7 @@ import type { Failure } from '@/types/failure';
 import type { ListedChange } from '@/types/history';
 import type { Problem } from '@/types/problem';
 import type { OpenSetup } from '@/types/discovery';
+import { oncePer } from '@/utils/oncePer';
 import { toIso } from '@/utils/time';
 import { pairingName } from './adoption/joinExtender';
 import type { DeviceProblems } from './monitor/DeviceProblems';
@@ -16,6 +17,7 @@ import type { HelperInstalls } from './reconcile/HelperInstalls';
 import { holdsConversion } from '../openwrt/plan/vlans';
 import { networkToJoin } from '../openwrt/plan/disruption';
 import { mayAdmitGuests } from '../openwrt/plan/expiryJob';
+import type { UciSection } from '../openwrt/uci';
 import type { LocalSite } from './device/LocalSite';
 import type { Monitor } from './monitor/Monitor';
 import { isOnSetup, placePhone } from './device/phonePlace';
@@ -30,12 +32,8 @@ function stateWith(status: Device['status'], found: Problem[], type?: Device['ty
 const adoptionState = (failure: Failure | null): State =>
   failure ? stateWith('error', [{ code: 'adoption', detail: failureWords(failure) }]) : { status: 'adopting' };
 
-function letsGuestsIn(site: LocalSite, deviceId: string): boolean {
-  const snapshot = site.seen.get(deviceId);
-  const { networks } = site.settings.config;
-  if (!snapshot || networks.some((network) => network.isGuest && isOnAir(network, site.now()))) return false;
-  return snapshot.sections.some((section) => mayAdmitGuests(section, site.now()));
-}
+/** A device has hundreds of sections, and every reply lists the devices again. */
+const guestSections = oncePer((sections: UciSection[]) => sections.filter((section) => mayAdmitGuests(section, 0)));
 
 export function listDevices(
   site: LocalSite,
@@ -44,19 +42,22 @@ export function listDevices(
   helpers: HelperInstalls,
 ): Device[] {
   const { roster, pairings } = site.data;
+  const now = site.now();
+  const guestsAreOff = !site.settings.config.networks.some((network) => network.isGuest && isOnAir(network, now));
   const members = roster.members.map(({ id, type, model, serial, mac, address, name, family }): Device => {
     const { presence, last } = monitor.watch(id);
     const adoption = pairings.find(({ deviceId }) => deviceId === id) ?? site.record(id).adoption;
     const problems = adoption ? [] : deviceProblems.of(id);
     const isRefusing = problems[0] !== undefined && problems[0] === site.refusals.get(id);
     const seen = site.seen.get(id);
+    const letsGuestsIn = guestsAreOff && seen && guestSections(seen.sections).some((one) => mayAdmitGuests(one, now));
     return {
       ...{ id, siteId: site.id, type, model, serial, mac, ip: address, name, family },
       ...(last.isRouter && { isRouter: true }),
       firmware: last.firmware || (seen?.firmware ?? ''),
       helpers: helpers.stateOf(id),
       ...(family === 'stock' && seen && holdsConversion(seen) && { keepsVlanSetup: true }),
-      ...(letsGuestsIn(site, id) && { letsGuestsIn: true }),
+      ...(letsGuestsIn && { letsGuestsIn }),
       ...(monitor.restarts.isRestarting(id) && { restarting: true }),
       lastSeen: presence.lastSeen === null ? null : toIso(presence.lastSeen),
       ...(adoption

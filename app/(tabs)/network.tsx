@@ -29,7 +29,7 @@ export default function NetworkTab(): ReactElement {
         <Row
           icon={ShieldCheck}
           title="Access control"
-          caption="Guests, connected devices and who may join"
+          caption="Guests, who is connected and who may join"
           onPress={() => router.push('/access')}
         />
       </Card>

@@ -25,7 +25,7 @@ const SEARCH_FROM = 8;
 
 const GROUPS: Record<AccessGroup, { label: string; empty: string }> = {
   connected: { label: 'Connected', empty: 'Nobody has been seen on the Wi-Fi yet. Clients show here as they join.' },
-  block: { label: 'Blocked', empty: 'Nobody is blocked. Block a connected device, or tap + to enter its address.' },
+  block: { label: 'Blocked', empty: 'Nobody is blocked. Block a connected client, or tap + to enter its address.' },
   allow: { label: 'Allowed', empty: 'Nobody is on the allowed list. It is needed only for “Only allowed clients”.' },
 };
 

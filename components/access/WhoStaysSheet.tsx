@@ -30,7 +30,7 @@ export function WhoStaysSheet({ unlisted, onChoose, onClose }: Props): ReactElem
   return (
     <Sheet visible title="Who should stay connected?" onClose={onClose}>
       <AppText>
-        Not on the allowed list yet: {countOf(unlisted.length, 'connected device')}. You can add more by address later.
+        Not on the allowed list yet: {countOf(unlisted.length, 'connected client')}. You can add more by address later.
       </AppText>
       <Card flush>
         <Row title="Allow everyone connected now" caption={listInWords(names, NAMED_MAX)} onPress={allow(unlisted)} />

@@ -18,7 +18,9 @@ const PAGE = 8;
 
 const Spinner: Glyph = ({ color }) => <ActivityIndicator color={color} />;
 
-const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyph }> = {
+type Look = { words: string; tone: Tone; icon: Glyph };
+
+const LOOKS: Record<DevicePush['state'], Look> = {
   waiting: { words: 'Waiting its turn', tone: 'neutral', icon: Clock },
   sending: { words: 'Sending the settings', tone: 'info', icon: Spinner },
   checking: { words: 'Checking that it works', tone: 'info', icon: Spinner },
@@ -33,25 +35,37 @@ const LOOKS: Record<DevicePush['state'], { words: string; tone: Tone; icon: Glyp
   failed: { words: 'Failed: has its old settings', tone: 'danger', icon: X },
 };
 
-const NOT_SENT: (typeof LOOKS)['failed'] = { words: 'Not sent: has its old settings', tone: 'warning', icon: X };
+const NOT_SENT: Look = { words: 'Not sent: has its old settings', tone: 'warning', icon: X };
+const UNDONE: Look = { words: 'Undone: has its old settings', tone: 'warning', icon: X };
 
-const isQuiet = ({ state, reason }: DevicePush): boolean => (state === 'ok' && !reason) || state === 'waiting';
+function lookOf({ state, failure }: DevicePush): Look {
+  if (wasNotSent(failure)) return NOT_SENT;
+  return failure?.code === 'undoneWithSite' && state === 'failed' ? UNDONE : LOOKS[state];
+}
+
+/** Busy or at fault, then held back by another's fault, then the rest. */
+function urgency(device: DevicePush): number {
+  const { state, reason } = device;
+  if ((state === 'ok' && !reason) || state === 'waiting') return 2;
+  return lookOf(device) === LOOKS[state] ? 0 : 1;
+}
 
 interface Props {
   devices: DevicePush[];
   onRetry?: (deviceId: string) => void;
 }
 
-/** In the order of the push. A long list starts with the devices that are busy or in trouble. */
+/** In the order of the push. A result, or a long list, starts with the devices that need a look. */
 export function DeviceResults({ devices, onRetry }: Props): ReactElement | null {
   const [shown, setShown] = useState(PAGE);
   if (devices.length === 0) return null;
   const ordered =
-    devices.length > PAGE ? [...devices.filter((device) => !isQuiet(device)), ...devices.filter(isQuiet)] : devices;
+    onRetry || devices.length > PAGE ? [...devices].sort((one, other) => urgency(one) - urgency(other)) : devices;
   return (
     <Card flush>
-      {ordered.slice(0, shown).map(({ deviceId, name, state, reason, failure, deadline }, index) => {
-        const { words, tone, icon } = wasNotSent(failure) ? NOT_SENT : LOOKS[state];
+      {ordered.slice(0, shown).map((device, index) => {
+        const { deviceId, name, state, reason, deadline } = device;
+        const { words, tone, icon } = lookOf(device);
         return (
           <Row key={deviceId} title={name} icon={icon} tone={tone} divider={index > 0}>
             <AppText variant="label" tone={tone} aria-live="polite">

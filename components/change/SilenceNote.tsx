@@ -10,7 +10,7 @@ export function SilenceNote({ deadline }: { deadline: number }): ReactElement {
   return (
     <AppText variant="secondary">
       {leftMs > 0
-        ? `Check its power and cable. Unless it answers, the change is given up in ${formatCountdown(leftMs)}.`
+        ? `Check its power and cable. Lanward waits another ${formatCountdown(leftMs)} for it.`
         : 'Check its power and cable. Lanward is looking once more.'}
     </AppText>
   );

@@ -28,7 +28,7 @@ export const reviewPanel = ({ plan, undoes }: Props, apply: () => void, cancel: 
 
 function effectOnClients({ clientsDropped, clientsStranded = 0 }: ChangePlan): string {
   if (clientsDropped === 0) return 'Nobody';
-  const all = countOf(clientsDropped, 'connected device');
+  const all = countOf(clientsDropped, 'client');
   if (clientsStranded === 0) return `${all}, at least for a moment`;
   const who = clientsStranded < clientsDropped ? `${clientsStranded} of them` : clientsDropped > 1 ? 'Each' : 'It';
   return `${all}. ${who} must be joined again by hand`;

@@ -71,8 +71,8 @@ export function DeviceView({ device }: { device: Device }): ReactElement {
       >
         <DeviceButtons device={device} />
       </IdentityCard>
-      <ProblemNotice device={device} />
       <AbsenceNotice device={device} />
+      <ProblemNotice device={device} />
       {status === 'adopting' && (
         <Notice tone="info" message="It is being brought into service. Its readings show once it is online." />
       )}

@@ -42,7 +42,7 @@ function nextStep(device: Device, kind: DeviceProblem['kind'], editsDisabled: bo
     case 'behind':
     case 'drift':
       return {
-        label: kind === 'drift' ? 'Restore the site’s settings' : 'Bring it up to date',
+        label: kind === 'drift' ? 'Restore the site’s settings' : 'Send the change',
         disabled: editsDisabled,
         onPress: () => void reviewChange({ kind: 'repair', deviceIds: [device.id] }),
       };

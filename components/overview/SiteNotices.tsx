@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { devicesIn } from '@/domain/pushOutcome';
 import { useEditsDisabled, useOpenSite, useSiteApi } from '@/store/openSite';
+import type { Device } from '@/types/device';
 import { listInWords } from '@/utils/text';
 import { UnsettledChange } from '../change/LastChange';
 import { ProblemNotice } from '../deviceDetail/ProblemNotice';
@@ -13,7 +15,12 @@ export function SiteNotices(): ReactElement {
   const setupIsOpen = useOpenSite((open) => open.openSetup !== null);
   const hasNetwork = useOpenSite((open) => open.networks.length + open.otherNetworks.length > 0);
   const disabled = useEditsDisabled();
-  const troubled = devices.filter(({ problem }) => problem && !(setupIsOpen && problem.kind === 'setupOpen'));
+  const report = useOpenSite((open) => (open.push?.running ? null : open.push));
+  const inDoubt = report ? devicesIn(report, 'unverified').map(({ deviceId }) => deviceId) : [];
+  // These two have a notice for the whole site.
+  const isToldAbove = ({ id, problem }: Device): boolean =>
+    (setupIsOpen && problem?.kind === 'setupOpen') || (inDoubt.includes(id) && problem?.kind === 'notice');
+  const troubled = devices.filter((device) => device.problem && !isToldAbove(device));
   return (
     <>
       <UnsettledChange />

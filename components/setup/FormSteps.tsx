@@ -84,7 +84,7 @@ export function NetworkStep({ wizard: { step, network, next } }: { wizard: Wizar
     <FormPage
       step={step}
       title="Your Wi-Fi"
-      message="For staff, tills and printers. You can add a guest network afterwards."
+      message="For staff, computers and printers. You can add networks for tills and guests afterwards."
       onSubmit={submit}
     >
       <FormField
