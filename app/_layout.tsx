@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import { enableScreens } from 'react-native-screens';
 import { AwakeWhileBusy } from '@/components/shell/AwakeWhileBusy';
 import { ChangeHost } from '@/components/change/ChangeHost';
 import { Coverable } from '@/components/overlays/Coverable';
@@ -18,6 +19,8 @@ import { currentSite, resumeLastSite } from '@/store/openSite';
 
 export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
+// As on a phone. Without it, a browser lays out and paints every tab that has been visited.
+enableScreens();
 void SplashScreen.preventAutoHideAsync();
 // Otherwise the first list of devices waits for it. If this fails, each icon tries again.
 MaterialCommunityIcons.loadFont().catch(log.catching('loading icons'));

@@ -27,8 +27,7 @@ const WORDS: Record<FailureCode, string | ((failure: Failure) => string)> = {
     `This phone does not know the password of ${namesIn(failure)}. Enter it on the Network tab, then try again.`,
   unsettled: 'Lanward is still finding out whether it kept an earlier change. Check its power and cable.',
 
-  failedElsewhere:
-    'The change failed on another device first. Fix that one, then try again.',
+  failedElsewhere: 'The change failed on another device first. Fix that one, then try again.',
   stopped: 'The change stopped before its turn, so it has its old settings. Try again.',
   missed: 'It was out of reach when this change was made. Try again.',
 

@@ -1,8 +1,7 @@
 // The owner's words for the helpers: the scripts that Lanward can put on a device.
 import type { HelpersFault } from '@/types/device';
 
-export const HELPERS_OFFER =
-  'These small programs undo a bad change, even after a power cut.';
+export const HELPERS_OFFER = 'These small programs undo a bad change, even after a power cut.';
 
 export const HELPERS_FAULTS: Record<HelpersFault, string> = {
   notAllowed: 'It does not let the app install them. Ask your installer to put the full LuCI on it, then retry.',

@@ -44,7 +44,7 @@ export default function DevicesTab(): ReactElement {
         data={listed}
         keyExtractor={(device) => device.id}
         renderItem={({ item }) => <DeviceCard device={item} />}
-        initialNumToRender={5}
+        initialNumToRender={4}
         onRefresh={refreshSite}
         // A new order redraws every card in the window, so it is kept small.
         windowSize={3}

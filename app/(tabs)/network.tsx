@@ -9,6 +9,7 @@ import { RepairNotices } from '@/components/network/RepairNotices';
 import { Vlans } from '@/components/network/Vlans';
 import { WirelessNetworks } from '@/components/network/WirelessNetworks';
 import { Row } from '@/components/layout/Row';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { Screen } from '@/components/layout/Screen';
 import { SiteHeader } from '@/components/layout/SiteHeader';
 import { NETWORKS_MAX } from '@/constants/limits';
@@ -33,9 +34,11 @@ export default function NetworkTab(): ReactElement {
           onPress={() => router.push('/access')}
         />
       </Card>
-      <OtherNetworks />
-      <Vlans />
-      <LastChange />
+      <BelowTheFold>
+        <OtherNetworks />
+        <Vlans />
+        <LastChange />
+      </BelowTheFold>
     </Screen>
   );
 }

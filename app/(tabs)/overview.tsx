@@ -6,6 +6,7 @@ import { SiteNotices } from '@/components/overview/SiteNotices';
 import { SiteVerdict } from '@/components/overview/SiteVerdict';
 import { ThroughputCard } from '@/components/overview/ThroughputCard';
 import { TopApplications } from '@/components/overview/TopApplications';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { Screen } from '@/components/layout/Screen';
 import { SiteHeader } from '@/components/layout/SiteHeader';
 import { refreshSite, useSiteApi } from '@/store/openSite';
@@ -19,8 +20,10 @@ export default function OverviewTab(): ReactElement {
       <AwaitedClients />
       <SiteFigures />
       <ThroughputCard />
-      {abilities.appUsage && <TopApplications />}
-      <LatestAlerts />
+      <BelowTheFold>
+        {abilities.appUsage && <TopApplications />}
+        <LatestAlerts />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { DeviceFinder } from '@/api/SiteApi';
 import { onForegroundChange } from '@/platform/appState';
 import { ports } from '@/platform/ports';
 import { createDeviceSearch, type DeviceSearchState } from '@/store/deviceSearch';
+import { afterPaint } from '@/components/shell/afterPaint';
 
 /** A search that ends with its screen. A fruitless one starts again when the owner is back from the phone's settings. */
 export function useDeviceSearch(finder: DeviceFinder, when: 'atOnce' | 'later' = 'atOnce'): DeviceSearchState {
@@ -17,7 +18,8 @@ export function useDeviceSearch(finder: DeviceFinder, when: 'atOnce' | 'later' =
     });
     return () => {
       stopWatching();
-      search.getState().stop();
+      // Cancelling hundreds of probes would hold up the screen behind this one.
+      void afterPaint().then(search.getState().stop);
     };
   }, [search, when]);
 

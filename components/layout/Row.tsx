@@ -28,6 +28,7 @@ interface Props {
   /** A line above the row: give it to all but the first in a card. */
   divider?: boolean;
   disabled?: boolean;
+  busy?: boolean;
   titleLines?: number;
 }
 
@@ -58,7 +59,14 @@ export function Row(props: Props): ReactElement {
     </>
   );
   return onPress ? (
-    <Tappable role={choice ?? 'button'} aria-checked={checked} disabled={disabled} onPress={onPress} style={styles.row}>
+    <Tappable
+      role={choice ?? 'button'}
+      aria-checked={checked}
+      aria-busy={props.busy}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Tappable>
   ) : (

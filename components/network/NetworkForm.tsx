@@ -14,6 +14,7 @@ import { FormField } from '@/components/fields/FormField';
 import { Header } from '@/components/layout/Header';
 import { Notice } from '@/components/states/Notice';
 import { OfflineBanner } from '@/components/states/OfflineBanner';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { Screen } from '@/components/layout/Screen';
 import { useDiscardGuard } from '@/components/hooks/useDiscardGuard';
 import { networkFormSchema, toFormValues } from './networkFormValues';
@@ -137,8 +138,10 @@ export function NetworkForm({ network, purpose: first = 'staff' }: Props): React
           <OpeningHoursField value={hours.value} onChange={hours.onChange} />
         </Card>
       )}
-      <NetworkOptions form={form} isNew={!network} />
-      {network && <DeleteNetwork networkId={network.id} disabled={editsDisabled || busy} propose={propose} />}
+      <BelowTheFold>
+        <NetworkOptions form={form} isNew={!network} />
+        {network && <DeleteNetwork networkId={network.id} disabled={editsDisabled || busy} propose={propose} />}
+      </BelowTheFold>
       {guard.dialog}
     </Screen>
   );

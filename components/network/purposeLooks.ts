@@ -7,6 +7,10 @@ import type { Purpose } from '@/domain/purposes';
 /** The caption says what its clients can reach. */
 export const PURPOSE_LOOKS: Record<Purpose, { icon: LucideIcon; title: string; caption: string }> = {
   staff: { icon: Wifi, title: 'Staff', caption: 'They reach the internet, and the shop’s computers and printers.' },
-  tills: { icon: CreditCard, title: 'Tills and devices', caption: 'They reach the internet and each other, and nothing else.' },
+  tills: {
+    icon: CreditCard,
+    title: 'Tills and devices',
+    caption: 'They reach the internet and each other, and nothing else.',
+  },
   guests: { icon: Users, title: 'Guests', caption: 'They reach only the internet.' },
 };

@@ -7,6 +7,7 @@ import type { SiteEntry } from '@/store/siteList';
 import { countOf } from '@/utils/text';
 import { SeverityBadge } from '../alerts/SeverityBadge';
 import { Card } from '@/components/layout/Card';
+import { afterPaint } from '@/components/shell/afterPaint';
 import { goToSite } from '@/components/shell/navigation';
 import { Notice } from '@/components/states/Notice';
 import { RoundButton } from '@/components/controls/RoundButton';
@@ -20,7 +21,11 @@ export function SiteCard({ entry, editing }: { entry: SiteEntry; editing: boolea
   const { icon, name: mode } = MODE_LOOKS[site.mode];
   const [removing, setRemoving] = useState(false);
   const remove = (): void => setRemoving(true);
-  const open = useTask(() => openSite(site).then(goToSite));
+  const open = useTask(async () => {
+    await afterPaint();
+    await openSite(site);
+    goToSite();
+  });
   return (
     <View style={styles.site}>
       <Card flush>
@@ -28,6 +33,7 @@ export function SiteCard({ entry, editing }: { entry: SiteEntry; editing: boolea
           icon={icon}
           title={site.name}
           caption={`${mode} · ${deviceCount === null ? 'Not opened yet' : countOf(deviceCount, 'device')}`}
+          busy={open.busy}
           onPress={editing ? undefined : open.run}
           trailing={
             editing ? (
