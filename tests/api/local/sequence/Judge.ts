@@ -61,13 +61,15 @@ export class Judge {
     const { attempt, api } = phone;
     const report = api.getPush();
     if (!report || report.id !== attempt?.id) return;
+    // A failure that could not be saved is found out again after a restart.
+    const showing = `${report.id} ${phone.launches}`;
     for (const { deviceId, state, reason } of report.devices) {
       if (attempt.states.get(deviceId)?.state === state) continue;
       const { mac } = api.getDevices().find(({ id }) => id === deviceId) ?? {};
       const device = this.shop.lab.devices.find(({ id }) => id === mac);
       const earlier = attempt.states.get(deviceId);
-      const hasFailed = earlier?.state === 'failed' && earlier.reportId === report.id;
-      attempt.states.set(deviceId, { state, device, request: this.requests, reportId: report.id });
+      const hasFailed = earlier?.state === 'failed' && earlier.showing === showing;
+      attempt.states.set(deviceId, { state, device, request: this.requests, showing });
       if (!device) continue;
       if (reason || state === 'ok') this.shop.note(`${phone.name} shows ${device.name} ${state}. ${reason ?? ''}`);
       if (hasFailed) this.object(`${phone.name} showed ${device.name} as failed, and then carried on with it`);
@@ -153,7 +155,9 @@ export class Judge {
     const { api, station } = phone;
     if (api.getLastStatus().blocked) return;
     for (const device of phone.members.filter((member) => station.canReach(member))) {
-      const { id, status, problem } = phone.listing(device);
+      const { id, ip, status, problem } = phone.listing(device);
+      // One that has moved shows as it was for three polls, and then as offline.
+      if (ip !== device.address) continue;
       const isInDoubt = api.getPush()?.devices.some(({ deviceId, state }) => deviceId === id && state === 'unverified');
       // Silence is flagged only after two minutes, which the end of a run waits for.
       const isSilent = liveNetworks(device).length < switchedOn(device).length;

@@ -54,10 +54,12 @@ export async function followAdvice(shop, phone) {
   }
 }
 
-/** Discover finds a device that has moved. An extender that was reset is on no network until it is paired again. */
+/** Discover finds a device that has moved, unless it was reset too. An extender that was reset is on no network until it is paired again. */
 async function lookForMissing(shop, phone) {
   const missing = phone.members.filter((device) => phone.listing(device).status === 'offline');
   if (missing.length > 0) await shop.told(phone, 'discover', (api) => api.discover({ onFound() {} }));
+  const wasReset = (device) => device.spec.type !== 'extender' && !device.saved('luci').lw_site;
+  for (const device of missing.filter(wasReset)) await forget(shop, phone, device);
   for (const device of missing.filter((one) => one.spec.type === 'extender' && savedNetworks(one).length === 0)) {
     shop.judge.requests += 1;
     shop.judge.removed.delete(device);
