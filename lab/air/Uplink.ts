@@ -10,6 +10,7 @@ export class Uplink extends Station {
   vlans: number[] = [];
   /** A reload that keeps the link deletes the socket through which iwinfo learns its encryption. */
   tellsEncryption = true;
+  joins = 0;
 
   constructor(
     air: Air,
@@ -27,6 +28,7 @@ export class Uplink extends Station {
   override search(): void {
     super.search();
     if (!this.beacon) return;
+    this.joins += 1;
     this.vlans = this.beacon.settings.vlans.filter((vlan) => this.settings.vlans.includes(vlan));
     // The networks on its radio are audible again.
     this.air.changed();

@@ -5,7 +5,7 @@ import type { Device } from './Device';
 
 export function onAir(device: Device): AirNetwork[] {
   const { fabric } = device.world;
-  const links = device.netifd.radios.filter(({ audible }) => audible).flatMap((radio) => radio.links);
+  const links = device.netifd.radios.flatMap((radio) => radio.audibleLinks);
   return links.flatMap(({ end, plan: { ifname } }) => {
     if (!(end instanceof Beacon)) return [];
     const { section, ssid, security: encryption, key, network, macfilter, maclist, joinable } = end.settings;

@@ -98,6 +98,22 @@ export function uplinkOptions(snapshot: Snapshot, member: Member, link: LinkNetw
   return Object.entries(options).map(([option, value]) => ({ part: 'settings', section, option, value }));
 }
 
+export const HOSTAPD_LINES_OPTION = 'hostapd_bss_options';
+
+/**
+ * On 25.12, a network that starts beside a station waits for that station's next connection, however long the present
+ * one lasts. This line undoes the wait, for a change, a rollback and opening hours alike. 24.10 has no such wait.
+ */
+export function startingBesideUplink({ firmware }: Snapshot, sections: UciSection[], uplink: Borrowed[]): UciSection[] {
+  const radio = uplink.find(({ option }) => option === 'device')?.value;
+  if (!radio || firmware.startsWith('OpenWrt 24.')) return sections;
+  return sections.map((section) =>
+    section.config === 'wireless' && section.options.device === radio
+      ? { ...section, options: { ...section.options, [HOSTAPD_LINES_OPTION]: ['start_disabled=0'] } }
+      : section,
+  );
+}
+
 /** Another phone may be pairing, so the network stays until it has expired or its extender has moved on. */
 export function isPairingOver(held: UciSection[], now: number, hasMoved: (serial: string) => boolean): boolean {
   const options = named(held, 'wireless', PAIRING_SECTION)?.options;

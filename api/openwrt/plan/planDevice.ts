@@ -24,10 +24,12 @@ import {
 } from '../read/wifi';
 import { tuningOptions } from './channels';
 import {
+  HOSTAPD_LINES_OPTION,
   LINK_PREFIX,
   linkSsid,
   PAIRING_SECTION,
   parentSections,
+  startingBesideUplink,
   uplinkOptions,
   type LinkNetwork,
   type PairingNetwork,
@@ -79,7 +81,7 @@ function partOf({ config, name }: UciSection): Part {
 
 /** What follows the site's public address or a second way out, and options that the first release did not write. */
 const REFINING_SECTION = /^lw_\w+_(public|out\d+|nat\d+)$/;
-const REFINING_OPTIONS = ['dhcpv4', 'force', 'ipv6'];
+const REFINING_OPTIONS = ['dhcpv4', 'force', 'ipv6', HOSTAPD_LINES_OPTION];
 
 /** A device that lacks only these has not been changed by anyone, so they are no drift and go with the next change. */
 function markRefinement(operation: Operation): Operation {
@@ -87,9 +89,7 @@ function markRefinement(operation: Operation): Operation {
     operation.config === 'firewall'
       ? REFINING_SECTION.test(operation.name)
       : operation.action === 'edit' && changedOptions(operation).every((option) => REFINING_OPTIONS.includes(option));
-  return isRefinement && operation.config !== 'wireless' && operation.part === 'settings'
-    ? { ...operation, part: 'tidy' }
-    : operation;
+  return isRefinement && operation.part === 'settings' ? { ...operation, part: 'tidy' } : operation;
 }
 
 export function planDevice(
@@ -113,11 +113,11 @@ export function planDevice(
     passphrase: wanted.linkPassphrase,
     bands: [...new Set(roster.members.flatMap(({ uplinkBand }) => uplinkBand ?? []))],
   };
+  const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
   const onAir = [
-    ...withSeals(networks.sections, held, settings),
+    ...startingBesideUplink(snapshot, withSeals(networks.sections, held, settings), uplink),
     ...(member.type === 'ap' ? parentSections(snapshot, link, wanted.pairing, networks.vlans) : []),
   ];
-  const uplink = uplinkOptions(snapshot, member, link, networks.vlans);
   const hasDeadline = onAir.some(isTimed);
 
   // The record can be hundreds of sections, so it is built only for a write that may touch it.

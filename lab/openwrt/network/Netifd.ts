@@ -59,9 +59,9 @@ export class Netifd implements Broadcaster {
   }
 
   beacons(): Beacon[] {
-    return this.radios
-      .filter(({ audible }) => audible)
-      .flatMap(({ links }) => links.map(({ end }) => end).filter((end) => end instanceof Beacon));
+    return this.radios.flatMap(({ audibleLinks }) =>
+      audibleLinks.map(({ end }) => end).filter((end) => end instanceof Beacon),
+    );
   }
 
   wires(): Wire[] {

@@ -25,7 +25,7 @@ function wifiDevices(device: Device, radio: Radio, { plan, end, mac, ifindex }: 
     device.board.release !== '25.12' && !radio.plan?.interfaces.some((it) => it.signature === plan.signature);
   const master =
     radio.state === 'failed' || leaving ? null : attachmentOf(device.netifd.network, plan.settings.network)?.bridge;
-  const carrier = end instanceof Uplink ? end.beacon !== null : radio.audible;
+  const carrier = end instanceof Uplink ? end.beacon !== null : radio.audibleLinks.some((link) => link.end === end);
   const own: Netdev = { name: plan.ifname, devtype: 'wlan', carrier, master, mac, ifindex, bytes: 0 };
   if (end instanceof Uplink) return [{ ...own, bytes: carrier ? end.bytes + clientBytes(device) : 0 }];
   const extenders = [...end.stations].filter((station) => station instanceof Uplink);

@@ -15,6 +15,8 @@ export interface WifiLink {
   ifindex: number;
   mac: string;
   end: Beacon | Uplink;
+  /** It has not started, and will once the radio's station has made more connections than this. */
+  startsAfterJoins?: number;
 }
 
 export class Radio {
@@ -57,8 +59,10 @@ export class Radio {
   }
 
   /** While a station searches, every network on its radio is silent. */
-  get audible(): boolean {
-    return this.state === 'on' && this.uplink?.beacon !== null;
+  get audibleLinks(): WifiLink[] {
+    const { uplink } = this;
+    if (this.state !== 'on' || uplink?.beacon === null) return [];
+    return this.links.filter(({ startsAfterJoins = -1 }) => !uplink || uplink.joins > startsAfterJoins);
   }
 
   /** A delay of null starts it at once, as if it had been running all along. */
@@ -160,11 +164,14 @@ export class Radio {
   }
 
   private goOnAir(plan: RadioPlan, wanted: InterfacePlan[]): void {
+    const station = this.links.find(({ end }) => end instanceof Uplink);
+    const staysJoined = wanted.some(({ signature }) => signature === station?.plan.signature);
+    const joins = staysJoined ? this.uplink?.joins : undefined;
     const links = wanted.map((it) => {
       const kept = this.links.find((link) => link.plan.label === it.label && link.plan.signature === it.signature);
       if (!kept) {
         this.device.log(`hostapd: ${it.ifname}: AP-ENABLED`);
-        return this.createLink(plan, it);
+        return { ...this.createLink(plan, it), startsAfterJoins: it.waitsForStation ? joins : undefined };
       }
       this.namesShifted ||= kept.plan.ifname !== it.ifname;
       kept.end.settings = it.settings;

@@ -99,9 +99,9 @@ const scan: RadioMethod = ({ device, links }, { band }) => {
   });
   const own = devices
     .flatMap((other) => (other === device ? [] : other.netifd.radios))
-    .flatMap(({ audible, plan, links: theirs }) =>
-      theirs.flatMap(({ end, mac }) =>
-        audible && plan?.band === band && end instanceof Beacon
+    .flatMap(({ plan, audibleLinks }) =>
+      audibleLinks.flatMap(({ end, mac }) =>
+        plan?.band === band && end instanceof Beacon
           ? [{ ...end.settings, channel: plan.channel, signal: SIGNAL_OF_OWN_DEVICES, mac }]
           : [],
       ),

@@ -12,6 +12,8 @@ export interface InterfacePlan {
   mode: string;
   config: TypedConfig;
   settings: BeaconSettings;
+  /** 25.12 leaves a network that shares its radio with a station for that station's connection to start. */
+  waitsForStation: boolean;
   /** Differs when the interface must be made anew. */
   signature: string;
 }
@@ -41,7 +43,7 @@ const RADIO_OPTIONS: KnownOptions = {
 const INTERFACE_OPTIONS: KnownOptions = {
   text: ['ifname', 'mode', 'ssid', 'encryption', 'key', 'macfilter', 'mobility_domain'],
   flag: ['disabled', 'hidden', 'isolate', 'bridge_isolate', 'wds', 'ieee80211r', 'ieee80211k', 'bss_transition'],
-  list: ['network', 'network_vlan', 'maclist'],
+  list: ['network', 'network_vlan', 'maclist', 'hostapd_bss_options'],
   whole: ['maxassoc', 'ieee80211w'],
 };
 const FIRST_CHANNEL = { '2g': 1, '5g': 36, '6g': 5 };
@@ -115,6 +117,7 @@ export function planRadio(wireless: Package, name: string, phy: string, release:
         mode,
         config: newer ? { ...config, device: [name], radios: [] } : config,
         settings: beaconSettings(section),
+        waitsForStation: newer && !wordsOf(section, 'hostapd_bss_options').includes('start_disabled=0'),
         signature: JSON.stringify({ ...config, disabled: undefined, network_vlan: undefined }),
       };
     });
