@@ -56,15 +56,20 @@ export async function signIn(site: LocalSite, typed: SignIn, knownDead: string[]
   const isLater =
     site.data.password === '' ||
     (passwordChanges > site.data.passwordChanges && !(await isStillCurrent(site, refusing, passwordChanges)));
-  const lockedOut = refusing.filter((id) => site.data.password === '' || site.refusals.has(id));
+  const hasOwn = (id: string): boolean => site.record(id).otherPasswords.some((other) => other.password !== '');
+  const lockedOut = refusing.filter((id) => (site.data.password === '' ? !hasOwn(id) : site.refusals.has(id)));
   const isSites = accepting.length > members.length / 2 || (isLater && accepting.length >= lockedOut.length);
   if (isSites && password !== '')
     await site.store.commit(
       sitePasswordLearned(password, Math.max(passwordChanges, site.data.passwordChanges), accepting),
     );
-  else if (site.data.password === '')
-    throw new SiteError('signIn', 'Most of the site’s devices refuse that password. Enter the site’s admin password.');
   else await site.store.commit(devicePasswordLearned(accepting, password));
+  // It is kept for the devices that took it, so that a site whose devices all differ can be opened one at a time.
+  if (site.data.password === '')
+    throw new SiteError(
+      'signIn',
+      'Most of the site’s devices refuse that password. Enter the site’s admin password, or that of another device.',
+    );
   for (const id of accepting) site.refusals.delete(id);
   site.changed();
 }

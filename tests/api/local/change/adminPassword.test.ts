@@ -1,6 +1,17 @@
 // The admin password has no rollback, and each device holds its own copy.
 import { SHOP_ADMIN } from '../shop';
-import { AP, errorOf, fill, openSite, otherPhone, problemsOf, STOCK, switchOff, watchTogether } from '../smallSite';
+import {
+  AP,
+  errorOf,
+  fill,
+  loseSecrets,
+  openSite,
+  otherPhone,
+  problemsOf,
+  STOCK,
+  switchOff,
+  watchTogether,
+} from '../smallSite';
 
 const OLD = SHOP_ADMIN.password;
 const NEXT = 'the-next-password';
@@ -98,6 +109,17 @@ test('that password does not become the site’s while the other devices are off
   const spare = owner.lab.addDevice({ name: 'spare' });
   await owner.run(owner.api.adopt([(await owner.run(owner.api.findByAddress(spare.address))).id]));
   expect([...others, spare].map(({ password }) => password)).toEqual([OLD, OLD, OLD]);
+});
+
+test('a phone that has lost the password gets into a site whose devices each have their own', async () => {
+  const owner = await openSite(AP, AP, AP);
+  setInLuci(owner.lab.devices[0], 'set-in-luci');
+  setInLuci(owner.lab.devices[1], 'also-in-luci');
+  await loseSecrets(owner);
+  expect(await errorOf(signIn(owner, 'set-in-luci'))).toMatchObject({ kind: 'signIn' });
+  await signIn(owner, OLD);
+  await owner.watch(20);
+  expect([owner.api.getLastStatus().blocked, problemsOf(owner)]).toEqual([null, { ap2: ['signIn'] }]);
 });
 
 describe('a phone whose password is out of date', () => {

@@ -1,4 +1,5 @@
 // The promises that no sequence may break. It compares what phones say with what the lab's devices hold.
+import { POLL_INTERVAL_MS } from '@/constants/timing';
 import { SHOP_ADMIN, SHOP_WIFI } from '@/mocks/labSite';
 import { differences, hasRadios, holds, liveNetworks, savedNetworks, switchedOn } from './holdings';
 
@@ -155,9 +156,9 @@ export class Judge {
     const { api, station } = phone;
     if (api.getLastStatus().blocked) return;
     for (const device of phone.members.filter((member) => station.canReach(member))) {
-      const { id, ip, status, problem } = phone.listing(device);
+      const { id, lastSeen, status, problem } = phone.listing(device);
       // One that has moved shows as it was for three polls, and then as offline.
-      if (ip !== device.address) continue;
+      if (phone.ports.clock.now() - Date.parse(lastSeen) > POLL_INTERVAL_MS) continue;
       const isInDoubt = api.getPush()?.devices.some(({ deviceId, state }) => deviceId === id && state === 'unverified');
       // Silence is flagged only after two minutes, which the end of a run waits for.
       const isSilent = liveNetworks(device).length < switchedOn(device).length;
