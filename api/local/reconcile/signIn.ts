@@ -40,7 +40,7 @@ export async function signIn(site: LocalSite, typed: SignIn, knownDead: string[]
     Promise.all(members.map((member) => (skipped.includes(member.id) ? undefined : tryOn(site, member, password))));
   let answers = await ask(knownDead);
   // A phone that is signed out does not poll, so it may not know that a device is back.
-  if (knownDead.length > 0 && answers.every((answer) => !answer)) answers = await ask([]);
+  if (knownDead.length > 0 && !answers.some((answer) => answer?.accepts)) answers = await ask([]);
   const accepting = members.filter((_, index) => answers[index]?.accepts).map(({ id }) => id);
   const refusing = members.filter((_, index) => answers[index]?.accepts === false).map(({ id }) => id);
   if (accepting.length === 0 && refusing.length > 0)
