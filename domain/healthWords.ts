@@ -144,6 +144,7 @@ export function siteVerdict(health: SiteHealth, networks: WirelessNetwork[], dev
   return {
     tone: 'neutral',
     title: 'Your equipment is answering',
-    message: 'It cannot tell whether the internet is up.',
+    message:
+      'It cannot tell whether the internet is up. If websites do not open, restart your router, then call your provider.',
   };
 }

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', padding: space.sm },
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingVertical: space.sm, paddingHorizontal: 2 },
   chosen: { backgroundColor: colors.accent },
   word: { color: colors.secondText },
   chosenWord: { color: colors.onAccent, fontWeight: '600' },
