@@ -3,6 +3,7 @@
 import { create } from 'zustand';
 import type { SiteApi } from '@/api/SiteApi';
 import { describeOutcome, outcomeOf, wasKept } from '@/domain/pushOutcome';
+import { afterPaint } from '@/platform/afterPaint';
 import { log } from '@/platform/log';
 import type { SiteChange } from '@/types/config';
 import { isSiteError, ownerMessage } from '@/types/errors';
@@ -54,6 +55,7 @@ async function approve(plan: ChangePlan, undoes: boolean): Promise<boolean> {
 async function push(api: SiteApi, plan: ChangePlan): Promise<PushReport> {
   void ask({ name: 'starting' });
   useChangeFlow.setState({ reportView: null });
+  await afterPaint();
   const stopWatching = api.onChange(() => {
     if (api.getPush()?.running) closeStep('starting');
   });

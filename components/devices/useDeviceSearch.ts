@@ -4,7 +4,7 @@ import type { DeviceFinder } from '@/api/SiteApi';
 import { onForegroundChange } from '@/platform/appState';
 import { ports } from '@/platform/ports';
 import { createDeviceSearch, type DeviceSearchState } from '@/store/deviceSearch';
-import { afterPaint } from '@/components/shell/afterPaint';
+import { afterPaint } from '@/platform/afterPaint';
 
 /** A search that ends with its screen. A fruitless one starts again when the owner is back from the phone's settings. */
 export function useDeviceSearch(finder: DeviceFinder, when: 'atOnce' | 'later' = 'atOnce'): DeviceSearchState {

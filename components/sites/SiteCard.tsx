@@ -7,7 +7,7 @@ import type { SiteEntry } from '@/store/siteList';
 import { countOf } from '@/utils/text';
 import { SeverityBadge } from '../alerts/SeverityBadge';
 import { Card } from '@/components/layout/Card';
-import { afterPaint } from '@/components/shell/afterPaint';
+import { afterPaint } from '@/platform/afterPaint';
 import { goToSite } from '@/components/shell/navigation';
 import { Notice } from '@/components/states/Notice';
 import { RoundButton } from '@/components/controls/RoundButton';

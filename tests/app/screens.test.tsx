@@ -27,7 +27,8 @@ function Layout() {
   );
 }
 
-const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const FRAME_MS = 20;
+const wait = (seconds = 0) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000 + FRAME_MS));
 const button = (name) => screen.getByRole('button', { name });
 const typedName = () => screen.getByLabelText('Network name').props.value;
 
