@@ -44,6 +44,8 @@ const CALLS_BY_ABILITY = {
   locate: { locate: ['unknown'] },
   adminPassword: { changeAdminPassword: ['short'] },
   history: {},
+  keptApart: {},
+  openingHours: {},
   serverAlerts: {},
 };
 

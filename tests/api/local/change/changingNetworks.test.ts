@@ -147,13 +147,15 @@ test('the first VLAN on a plain bridge leaves the device reachable and its Wi-Fi
 test('after a drop and a kill, each access point shows as new, unknown or old, with Retry and Undo', async () => {
   const owner = await openShop();
   await owner.push(owner.add({ ssid: 'Staff' }));
-  // The first device has been confirmed by the time that this apply arrives.
-  atApply(owner.lab, 'office', {
-    before: () => new Promise((resume) => owner.clock.after(500, resume)),
-    after: () => (owner.lab.device('office').powerOff(), owner.kill()),
-  });
+  owner.lab.fault = (request) => {
+    // The first device is confirmed while the last one's settings are still on their way.
+    if (request.host === 'router' && request.calls.includes('uci set')) return { lose: 'request' };
+    if (request.host !== 'office' || !isApply(request)) return undefined;
+    return { after: () => (owner.lab.device('office').powerOff(), owner.clock.after(1000, owner.kill)) };
+  };
   await owner.push(owner.edit({ passphrase: NEW_KEY }, 'Staff'));
   await owner.clock.advance(300_000);
+  owner.lab.fault = null;
   await owner.relaunch();
   expect(owner.states()).toEqual({ floor: 'ok', office: 'unverified', router: 'failed' });
   expect(owner.api.getPush().canUndo).toBe(true);
@@ -279,7 +281,10 @@ test('WPA2 skips 6 GHz and says so, and every radio is given the country', async
 });
 
 test('a radar check shows as such, and is neither failure nor success until it ends', async () => {
-  const owner = await openShop({ scenario: shopOf({ channels: { '5g': 52 } }), stay: true });
+  const owner = await openShop({
+    scenario: shopOf({ channels: { '5g': 52 }, prepared: false, inUse: { ssid: 'Old', key: 'old-wifi-pass' } }),
+    stay: true,
+  });
   const push = owner.api.push(
     await owner.plan({ kind: 'setDetails', details: { ...owner.api.getConfig().details, country: 'DE' } }),
   );
