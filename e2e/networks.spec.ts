@@ -86,10 +86,11 @@ test('four taps from Overview put a network on air, and it can be shared, edited
 });
 
 test('a device that fails is named with its reason, and Retry mends the site', async ({ page, launch }) => {
-  const world = await launch({ site: { devices }, path: '/network' });
+  const world = await launch({ site: { devices: [...devices, 'office'] }, path: '/network' });
   const { button, sheet, apply } = changeMoves(page, world);
-  const floor = world.lab.device('floor');
-  floor.refusedSsids.add('Staff');
+  // Not the first to be tried, whose failure would stop the change.
+  const office = world.lab.device('office');
+  office.refusedSsids.add('Staff');
 
   await button('Add network').click();
   await page.getByLabel('Network name').fill('Staff');
@@ -100,13 +101,13 @@ test('a device that fails is named with its reason, and Retry mends the site', a
   const result = sheet('Some devices missed the change');
   await world.stepUntil(result, 120);
   await expect(result).toContainText('Failed: has its old settings');
-  expect([keysOnAir(floor, 'Staff'), keysOnAir(floor, SHOP_WIFI.ssid)]).toEqual([[], [SHOP_WIFI.passphrase]]);
+  expect([keysOnAir(office, 'Staff'), keysOnAir(office, SHOP_WIFI.ssid)]).toEqual([[], [SHOP_WIFI.passphrase]]);
   await expectAccessible(page);
 
-  floor.refusedSsids.clear();
+  office.refusedSsids.clear();
   await result.getByRole('button', { name: /^Retry / }).click();
   await apply();
-  expect(keysOnAir(floor, 'Staff')).toEqual(['staff-password']);
+  expect(keysOnAir(office, 'Staff')).toEqual(['staff-password']);
 });
 
 test('an edit made in LuCI is restored, and a hand-made network is taken over', async ({ page, launch }) => {
