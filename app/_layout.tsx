@@ -3,7 +3,7 @@ import { router, Stack, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
@@ -20,7 +20,7 @@ import { currentSite, resumeLastSite } from '@/store/openSite';
 export { CrashScreen as ErrorBoundary } from '@/components/states/CrashScreen';
 
 // As on a phone. Without it, a browser lays out and paints every tab that has been visited.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 void SplashScreen.preventAutoHideAsync();
 // Otherwise the first list of devices waits for it. If this fails, each icon tries again.
 MaterialCommunityIcons.loadFont().catch(log.catching('loading icons'));
