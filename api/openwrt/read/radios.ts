@@ -27,7 +27,9 @@ function bandOf({ name, options }: UciSection, live: LiveRadios): Band | null {
   const { frequency, phy, hwmodes = [] } = live[name]?.iwinfo ?? {};
   // The radios of one Wi-Fi 7 chip all report the frequency of the first.
   const sharesChip = phy !== undefined && Object.values(live).filter(({ iwinfo }) => iwinfo?.phy === phy).length > 1;
-  if (frequency && !sharesChip) return bandAt(frequency);
+  // While a Wi-Fi 6 radio is silent, iwinfo works its frequency out from the channel, and takes 5 GHz for 6.
+  const isMisread = options.band === '5g' && bandAt(frequency ?? 0) === '6';
+  if (frequency && !sharesChip && !isMisread) return bandAt(frequency);
   const configured = BAND_NAMES[text(options.band ?? options.hwmode)];
   if (configured) return configured;
   const channel = Number(options.channel);

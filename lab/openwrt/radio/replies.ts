@@ -28,7 +28,10 @@ export const qualityOf = (signal: number): number => Math.max(0, Math.min(70, si
 
 export function radioInfo(radio: Radio, plan: RadioPlan): object {
   const channel = radio.channelUnder(plan);
-  const tuned = radio.links.length > 0 && { channel, txpower: 20, frequency: frequencyOf({ ...plan, channel }) };
+  // 24.10's iwinfo falls back on hostapd's file, where it takes any Wi-Fi 6 radio above 2.4 GHz for a 6 GHz one.
+  const isGuessed = radio.state === 'failed' && radio.device.board.release !== '25.12';
+  const band = isGuessed && plan.band === '5g' && /^(HE|EHT)/.test(String(plan.config.htmode)) ? '6g' : plan.band;
+  const tuned = radio.links.length > 0 && { channel, txpower: 20, frequency: frequencyOf({ band, channel }) };
   const chip = radio.device.spec.chips?.[plan.band];
   const hardware = chip && { hardware: { id: CHIPS[chip].id, name: `MediaTek ${chip}` } };
   return { noise: -92, country: plan.country || '00', phy: radio.phy, ...tuned, ...CAPABILITIES, ...hardware };
