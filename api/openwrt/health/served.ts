@@ -56,7 +56,7 @@ export function servedCheck(snapshot: Snapshot, outsideHost: string | undefined)
             : startsByItself
               ? 'firewallStopped'
               : 'firewallDisabled';
-        // `rc list` has been seen to call a dnsmasq stopped while it answered.
+        // An answer outweighs `rc list`, which only asks the init script.
         const isServing = isListed || (dhcpServer === 'dnsmasq' && names?.wasHeard === true);
         const walls = served.vlan === undefined ? [`${name}_private`] : [`${name}_private`, `${name}_in`];
         if (ruleset?.enforces(name, walls) === false) return 'notKeptApart';

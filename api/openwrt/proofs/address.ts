@@ -45,7 +45,7 @@ export async function examinePool(proof: ProofOf<'pool'>, ask: UbusReader): Prom
   ]);
   const wanting = { holds: false, code: 'poolNotServed', patienceMs: POOL_MS } as const;
   const isListening = toLookUp(lookUp)?.wasHeard;
-  // `rc list` has been seen to call a dnsmasq stopped while it answered.
+  // An answer outweighs `rc list`, which only asks the init script.
   if (dataOf(service, serviceReply)?.[server]?.running === false && !(readsLog && isListening)) return wanting;
   if (!isOurs) return { holds: true };
 
