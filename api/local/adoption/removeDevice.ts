@@ -5,7 +5,7 @@ import { setRootPassword } from '@/api/openwrt/rpc/password';
 import { planRemoval } from '@/api/openwrt/plan/planDevice';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
-import { expiryJobCalls } from '@/api/openwrt/transaction/stage';
+import { busy, expiryJobCalls, hasPendingChange } from '@/api/openwrt/transaction/stage';
 import { isOwned } from '@/api/openwrt/uci';
 import { validated } from '@/domain/editConfig';
 import { servedBy } from '@/domain/gateways';
@@ -56,9 +56,12 @@ export async function clearDevice(
   if (family === 'stock') return clearStockDevice(site, helpers, deviceId, leavePassword ?? '');
 
   await site.store.saved();
-  const { snapshot } = await site.connection(deviceId).open();
   await helpers.idle(deviceId);
   await site.withDevice(deviceId, async () => {
+    const connection = site.connection(deviceId);
+    const { session, snapshot } = await connection.open();
+    // The rollback of an unconfirmed change would bring the site back, passwords and all.
+    if (session.handedOver || (await hasPendingChange(connection, session))) throw busy();
     await removeExpiryJob(site, deviceId, snapshot);
     // A prepared device clears itself, since an extender, or the phone's own access point, cannot be reached afterwards.
     if (!(await release(site, deviceId)))

@@ -142,6 +142,21 @@ describe.each([
     expect([isClean(device), other.device('ap2')]).toEqual([true, undefined]);
   });
 
+  test('is not cleared while another phone’s unconfirmed change could bring the site back', async () => {
+    const owner = await openSite(AP, spec);
+    const device = owner.lab.devices[1];
+    const other = await otherPhone(owner);
+    const remove = () => owner.run(owner.api.removeDevice(owner.device('ap2').id, 'left-with-this'));
+    atApply(owner.lab, device.name, { after: () => other.kill() });
+    void errorOf(other.api.push(await other.plan(BLOCK)));
+    await owner.watch(20);
+    expect(await errorOf(remove())).toMatchObject({ kind: 'busy' });
+    await owner.watch(200);
+    await remove();
+    await owner.watch(200);
+    expect(isClean(device)).toBe(true);
+  });
+
   test('stays clean when the other phone can reach nothing else, even if its owner restores it', async () => {
     const owner = await openSite(AP, spec);
     const [rest, device] = owner.lab.devices;
