@@ -41,6 +41,10 @@ const WAVE_GAP_MS = 20;
 export const awaitWave = (clock: Clock, position: number): Promise<void> =>
   position < WAVE_SIZE ? Promise.resolve() : sleep(clock, Math.floor(position / WAVE_SIZE) * WAVE_GAP_MS);
 
+/** Frees the thread between the stages of work that covers `count` devices. */
+export const pauseIfMany = (clock: Clock, count: number): Promise<void> =>
+  count <= WAVE_SIZE ? Promise.resolve() : sleep(clock, 0);
+
 /** Runs `work` with a signal that aborts after `limitMs`, when `outer` does, or once the work has ended. */
 export async function withDeadline<Result>(
   clock: Clock,

@@ -1,6 +1,7 @@
 import type { HistoryEntry } from '@/types/history';
 import type { Member, Roster } from '@/types/localSite';
 import { keepIfSame } from '@/utils/isSame';
+import { oncePer } from '@/utils/oncePer';
 import { mergeHistories } from './history';
 
 const REMOVALS_KEPT = 64;
@@ -82,4 +83,6 @@ export const withEvent = (roster: Roster, entry: HistoryEntry): Roster => ({
 });
 
 /** Empty when the site has no extender. */
-export const linkIdOf = ({ members }: Roster): string => members.flatMap(({ linkId }) => linkId ?? []).sort()[0] ?? '';
+export const linkIdOf = oncePer(
+  ({ members }: Roster): string => members.flatMap(({ linkId }) => linkId ?? []).sort()[0] ?? '',
+);

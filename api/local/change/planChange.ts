@@ -1,5 +1,5 @@
 // From the owner's change to a reviewed plan for each device.
-import { awaitWave } from '@/api/clock';
+import { pauseIfMany } from '@/api/clock';
 import { droppedClients, phoneCutBy, type Planned } from '@/api/openwrt/plan/disruption';
 import { retagsLinks } from '@/api/openwrt/plan/links';
 import { reloadsNetwork } from '@/api/openwrt/plan/operations';
@@ -81,14 +81,15 @@ export async function planChange(
     (sofar, id) => withEdit(sofar, id, { unreachedVlans: undefined }),
     site.data.roster,
   );
-  const candidates: Planned[] = await Promise.all(
-    (isWanted ? [...snapshots] : []).map(async ([deviceId, snapshot], position) => {
-      const plan = plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after, roster });
-      await awaitWave(site.ports.clock, position);
-      assess(site, deviceId, snapshot);
-      return { deviceId, snapshot, plan: plan(snapshot) };
-    }),
-  );
+  const letTapsIn = (): Promise<void> => pauseIfMany(site.ports.clock, snapshots.size);
+  const candidates: Planned[] = [];
+  for (const [deviceId, snapshot] of isWanted ? snapshots : []) {
+    await letTapsIn();
+    const plan = plannerFor(site, deviceId, { parts: CHANGE_PARTS, settings: intent.after, roster });
+    assess(site, deviceId, snapshot);
+    candidates.push({ deviceId, snapshot, plan: plan(snapshot) });
+  }
+  await letTapsIn();
   for (const candidate of candidates) {
     const obstacle = obstacleOn(site, candidate, change, intent);
     if (obstacle) unavailable.set(candidate.deviceId, obstacle);
@@ -111,11 +112,14 @@ export async function planChange(
         triesVlansOn.includes(device.deviceId) ||
         rivals.includes(device)),
   );
+  await letTapsIn();
   const phone = placePhone(site, snapshots);
   const phoneCut = phoneCutBy(planned, phone, intent.after.config, site.now());
   requireWayBack(site, planned, phone, phoneCut);
   const dropped = droppedClients(planned);
+  await letTapsIn();
   const { awaited, ...effects } = clientEffects(site, snapshots, planned, intent.after.config);
+  await letTapsIn();
   const dropsPhone = phone.macs.some((mac) => dropped.has(mac));
   const toStep = (device: Planned): DeviceStep => {
     const { deviceId, snapshot, plan } = device;
@@ -148,6 +152,7 @@ export async function planChange(
     ...shortfallsOf(intent.before.config, intent.after.config, available, [...site.seen.values()]),
     ...outOfHoursWarnings(intent.before.config, intent.after.config, site.now()),
   ];
+  await letTapsIn();
 
   return {
     ...{ intent, base, steps, unavailable, dropsPhone, triesVlansOn, shortfalls },

@@ -43,7 +43,7 @@ function overriddenUnblocks(before: SiteConfig, after: SiteConfig): string[] {
   const unblocked = after.allowedOnly ? blockedIn(before).filter(({ mac }) => !stillRuled.has(mac)) : [];
   return unblocked.length > 0
     ? [
-        `${listInWords(unblocked.map(nameOf), 3)} still cannot join, because only allowed devices may. Allow it in Access control.`,
+        `${listInWords(unblocked.map(nameOf), 3)} still cannot join, because only allowed clients may. Allow it in Access control.`,
       ]
     : [];
 }

@@ -5,10 +5,10 @@ import { isForSetup, joinedClients } from '@/api/openwrt/read/wifi';
 import type { LocalSite } from './LocalSite';
 
 export function placePhone(site: LocalSite, snapshots: Map<string, Snapshot> = site.seen): PhonePlace {
-  const hosts = [...snapshots.values()].flatMap((snapshot) => [...snapshot.hosts]);
-  const macs = [
-    ...new Set(hosts.filter(([, host]) => host.ipaddrs.some((ip) => ip === site.phoneAddress)).map(([mac]) => mac)),
-  ];
+  const found = new Set<string>();
+  for (const { hosts } of snapshots.values())
+    hosts.forEach(({ ipaddrs }, mac) => ipaddrs.some((ip) => ip === site.phoneAddress) && found.add(mac));
+  const macs = [...found];
   const on = [...snapshots].flatMap(([deviceId, snapshot]) =>
     joinedClients(snapshot)
       .filter(({ mac }) => macs.includes(mac))

@@ -1,5 +1,6 @@
 // The smallest edits that turn what a device holds into what is wanted.
 import { isSame } from '@/utils/isSame';
+import { oncePer } from '@/utils/oncePer';
 import type { UbusCall } from '../rpc/ubus';
 import { isOwned, OWNED_PREFIX, type ConfigName, type UciOptions, type UciSection, type UciValue } from '../uci';
 
@@ -40,16 +41,26 @@ function holds(options: UciOptions, option: string, value: UciValue): boolean {
   return Array.isArray(value) ? isSame(typeof held === 'string' ? [held] : (held ?? []), value) : held === value;
 }
 
+/** Nearly all of a record's hundreds of sections are, so this builds nothing. */
+function isUnchanged(held: UciOptions, wanted: UciOptions): boolean {
+  for (const option in wanted) if (held[option] !== wanted[option]) return false;
+  for (const option in held) if (!(option in wanted)) return false;
+  return true;
+}
+
+const keyOf = oncePer<UciSection, string>(sectionKey);
+const ownedByKey = oncePer((held: UciSection[]) => new Map(held.filter(isOwned).map((one) => [sectionKey(one), one])));
+
 export function ownedOperations(
   held: UciSection[],
   wanted: UciSection[],
   partOf: (section: UciSection) => Part,
 ): Operation[] {
-  const heldByKey = new Map(held.filter(isOwned).map((section) => [sectionKey(section), section]));
-  const wantedKeys = new Set(wanted.map(sectionKey));
-  const deletions = [...heldByKey.values()]
-    .filter((section) => !wantedKeys.has(sectionKey(section)))
-    .map((section): Operation => ({
+  const heldByKey = ownedByKey(held);
+  const wantedKeys = new Set(wanted.map(keyOf));
+  const deletions = [...heldByKey]
+    .filter(([key]) => !wantedKeys.has(key))
+    .map(([, section]): Operation => ({
       part: partOf(section),
       config: section.config,
       name: section.name,
@@ -58,8 +69,9 @@ export function ownedOperations(
 
   const edits = wanted.flatMap((section): Operation[] => {
     const { config, name, type, options } = section;
+    const old = heldByKey.get(keyOf(section));
+    if (old && isUnchanged(old.options, options)) return [];
     const place = { part: partOf(section), config, name };
-    const old = heldByKey.get(sectionKey(section));
     if (!old) return [{ ...place, action: 'add', type, set: options }];
     const set = Object.fromEntries(
       Object.entries(options).filter(([option, value]) => !holds(old.options, option, value)),
@@ -83,6 +95,10 @@ function valueToGiveBack(section: UciSection, option: string): UciValue | undefi
   return theirs.length > 0 && theirs.length !== list?.length ? theirs : ownersValue(section, option);
 }
 
+const borrowedIn = oncePer((held: UciSection[]) =>
+  held.filter(({ options }) => Object.keys(options).some((name) => name.startsWith(WAS))),
+);
+
 export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Operation[] {
   const key = (section: UciSection, option: string): string => `${sectionKey(section)}.${option}`;
   const byKey = new Map(wanted.map((borrowed) => [key(borrowed.section, borrowed.option), borrowed]));
@@ -93,7 +109,7 @@ export function borrowingOperations(held: UciSection[], wanted: Borrowed[]): Ope
       return { part, config: section.config, name: section.name, action: 'edit', set, unset: [] };
     });
 
-  const returns = held.flatMap((section) =>
+  const returns = borrowedIn(held).flatMap((section) =>
     Object.keys(section.options)
       .filter((name) => name.startsWith(WAS))
       .map((name) => name.slice(WAS.length))

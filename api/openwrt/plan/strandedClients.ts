@@ -1,7 +1,7 @@
 import { isOwned, named, text, type UciSection } from '../uci';
 import { isSwitchedOn, joinedClients, securityOf } from '../read/wifi';
 import type { Planned } from './disruption';
-import { afterOperations } from './operations';
+import { wirelessAfter } from './operations';
 
 const joining = (wifi: UciSection): string =>
   [securityOf(wifi), text(wifi.options.ssid), text(wifi.options.key)].join('\n');
@@ -12,8 +12,7 @@ const joining = (wifi: UciSection): string =>
  */
 export function strandedClients(planned: Planned[]): { mac: string; wifi: UciSection }[] {
   return planned.flatMap(({ snapshot, plan }) => {
-    const isWireless = ({ config }: { config: string }): boolean => config === 'wireless';
-    const after = afterOperations(snapshot.sections.filter(isWireless), plan.operations.filter(isWireless));
+    const after = wirelessAfter(snapshot.sections, plan.operations);
     return joinedClients(snapshot).filter(({ wifi }) => {
       const next = isOwned(wifi) && named(after, 'wireless', wifi.name);
       return next && isSwitchedOn(after, next) && joining(next) !== joining(wifi);

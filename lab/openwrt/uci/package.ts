@@ -65,7 +65,7 @@ export function applyChange(sections: Map<string, Section>, change: Change): voi
   if (!section || option === undefined) return;
   const options = new Map(section.options);
   if (change.length !== 4) options.delete(option);
-  else options.set(option, op === 'set' ? change[3] : [options.get(option) ?? [], change[3]].flat());
+  else options.set(option, op === 'set' ? change[3] : Array<string>().concat(options.get(option) ?? [], change[3]));
   sections.set(name, { ...section, options });
 }
 

@@ -67,7 +67,7 @@ describe('access control', () => {
     });
   });
 
-  test('“only allowed devices” spares guests and extender links', async () => {
+  test('“only allowed clients” spares guests and extender links', async () => {
     const owner = await openShop();
     await owner.run(owner.api.addExtender(extenderCodeOf(owner.lab)));
     await owner.push({ kind: 'setGuest', enabled: true, until: null, create: { ...SHOP_WIFI, ssid: 'Guests' } });

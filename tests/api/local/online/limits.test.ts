@@ -27,7 +27,7 @@ test('a block of a client on a network that the app did not make', async () => {
   await expectToldTwice(owner, { kind: 'setRule', rule: { mac, action: 'block', note: 'PC' } }, 'PC stays connected');
 });
 
-test('an unblock while only allowed devices may join', async () => {
+test('an unblock while only allowed clients may join', async () => {
   const clientRules = [
     { mac: '00:11:22:33:44:01', action: 'allow', note: '' },
     { mac: '00:11:22:33:44:02', action: 'block', note: 'Tablet' },
