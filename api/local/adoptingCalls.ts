@@ -8,7 +8,7 @@ import { deviceNameSchema } from '@/types/device';
 import type { AdoptionOptions, AdoptionProgress } from '@/types/discovery';
 import { SiteError } from '@/types/errors';
 import { quoted } from '@/utils/text';
-import { enrol, formerSelf, requireFit } from './adoption/enrol';
+import { enrol, knownAs, requireFit } from './adoption/enrol';
 import { progressOf } from './adoptionViews';
 import { learnKeys } from './reconcile/learn';
 import { siteJoined } from './state/learning';
@@ -67,7 +67,7 @@ export function adoptingCalls(scheduler: Scheduler): Pick<SiteApi, AdoptingCall>
       id = site.ports.crypto.uuid(),
       uplinkBand,
       linkId,
-    } = site.find(replaces ?? '') ?? formerSelf(site, opened.snapshot) ?? {};
+    } = site.find(replaces ?? '') ?? knownAs(site, opened.snapshot) ?? {};
     await enrol(site, { address, pin, ...opened }, { id, name: names?.[foundId], uplinkBand, linkId });
     return id;
   }

@@ -1,15 +1,17 @@
 // Making a device a member: a new one, or the hardware that now stands where a member stood.
 import { gatewayObstacle } from '@/api/openwrt/plan/keptApart';
 import { identify } from '@/api/openwrt/read/identity';
+import { markersOf, readRoster } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { isInUse } from '@/api/openwrt/read/wifi';
 import { deviceKindName } from '@/domain/deviceKind';
 import { validated } from '@/domain/editConfig';
 import { servedBy } from '@/domain/gateways';
+import { mergeRosters } from '@/domain/roster';
 import { SKIPS } from '@/domain/skipWords';
 import { deviceNameSchema } from '@/types/device';
 import { SiteError } from '@/types/errors';
-import type { Member } from '@/types/localSite';
+import type { Member, Roster } from '@/types/localSite';
 import { quoted } from '@/utils/text';
 import type { LocalSite } from '../device/LocalSite';
 import type { Host } from '../device/search';
@@ -28,15 +30,26 @@ export interface Place extends Pick<Member, 'uplinkBand' | 'linkId'> {
   name?: string;
 }
 
+const withMac = ({ members }: Roster, { mac }: Snapshot): Member | undefined =>
+  members.find((member) => mac !== '' && member.mac === mac);
+
 /** The member that this very box was, before a reset or a new certificate. */
-export const formerSelf = (site: LocalSite, { mac }: Snapshot): Member | undefined =>
-  site.data.roster.members.find((member) => mac !== '' && member.mac === mac);
+export const formerSelf = (site: LocalSite, snapshot: Snapshot): Member | undefined =>
+  withMac(site.data.roster, snapshot);
+
+/** Also by the box's own record, since another phone may have adopted it without this one hearing of it yet. */
+export function knownAs(site: LocalSite, snapshot: Snapshot): Member | undefined {
+  const { roster } = site.data;
+  const isOurs = markersOf(snapshot.sections)[0]?.recordId === site.settings.recordId;
+  const held = isOurs ? readRoster(snapshot.sections) : null;
+  return formerSelf(site, snapshot) ?? (held ? withMac(mergeRosters(roster, held), snapshot) : undefined);
+}
 
 export function requireFit(site: LocalSite, old: Member, snapshot: Snapshot): void {
   const refuse = (reason: string): never => {
     throw new SiteError('refused', `It cannot take the place of ${quoted(old.name)}. ${reason}`);
   };
-  const known = formerSelf(site, snapshot);
+  const known = knownAs(site, snapshot);
   if (known && known.id !== old.id) refuse(`It is already in this site, as ${quoted(known.name)}. Choose another.`);
   if (identify(snapshot).type !== old.type)
     refuse(`Choose another ${deviceKindName({ type: old.type }).toLowerCase()}.`);

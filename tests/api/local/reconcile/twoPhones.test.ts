@@ -172,6 +172,24 @@ describe.each([
   });
 });
 
+test.each([
+  ['adopted', () => ({}), 3],
+  ['put in the place of another', (owner) => ({ replaces: owner.device('ap2').id }), 2],
+])('a device that one phone has %s stays one member when a stale phone adopts it too', async (_how, options, count) => {
+  const owner = await openSite(AP, AP);
+  const other = await otherPhone(owner);
+  await switchOff(owner, owner.lab.devices[1]);
+  const newcomer = owner.lab.addDevice({ name: 'newcomer', address: '192.168.1.77' });
+  const found = await owner.run(owner.api.findByAddress(newcomer.address));
+  await owner.run(owner.api.adopt([found.id], options(owner)));
+
+  const { id } = await other.run(other.api.findByAddress(newcomer.address));
+  await other.run(other.api.unlock(id, newcomer.password));
+  await other.run(other.api.adopt([id]));
+  await watchTogether([owner, other], 30);
+  expect([owner, other].map(({ api }) => api.getDevices().length)).toEqual([count, count]);
+});
+
 test('a device that one phone forgets while it is off is not written to by another when it returns', async () => {
   const owner = await openSite(AP, AP);
   const device = owner.lab.devices[1];
