@@ -101,6 +101,7 @@ test('a device that fails is named with its reason, and Retry mends the site', a
   const result = sheet('Some devices missed the change');
   await world.stepUntil(result, 120);
   await expect(result).toContainText('Failed: has its old settings');
+  await world.stepUntil(() => !office.reloading);
   expect([keysOnAir(office, 'Staff'), keysOnAir(office, SHOP_WIFI.ssid)]).toEqual([[], [SHOP_WIFI.passphrase]]);
   await expectAccessible(page);
 

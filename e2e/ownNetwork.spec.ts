@@ -44,7 +44,7 @@ test('the owner rejoins after a restart of the app, and the change is kept', asy
   phone.visitSettings(() => lab.phone.join(SHOP_WIFI.ssid, NEW_KEY));
   const result = sheet('Change applied');
   await stepUntil(result);
-  await expect(result).toContainText('Not back on the Wi-Fi yet: 5 devices');
+  await expect(result).toContainText('Not back on the Wi-Fi yet: 5 clients');
   await expect(button('Undo the change')).toBeVisible();
   await expectAccessible(page);
   expect([keys(), lab.device('ap').applyPending]).toEqual([[NEW_KEY], false]);
