@@ -9,9 +9,9 @@ import { servesOwnPool } from '@/api/openwrt/plan/serving';
 import { hasSettingsSum, rosterSum } from '@/api/openwrt/read/siteRecord';
 import type { Snapshot } from '@/api/openwrt/read/snapshot';
 import { restoreExpiryJob } from '@/api/openwrt/transaction/stage';
-import { MINUTE } from '@/constants/timing';
+import { MINUTE, SECOND } from '@/constants/timing';
 import { lacksPassphrase } from '@/domain/networks';
-import { SiteError } from '@/types/errors';
+import { isSiteError, SiteError } from '@/types/errors';
 import { goalFor, plannerFor, publicRangesAt } from '../device/goals';
 import type { LocalSite } from '../device/LocalSite';
 import { isClearOfSetup, isOnSetup, placePhoneOn } from '../device/phonePlace';
@@ -21,6 +21,8 @@ import { assess, hasOpenSetup, type Assessment } from './assess';
 import { learnFrom } from './learn';
 
 const REST_AFTER_FAILURE_MS = 2 * MINUTE;
+/** Phones that owe the same device a write take turns, so a long rest would add up. */
+const REST_WHILE_BUSY_MS = 25 * SECOND;
 
 export class OwedWrites {
   private readonly running = new Map<string, Promise<void>>();
@@ -38,7 +40,8 @@ export class OwedWrites {
     const work = this.run(deviceId)
       .catch((error: unknown) => {
         log.note(`owed write to ${deviceId}`, error);
-        this.restUntil.set(deviceId, clock.elapsed() + REST_AFTER_FAILURE_MS);
+        const isBusy = isSiteError(error) && error.kind === 'busy';
+        this.restUntil.set(deviceId, clock.elapsed() + (isBusy ? REST_WHILE_BUSY_MS : REST_AFTER_FAILURE_MS));
       })
       .finally(() => this.running.delete(deviceId));
     this.running.set(deviceId, work);

@@ -1,7 +1,8 @@
 // A few of the seeded sequences. `npm run test:sequences` runs a thousand, and prints the steps of any one.
 import { runSequence } from './run';
 
-test.each([1, 2, 3, 4])('sequence %i breaks no promise', async (seed) => {
+// In 390, three phones owe one device a write at the same moment.
+test.each([1, 2, 3, 390])('sequence %i breaks no promise', async (seed) => {
   const { violations, trace } = await runSequence(seed);
   expect(violations.length > 0 ? trace : []).toEqual([]);
 });
