@@ -3,7 +3,7 @@ import type { Clock } from '@/api/ports';
 import type { DeviceDetail } from '@/types/device';
 import { toEvents } from './events';
 import { LOG_CALLS, toLog } from './log';
-import { fileReply, infoReply, portsReply } from '../rpc/replies';
+import { fileReply, infoReply, portsReply, radiosReply } from '../rpc/replies';
 import type { Snapshot } from './snapshot';
 import { dataOf, type UbusReader } from '../rpc/ubus';
 import { isTrue, text } from '../uci';
@@ -28,17 +28,20 @@ function toTicks(stat: string | undefined): CpuTicks | undefined {
 /** CPU use is measured since `earlier`, or since the device started. Stock devices do not let it be read. */
 export async function readDetail(
   ask: UbusReader,
-  snapshot: Snapshot,
+  polled: Snapshot,
   secrets: string[],
   clock: Clock,
   earlier?: CpuTicks,
 ): Promise<{ detail: DeviceDetail; ticks: CpuTicks | undefined }> {
-  const [info, stat, ports, ...log] = await ask([
+  const [info, stat, ports, radios, ...log] = await ask([
     ['system', 'info'],
     ['file', 'read', { path: '/proc/stat' }],
     ['luci', 'getBuiltinEthernetPorts'],
+    // A radio can change channel by itself, which no poll shows.
+    ['luci-rpc', 'getWirelessDevices'],
     ...LOG_CALLS,
   ]);
+  const snapshot = { ...polled, radios: dataOf(radios, radiosReply) ?? polled.radios };
   const { uptime = null, memory } = dataOf(info, infoReply) ?? {};
   const ticks = toTicks(dataOf(stat, fileReply)?.data);
   const since = ticks && earlier && earlier.all < ticks.all ? earlier : { busy: 0, all: 0 };
