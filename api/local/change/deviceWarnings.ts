@@ -57,8 +57,9 @@ export function deviceWarnings(
     ),
   );
 
+  const oldRules = new Map(before.config.clientRules.map((rule) => [rule.mac, rule]));
   const blocksSomeone = after.config.clientRules.some(
-    (rule) => rule.action === 'block' && !before.config.clientRules.some((old) => isSame(old, rule)),
+    (rule) => rule.action === 'block' && !isSame(oldRules.get(rule.mac), rule),
   );
   const hasOthers = planned.some(({ deviceId, snapshot }) =>
     otherNetworksOn(deviceId, snapshot).some(({ enabled }) => enabled),

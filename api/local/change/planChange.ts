@@ -63,6 +63,8 @@ export async function planChange(
   const { deviceIds, areChosen } = targetsOf(site, change);
   const knownChange = site.settings.changeId;
   const checked = await checkDevices(site, relocator, deviceIds, areChosen ? [] : knownDead);
+  const letTapsIn = (): Promise<void> => pauseIfMany(site.ports.clock, deviceIds.length);
+  await letTapsIn();
   const snapshots = new Map(
     deviceIds.flatMap((id) => [checked.readings.get(id) ?? []].flat().map(({ snapshot }) => [id, snapshot] as const)),
   );
@@ -81,7 +83,6 @@ export async function planChange(
     (sofar, id) => withEdit(sofar, id, { unreachedVlans: undefined }),
     site.data.roster,
   );
-  const letTapsIn = (): Promise<void> => pauseIfMany(site.ports.clock, snapshots.size);
   const candidates: Planned[] = [];
   for (const [deviceId, snapshot] of isWanted ? snapshots : []) {
     await letTapsIn();

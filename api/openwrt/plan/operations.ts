@@ -148,11 +148,12 @@ export function afterOperations(held: UciSection[], operations: Operation[]): Uc
   return [...sections.values()];
 }
 
+const isWireless = ({ config }: { config: ConfigName }): boolean => config === 'wireless';
+const wirelessIn = oncePer((held: UciSection[]) => held.filter(isWireless));
+
 /** The same for the Wi-Fi settings alone, which spares going through the site record. */
-export function wirelessAfter(held: UciSection[], operations: Operation[]): UciSection[] {
-  const isWireless = ({ config }: { config: ConfigName }): boolean => config === 'wireless';
-  return afterOperations(held.filter(isWireless), operations.filter(isWireless));
-}
+export const wirelessAfter = (held: UciSection[], operations: Operation[]): UciSection[] =>
+  afterOperations(wirelessIn(held), operations.filter(isWireless));
 
 export function toCalls(operation: Operation): UbusCall[] {
   const { config, name: section } = operation;
