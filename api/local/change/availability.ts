@@ -3,7 +3,7 @@ import type { Planned } from '@/api/openwrt/plan/disruption';
 import { startsServing } from '@/api/openwrt/plan/keptApart';
 import { markersOf } from '@/api/openwrt/read/siteRecord';
 import { failureOf, failureWords } from '@/domain/failureWords';
-import { lackingGateway } from '@/domain/gateways';
+import { gatewayOf, lackingGateway } from '@/domain/gateways';
 import { carriedVlan, lacksPassphrase } from '@/domain/networks';
 import { SiteError } from '@/types/errors';
 import type { Failure } from '@/types/failure';
@@ -106,6 +106,9 @@ export function decidersAmong(
 ): Planned[] {
   if (available.length === 0 && unavailable.size > 0) throw nothingChanged(site, unavailable);
   if (isSame(onTheAir(site.settings), onTheAir(after))) return available;
+  const newGateways = (after.gateways ?? []).filter((one) => !isSame(one, gatewayOf(site.settings, one.vlan)));
+  const needed = [...unavailable].filter(([id]) => newGateways.some(({ served }) => served?.deviceId === id));
+  if (needed.length > 0) throw nothingChanged(site, new Map(needed));
   const onRadios = ({ operations }: Planned['plan']): unknown[] =>
     operations.filter(({ config, part }) => config === 'wireless' && part === 'settings');
   const concerned = available.filter(({ deviceId, snapshot, plan }) => {

@@ -62,7 +62,9 @@ export async function planChange(
   if (isConfigEdit(change)) editedConfig(site, change);
   const { deviceIds, areChosen } = targetsOf(site, change);
   const knownChange = site.settings.changeId;
-  const checked = await checkDevices(site, relocator, deviceIds, areChosen ? [] : knownDead);
+  // A device that the owner names is tried, whatever the last poll said.
+  const skipped = knownDead.filter((id) => !('deviceIds' in change && change.deviceIds.includes(id)));
+  const checked = await checkDevices(site, relocator, deviceIds, skipped);
   const letTapsIn = (): Promise<void> => pauseIfMany(site.ports.clock, deviceIds.length);
   await letTapsIn();
   const snapshots = new Map(

@@ -40,6 +40,16 @@ function expectKeptApart(owner, names, gateway) {
   }
 }
 
+test('Retry is refused while the gateway is off, and sends nothing to the others', async () => {
+  const owner = await openWith({}, {});
+  const plan = await owner.plan(owner.add(TILLS));
+  owner.lab.device('ap1').powerOff();
+  await owner.run(owner.api.push(plan));
+  const deviceIds = owner.api.getDevices().map(({ id }) => id);
+  await expect(owner.plan({ kind: 'retry', deviceIds })).rejects.toThrow('did not answer, so nothing was changed');
+  expect(onAir(owner.lab.device('ap2'), 'Tills')).toEqual([]);
+});
+
 test('a managed router serves them, goes first, and is named in the review', async () => {
   const owner = await openShop();
   await owner.push({ kind: 'setGuest', enabled: true, until: null, create: { ...SHOP_WIFI, ssid: 'Guests' } });

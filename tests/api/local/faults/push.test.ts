@@ -30,6 +30,11 @@ test('a device that answers a push while its poll hangs is not taken for offline
   expect(await runPush(run)).toEqual({ struck: true, violations: [] });
 });
 
+test('Retry tries a gateway that has only just restarted', async () => {
+  const run = { change: 'tills', fault: 'device rebooted', index: 6, early: true };
+  expect(await runPush(run)).toEqual({ struck: true, violations: [] });
+});
+
 describe('the fault test itself fails', () => {
   afterEach(() => jest.restoreAllMocks());
 
